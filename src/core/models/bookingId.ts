@@ -1,0 +1,19 @@
+import { normalizeCode } from './text';
+
+// Omits both members of each confusable group: 0/O/Q, 1/I/L, 2/Z, 5/S, 8/B and U/V. Keeps 6, omits G.
+const ALPHABET = '34679ACDEFHJKMNPRTWXY';
+const ID_LENGTH = 8;
+const ID_PATTERN = new RegExp(`^[${ALPHABET}]{${ID_LENGTH}}$`);
+
+export function encodeBookingId(bytes: Uint8Array): string {
+  return Array.from(bytes.subarray(0, ID_LENGTH), (byte) => ALPHABET[byte % ALPHABET.length]).join('');
+}
+
+export function parseBookingId(text: string): string | null {
+  const bookingId = normalizeCode(text);
+  return ID_PATTERN.test(bookingId) ? bookingId : null;
+}
+
+export function formatBookingId(bookingId: string): string {
+  return `${bookingId.slice(0, 4)}-${bookingId.slice(4)}`;
+}

@@ -1,0 +1,44 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import { z } from 'zod';
+import { createLineSchema, createParsedSchema } from './fields';
+
+const MOBILE_TYPES = ['MOBILE', 'FIXED_LINE_OR_MOBILE'];
+
+function removeInvisibleCharacters(text: string): string {
+  return text.replace(/[\s\p{Cf}]/gu, '');
+}
+
+function parseValidPhone(text: string) {
+  const phone = parsePhoneNumberFromString(removeInvisibleCharacters(text), 'IN');
+  return phone?.isValid() ? phone : null;
+}
+
+/** Returns a mobile or landline number in E.164 form, or null. */
+export function parsePhone(text: string): string | null {
+  return parseValidPhone(text)?.number ?? null;
+}
+
+export function isEmail(contact: string): boolean {
+  return contact.includes('@');
+}
+
+/** Returns a lowercase e-mail address or an E.164 mobile number, or null. */
+export function parseContact(text: string): string | null {
+  if (isEmail(text)) {
+    return z.email().max(254).safeParse(removeInvisibleCharacters(text).toLowerCase()).data ?? null;
+  }
+  const phone = parseValidPhone(text);
+  return phone && MOBILE_TYPES.includes(phone.getType() ?? '') ? phone.number : null;
+}
+
+export function formatContact(contact: string): string {
+  return isEmail(contact) ? contact : (parsePhoneNumberFromString(contact)?.formatInternational() ?? contact);
+}
+
+export const contactSchema = createParsedSchema(parseContact, 'Enter a mobile number or an e-mail address');
+
+export const emergencyContactSchema = z.object({
+  name: createLineSchema(80, 'Enter their name'),
+  phone: createParsedSchema(parsePhone, 'Enter a phone number, with + and the country code if outside India'),
+});
+export type EmergencyContact = z.infer<typeof emergencyContactSchema>;

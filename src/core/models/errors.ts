@@ -1,0 +1,76 @@
+/** Codes that any operation can return. `unreachable` is raised by the client only. */
+export const COMMON_ERROR_CODES = [
+  'unauthenticated',
+  'forbidden',
+  'invalid_input',
+  'not_found',
+  'busy',
+  'not_configured',
+  'unreachable',
+  'internal',
+] as const;
+
+export type ErrorCode =
+  | (typeof COMMON_ERROR_CODES)[number]
+  | 'rate_limited'
+  | 'code_rejected'
+  | 'sms_unavailable'
+  | 'delivery_failed'
+  | 'slot_closed'
+  | 'slot_started'
+  | 'slot_outside_window'
+  | 'slot_exists'
+  | 'insufficient_capacity'
+  | 'quota_below_usage'
+  | 'hold_expired'
+  | 'already_paid'
+  | 'party_invalid'
+  | 'id_document_missing'
+  | 'declarations_invalid'
+  | 'form_outdated'
+  | 'declarations_locked'
+  | 'fare_changed'
+  | 'payment_unavailable'
+  | 'signature_invalid'
+  | 'change_not_allowed'
+  | 'refund_changed'
+  | 'edit_conflict'
+  | 'notice_ended'
+  | 'notice_has_closed_dates'
+  | 'date_already_closed'
+  | 'closure_in_progress'
+  | 'trek_missing'
+  | 'last_administrator'
+  | 'account_in_use'
+  | 'file_too_large'
+  | 'file_type_unsupported'
+  | 'gpx_invalid'
+  | 'gpx_too_large'
+  | 'storage_failed';
+
+export interface ErrorDetails {
+  /** The input path or setting name that was rejected. */
+  field?: string;
+  /** A validation message or a more specific reason code. */
+  reason?: string;
+  count?: number;
+  amount?: number;
+  passengerId?: string;
+  retryAfterMs?: number;
+}
+
+/** An expected failure. The app converts `code` and `details` to user-facing text. */
+export class AppError extends Error {
+  override readonly name = 'AppError';
+
+  constructor(
+    readonly code: ErrorCode,
+    readonly details: ErrorDetails = {},
+  ) {
+    super(`${code} ${JSON.stringify(details)}`);
+  }
+}
+
+export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
+  return error instanceof AppError && codes.includes(error.code);
+}

@@ -1,0 +1,29 @@
+import { sumAmounts } from './money';
+import type { Trek } from './trek';
+
+export type FareTable = Pick<Trek, 'farePerAdult' | 'farePerChild' | 'childMaxAge'>;
+
+export interface FareLine {
+  kind: 'adult' | 'child';
+  count: number;
+  unitAmount: number;
+  amount: number;
+}
+
+export interface Fare {
+  fareLines: FareLine[];
+  amount: number;
+}
+
+export const FARE_KIND_LABELS = { adult: 'Adult fare', child: 'Child fare' } as const;
+
+export function calculateFare(fares: FareTable, passengers: readonly { age: number }[]): Fare {
+  const childCount = passengers.filter((passenger) => passenger.age <= fares.childMaxAge).length;
+  const fareLines = [
+    { kind: 'adult' as const, count: passengers.length - childCount, unitAmount: fares.farePerAdult },
+    { kind: 'child' as const, count: childCount, unitAmount: fares.farePerChild },
+  ]
+    .filter((line) => line.count > 0)
+    .map((line) => ({ ...line, amount: line.count * line.unitAmount }));
+  return { fareLines, amount: sumAmounts(fareLines) };
+}

@@ -1,0 +1,25 @@
+/** Collapses whitespace and control characters. Keeps the zero-width joiners that Indic scripts need. */
+export function normalizeLine(text: string): string {
+  return text.replace(/[\s\p{Cc}\p{Cs}\u200B\u202A-\u202E]+/gu, ' ').trim();
+}
+
+export function normalizeParagraphs(text: string): string {
+  return text.split(/\r\n|\r|\n/).map(normalizeLine).join('\n').replace(/\n{3,}/g, '\n\n').trim();
+}
+
+/** Uppercases a typed identifier and removes separators and invisible characters. */
+export function normalizeCode(text: string): string {
+  return text.normalize('NFKC').replace(/[\s\p{Pd}\p{Cf}./#]/gu, '').toUpperCase();
+}
+
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+export function formatPeople(count: number): string {
+  return formatCount(count, 'person', 'people');
+}
+
+export function formatList(items: readonly string[]): string {
+  return items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items.join('');
+}
