@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { createLineSchema, createParagraphSchema, hasUniqueValues, idSchema } from './fields';
 
+/** The document that duplicates the latest version. Every version is also stored under its number. */
+export const CURRENT_FORM_ID = 'current';
 export const MAX_QUESTION_COUNT = 20;
 export const MANDATORY_QUESTION_IDS = ['heartCondition', 'recentSurgery', 'pregnancy'];
 

@@ -153,6 +153,7 @@ export interface NoticeReach {
 }
 
 export interface Acknowledgement {
+  id: string;
   userId: string;
   noticeId: string;
   revision: number;

@@ -42,6 +42,7 @@ export interface SosEvent {
 }
 
 export interface LocationPing extends Position {
+  id: string;
   bookingId: string;
   userId: string;
 }

@@ -1,0 +1,160 @@
+rules_version = '2';
+
+// A collection or method that is not listed here is denied. The functions bypass these rules.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function isUser(userId) {
+      return request.auth != null && request.auth.uid == userId;
+    }
+
+    function isOwner() {
+      return isUser(resource.data.userId);
+    }
+
+    function getProfilePath() {
+      return /databases/$(database)/documents/users/$(request.auth.uid);
+    }
+
+    // An ID token stays valid for up to an hour after its account is deleted.
+    function isExistingUser(userId) {
+      return isUser(userId) && exists(getProfilePath());
+    }
+
+    function isOwnerWrite() {
+      return isExistingUser(request.resource.data.userId) && (resource == null || isOwner());
+    }
+
+    // A role claim cannot be revoked, so it counts only while it equals the stored role.
+    function hasRole(roles) {
+      return request.auth != null
+        && request.auth.token.get('role', '') in roles
+        && get(getProfilePath()).data.role == request.auth.token.role;
+    }
+
+    function hasExactKeys(data, keys) {
+      return data.keys().hasAll(keys) && data.keys().hasOnly(keys);
+    }
+
+    function isText(value, maxLength) {
+      return value is string && value.size() <= maxLength;
+    }
+
+    function isNumberInRange(value, min, max) {
+      return value is number && value >= min && value <= max;
+    }
+
+    match /treks/{id} { allow read: if true; }
+    match /schedules/{id} { allow read: if true; }
+    match /slots/{id} { allow read: if true; }
+    match /weather/{id} { allow read: if true; }
+    match /notices/{id} { allow read: if true; }
+    match /declarationForms/{id} { allow read: if true; }
+
+    match /bookings/{id} { allow read: if isOwner(); }
+    match /alerts/{id} { allow read: if isOwner(); }
+    // Administrators read declarations through a function, which logs the read.
+    match /declarations/{id} { allow read: if isOwner(); }
+    match /refunds/{id} { allow read: if isOwner() || hasRole(['admin']); }
+    match /sosEvents/{id} { allow read: if isOwner() || hasRole(['admin']); }
+
+    match /roster/{id} { allow read: if hasRole(['gate', 'admin']); }
+    match /noticeRevisions/{id} { allow read: if hasRole(['admin']); }
+    match /auditLog/{id} { allow read: if hasRole(['admin']); }
+
+    match /users/{userId} {
+      function isValidEmergencyContact(contact) {
+        return contact == null
+          || (hasExactKeys(contact, ['name', 'phone']) && isText(contact.name, 80) && isText(contact.phone, 20));
+      }
+
+      function isValidProfile(data) {
+        return data.diff(resource.data).affectedKeys()
+            .hasOnly(['displayName', 'shareLocationDefault', 'emergencyContact', 'mutedCategories'])
+          && isText(data.displayName, 80)
+          && data.shareLocationDefault is bool
+          && isValidEmergencyContact(data.emergencyContact)
+          && data.mutedCategories.size() <= 6
+          && data.mutedCategories.hasOnly(['notice', 'wildlife', 'weather', 'safety', 'booking', 'reminder']);
+      }
+
+      allow get: if isUser(userId);
+      allow read: if resource.data.role in ['gate', 'admin'] && hasRole(['admin']);
+      allow update: if isUser(userId) && isValidProfile(request.resource.data);
+    }
+
+    match /passengers/{id} {
+      function isValidPassenger(data) {
+        return hasExactKeys(data, ['id', 'userId', 'name', 'age', 'gender', 'nationality', 'idType', 'idNumber', 'idDocumentId', 'saved'])
+          && data.id == id
+          && data.saved == true
+          && isText(data.name, 80)
+          && isNumberInRange(data.age, 0, 120)
+          && data.gender in ['female', 'male', 'other']
+          && isText(data.nationality, 2)
+          && data.idType in ['aadhaar', 'passport', 'voter', 'license']
+          && isText(data.idNumber, 20)
+          && (data.idType != 'aadhaar' || data.idNumber.matches('X{8}[0-9]{4}'))
+          && (data.idDocumentId == null || isText(data.idDocumentId, 64));
+      }
+
+      allow read: if isOwner();
+      allow create, update: if isOwnerWrite() && isValidPassenger(request.resource.data);
+      allow delete: if isOwner();
+    }
+
+    match /vehicles/{id} {
+      function isValidVehicle(data) {
+        return hasExactKeys(data, ['id', 'userId', 'regNumber', 'type'])
+          && data.id == id
+          && isText(data.regNumber, 11)
+          && data.type in ['two-wheeler', 'car', 'bus'];
+      }
+
+      allow read: if isOwner();
+      allow create, update: if isOwnerWrite() && isValidVehicle(request.resource.data);
+      allow delete: if isOwner();
+    }
+
+    match /readMarks/{userId} {
+      function isValidReadMarks(data) {
+        return hasExactKeys(data, ['allReadAt', 'readIds'])
+          && data.allReadAt is number
+          && data.readIds.size() <= 200
+          && isText(data.readIds.join(''), 20000);
+      }
+
+      allow get: if isUser(userId);
+      allow create, update: if isExistingUser(userId) && isValidReadMarks(request.resource.data);
+    }
+
+    match /acknowledgements/{id} {
+      function isValidAcknowledgement(data) {
+        let notice = get(/databases/$(database)/documents/notices/$(data.noticeId)).data;
+        return hasExactKeys(data, ['id', 'userId', 'noticeId', 'revision'])
+          && data.id == id
+          && id == data.userId + '.' + data.noticeId
+          && isNumberInRange(data.revision, 1, notice.notifiedRevision);
+      }
+
+      allow read: if isOwner();
+      allow create, update: if isOwnerWrite() && isValidAcknowledgement(request.resource.data);
+    }
+
+    match /pings/{id} {
+      function isValidPing(data) {
+        let booking = get(/databases/$(database)/documents/bookings/$(data.bookingId)).data;
+        return hasExactKeys(data, ['id', 'userId', 'bookingId', 'lat', 'lon', 'accuracyM', 'at'])
+          && data.id == id
+          && booking.userId == data.userId
+          && booking.status == 'entered'
+          && isNumberInRange(data.lat, -90, 90)
+          && isNumberInRange(data.lon, -180, 180)
+          && (data.accuracyM == null || data.accuracyM is number)
+          && data.at is number;
+      }
+
+      allow read: if isOwner() || hasRole(['admin']);
+      allow create: if isUser(request.resource.data.userId) && isValidPing(request.resource.data);
+    }
+  }
+}

@@ -1,0 +1,53 @@
+import { isUpcoming } from '@/core/models/booking';
+import { AppError } from '@/core/models/errors';
+import { getUserContact } from '@/core/models/user';
+import type { ServerContext } from '../context';
+import { deleteMatches, processEach } from '../database/batchProcessing';
+import {
+  selectBookingsWithIdDocument,
+  selectOwnedDocuments,
+  selectUnfinishedRefund,
+  selectUserBookings,
+} from '../database/queries';
+import type { UnitOfWork } from '../database/UnitOfWork';
+import { deleteIdFile } from '../idFiles/idFileStorage';
+import type { Handler } from '../runtime/handler';
+import { assertNotLastAdministrator } from './roles';
+import { getContactId } from './users';
+
+async function assertNothingOutstanding(unit: UnitOfWork, userId: string): Promise<void> {
+  const bookings = await unit.list(selectUserBookings(userId, ['pending_payment', 'confirmed', 'entered']));
+  if (bookings.some((booking) => isUpcoming(booking, unit.now))) {
+    throw new AppError('account_in_use', { reason: 'booking' });
+  }
+  const refunds = await unit.list(selectUnfinishedRefund(userId));
+  if (refunds.length > 0) throw new AppError('account_in_use', { reason: 'refund' });
+}
+
+async function deleteOwnedData({ database }: ServerContext, userId: string): Promise<void> {
+  for (const collection of ['passengers', 'vehicles', 'alerts', 'acknowledgements'] as const) {
+    await deleteMatches(database, selectOwnedDocuments(collection, userId));
+  }
+  await processEach(database, selectOwnedDocuments('idDocuments', userId), (document) =>
+    database.runAtomic(async (unit) => {
+      const bookings = await unit.list(selectBookingsWithIdDocument(document.id));
+      if (!bookings.some((booking) => booking.hasSos)) deleteIdFile(unit, document);
+    }),
+  );
+}
+
+/** Each step is idempotent, so a repeated call completes an interrupted deletion. */
+export const deleteAccount: Handler<'deleteAccount'> = async (context, _input, { userId }) => {
+  await context.database.runAtomic(async (unit) => {
+    const user = await unit.find('users', userId);
+    if (!user) return;
+    await assertNothingOutstanding(unit, userId);
+    await assertNotLastAdministrator(unit, user);
+    unit.delete('accounts', getContactId(getUserContact(user)));
+    unit.delete('users', userId);
+    unit.delete('readMarks', userId);
+  });
+  await deleteOwnedData(context, userId);
+  // Unlike deleteUser, deleteUsers succeeds for a user that does not exist.
+  await context.auth.deleteUsers([userId]);
+};

@@ -1,0 +1,69 @@
+import DataLoader from 'dataloader';
+import type { DocumentData, DocumentSnapshot, Firestore, Query } from 'firebase-admin/firestore';
+import type { QuerySpec } from '@/core/models/collections';
+import { AppError } from '@/core/models/errors';
+import type { CollectionName, ServerCollections, ServerQuery } from './collections';
+
+export interface SnapshotSource {
+  firestore: Firestore;
+  loader: DataLoader<string, DocumentSnapshot>;
+}
+
+/** Combines the document reads of one event-loop tick, from all requests, into one RPC. */
+export function createSnapshotSource(firestore: Firestore): SnapshotSource {
+  const loader: SnapshotSource['loader'] = new DataLoader((paths: readonly string[]) => {
+    // The cache only deduplicates paths within a batch. Keeping it would return stale documents.
+    loader.clearAll();
+    return firestore.getAll(...paths.map((path) => firestore.doc(path)));
+  });
+  return { firestore, loader };
+}
+
+/** Typed reads of Firestore documents. */
+export class Reader {
+  constructor(protected readonly source: SnapshotSource) {}
+
+  async find<Name extends CollectionName>(collection: Name, id: string): Promise<ServerCollections[Name] | null> {
+    const snapshot = await this.source.loader.load(`${collection}/${id}`);
+    return (this.readSnapshot(snapshot) ?? null) as ServerCollections[Name] | null;
+  }
+
+  /** Throws `not_found` if the document does not exist. */
+  async get<Name extends CollectionName>(collection: Name, id: string): Promise<ServerCollections[Name]> {
+    const document = await this.find(collection, id);
+    if (!document) throw new AppError('not_found', { field: collection });
+    return document;
+  }
+
+  async list<Name extends CollectionName>(spec: ServerQuery<Name>): Promise<ServerCollections[Name][]> {
+    const { docs } = await this.buildQuery(spec).get();
+    return docs.map((snapshot) => this.readSnapshot(snapshot) as ServerCollections[Name]);
+  }
+
+  /** Iterates over every match of `spec` in pages of `spec.limit` documents. */
+  async *listPages<Name extends CollectionName>(spec: ServerQuery<Name>): AsyncGenerator<ServerCollections[Name][]> {
+    let query = this.buildQuery(spec);
+    for (;;) {
+      const { docs } = await query.get();
+      if (docs.length > 0) yield docs.map((snapshot) => this.readSnapshot(snapshot) as ServerCollections[Name]);
+      if (docs.length !== spec.limit) return;
+      query = this.buildQuery(spec).startAfter(docs.at(-1));
+    }
+  }
+
+  async count<Name extends CollectionName>(spec: ServerQuery<Name>): Promise<number> {
+    const snapshot = await this.buildQuery({ ...spec, limit: undefined }).count().get();
+    return snapshot.data().count;
+  }
+
+  protected readSnapshot(snapshot: DocumentSnapshot): DocumentData | undefined {
+    return snapshot.data();
+  }
+
+  private buildQuery({ collection, filters = [], orderBy, limit }: QuerySpec): Query {
+    let query: Query = this.source.firestore.collection(collection);
+    for (const [field, operator, value] of filters) query = query.where(field, operator, value);
+    if (orderBy) query = query.orderBy(...orderBy);
+    return limit ? query.limit(limit) : query;
+  }
+}

@@ -1,0 +1,14 @@
+import { initializeApp } from 'firebase-admin/app';
+import { buildFunctions } from './buildFunctions';
+import { createContext } from './context';
+import { createSettingReader, SECRET_NAMES } from './settings';
+
+const context = createContext({
+  app: initializeApp(),
+  getSetting: createSettingReader(process.env),
+  clock: { getTime: Date.now },
+  push: null,
+});
+
+export const { api, requestCode, verifyCode, raiseSos, idFiles, paymentWebhook, onTaskCreated, minuteJobs, dailyJobs } =
+  buildFunctions(context, SECRET_NAMES);

@@ -1,0 +1,56 @@
+import type { Booking } from '@/core/models/booking';
+import { formatBookingId } from '@/core/models/bookingId';
+import { appliesToday, formatNoticePeriod, type Notice } from '@/core/models/notice';
+import { toTrailDate } from '@/core/models/time';
+import type { UnitOfWork } from '../database/UnitOfWork';
+import type { Message } from '../messages/sendMessage';
+import { enqueueTask, type TaskHandler } from '../tasks/outbox';
+import { listAudiencePages } from './audience';
+
+function createNoticeMessage(notice: Notice, booking: Booking, now: number): Message {
+  const { title } = notice;
+  const reference = `This concerns your booking ${formatBookingId(booking.id)}.`;
+  if (notice.isAllClear) {
+    return {
+      subject: `All clear: ${title}`,
+      paragraphs: ['This notice no longer applies.', reference],
+      sms: { template: 'allClear', values: { title } },
+    };
+  }
+  // An offline gate may not have reported an entry, so every booking for today is told to turn back.
+  const mayBeOnTrail = booking.status === 'entered' || booking.date === toTrailDate(now);
+  const mustTurnBack = notice.type === 'closure' && appliesToday(notice, now) && mayBeOnTrail;
+  const period = formatNoticePeriod(notice);
+  return {
+    subject: title,
+    paragraphs: [
+      mustTurnBack ? 'If you are already on the trail, turn back now.' : '',
+      period,
+      notice.body,
+      notice.advice && `What to do:\n${notice.advice}`,
+      reference,
+    ],
+    sms: { template: mustTurnBack ? 'turnBack' : 'notice', values: { title, period } },
+  };
+}
+
+/** The delivery document commits with its message, so a resumed distribution skips this booking. */
+async function enqueueDelivery(unit: UnitOfWork, notice: Notice, booking: Booking): Promise<void> {
+  const id = `${booking.id}.${notice.id}.${notice.revision}`;
+  if (await unit.find('noticeDeliveries', id)) return;
+  unit.set('noticeDeliveries', id, { id, noticeId: notice.id, revision: notice.revision, status: 'pending' });
+  const message = createNoticeMessage(notice, booking, unit.now);
+  enqueueTask(unit, 'sendMessage', { to: booking.leadContact, message, deliveryId: id });
+}
+
+export const distributeNoticeTask: TaskHandler<'distributeNotice'> = {
+  maxFailureCount: Infinity,
+  async run({ database }, { revisionId, scopes, audienceAt }) {
+    const notice = await database.get('noticeRevisions', revisionId);
+    for (const scope of scopes) {
+      for await (const bookings of listAudiencePages(database, scope, audienceAt)) {
+        await database.runAtomic((unit) => Promise.all(bookings.map((booking) => enqueueDelivery(unit, notice, booking))));
+      }
+    }
+  },
+};

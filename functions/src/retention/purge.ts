@@ -1,0 +1,71 @@
+import { type Booking, isPaid } from '@/core/models/booking';
+import type { IdDocument } from '@/core/models/idDocument';
+import { getFileExpiry, getHealthExpiry } from '@/core/models/retention';
+import { DAY_MS } from '@/core/models/time';
+import { updateBooking } from '../bookings/bookingStore';
+import type { ServerContext } from '../context';
+import { awaitAll, deleteMatches, processEach } from '../database/batchProcessing';
+import type { Database } from '../database/Database';
+import {
+  selectBookingPings,
+  selectBookingsToPurge,
+  selectBookingsWithIdDocument,
+  selectExpiredDocuments,
+  selectIdDocumentsToPurge,
+  selectPassengerWithIdDocument,
+} from '../database/queries';
+import type { UnitOfWork } from '../database/UnitOfWork';
+import { deleteIdFile } from '../idFiles/idFileStorage';
+
+function purgeDeclarations(unit: UnitOfWork, booking: Booking): Partial<Booking> {
+  if (!isPaid(booking)) {
+    for (const id of booking.declarationIds) unit.delete('declarations', id);
+    return { purgeAt: null, declarationIds: [], passengers: [], emergencyContact: null };
+  }
+  if (unit.now < getHealthExpiry(booking.startsAt)) return { purgeAt: getHealthExpiry(booking.startsAt) };
+
+  // The record of who accepted which waiver is kept.
+  for (const id of booking.declarationIds) {
+    unit.merge('declarations', id, { answers: {}, rescuerNote: '', erasedAt: unit.now });
+  }
+  return { purgeAt: null, notClearedPassengerIds: [], emergencyContact: null };
+}
+
+function purgeBooking(database: Database, bookingId: string): Promise<void> {
+  return database.runAtomic(async (unit) => {
+    const booking = await unit.get('bookings', bookingId);
+    if (booking.hasSos) {
+      updateBooking(unit, booking, { purgeAt: null });
+      return;
+    }
+    await deleteMatches(database, selectBookingPings(bookingId));
+    updateBooking(unit, booking, purgeDeclarations(unit, booking));
+    if (booking.status !== 'entered') unit.delete('roster', bookingId);
+  });
+}
+
+function purgeIdFile(database: Database, document: IdDocument): Promise<void> {
+  return database.runAtomic(async (unit) => {
+    const [bookings, savedPassengers] = await Promise.all([
+      unit.list(selectBookingsWithIdDocument(document.id)),
+      unit.list(selectPassengerWithIdDocument(document.userId, document.id)),
+    ]);
+    const retainUntil = Math.max(
+      savedPassengers.length > 0 ? unit.now + 7 * DAY_MS : 0,
+      ...bookings.map((booking) => getFileExpiry(booking.startsAt)),
+    );
+    if (bookings.some((booking) => booking.hasSos)) unit.merge('idDocuments', document.id, { purgeAt: null });
+    else if (retainUntil > unit.now) unit.merge('idDocuments', document.id, { purgeAt: retainUntil });
+    else deleteIdFile(unit, document);
+  });
+}
+
+export function purgeExpiredData({ database, clock }: ServerContext): Promise<void> {
+  const now = clock.getTime();
+  return awaitAll([
+    processEach(database, selectBookingsToPurge(now), (booking) => purgeBooking(database, booking.id)),
+    processEach(database, selectIdDocumentsToPurge(now), (document) => purgeIdFile(database, document)),
+    deleteMatches(database, selectExpiredDocuments('signInCodes', now)),
+    deleteMatches(database, selectExpiredDocuments('rateLimits', now)),
+  ]);
+}

@@ -1,0 +1,19 @@
+import type { OperationName, OperationOutput, ParsedInput } from '@/core/models/contract';
+import type { Role } from '@/core/models/user';
+import type { ServerContext } from '../context';
+
+export interface Caller {
+  /** Empty for a guest. */
+  userId: string;
+  /** Resolved against the stored role for staff operations only. Otherwise `trekker`. */
+  role: Role;
+  /** Set for staff operations only. */
+  contact: string;
+  ipAddress: string;
+}
+
+export type Handler<Name extends OperationName> = (
+  context: ServerContext,
+  input: ParsedInput<Name>,
+  caller: Caller,
+) => Promise<OperationOutput<Name>>;

@@ -1,0 +1,100 @@
+import { getRefundableAmount } from '@/core/models/bookingChanges';
+import { AppError } from '@/core/models/errors';
+import type { Notice } from '@/core/models/notice';
+import type { Slot } from '@/core/models/slot';
+import { addDays, countDates, formatShortDate, listDates, toEpochMs, toTrailDate } from '@/core/models/time';
+import { selectBookingsStarting, selectSlots } from '../database/queries';
+import type { UnitOfWork } from '../database/UnitOfWork';
+import { insertNotice, reviseNotice } from '../notices/noticeStore';
+import { recordAudit } from '../runtime/audit';
+import type { Handler } from '../runtime/handler';
+import { enqueueTask } from '../tasks/outbox';
+import { readSchedule, updateSchedule } from './scheduleStore';
+
+export function toStartRange(firstDate: string, lastDate: string): { from: number; until: number } {
+  return { from: toEpochMs(firstDate), until: toEpochMs(addDays(lastDate, 1)) };
+}
+
+/** Returns the notice fields that describe `closedDates`, or null if the list is empty. */
+function describeClosedDates(closedDates: string[]): Pick<Notice, 'title' | 'startsAt' | 'endsAt' | 'closedDates'> | null {
+  const firstDate = closedDates[0];
+  const lastDate = closedDates.at(-1);
+  if (!firstDate || !lastDate) return null;
+  const range = [...new Set([firstDate, lastDate])].map(formatShortDate).join(' to ');
+  const hasGaps = countDates(firstDate, lastDate) > closedDates.length;
+  const { from, until } = toStartRange(firstDate, lastDate);
+  return { title: `Trail closed${hasGaps ? ' on some dates' : ''}: ${range}`, startsAt: from, endsAt: until, closedDates };
+}
+
+async function setSlotStatus(unit: UnitOfWork, firstDate: string, lastDate: string, status: Slot['status']) {
+  for (const slot of await unit.list(selectSlots(firstDate, lastDate))) {
+    // Without a precondition, so that a closure is not delayed by concurrent holds on the slot.
+    unit.mergeUnconditionally('slots', slot.id, { status });
+  }
+}
+
+export const previewClosure: Handler<'previewClosure'> = async ({ database }, { firstDate, lastDate }) => {
+  const preview = { bookingCount: 0, passengerCount: 0, onTrailCount: 0, refundAmount: 0 };
+  for (const status of ['confirmed', 'entered'] as const) {
+    for await (const page of database.listPages(selectBookingsStarting(status, toStartRange(firstDate, lastDate)))) {
+      for (const booking of page) {
+        preview.bookingCount += 1;
+        preview.passengerCount += booking.count;
+        preview.onTrailCount += status === 'entered' ? booking.count : 0;
+        preview.refundAmount += getRefundableAmount(booking.payments);
+      }
+    }
+  }
+  return preview;
+};
+
+/** Stops sales and publishes the notice in one commit. The `processClosure` tasks then refund. */
+export const closeDates: Handler<'closeDates'> = (context, { requestId, firstDate, lastDate, reason }, caller) =>
+  context.database.runAtomic(async (unit) => {
+    const [schedule, existingNotice] = await Promise.all([readSchedule(unit), unit.find('notices', requestId)]);
+    if (existingNotice) return;
+    const today = toTrailDate(unit.now);
+    if (firstDate < today) throw new AppError('invalid_input', { field: 'firstDate', reason: 'That date has passed' });
+
+    const dates = listDates(firstDate, countDates(firstDate, lastDate)).filter((date) => !schedule.closuresByDate[date]);
+    const description = describeClosedDates(dates);
+    if (!description) throw new AppError('date_already_closed');
+
+    await setSlotStatus(unit, firstDate, lastDate, 'closed');
+    const closuresByDate = { ...schedule.closuresByDate };
+    for (const date of dates) {
+      closuresByDate[date] = { reason, noticeId: requestId, closedAt: unit.now, isProcessed: false };
+      enqueueTask(unit, 'processClosure', { date });
+    }
+    updateSchedule(unit, schedule, { closuresByDate });
+
+    const firstStep = dates.includes(today) ? 'If you are already on the trail, turn back now.' : 'Do not travel to the trail.';
+    insertNotice(context, unit, {
+      ...description,
+      id: requestId,
+      lastRequestId: requestId,
+      type: 'closure',
+      severity: 'critical',
+      body: reason,
+      advice: `${firstStep}\nEvery booking on a closed date is refunded in full. You need not ask for it.`,
+      sighting: null,
+    });
+    recordAudit(unit, caller, 'dates_closed', description.title);
+  });
+
+export const reopenDate: Handler<'reopenDate'> = (context, { date }, caller) =>
+  context.database.runAtomic(async (unit) => {
+    const schedule = await readSchedule(unit);
+    const { [date]: closure, ...closuresByDate } = schedule.closuresByDate;
+    if (!closure) return;
+    // Reopening earlier would leave some bookings cancelled and others valid.
+    if (!closure.isProcessed) throw new AppError('closure_in_progress');
+
+    await setSlotStatus(unit, date, date, 'open');
+    updateSchedule(unit, schedule, { closuresByDate });
+
+    const notice = await unit.get('notices', closure.noticeId);
+    const description = describeClosedDates(notice.closedDates.filter((closedDate) => closedDate !== date));
+    reviseNotice(context, unit, notice, description ?? { closedDates: [], endsAt: unit.now }, false);
+    recordAudit(unit, caller, 'date_reopened', formatShortDate(date));
+  });

@@ -1,0 +1,89 @@
+import { AppError } from '@/core/models/errors';
+import { assertSlotBookable, createSlot, MAX_SLOTS_PER_DATE, type Schedule, type Slot } from '@/core/models/slot';
+import { addDays, BOOKING_WINDOW_DAYS, formatDateTime, listBookingDates, toTrailDate } from '@/core/models/time';
+import { TREK_ID } from '@/core/models/trek';
+import type { ServerContext } from '../context';
+import { selectSlots } from '../database/queries';
+import type { UnitOfWork } from '../database/UnitOfWork';
+import { recordAudit } from '../runtime/audit';
+import type { Handler } from '../runtime/handler';
+import { readSchedule, updateSchedule } from './scheduleStore';
+
+async function assertTrekExists(unit: UnitOfWork): Promise<void> {
+  if (!(await unit.find('treks', TREK_ID))) throw new AppError('trek_missing');
+}
+
+function listWindowSlots(unit: UnitOfWork): Promise<Slot[]> {
+  const today = toTrailDate(unit.now);
+  return unit.list(selectSlots(today, addDays(today, BOOKING_WINDOW_DAYS - 1)));
+}
+
+function insertMissingSlots(unit: UnitOfWork, schedule: Schedule, existingSlots: readonly Slot[]): void {
+  const existingIds = new Set(existingSlots.map((slot) => slot.id));
+  for (const date of listBookingDates(unit.now)) {
+    for (const template of schedule.pattern) {
+      const slot = createSlot(date, template, schedule.closuresByDate[date] ? 'closed' : 'open');
+      if (!existingIds.has(slot.id) && slot.startsAt > unit.now) unit.set('slots', slot.id, slot);
+    }
+  }
+}
+
+/** Opens the dates that have entered the booking window, and drops the closures of past dates. */
+export function extendBookingWindow({ database }: ServerContext): Promise<void> {
+  return database.runAtomic(async (unit) => {
+    const schedule = await readSchedule(unit);
+    if (schedule.pattern.length === 0) return;
+    insertMissingSlots(unit, schedule, await listWindowSlots(unit));
+    const closures = Object.entries(schedule.closuresByDate).filter(
+      ([date, closure]) => date >= toTrailDate(unit.now) || !closure.isProcessed,
+    );
+    updateSchedule(unit, schedule, { closuresByDate: Object.fromEntries(closures) });
+  });
+}
+
+export const saveTrek: Handler<'saveTrek'> = ({ database }, trek, caller) =>
+  database.runAtomic((unit) => {
+    unit.set('treks', TREK_ID, trek);
+    recordAudit(unit, caller, 'trek_saved', trek.name);
+  });
+
+export const saveDailyPattern: Handler<'saveDailyPattern'> = ({ database }, { pattern }, caller) =>
+  database.runAtomic(async (unit) => {
+    const [schedule] = await Promise.all([readSchedule(unit), assertTrekExists(unit)]);
+    const slots = await listWindowSlots(unit);
+    for (const slot of slots.filter(({ isCustom, startsAt }) => !isCustom && startsAt > unit.now)) {
+      // A slot that left the pattern keeps its bookings and sells no more.
+      const patternQuota = pattern.find(({ startTime }) => startTime === slot.startTime)?.quota ?? 0;
+      const quota = Math.max(patternQuota, slot.booked + slot.held);
+      if (quota !== slot.quota) unit.merge('slots', slot.id, { quota });
+    }
+    insertMissingSlots(unit, { ...schedule, pattern }, slots);
+    updateSchedule(unit, schedule, { pattern });
+    recordAudit(unit, caller, 'pattern_saved', pattern.map(({ startTime, quota }) => `${startTime} × ${quota}`).join(', '));
+  });
+
+export const addSlot: Handler<'addSlot'> = ({ database }, { date, ...template }, caller) =>
+  database.runAtomic(async (unit) => {
+    const [schedule] = await Promise.all([readSchedule(unit), assertTrekExists(unit)]);
+    const slot = { ...createSlot(date, template, schedule.closuresByDate[date] ? 'closed' : 'open'), isCustom: true };
+    assertSlotBookable(slot, 0, unit.now);
+
+    const activeSlots = (await unit.list(selectSlots(date, date))).filter(({ quota }) => quota > 0);
+    const existing = activeSlots.find(({ id }) => id === slot.id);
+    if (existing?.isCustom && existing.quota === slot.quota) return;
+    if (existing) throw new AppError('slot_exists');
+    if (activeSlots.length >= MAX_SLOTS_PER_DATE) {
+      throw new AppError('invalid_input', { field: 'date', reason: `A date has at most ${MAX_SLOTS_PER_DATE} slots` });
+    }
+    unit.set('slots', slot.id, slot);
+    updateSchedule(unit, schedule);
+    recordAudit(unit, caller, 'slot_added', `${formatDateTime(slot.startsAt)}: ${slot.quota}`);
+  });
+
+export const setQuota: Handler<'setQuota'> = ({ database }, { slotId, quota }, caller) =>
+  database.runAtomic(async (unit) => {
+    const slot = await unit.get('slots', slotId);
+    if (quota < slot.booked + slot.held) throw new AppError('quota_below_usage', { count: slot.booked + slot.held });
+    unit.merge('slots', slotId, { quota, isCustom: true });
+    recordAudit(unit, caller, 'quota_set', `${formatDateTime(slot.startsAt)}: ${slot.quota} to ${quota}`);
+  });

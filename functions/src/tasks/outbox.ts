@@ -1,0 +1,37 @@
+import type { NoticeScope } from '@/core/models/notice';
+import type { AppNotification } from '@/core/models/notification';
+import type { ServerContext } from '../context';
+import type { UnitOfWork } from '../database/UnitOfWork';
+import type { Message } from '../messages/sendMessage';
+
+export interface TaskPayloads {
+  sendMessage: { to: string; message: Message; deliveryId: string | null };
+  sendPush: { topic: string; notification: AppNotification };
+  processRefund: { refundId: string };
+  /** The audience is every booking that one of `scopes` affected at the time `audienceAt`. */
+  distributeNotice: { revisionId: string; scopes: NoticeScope[]; audienceAt: number };
+  processClosure: { date: string };
+}
+export type TaskKind = keyof TaskPayloads;
+
+export interface Task<Kind extends TaskKind = TaskKind> {
+  id: string;
+  kind: Kind;
+  payload: TaskPayloads[Kind];
+  runAt: number;
+  failureCount: number;
+}
+
+export interface TaskHandler<Kind extends TaskKind> {
+  /** Must be idempotent. Returning `repeatAfterMs` reschedules the task without counting a failure. */
+  run(context: ServerContext, payload: TaskPayloads[Kind]): Promise<{ repeatAfterMs: number } | void>;
+  maxFailureCount: number;
+  /** Records the final outcome in the commit that deletes the task. */
+  recordOutcome?(unit: UnitOfWork, payload: TaskPayloads[Kind], isSuccess: boolean): Promise<void> | void;
+}
+
+/** Stores a side effect in the same commit as its cause. It then runs at least once. */
+export function enqueueTask<Kind extends TaskKind>(unit: UnitOfWork, kind: Kind, payload: TaskPayloads[Kind]): void {
+  const id = unit.createId();
+  unit.set('tasks', id, { id, kind, payload, runAt: 0, failureCount: 0 });
+}

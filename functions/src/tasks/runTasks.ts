@@ -1,0 +1,77 @@
+import createLimiter from 'p-limit';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/core/models/time';
+import type { ServerContext } from '../context';
+import { processEach } from '../database/batchProcessing';
+import { selectDueTasks } from '../database/queries';
+import { sendMessageTask, sendPushTask } from '../messages/messageTasks';
+import { distributeNoticeTask } from '../notices/distribution';
+import { processRefundTask } from '../payments/refundProcessing';
+import { ServiceError } from '../ports';
+import { logFailure } from '../runtime/logging';
+import { processClosureTask } from '../schedule/closureProcessing';
+import type { Task, TaskHandler, TaskKind } from './outbox';
+
+const LEASE_MS = 2 * MINUTE_MS;
+const MAX_CONCURRENT_TASKS = 10;
+
+const TASK_HANDLERS: { [Kind in TaskKind]: TaskHandler<Kind> } = {
+  sendMessage: sendMessageTask,
+  sendPush: sendPushTask,
+  processRefund: processRefundTask,
+  distributeNotice: distributeNoticeTask,
+  processClosure: processClosureTask,
+};
+
+function getBackoffMs(failureCount: number): number {
+  const jitterFactor = 0.75 + Math.random() / 4;
+  return Math.round(Math.min(15 * SECOND_MS * 2 ** failureCount, HOUR_MS) * jitterFactor);
+}
+
+/** Postpones a due task by LEASE_MS. If the worker crashes, the task becomes due again. */
+function acquireLease({ database }: ServerContext, taskId: string): Promise<Task | null> {
+  return database.runAtomic(async (unit) => {
+    const task = await unit.find('tasks', taskId);
+    if (!task || task.runAt > unit.now) return null;
+    unit.merge('tasks', taskId, { runAt: unit.now + LEASE_MS });
+    return task;
+  });
+}
+
+function rescheduleTask({ database }: ServerContext, taskId: string, delayMs: number, failureCount: number) {
+  return database.runAtomic(async (unit) => {
+    if (await unit.find('tasks', taskId)) unit.merge('tasks', taskId, { runAt: unit.now + delayMs, failureCount });
+  });
+}
+
+function finishTask<Kind extends TaskKind>({ database }: ServerContext, task: Task<Kind>, isSuccess: boolean) {
+  return database.runAtomic(async (unit) => {
+    await TASK_HANDLERS[task.kind].recordOutcome?.(unit, task.payload, isSuccess);
+    unit.delete('tasks', task.id);
+  });
+}
+
+async function executeTask<Kind extends TaskKind>(context: ServerContext, task: Task<Kind>): Promise<void> {
+  const handler = TASK_HANDLERS[task.kind];
+  try {
+    const result = await handler.run(context, task.payload);
+    await (result ? rescheduleTask(context, task.id, result.repeatAfterMs, 0) : finishTask(context, task, true));
+  } catch (error) {
+    const failureCount = task.failureCount + 1;
+    logFailure('task_failed', error, { taskId: task.id, kind: task.kind, failureCount });
+    const isPermanent = error instanceof ServiceError && error.isPermanent;
+    if (isPermanent || failureCount >= handler.maxFailureCount) await finishTask(context, task, false);
+    else await rescheduleTask(context, task.id, getBackoffMs(failureCount), failureCount);
+  }
+}
+
+export async function runTask(context: ServerContext, taskId: string): Promise<void> {
+  const task = await acquireLease(context, taskId);
+  if (task) await executeTask(context, task);
+}
+
+export function runDueTasks(context: ServerContext): Promise<void> {
+  const limitConcurrency = createLimiter(MAX_CONCURRENT_TASKS);
+  return processEach(context.database, selectDueTasks(context.clock.getTime()), (task) =>
+    limitConcurrency(() => runTask(context, task.id)),
+  );
+}

@@ -1,0 +1,39 @@
+import { formatBookingId } from '@/core/models/bookingId';
+import { createStaffNotification, getRoleTopic } from '@/core/models/notification';
+import { isOverdue, OVERDUE_AFTER_MS } from '@/core/models/roster';
+import { formatPeople } from '@/core/models/text';
+import { formatDateTime } from '@/core/models/time';
+import { updateBooking } from '../bookings/bookingStore';
+import type { ServerContext } from '../context';
+import { processEach } from '../database/batchProcessing';
+import { selectNewlyOverdueBookings } from '../database/queries';
+import { enqueuePush, notifyControlRoom } from '../messages/messageTasks';
+
+export function flagOverdueBookings(context: ServerContext): Promise<void> {
+  const { database, clock } = context;
+  return processEach(database, selectNewlyOverdueBookings(clock.getTime() - OVERDUE_AFTER_MS), ({ id }) =>
+    database.runAtomic(async (unit) => {
+      const booking = await unit.get('bookings', id);
+      if (booking.overdueAt !== null || booking.enteredAt === null || !isOverdue(booking, unit.now)) return;
+      updateBooking(unit, booking, { overdueAt: unit.now });
+
+      const notification = createStaffNotification({ kind: 'overdue', id }, { bookingId: id, count: booking.count }, unit.now);
+      for (const role of ['gate', 'admin']) enqueuePush(context, unit, getRoleTopic(role), notification);
+
+      const values = {
+        bookingId: formatBookingId(id),
+        people: formatPeople(booking.count),
+        enteredAt: formatDateTime(booking.enteredAt),
+        contact: booking.leadContact,
+      };
+      notifyControlRoom(context, unit, {
+        subject: `Overdue group: booking ${values.bookingId}`,
+        paragraphs: [
+          `${values.people} entered on ${values.enteredAt} IST, and no exit has been recorded.`,
+          `Lead: ${booking.leadName}, ${values.contact}`,
+        ],
+        sms: { template: 'overdue', values },
+      });
+    }),
+  );
+}
