@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import type { Booking } from '@/core/models/booking';
+import type { OperationInput, OperationName, OperationOutput } from '@/core/models/contract';
+import type { Passenger } from '@/core/models/passenger';
+import type { Role } from '@/core/models/user';
+import { findOrCreateUser } from '../../functions/src/accounts/users';
+import type { ServerContext } from '../../functions/src/context';
+import { runOperation } from '../../functions/src/runtime/runOperation';
+import type { FakeProcessor } from '../fakes/FakeProcessor';
+import { createOrderInput, createParty } from './party';
+
+export interface Backend {
+  context: ServerContext;
+  fakes: { processor: FakeProcessor };
+}
+
+/** A signed-in account that calls the real handlers in-process. */
+export class Actor {
+  constructor(
+    private readonly backend: Backend,
+    readonly userId: string,
+    readonly contact: string,
+    readonly role: Role,
+  ) {}
+
+  call<Name extends OperationName>(name: Name, input: OperationInput<Name>): Promise<OperationOutput<Name>> {
+    const token = this.userId ? { uid: this.userId, role: this.role } : null;
+    return runOperation(this.backend.context, name, input, { token, ipAddress: '127.0.0.1' });
+  }
+
+  createHold(slotId: string, count = 1): Promise<Booking> {
+    return this.call('createHold', { requestId: randomUUID(), slotId, count });
+  }
+
+  async createOrder(slotId: string, passengers: Passenger[] = createParty(1)) {
+    const { id: bookingId } = await this.createHold(slotId, passengers.length);
+    const { orderId } = await this.call('createOrder', createOrderInput(bookingId, passengers));
+    return { bookingId, orderId };
+  }
+
+  payOrder(orderId: string) {
+    return this.call('verifyPayment', {
+      orderId,
+      receipt: this.backend.fakes.processor.createPayment(orderId),
+    });
+  }
+
+  async bookSlot(slotId: string, passengers?: Passenger[]): Promise<Booking> {
+    const { orderId } = await this.createOrder(slotId, passengers);
+    return (await this.payOrder(orderId)).booking;
+  }
+}
+
+export async function createActor(backend: Backend, contact: string): Promise<Actor> {
+  const user = await backend.context.database.runAtomic((unit) => findOrCreateUser(unit, contact));
+  return new Actor(backend, user.id, contact, user.role);
+}

@@ -1,0 +1,44 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { openSync, readFileSync } from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const START_TIMEOUT_MS = 180_000;
+
+interface ProcessOptions {
+  environment: Record<string, string>;
+  logFile: string;
+  readyPattern: RegExp;
+}
+
+/** Starts a long-running program in its own process group and waits for `readyPattern` in its output. */
+export async function startProcess(command: string, commandArguments: string[], options: ProcessOptions) {
+  const logDescriptor = openSync(options.logFile, 'w');
+  const child = spawn(command, commandArguments, {
+    env: { ...process.env, ...options.environment },
+    stdio: ['ignore', logDescriptor, logDescriptor],
+    detached: true,
+  });
+  const exited = once(child, 'exit');
+  const isRunning = () => child.exitCode === null && child.signalCode === null;
+  const readLog = () => readFileSync(options.logFile, 'utf8');
+
+  // Only the leader is signalled: the Firebase CLI must export data before its children stop.
+  const interruptProcess = () => child.kill('SIGINT');
+  process.once('exit', interruptProcess);
+  const stop = async () => {
+    process.off('exit', interruptProcess);
+    interruptProcess();
+    await exited;
+  };
+
+  const deadline = Date.now() + START_TIMEOUT_MS;
+  while (!options.readyPattern.test(readLog())) {
+    if (!isRunning() || Date.now() > deadline) {
+      await stop();
+      throw new Error(`${command} did not start:\n${readLog()}`);
+    }
+    await sleep(200);
+  }
+  return { stop, readLog };
+}

@@ -1,0 +1,17 @@
+import type { App } from 'firebase-admin/app';
+import { createContext, type ServerContext } from '../../functions/src/context';
+import type { Clock } from '../../functions/src/ports';
+import { createSettingReader } from '../../functions/src/settings';
+import { getPorts } from '../constants';
+import { createHttpPushChannel } from '../fakes/httpPushChannel';
+import { createDevSettings } from '../settings';
+
+export function createDevContext(app: App, basePort: number, clock: Clock): ServerContext {
+  const ports = getPorts(basePort);
+  return createContext({
+    app,
+    clock,
+    getSetting: createSettingReader(createDevSettings(ports)),
+    push: createHttpPushChannel(`http://127.0.0.1:${ports.fakes}/push`),
+  });
+}
