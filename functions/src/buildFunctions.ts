@@ -27,13 +27,17 @@ export function buildFunctions(context: ServerContext, secrets: string[]) {
     idFiles: onRequest({ ...options, cors: true, concurrency: 10 }, (request, response) =>
       handleIdFileRequest(context, request, response),
     ),
-    paymentWebhook: onRequest(options, (request, response) => handleWebhookRequest(context, request, response)),
+    paymentWebhook: onRequest(options, (request, response) =>
+      handleWebhookRequest(context, request, response),
+    ),
     // The limits cap concurrent connections to the mail server and the SMS gateway at 30.
     onTaskCreated: onDocumentCreated(
       { ...backgroundOptions, document: 'tasks/{taskId}', concurrency: 10, maxInstances: 3 },
       (event) => runTask(context, event.params.taskId),
     ),
     minuteJobs: onSchedule({ ...jobOptions, schedule: '* * * * *' }, () => runMinuteJobs(context)),
-    dailyJobs: onSchedule({ ...jobOptions, schedule: '0 0 * * *', retryCount: 3 }, () => runDailyJobs(context)),
+    dailyJobs: onSchedule({ ...jobOptions, schedule: '0 0 * * *', retryCount: 3 }, () =>
+      runDailyJobs(context),
+    ),
   };
 }

@@ -10,5 +10,14 @@ const context = createContext({
   push: null,
 });
 
-export const { api, requestCode, verifyCode, raiseSos, idFiles, paymentWebhook, onTaskCreated, minuteJobs, dailyJobs } =
-  buildFunctions(context, SECRET_NAMES);
+export const {
+  api,
+  requestCode,
+  verifyCode,
+  raiseSos,
+  idFiles,
+  paymentWebhook,
+  onTaskCreated,
+  minuteJobs,
+  dailyJobs,
+} = buildFunctions(context, SECRET_NAMES);

@@ -25,7 +25,14 @@ function runJobs(context: ServerContext, jobs: Record<string, Job>): Promise<voi
 }
 
 export function runMinuteJobs(context: ServerContext): Promise<void> {
-  return runJobs(context, { expireHolds, reconcileOrders, sendDueReminders, flagOverdueBookings, repeatSosAlerts, runDueTasks });
+  return runJobs(context, {
+    expireHolds,
+    reconcileOrders,
+    sendDueReminders,
+    flagOverdueBookings,
+    repeatSosAlerts,
+    runDueTasks,
+  });
 }
 
 export function runDailyJobs(context: ServerContext): Promise<void> {

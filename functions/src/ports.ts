@@ -62,7 +62,11 @@ export interface PaymentProcessor {
 }
 
 export interface WeatherSource {
-  fetchWeather(location: { lat: number; lon: number; altitudeM: number }): Promise<Omit<Weather, 'fetchedAt'>>;
+  fetchWeather(location: {
+    lat: number;
+    lon: number;
+    altitudeM: number;
+  }): Promise<Omit<Weather, 'fetchedAt'>>;
 }
 
 /** A failure of an external service. `message` is safe to log: it has no recipient, URL or secret. */

@@ -34,7 +34,9 @@ const SETTING_SCHEMAS = {
 };
 
 export type SettingName = keyof typeof SETTING_SCHEMAS;
-export type SettingReader = <Name extends SettingName>(name: Name) => z.output<(typeof SETTING_SCHEMAS)[Name]>;
+export type SettingReader = <Name extends SettingName>(
+  name: Name,
+) => z.output<(typeof SETTING_SCHEMAS)[Name]>;
 
 export const SECRET_NAMES: SettingName[] = [
   'TICKET_SIGNING_KEY',

@@ -40,7 +40,9 @@ async function readSignInState(unit: UnitOfWork, contact: string): Promise<SignI
 
 function assertRequestAllowed({ codes, attemptCount, requestTimes }: SignInState, now: number): void {
   if (attemptCount >= MAX_ATTEMPT_COUNT) {
-    throw new AppError('rate_limited', { retryAfterMs: Math.max(...codes.map((code) => code.expiresAt)) - now });
+    throw new AppError('rate_limited', {
+      retryAfterMs: Math.max(...codes.map((code) => code.expiresAt)) - now,
+    });
   }
   if (requestTimes.length >= MAX_REQUESTS_PER_HOUR) {
     throw new AppError('rate_limited', { retryAfterMs: Math.min(...requestTimes) + HOUR_MS - now });
@@ -52,7 +54,10 @@ async function deliverCode(context: ServerContext, contact: string, code: string
   try {
     await sendMessage(context, contact, {
       subject: 'Your Shola Pass code',
-      paragraphs: [`Your code is ${code}.`, 'It lasts 10 minutes. If you did not ask for it, ignore this message.'],
+      paragraphs: [
+        `Your code is ${code}.`,
+        'It lasts 10 minutes. If you did not ask for it, ignore this message.',
+      ],
       sms: { template: 'signInCode', values: { code } },
     });
   } catch (error) {
@@ -86,7 +91,10 @@ export const requestCode: Handler<'requestCode'> = async (context, { contact }, 
     }
     unit.set('signInCodes', state.id, {
       ...state,
-      codes: [...state.codes, { hash: hashSecret(context, contact, code), expiresAt: unit.now + CODE_LIFETIME_MS }],
+      codes: [
+        ...state.codes,
+        { hash: hashSecret(context, contact, code), expiresAt: unit.now + CODE_LIFETIME_MS },
+      ],
       requestTimes: [...state.requestTimes, unit.now],
     });
     return { resendAt: unit.now + RESEND_DELAY_MS, isIssued: true };

@@ -10,7 +10,11 @@ export interface HttpResponse {
   body: string;
 }
 
-export async function sendRequest(service: Service, url: URL | string, init?: RequestInit): Promise<HttpResponse> {
+export async function sendRequest(
+  service: Service,
+  url: URL | string,
+  init?: RequestInit,
+): Promise<HttpResponse> {
   try {
     const response = await fetch(url, { ...init, signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) });
     return { status: response.status, body: await response.text() };
@@ -20,8 +24,13 @@ export async function sendRequest(service: Service, url: URL | string, init?: Re
   }
 }
 
-export function parseJsonResponse<Output>(service: Service, response: HttpResponse, schema: z.ZodType<Output>): Output {
-  if (response.status !== 200) throw new ServiceError(service, `expected HTTP 200, received ${response.status}`);
+export function parseJsonResponse<Output>(
+  service: Service,
+  response: HttpResponse,
+  schema: z.ZodType<Output>,
+): Output {
+  if (response.status !== 200)
+    throw new ServiceError(service, `expected HTTP 200, received ${response.status}`);
   try {
     return schema.parse(JSON.parse(response.body));
   } catch {

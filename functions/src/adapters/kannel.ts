@@ -17,10 +17,12 @@ export function createKannelSender(gatewayUrl: string, getSetting: SettingReader
         charset: 'UTF-8',
         coding: /^\p{ASCII}*$/u.test(text) ? GSM_CODING : UCS2_CODING,
       });
-      if (Object.keys(metadata).length > 0) parameters.set('meta-data', `?smpp?${new URLSearchParams(metadata)}`);
+      if (Object.keys(metadata).length > 0)
+        parameters.set('meta-data', `?smpp?${new URLSearchParams(metadata)}`);
 
       const { status } = await sendRequest('sms', `${gatewayUrl}/cgi-bin/sendsms?${parameters}`);
-      if (status !== 202) throw new ServiceError('sms', `expected HTTP 202, received ${status}`, status === 403);
+      if (status !== 202)
+        throw new ServiceError('sms', `expected HTTP 202, received ${status}`, status === 403);
     },
   };
 }

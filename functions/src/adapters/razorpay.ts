@@ -77,7 +77,10 @@ export function createRazorpayProcessor(getSetting: SettingReader): PaymentProce
     },
 
     isReceiptAuthentic(orderId, paymentId, signature) {
-      return isEqualInConstantTime(signature, computeHmac(getSetting('RAZORPAY_KEY_SECRET'), `${orderId}|${paymentId}`));
+      return isEqualInConstantTime(
+        signature,
+        computeHmac(getSetting('RAZORPAY_KEY_SECRET'), `${orderId}|${paymentId}`),
+      );
     },
 
     parseWebhook(body, signature) {

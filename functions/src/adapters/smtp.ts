@@ -23,7 +23,11 @@ export function createSmtpSender(getSetting: SettingReader): MailSender {
       } catch (error) {
         const { code, responseCode = 0 } = error as SmtpError;
         const isRecipientRejected = code === 'EENVELOPE' && responseCode >= 500;
-        throw new ServiceError('mail', `send failed with code=${code} status=${responseCode}`, isRecipientRejected);
+        throw new ServiceError(
+          'mail',
+          `send failed with code=${code} status=${responseCode}`,
+          isRecipientRejected,
+        );
       }
     },
   };

@@ -18,7 +18,14 @@ export async function getOwnBooking(reader: Reader, bookingId: string, userId: s
 function saveHold(unit: UnitOfWork, previous: Booking | null, booking: Booking): void {
   const { userId, slotId, count } = booking;
   if (booking.status === 'pending_payment') {
-    unit.set('holds', userId, { id: userId, userId, slotId, count, bookingId: booking.id, expiresAt: booking.holdExpiresAt });
+    unit.set('holds', userId, {
+      id: userId,
+      userId,
+      slotId,
+      count,
+      bookingId: booking.id,
+      expiresAt: booking.holdExpiresAt,
+    });
   } else if (previous?.status === 'pending_payment') {
     unit.delete('holds', userId);
   }

@@ -28,7 +28,10 @@ function applyRefund(
   notifyUser(context, unit, booking.userId, notification);
 
   // A group that has entered keeps its status, so that the gate still waits for its exit.
-  const cancellation = booking.status === 'confirmed' && { status: 'cancelled' as const, cancelledAt: unit.now };
+  const cancellation = booking.status === 'confirmed' && {
+    status: 'cancelled' as const,
+    cancelledAt: unit.now,
+  };
   return updateBooking(unit, booking, {
     ...cancellation,
     closureNoticeId,
@@ -37,7 +40,12 @@ function applyRefund(
   });
 }
 
-export function refundForClosure(context: ServerContext, unit: UnitOfWork, booking: Booking, noticeId: string) {
+export function refundForClosure(
+  context: ServerContext,
+  unit: UnitOfWork,
+  booking: Booking,
+  noticeId: string,
+) {
   return applyRefund(context, unit, booking, getRefundableAmount(booking.payments), noticeId);
 }
 
@@ -50,7 +58,8 @@ export const cancelBooking: Handler<'cancelBooking'> = async (context, input, ca
       ]);
       if (booking.status === 'cancelled') return booking;
       const closure = schedule.closuresByDate[booking.date];
-      if (closure && booking.status === 'confirmed') return refundForClosure(context, unit, booking, closure.noticeId);
+      if (closure && booking.status === 'confirmed')
+        return refundForClosure(context, unit, booking, closure.noticeId);
 
       const restriction = findCancelRestriction(booking, unit.now);
       if (restriction) throw new AppError('change_not_allowed', { reason: restriction });

@@ -20,7 +20,11 @@ export function expireHolds({ database, clock }: ServerContext): Promise<void> {
 }
 
 /** Frees the expired holds of `slot` if it lacks room for `count`. Returns the slot's current state. */
-export async function reclaimCapacity({ database, clock }: ServerContext, slot: Slot, count: number): Promise<Slot> {
+export async function reclaimCapacity(
+  { database, clock }: ServerContext,
+  slot: Slot,
+  count: number,
+): Promise<Slot> {
   const now = clock.getTime();
   if (getRemainingCount(slot) >= count || (slot.minHoldExpiresAt ?? Infinity) > now) return slot;
   await expireMatchingHolds(database, selectExpiredSlotHolds(slot.id, now));

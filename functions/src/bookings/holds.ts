@@ -11,7 +11,8 @@ import { reclaimCapacity } from './holdExpiry';
 
 export function assertHoldActive(booking: Booking, now: number): void {
   if (isPaid(booking)) throw new AppError('already_paid');
-  if (booking.status !== 'pending_payment' || booking.holdExpiresAt <= now) throw new AppError('hold_expired');
+  if (booking.status !== 'pending_payment' || booking.holdExpiresAt <= now)
+    throw new AppError('hold_expired');
 }
 
 function discardBooking(unit: UnitOfWork, booking: Booking): Booking {
@@ -43,7 +44,11 @@ export const createHold: Handler<'createHold'> = (context, { requestId, slotId, 
   });
 };
 
-export const updateHold: Handler<'updateHold'> = (context, { bookingId, count, outdatedOrderId }, { userId }) =>
+export const updateHold: Handler<'updateHold'> = (
+  context,
+  { bookingId, count, outdatedOrderId },
+  { userId },
+) =>
   context.database.runAtomic(async (unit) => {
     const booking = await getOwnBooking(unit, bookingId, userId);
     assertHoldActive(booking, unit.now);

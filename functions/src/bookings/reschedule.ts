@@ -35,7 +35,10 @@ export const rescheduleBooking: Handler<'rescheduleBooking'> = (context, input, 
     assertSlotBookable(await reclaimCapacity(context, slot, booking.count), booking.count, unit.now);
 
     if (amountDue === 0) {
-      return { booking: issueTicket(context, unit, booking, getRescheduleChanges(booking, slot)), order: null };
+      return {
+        booking: issueTicket(context, unit, booking, getRescheduleChanges(booking, slot)),
+        order: null,
+      };
     }
 
     const openOrder = await findOpenOrder(unit, booking);
@@ -43,7 +46,9 @@ export const rescheduleBooking: Handler<'rescheduleBooking'> = (context, input, 
       openOrder?.reschedule?.slotId === slot.id &&
       openOrder.amount === amountDue &&
       unit.now < openOrder.createdAt + HOLD_DURATION_MS;
-    const order = isReusable ? openOrder : await insertOrder(context, unit, booking, amountDue, { slotId: slot.id, fare });
+    const order = isReusable
+      ? openOrder
+      : await insertOrder(context, unit, booking, amountDue, { slotId: slot.id, fare });
     return {
       booking: updateBooking(unit, booking, { openOrderId: order.id }),
       order: toPaymentOrder(context, order, booking, trek),

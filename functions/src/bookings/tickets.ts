@@ -46,7 +46,12 @@ function createTicketMessage(booking: Booking, title: string): Message {
 }
 
 /** Applies `changes`, signs the ticket for the resulting slot, and sends it to the lead booker. */
-export function issueTicket(context: ServerContext, unit: UnitOfWork, booking: Booking, changes: Partial<Booking>) {
+export function issueTicket(
+  context: ServerContext,
+  unit: UnitOfWork,
+  booking: Booking,
+  changes: Partial<Booking>,
+) {
   const { id: bookingId, date, slotId, count } = { ...booking, ...changes };
   const ticket = updateBooking(unit, booking, {
     ...changes,

@@ -90,7 +90,10 @@ export class CapacityLedger {
 
     for (const slot of slots) slotUnit.set('slots', slot.id, slot);
     try {
-      await commitWrites(this.source.firestore, [...slotUnit.writes, ...accepted.flatMap(({ unit }) => unit.writes)]);
+      await commitWrites(this.source.firestore, [
+        ...slotUnit.writes,
+        ...accepted.flatMap(({ unit }) => unit.writes),
+      ]);
     } catch (error) {
       if (error instanceof WriteConflictError && accepted.length > 1) return this.rejectStaleUnits(accepted);
       throw error;

@@ -23,7 +23,10 @@ export function createSnapshotSource(firestore: Firestore): SnapshotSource {
 export class Reader {
   constructor(protected readonly source: SnapshotSource) {}
 
-  async find<Name extends CollectionName>(collection: Name, id: string): Promise<ServerCollections[Name] | null> {
+  async find<Name extends CollectionName>(
+    collection: Name,
+    id: string,
+  ): Promise<ServerCollections[Name] | null> {
     const snapshot = await this.source.loader.load(`${collection}/${id}`);
     return (this.readSnapshot(snapshot) ?? null) as ServerCollections[Name] | null;
   }
@@ -41,18 +44,23 @@ export class Reader {
   }
 
   /** Iterates over every match of `spec` in pages of `spec.limit` documents. */
-  async *listPages<Name extends CollectionName>(spec: ServerQuery<Name>): AsyncGenerator<ServerCollections[Name][]> {
+  async *listPages<Name extends CollectionName>(
+    spec: ServerQuery<Name>,
+  ): AsyncGenerator<ServerCollections[Name][]> {
     let query = this.buildQuery(spec);
     for (;;) {
       const { docs } = await query.get();
-      if (docs.length > 0) yield docs.map((snapshot) => this.readSnapshot(snapshot) as ServerCollections[Name]);
+      if (docs.length > 0)
+        yield docs.map((snapshot) => this.readSnapshot(snapshot) as ServerCollections[Name]);
       if (docs.length !== spec.limit) return;
       query = this.buildQuery(spec).startAfter(docs.at(-1));
     }
   }
 
   async count<Name extends CollectionName>(spec: ServerQuery<Name>): Promise<number> {
-    const snapshot = await this.buildQuery({ ...spec, limit: undefined }).count().get();
+    const snapshot = await this.buildQuery({ ...spec, limit: undefined })
+      .count()
+      .get();
     return snapshot.data().count;
   }
 

@@ -41,7 +41,11 @@ export class UnitOfWork extends Reader {
   }
 
   /** Merges `fields` even if the document has changed since it was read. */
-  mergeUnconditionally<Name extends CollectionName>(collection: Name, id: string, fields: Partial<ServerCollections[Name]>): void {
+  mergeUnconditionally<Name extends CollectionName>(
+    collection: Name,
+    id: string,
+    fields: Partial<ServerCollections[Name]>,
+  ): void {
     this.versionsByPath.delete(`${collection}/${id}`);
     this.addWrite(collection, id, 'merge', fields);
   }
@@ -59,7 +63,12 @@ export class UnitOfWork extends Reader {
   }
 
   /** A later write to the same document replaces the earlier one. */
-  private addWrite(collection: CollectionName, id: string, kind: PendingWrite['kind'], data: DocumentData): void {
+  private addWrite(
+    collection: CollectionName,
+    id: string,
+    kind: PendingWrite['kind'],
+    data: DocumentData,
+  ): void {
     const reference = this.source.firestore.collection(collection).doc(id);
     const readVersion = this.versionsByPath.get(reference.path);
     this.writesByPath.set(reference.path, { reference, kind, data, readVersion });

@@ -24,7 +24,10 @@ type IdentifiedCollection = {
   [Name in CollectionName]: ServerCollections[Name] extends { id: string } ? Name : never;
 }[CollectionName];
 
-export async function deleteMatches<Name extends IdentifiedCollection>(database: Database, spec: ServerQuery<Name>) {
+export async function deleteMatches<Name extends IdentifiedCollection>(
+  database: Database,
+  spec: ServerQuery<Name>,
+) {
   for await (const page of database.listPages(spec)) {
     await database.runAtomic((unit) => {
       for (const { id } of page) unit.delete(spec.collection, id);

@@ -61,4 +61,7 @@ export interface ServerCollections extends AppCollections {
 }
 
 export type CollectionName = keyof ServerCollections;
-export type ServerQuery<Name extends CollectionName> = QuerySpec<Name, keyof ServerCollections[Name] & string>;
+export type ServerQuery<Name extends CollectionName> = QuerySpec<
+  Name,
+  keyof ServerCollections[Name] & string
+>;

@@ -5,19 +5,43 @@ import type { NoticeDelivery, ServerQuery } from './collections';
 const PAGE_SIZE = 100;
 
 export function selectExpiredHolds(now: number): ServerQuery<'holds'> {
-  return { collection: 'holds', filters: [['expiresAt', '<=', now]], orderBy: ['expiresAt', 'asc'], limit: PAGE_SIZE };
+  return {
+    collection: 'holds',
+    filters: [['expiresAt', '<=', now]],
+    orderBy: ['expiresAt', 'asc'],
+    limit: PAGE_SIZE,
+  };
 }
 
 export function selectExpiredSlotHolds(slotId: string, now: number): ServerQuery<'holds'> {
-  return { ...selectExpiredHolds(now), filters: [['slotId', '==', slotId], ['expiresAt', '<=', now]] };
+  return {
+    ...selectExpiredHolds(now),
+    filters: [
+      ['slotId', '==', slotId],
+      ['expiresAt', '<=', now],
+    ],
+  };
 }
 
 export function selectNewerBooking(userId: string, createdAt: number): ServerQuery<'bookings'> {
-  return { collection: 'bookings', filters: [['userId', '==', userId], ['createdAt', '>', createdAt]], limit: 1 };
+  return {
+    collection: 'bookings',
+    filters: [
+      ['userId', '==', userId],
+      ['createdAt', '>', createdAt],
+    ],
+    limit: 1,
+  };
 }
 
 export function selectUserBookings(userId: string, statuses: BookingStatus[]): ServerQuery<'bookings'> {
-  return { collection: 'bookings', filters: [['userId', '==', userId], ['status', 'in', statuses]] };
+  return {
+    collection: 'bookings',
+    filters: [
+      ['userId', '==', userId],
+      ['status', 'in', statuses],
+    ],
+  };
 }
 
 export function selectBookingsStarting(
@@ -26,7 +50,11 @@ export function selectBookingsStarting(
 ): ServerQuery<'bookings'> {
   return {
     collection: 'bookings',
-    filters: [['status', '==', status], ['startsAt', '>=', range.from], ['startsAt', '<', range.until]],
+    filters: [
+      ['status', '==', status],
+      ['startsAt', '>=', range.from],
+      ['startsAt', '<', range.until],
+    ],
     orderBy: ['startsAt', 'asc'],
     limit: PAGE_SIZE,
   };
@@ -43,7 +71,11 @@ export function selectBookingsClosedBy(noticeId: string): ServerQuery<'bookings'
 export function selectNewlyOverdueBookings(enteredBefore: number): ServerQuery<'bookings'> {
   return {
     collection: 'bookings',
-    filters: [['status', '==', 'entered'], ['overdueAt', '==', null], ['enteredAt', '<=', enteredBefore]],
+    filters: [
+      ['status', '==', 'entered'],
+      ['overdueAt', '==', null],
+      ['enteredAt', '<=', enteredBefore],
+    ],
     orderBy: ['enteredAt', 'asc'],
     limit: PAGE_SIZE,
   };
@@ -54,7 +86,14 @@ export function selectBookingsWithIdDocument(documentId: string): ServerQuery<'b
 }
 
 export function selectPassengerWithIdDocument(userId: string, documentId: string): ServerQuery<'passengers'> {
-  return { collection: 'passengers', filters: [['userId', '==', userId], ['idDocumentId', '==', documentId]], limit: 1 };
+  return {
+    collection: 'passengers',
+    filters: [
+      ['userId', '==', userId],
+      ['idDocumentId', '==', documentId],
+    ],
+    limit: 1,
+  };
 }
 
 function selectDue<Name extends string, Field extends string>(collection: Name, field: Field, now: number) {
@@ -94,18 +133,31 @@ export function selectSosEventsToRepeat(now: number): ServerQuery<'sosEvents'> {
 
 export type ExpiringCollection = 'signInCodes' | 'rateLimits';
 
-export function selectExpiredDocuments(collection: ExpiringCollection, now: number): ServerQuery<ExpiringCollection> {
+export function selectExpiredDocuments(
+  collection: ExpiringCollection,
+  now: number,
+): ServerQuery<ExpiringCollection> {
   return selectDue(collection, 'expiresAt', now);
 }
 
 export type OwnedCollection = 'passengers' | 'vehicles' | 'alerts' | 'acknowledgements' | 'idDocuments';
 
-export function selectOwnedDocuments<Name extends OwnedCollection>(collection: Name, userId: string): ServerQuery<Name> {
+export function selectOwnedDocuments<Name extends OwnedCollection>(
+  collection: Name,
+  userId: string,
+): ServerQuery<Name> {
   return { collection, filters: [['userId', '==', userId]], limit: PAGE_SIZE };
 }
 
 export function selectUnfinishedRefund(userId: string): ServerQuery<'refunds'> {
-  return { collection: 'refunds', filters: [['userId', '==', userId], ['status', 'in', ['pending', 'failed']]], limit: 1 };
+  return {
+    collection: 'refunds',
+    filters: [
+      ['userId', '==', userId],
+      ['status', 'in', ['pending', 'failed']],
+    ],
+    limit: 1,
+  };
 }
 
 export function selectAdministrators(): ServerQuery<'users'> {
@@ -117,7 +169,13 @@ export function selectBookingPings(bookingId: string): ServerQuery<'pings'> {
 }
 
 export function selectAcknowledgements(noticeId: string, revision: number): ServerQuery<'acknowledgements'> {
-  return { collection: 'acknowledgements', filters: [['noticeId', '==', noticeId], ['revision', '==', revision]] };
+  return {
+    collection: 'acknowledgements',
+    filters: [
+      ['noticeId', '==', noticeId],
+      ['revision', '==', revision],
+    ],
+  };
 }
 
 export function selectDeliveries(
@@ -127,7 +185,11 @@ export function selectDeliveries(
 ): ServerQuery<'noticeDeliveries'> {
   return {
     collection: 'noticeDeliveries',
-    filters: [['noticeId', '==', noticeId], ['revision', '==', revision], ['status', '==', status]],
+    filters: [
+      ['noticeId', '==', noticeId],
+      ['revision', '==', revision],
+      ['status', '==', status],
+    ],
   };
 }
 

@@ -7,7 +7,13 @@ import type { Handler } from '../runtime/handler';
 import { INITIAL_FORM } from './initialForm';
 
 function hashForm({ waiverKeyPoints, waiverText, questions }: FormContent): string {
-  const questionRows = questions.map(({ id, text, reason, advice, isBlocking }) => [id, text, reason, advice, isBlocking]);
+  const questionRows = questions.map(({ id, text, reason, advice, isBlocking }) => [
+    id,
+    text,
+    reason,
+    advice,
+    isBlocking,
+  ]);
   return computeSha256(JSON.stringify([waiverKeyPoints, waiverText, questionRows]));
 }
 

@@ -28,13 +28,15 @@ export const INITIAL_FORM: FormContent = {
       id: 'recentSurgery',
       text: 'Surgery in the last six months?',
       reason: 'Steep ground and a fall can undo healing, even when you feel well.',
-      advice: 'The body needs longer to heal before a climb like this. We hope to see you once six months have passed.',
+      advice:
+        'The body needs longer to heal before a climb like this. We hope to see you once six months have passed.',
       isBlocking: true,
     },
     {
       id: 'pregnancy',
       text: 'Pregnant?',
-      reason: 'Falls and altitude are a risk in pregnancy, and there is no medical care on the trail. We ask everyone.',
+      reason:
+        'Falls and altitude are a risk in pregnancy, and there is no medical care on the trail. We ask everyone.',
       advice: 'The trail is too steep and too far from medical care to be safe in pregnancy.',
       isBlocking: true,
     },
@@ -56,7 +58,8 @@ export const INITIAL_FORM: FormContent = {
       id: 'seizures',
       text: 'Seizures or epilepsy?',
       reason: 'Parts of the path run beside a cliff.',
-      advice: 'Ask your doctor first, take your medicine as usual, and walk beside someone who knows what to do.',
+      advice:
+        'Ask your doctor first, take your medicine as usual, and walk beside someone who knows what to do.',
       isBlocking: false,
     },
     {
@@ -70,7 +73,8 @@ export const INITIAL_FORM: FormContent = {
       id: 'altitudeSickness',
       text: 'Altitude sickness before?',
       reason: 'People who have had it once are more likely to get it again above 2,500 m.',
-      advice: 'Climb slowly and drink water. With a headache, nausea or dizziness, tell your guide and go down.',
+      advice:
+        'Climb slowly and drink water. With a headache, nausea or dizziness, tell your guide and go down.',
       isBlocking: false,
     },
   ],

@@ -85,11 +85,18 @@ export const updateHealthAnswers: Handler<'updateHealthAnswers'> = ({ database }
     if (problem) throw new AppError('declarations_invalid', { reason: problem });
     if (isDeepStrictEqual(latest.answers, answers) && latest.rescuerNote === rescuerNote) return booking;
 
-    const declarationId = insertDeclaration(unit, { ...latest, answers, rescuerNote, revision: latest.revision + 1 });
+    const declarationId = insertDeclaration(unit, {
+      ...latest,
+      answers,
+      rescuerNote,
+      revision: latest.revision + 1,
+    });
     const otherIds = booking.notClearedPassengerIds.filter((id) => id !== passengerId);
     return updateBooking(unit, booking, {
       declarationIds: [...booking.declarationIds, declarationId],
-      notClearedPassengerIds: hasBlockingAnswer(form.questions, answers) ? [...otherIds, passengerId] : otherIds,
+      notClearedPassengerIds: hasBlockingAnswer(form.questions, answers)
+        ? [...otherIds, passengerId]
+        : otherIds,
     });
   });
 

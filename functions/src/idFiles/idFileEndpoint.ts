@@ -28,7 +28,12 @@ async function authorizeStaffRead(context: ServerContext, token: Credentials['to
     const bookings = (await unit.list(selectBookingsWithIdDocument(document.id))).filter(isPaid);
     const todaysBooking = bookings.find((booking) => booking.date === toTrailDate(unit.now));
     if (caller.role !== 'admin' && !todaysBooking) throw new AppError('forbidden');
-    recordAudit(unit, caller, 'id_document_read', todaysBooking ? formatBookingId(todaysBooking.id) : document.id);
+    recordAudit(
+      unit,
+      caller,
+      'id_document_read',
+      todaysBooking ? formatBookingId(todaysBooking.id) : document.id,
+    );
   });
 }
 
@@ -39,17 +44,30 @@ export async function handleIdFileRequest(context: ServerContext, request: Reque
     const id = parseInput(idSchema, request.path.split('/').at(-1));
 
     if (request.method === 'PUT') {
-      const identity = { id, userId: token.uid, passengerId: parseInput(idSchema, request.query.passengerId) };
-      const { fileUrl, mime } = await storeIdFile(context.database, identity, request.rawBody ?? Buffer.alloc(0));
+      const identity = {
+        id,
+        userId: token.uid,
+        passengerId: parseInput(idSchema, request.query.passengerId),
+      };
+      const { fileUrl, mime } = await storeIdFile(
+        context.database,
+        identity,
+        request.rawBody ?? Buffer.alloc(0),
+      );
       response.json({ fileUrl, mime });
       return;
     }
-    if (request.method !== 'GET') throw new AppError('invalid_input', { reason: 'Expected the method GET or PUT' });
+    if (request.method !== 'GET')
+      throw new AppError('invalid_input', { reason: 'Expected the method GET or PUT' });
 
     const document = await context.database.get('idDocuments', id);
     if (document.userId !== token.uid) await authorizeStaffRead(context, token, document);
     const bytes = await readIdFile(context.database, document);
-    response.set({ 'Content-Type': document.mime, 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' });
+    response.set({
+      'Content-Type': document.mime,
+      'Cache-Control': 'no-store',
+      'X-Content-Type-Options': 'nosniff',
+    });
     response.send(bytes);
   } catch (error) {
     sendErrorResponse(response, error, 'idFiles');

@@ -1,6 +1,11 @@
 import { fileTypeFromBuffer } from 'file-type';
 import { AppError } from '@/core/models/errors';
-import { getIdFileUrl, ID_FILE_MIME_TYPES, type IdDocument, MAX_ID_FILE_BYTES } from '@/core/models/idDocument';
+import {
+  getIdFileUrl,
+  ID_FILE_MIME_TYPES,
+  type IdDocument,
+  MAX_ID_FILE_BYTES,
+} from '@/core/models/idDocument';
 import { getFileExpiry } from '@/core/models/retention';
 import type { Database } from '../database/Database';
 import type { UnitOfWork } from '../database/UnitOfWork';
@@ -55,7 +60,9 @@ export async function storeIdFile(
   await Promise.all(
     listChunkIds(document).map((chunkId, index) =>
       database.runAtomic((unit) => {
-        unit.set('idFileChunks', chunkId, { bytes: bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES) });
+        unit.set('idFileChunks', chunkId, {
+          bytes: bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES),
+        });
       }),
     ),
   );
@@ -68,7 +75,8 @@ export async function storeIdFile(
 
 export async function readIdFile(database: Database, document: IdDocument): Promise<Buffer> {
   const chunks: Buffer[] = [];
-  for (const chunkId of listChunkIds(document)) chunks.push((await database.get('idFileChunks', chunkId)).bytes);
+  for (const chunkId of listChunkIds(document))
+    chunks.push((await database.get('idFileChunks', chunkId)).bytes);
   return Buffer.concat(chunks);
 }
 

@@ -21,12 +21,22 @@ export function enqueueMessage(unit: UnitOfWork, to: string, message: Message): 
   enqueueTask(unit, 'sendMessage', { to, message, deliveryId: null });
 }
 
-export function enqueuePush(context: ServerContext, unit: UnitOfWork, topic: string, notification: AppNotification) {
+export function enqueuePush(
+  context: ServerContext,
+  unit: UnitOfWork,
+  topic: string,
+  notification: AppNotification,
+) {
   if (context.push) enqueueTask(unit, 'sendPush', { topic, notification });
 }
 
 /** Adds `notification` to the user's Alerts feed and pushes it. */
-export function notifyUser(context: ServerContext, unit: UnitOfWork, userId: string, notification: AppNotification) {
+export function notifyUser(
+  context: ServerContext,
+  unit: UnitOfWork,
+  userId: string,
+  notification: AppNotification,
+) {
   unit.set('alerts', notification.id, { ...notification, userId });
   enqueuePush(context, unit, getUserTopic(userId), notification);
 }

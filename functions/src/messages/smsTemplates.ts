@@ -4,13 +4,15 @@ import type { SettingReader } from '../settings';
 /** The SMS_TEMPLATES setting overrides these with the operator's DLT-registered texts. */
 const DEFAULT_TEXTS = {
   signInCode: '{code} is your Shola Pass code. It lasts 10 minutes. Do not share it.',
-  ticket: 'Shola Pass: booking {bookingId} is confirmed for {people} on {startsAt}. Your ticket is in the app.',
+  ticket:
+    'Shola Pass: booking {bookingId} is confirmed for {people} on {startsAt}. Your ticket is in the app.',
   refund: 'Shola Pass: a refund of {amount} for booking {bookingId} has been started.',
   notice: 'Shola Pass: {title}. {period}. Open the app to see what to do.',
   turnBack: 'Shola Pass: {title}. If you are already on the trail, turn back now.',
   allClear: 'Shola Pass: all clear. {title} no longer applies.',
   sos: 'Shola Pass SOS: booking {bookingId}, {people}, contact {contact}, position {position}.',
-  overdue: 'Shola Pass: booking {bookingId}, {people}, entered {enteredAt} and is overdue. Contact {contact}.',
+  overdue:
+    'Shola Pass: booking {bookingId}, {people}, entered {enteredAt} and is overdue. Contact {contact}.',
 };
 
 export interface SmsContent {
@@ -20,5 +22,9 @@ export interface SmsContent {
 
 export function renderSms(getSetting: SettingReader, to: string, { template, values }: SmsContent): Sms {
   const { text = DEFAULT_TEXTS[template], metadata = {} } = getSetting('SMS_TEMPLATES')[template] ?? {};
-  return { to, metadata, text: text.replace(/\{(\w+)\}/g, (placeholder, name: string) => values[name] ?? placeholder) };
+  return {
+    to,
+    metadata,
+    text: text.replace(/\{(\w+)\}/g, (placeholder, name: string) => values[name] ?? placeholder),
+  };
 }

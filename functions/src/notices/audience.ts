@@ -63,7 +63,13 @@ export const getNoticeReach: Handler<'getNoticeReach'> = async ({ database, cloc
   const unacknowledged = bookings
     .filter((booking) => !acknowledgedUserIds.has(booking.userId))
     .sort((first, second) => first.startsAt - second.startsAt)
-    .map(({ id, leadName, leadContact, startsAt, status }) => ({ id, leadName, leadContact, startsAt, status }));
+    .map(({ id, leadName, leadContact, startsAt, status }) => ({
+      id,
+      leadName,
+      leadContact,
+      startsAt,
+      status,
+    }));
 
   return {
     bookingCount: bookings.length,

@@ -49,7 +49,9 @@ export const distributeNoticeTask: TaskHandler<'distributeNotice'> = {
     const notice = await database.get('noticeRevisions', revisionId);
     for (const scope of scopes) {
       for await (const bookings of listAudiencePages(database, scope, audienceAt)) {
-        await database.runAtomic((unit) => Promise.all(bookings.map((booking) => enqueueDelivery(unit, notice, booking))));
+        await database.runAtomic((unit) =>
+          Promise.all(bookings.map((booking) => enqueueDelivery(unit, notice, booking))),
+        );
       }
     }
   },

@@ -1,4 +1,10 @@
-import { isUrgent, listChangedFields, type Notice, type NoticeContent, type NoticeScope } from '@/core/models/notice';
+import {
+  isUrgent,
+  listChangedFields,
+  type Notice,
+  type NoticeContent,
+  type NoticeScope,
+} from '@/core/models/notice';
 import { createNoticeNotification, NOTICES_TOPIC } from '@/core/models/notification';
 import type { ServerContext } from '../context';
 import type { UnitOfWork } from '../database/UnitOfWork';
@@ -9,7 +15,12 @@ function toScope({ id, startsAt, endsAt, closedDates }: Notice): NoticeScope {
   return { id, startsAt, endsAt, closedDates };
 }
 
-function saveRevision(context: ServerContext, unit: UnitOfWork, notice: Notice, previous: Notice | null): Notice {
+function saveRevision(
+  context: ServerContext,
+  unit: UnitOfWork,
+  notice: Notice,
+  previous: Notice | null,
+): Notice {
   const revisionId = `${notice.id}.${notice.revision}`;
   unit.set('notices', notice.id, notice);
   unit.set('noticeRevisions', revisionId, notice);

@@ -17,7 +17,10 @@ export const saveNotice: Handler<'saveNotice'> = (context, input, caller) =>
     const previous = await unit.find('notices', noticeId);
     if (previous?.lastRequestId === lastRequestId) return previous;
     if (content.endsAt <= unit.now) {
-      throw new AppError('invalid_input', { field: 'content.endsAt', reason: 'The end must be in the future' });
+      throw new AppError('invalid_input', {
+        field: 'content.endsAt',
+        reason: 'The end must be in the future',
+      });
     }
     recordAudit(unit, caller, 'notice_saved', content.title);
 
@@ -26,11 +29,20 @@ export const saveNotice: Handler<'saveNotice'> = (context, input, caller) =>
       return insertNotice(context, unit, { ...content, id: noticeId, closedDates: [], lastRequestId });
     }
     assertEditable(previous, input.baseRevision, unit.now);
-    const changesClosure = listChangedFields(previous, content).some((field) => FIELDS_FIXED_BY_CLOSURE.includes(field));
+    const changesClosure = listChangedFields(previous, content).some((field) =>
+      FIELDS_FIXED_BY_CLOSURE.includes(field),
+    );
     if (previous.closedDates.length > 0 && changesClosure) throw new AppError('notice_has_closed_dates');
 
-    const isEscalated = isSeverityRaised(previous.severity, content.severity) || (isUrgent(content) && !isUrgent(previous));
-    return reviseNotice(context, unit, previous, { ...content, lastRequestId }, input.shouldNotify || isEscalated);
+    const isEscalated =
+      isSeverityRaised(previous.severity, content.severity) || (isUrgent(content) && !isUrgent(previous));
+    return reviseNotice(
+      context,
+      unit,
+      previous,
+      { ...content, lastRequestId },
+      input.shouldNotify || isEscalated,
+    );
   });
 
 export const endNotice: Handler<'endNotice'> = (context, input, caller) =>
@@ -41,6 +53,10 @@ export const endNotice: Handler<'endNotice'> = (context, input, caller) =>
     if (notice.closedDates.length > 0) throw new AppError('notice_has_closed_dates');
 
     recordAudit(unit, caller, 'notice_ended', notice.title);
-    const changes = { endsAt: unit.now, isAllClear: input.shouldSendAllClear, lastRequestId: input.requestId };
+    const changes = {
+      endsAt: unit.now,
+      isAllClear: input.shouldSendAllClear,
+      lastRequestId: input.requestId,
+    };
     return reviseNotice(context, unit, notice, changes, input.shouldSendAllClear);
   });

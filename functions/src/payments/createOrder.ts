@@ -41,11 +41,18 @@ export const createOrder: Handler<'createOrder'> = (context, input, { userId }) 
     if (slot.status === 'closed') throw new AppError('slot_closed');
     const [problem] = findPartyProblems(passengers, booking.count);
     if (problem) throw new AppError('party_invalid', { reason: problem.code });
-    const { declarationIds, signerName } = recordDeclarations(unit, booking, passengers, form, input.declarations);
+    const { declarationIds, signerName } = recordDeclarations(
+      unit,
+      booking,
+      passengers,
+      form,
+      input.declarations,
+    );
     const fare = calculateFare(trek, passengers);
     if (fare.amount !== input.expectedAmount) throw new AppError('fare_changed', { amount: fare.amount });
 
-    const isReusable = openOrder?.amount === fare.amount && getPartyKey(booking.passengers) === getPartyKey(passengers);
+    const isReusable =
+      openOrder?.amount === fare.amount && getPartyKey(booking.passengers) === getPartyKey(passengers);
     const order = isReusable ? openOrder : await insertOrder(context, unit, booking, fare.amount, null);
     const updatedBooking = updateBooking(unit, booking, {
       ...fare,

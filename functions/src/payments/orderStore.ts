@@ -36,7 +36,12 @@ export async function insertOrder(
   return order;
 }
 
-export function toPaymentOrder(context: ServerContext, order: Order, booking: Booking, trek: Trek): PaymentOrder {
+export function toPaymentOrder(
+  context: ServerContext,
+  order: Order,
+  booking: Booking,
+  trek: Trek,
+): PaymentOrder {
   return {
     orderId: order.id,
     keyId: context.payments.getPublicKeyId(),

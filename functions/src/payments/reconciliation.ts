@@ -22,7 +22,9 @@ export function reconcileOrders(context: ServerContext): Promise<void> {
   return processEach(database, selectOrdersToReconcile(clock.getTime()), async (order) => {
     const outcome = await settleOrder(context, order);
     await database.runAtomic((unit) => {
-      unit.merge('orders', order.id, { nextCheckAt: getNextCheckTime(order, outcome === 'applied', unit.now) });
+      unit.merge('orders', order.id, {
+        nextCheckAt: getNextCheckTime(order, outcome === 'applied', unit.now),
+      });
     });
   });
 }

@@ -13,9 +13,13 @@ import { enqueueTask, type TaskHandler } from '../tasks/outbox';
 const STATUS_BY_PROCESSOR_STATUS = { pending: 'pending', processed: 'done', failed: 'failed' } as const;
 
 /** Looks for an existing refund first, because an earlier request may have succeeded without a response. */
-async function findOrCreateProcessorRefund({ payments }: ServerContext, refund: Refund): Promise<ProcessorRefund> {
+async function findOrCreateProcessorRefund(
+  { payments }: ServerContext,
+  refund: Refund,
+): Promise<ProcessorRefund> {
   const existing = (await payments.listRefunds(refund.paymentId)).find(
-    ({ id, reference, status }) => reference === refund.id && (status !== 'failed' || id === refund.processorRefundId),
+    ({ id, reference, status }) =>
+      reference === refund.id && (status !== 'failed' || id === refund.processorRefundId),
   );
   if (existing) return existing;
   return payments.createRefund({
@@ -27,7 +31,10 @@ async function findOrCreateProcessorRefund({ payments }: ServerContext, refund: 
 }
 
 /** Submits a pending refund if necessary, and stores the processor's status. Returns that status. */
-export async function synchronizeRefund(context: ServerContext, refundId: string): Promise<Refund['status'] | null> {
+export async function synchronizeRefund(
+  context: ServerContext,
+  refundId: string,
+): Promise<Refund['status'] | null> {
   const refund = await context.database.find('refunds', refundId);
   if (refund?.status !== 'pending') return refund?.status ?? null;
   const processorRefund = await findOrCreateProcessorRefund(context, refund);
@@ -69,8 +76,17 @@ export const retryRefund: Handler<'retryRefund'> = ({ database }, { refundId }, 
     const refund = await unit.get('refunds', refundId);
     if (refund.status === 'done') return;
     if (refund.status === 'failed') {
-      unit.merge('refunds', refundId, { status: 'pending', processorRefundId: null, retryCount: refund.retryCount + 1 });
+      unit.merge('refunds', refundId, {
+        status: 'pending',
+        processorRefundId: null,
+        retryCount: refund.retryCount + 1,
+      });
     }
     enqueueTask(unit, 'processRefund', { refundId });
-    recordAudit(unit, caller, 'refund_retried', `${formatBookingId(refund.bookingId)}: ${formatRupees(refund.amount)}`);
+    recordAudit(
+      unit,
+      caller,
+      'refund_retried',
+      `${formatBookingId(refund.bookingId)}: ${formatRupees(refund.amount)}`,
+    );
   });

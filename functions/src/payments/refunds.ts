@@ -10,7 +10,11 @@ import { enqueueMessage, notifyUser } from '../messages/messageTasks';
 import type { ProcessorPayment } from '../ports';
 import { enqueueTask } from '../tasks/outbox';
 
-function insertRefund(unit: UnitOfWork, booking: Booking, fields: Pick<Refund, 'paymentId' | 'amount' | 'reason'>) {
+function insertRefund(
+  unit: UnitOfWork,
+  booking: Booking,
+  fields: Pick<Refund, 'paymentId' | 'amount' | 'reason'>,
+) {
   const id = unit.createId();
   unit.set('refunds', id, {
     ...fields,
@@ -26,12 +30,18 @@ function insertRefund(unit: UnitOfWork, booking: Booking, fields: Pick<Refund, '
 }
 
 /** Creates refunds totalling `amount`. Returns the updated `payments`, which the caller must save. */
-export function refundBooking(unit: UnitOfWork, booking: Booking, amount: number, reason: RefundReason): BookingPayment[] {
+export function refundBooking(
+  unit: UnitOfWork,
+  booking: Booking,
+  amount: number,
+  reason: RefundReason,
+): BookingPayment[] {
   const allocations = allocateRefund(booking.payments, amount);
   for (const allocation of allocations) insertRefund(unit, booking, { ...allocation, reason });
   return booking.payments.map((payment) => ({
     ...payment,
-    refundedAmount: payment.refundedAmount + sumAmounts(allocations.filter(({ paymentId }) => paymentId === payment.id)),
+    refundedAmount:
+      payment.refundedAmount + sumAmounts(allocations.filter(({ paymentId }) => paymentId === payment.id)),
   }));
 }
 
@@ -47,11 +57,20 @@ export function refundUnappliedPayment(
   const amount = formatRupees(payment.amount);
   const title = `Your payment of ${amount} is being refunded`;
   const body = `${REFUND_REASON_LABELS[reason]}.`;
-  const notification = createBookingNotification(booking.id, { id: `unapplied-${payment.id}`, title, body, createdAt: unit.now });
+  const notification = createBookingNotification(booking.id, {
+    id: `unapplied-${payment.id}`,
+    title,
+    body,
+    createdAt: unit.now,
+  });
   notifyUser(context, unit, booking.userId, notification);
   enqueueMessage(unit, booking.leadContact, {
     subject: title,
-    paragraphs: [`Booking ID: ${formatBookingId(booking.id)}`, body, 'Refunds usually arrive in 5 to 7 working days.'],
+    paragraphs: [
+      `Booking ID: ${formatBookingId(booking.id)}`,
+      body,
+      'Refunds usually arrive in 5 to 7 working days.',
+    ],
     sms: { template: 'refund', values: { amount, bookingId: formatBookingId(booking.id) } },
   });
 }

@@ -50,7 +50,11 @@ async function applyPayment(
   const payments = [...booking.payments, { id: payment.id, amount: payment.amount, refundedAmount: 0 }];
   if (reschedule) {
     const slot = await reclaimCapacity(context, await unit.get('slots', reschedule.slotId), booking.count);
-    issueTicket(context, unit, booking, { ...getRescheduleChanges(booking, slot), ...reschedule.fare, payments });
+    issueTicket(context, unit, booking, {
+      ...getRescheduleChanges(booking, slot),
+      ...reschedule.fare,
+      payments,
+    });
     return;
   }
   if (booking.status === 'expired') {
@@ -84,15 +88,27 @@ function recordSettlement(
 
     const outcome = refundReason ? 'refunded' : 'applied';
     const { id, amount } = payment;
-    unit.set('payments', id, { id, amount, outcome, orderId: order.id, bookingId: booking.id, settledAt: unit.now });
+    unit.set('payments', id, {
+      id,
+      amount,
+      outcome,
+      orderId: order.id,
+      bookingId: booking.id,
+      settledAt: unit.now,
+    });
     return outcome;
   });
 }
 
-async function settlePayment(context: ServerContext, order: Order, listed: ProcessorPayment): Promise<PaymentOutcome> {
+async function settlePayment(
+  context: ServerContext,
+  order: Order,
+  listed: ProcessorPayment,
+): Promise<PaymentOutcome> {
   const payment = listed.status === 'authorized' ? await context.payments.capturePayment(listed) : listed;
   if (payment.status === 'failed') return 'unpaid';
-  if (payment.status === 'refunded') return (await context.database.find('payments', payment.id))?.outcome ?? 'refunded';
+  if (payment.status === 'refunded')
+    return (await context.database.find('payments', payment.id))?.outcome ?? 'refunded';
   if (payment.status !== 'captured') return 'pending';
   try {
     return await recordSettlement(context, order, payment);

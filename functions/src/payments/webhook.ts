@@ -22,7 +22,9 @@ export async function processWebhook(context: ServerContext, body: Buffer, signa
 export async function handleWebhookRequest(context: ServerContext, request: Request, response: Response) {
   try {
     if (request.method !== 'POST' || !request.rawBody || request.rawBody.length > MAX_REQUEST_BYTES) {
-      throw new AppError('invalid_input', { reason: `Expected a POST body of at most ${MAX_REQUEST_BYTES} bytes` });
+      throw new AppError('invalid_input', {
+        reason: `Expected a POST body of at most ${MAX_REQUEST_BYTES} bytes`,
+      });
     }
     await processWebhook(context, request.rawBody, request.get('x-razorpay-signature') ?? '');
     response.sendStatus(204);

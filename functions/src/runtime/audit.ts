@@ -2,7 +2,19 @@ import type { AuditAction } from '@/core/models/user';
 import type { UnitOfWork } from '../database/UnitOfWork';
 import type { Caller } from './handler';
 
-export function recordAudit(unit: UnitOfWork, caller: Pick<Caller, 'userId' | 'contact'>, action: AuditAction, subject: string): void {
+export function recordAudit(
+  unit: UnitOfWork,
+  caller: Pick<Caller, 'userId' | 'contact'>,
+  action: AuditAction,
+  subject: string,
+): void {
   const id = unit.createId();
-  unit.set('auditLog', id, { id, actorId: caller.userId, actorContact: caller.contact, action, subject, createdAt: unit.now });
+  unit.set('auditLog', id, {
+    id,
+    actorId: caller.userId,
+    actorContact: caller.contact,
+    action,
+    subject,
+    createdAt: unit.now,
+  });
 }

@@ -1,6 +1,11 @@
 import type { CallableRequest } from 'firebase-functions/https';
 import { z } from 'zod';
-import { MAX_REQUEST_BYTES, type OperationName, type OperationResponse, OPERATIONS } from '@/core/models/contract';
+import {
+  MAX_REQUEST_BYTES,
+  type OperationName,
+  type OperationResponse,
+  OPERATIONS,
+} from '@/core/models/contract';
 import { AppError } from '@/core/models/errors';
 import type { ServerContext } from '../context';
 import { parseInput, toHttpsError } from './errorMapping';
@@ -23,7 +28,9 @@ export async function handleCallable(
 ): Promise<OperationResponse<OperationName>> {
   try {
     if (request.rawRequest.rawBody.length > MAX_REQUEST_BYTES) {
-      throw new AppError('invalid_input', { reason: `The request is larger than ${MAX_REQUEST_BYTES} bytes` });
+      throw new AppError('invalid_input', {
+        reason: `The request is larger than ${MAX_REQUEST_BYTES} bytes`,
+      });
     }
     const { operation, input } = parseInput(envelopeSchema, envelope);
     const credentials = { token: request.auth?.token ?? null, ipAddress: getIpAddress(request) };

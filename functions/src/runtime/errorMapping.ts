@@ -26,9 +26,12 @@ export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): O
 
 /** Converts any failure to an AppError, and logs those that need the operator's attention. */
 export function toAppError(error: unknown, endpoint: string): AppError {
-  if (!(error instanceof AppError) || error.code === 'not_configured') logFailure('request_failed', error, { endpoint });
+  if (!(error instanceof AppError) || error.code === 'not_configured')
+    logFailure('request_failed', error, { endpoint });
   if (error instanceof AppError) return error;
-  return new AppError(error instanceof ServiceError && error.service === 'payment' ? 'payment_unavailable' : 'internal');
+  return new AppError(
+    error instanceof ServiceError && error.service === 'payment' ? 'payment_unavailable' : 'internal',
+  );
 }
 
 export function toHttpsError({ code, details }: AppError): HttpsError {

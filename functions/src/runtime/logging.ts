@@ -10,7 +10,11 @@ export function describeError(error: unknown): LogFields {
   if (error instanceof ServiceError) return { errorName: error.name, description: error.message };
   if (!(error instanceof Error)) return { errorName: typeof error };
   const frames = (error.stack ?? '').replace(error.message, '').split('\n').slice(1);
-  return { errorName: error.name, errorCode: 'code' in error ? String(error.code) : '', frames: frames.join('\n') };
+  return {
+    errorName: error.name,
+    errorCode: 'code' in error ? String(error.code) : '',
+    frames: frames.join('\n'),
+  };
 }
 
 export function logFailure(event: string, error: unknown, fields: LogFields = {}): void {

@@ -1,5 +1,10 @@
 import type { z } from 'zod';
-import { type OperationName, type OperationOutput, OPERATIONS, type ParsedInput } from '@/core/models/contract';
+import {
+  type OperationName,
+  type OperationOutput,
+  OPERATIONS,
+  type ParsedInput,
+} from '@/core/models/contract';
 import type { ServerContext } from '../context';
 import { HANDLERS } from '../handlers';
 import { authorizeCaller, type Credentials } from './authorize';

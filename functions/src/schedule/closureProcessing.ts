@@ -21,7 +21,10 @@ async function findUnprocessedClosure(reader: Reader, date: string): Promise<Clo
 function closeBooking(context: ServerContext, bookingId: string, date: string): Promise<void> {
   return context.database.runAtomic(async (unit) => {
     // The closure is read again, because a slow duplicate of this task can outlast a reopening.
-    const [booking, closure] = await Promise.all([unit.get('bookings', bookingId), findUnprocessedClosure(unit, date)]);
+    const [booking, closure] = await Promise.all([
+      unit.get('bookings', bookingId),
+      findUnprocessedClosure(unit, date),
+    ]);
     if (!closure || booking.closureNoticeId !== null || !AFFECTED_STATUSES.includes(booking.status)) return;
     if (booking.status === 'exited' && (booking.exitedAt ?? 0) < closure.closedAt) return;
 

@@ -16,14 +16,21 @@ export function toStartRange(firstDate: string, lastDate: string): { from: numbe
 }
 
 /** Returns the notice fields that describe `closedDates`, or null if the list is empty. */
-function describeClosedDates(closedDates: string[]): Pick<Notice, 'title' | 'startsAt' | 'endsAt' | 'closedDates'> | null {
+function describeClosedDates(
+  closedDates: string[],
+): Pick<Notice, 'title' | 'startsAt' | 'endsAt' | 'closedDates'> | null {
   const firstDate = closedDates[0];
   const lastDate = closedDates.at(-1);
   if (!firstDate || !lastDate) return null;
   const range = [...new Set([firstDate, lastDate])].map(formatShortDate).join(' to ');
   const hasGaps = countDates(firstDate, lastDate) > closedDates.length;
   const { from, until } = toStartRange(firstDate, lastDate);
-  return { title: `Trail closed${hasGaps ? ' on some dates' : ''}: ${range}`, startsAt: from, endsAt: until, closedDates };
+  return {
+    title: `Trail closed${hasGaps ? ' on some dates' : ''}: ${range}`,
+    startsAt: from,
+    endsAt: until,
+    closedDates,
+  };
 }
 
 async function setSlotStatus(unit: UnitOfWork, firstDate: string, lastDate: string, status: Slot['status']) {
@@ -36,7 +43,9 @@ async function setSlotStatus(unit: UnitOfWork, firstDate: string, lastDate: stri
 export const previewClosure: Handler<'previewClosure'> = async ({ database }, { firstDate, lastDate }) => {
   const preview = { bookingCount: 0, passengerCount: 0, onTrailCount: 0, refundAmount: 0 };
   for (const status of ['confirmed', 'entered'] as const) {
-    for await (const page of database.listPages(selectBookingsStarting(status, toStartRange(firstDate, lastDate)))) {
+    for await (const page of database.listPages(
+      selectBookingsStarting(status, toStartRange(firstDate, lastDate)),
+    )) {
       for (const booking of page) {
         preview.bookingCount += 1;
         preview.passengerCount += booking.count;
@@ -49,14 +58,24 @@ export const previewClosure: Handler<'previewClosure'> = async ({ database }, { 
 };
 
 /** Stops sales and publishes the notice in one commit. The `processClosure` tasks then refund. */
-export const closeDates: Handler<'closeDates'> = (context, { requestId, firstDate, lastDate, reason }, caller) =>
+export const closeDates: Handler<'closeDates'> = (
+  context,
+  { requestId, firstDate, lastDate, reason },
+  caller,
+) =>
   context.database.runAtomic(async (unit) => {
-    const [schedule, existingNotice] = await Promise.all([readSchedule(unit), unit.find('notices', requestId)]);
+    const [schedule, existingNotice] = await Promise.all([
+      readSchedule(unit),
+      unit.find('notices', requestId),
+    ]);
     if (existingNotice) return;
     const today = toTrailDate(unit.now);
-    if (firstDate < today) throw new AppError('invalid_input', { field: 'firstDate', reason: 'That date has passed' });
+    if (firstDate < today)
+      throw new AppError('invalid_input', { field: 'firstDate', reason: 'That date has passed' });
 
-    const dates = listDates(firstDate, countDates(firstDate, lastDate)).filter((date) => !schedule.closuresByDate[date]);
+    const dates = listDates(firstDate, countDates(firstDate, lastDate)).filter(
+      (date) => !schedule.closuresByDate[date],
+    );
     const description = describeClosedDates(dates);
     if (!description) throw new AppError('date_already_closed');
 
@@ -68,7 +87,9 @@ export const closeDates: Handler<'closeDates'> = (context, { requestId, firstDat
     }
     updateSchedule(unit, schedule, { closuresByDate });
 
-    const firstStep = dates.includes(today) ? 'If you are already on the trail, turn back now.' : 'Do not travel to the trail.';
+    const firstStep = dates.includes(today)
+      ? 'If you are already on the trail, turn back now.'
+      : 'Do not travel to the trail.';
     insertNotice(context, unit, {
       ...description,
       id: requestId,

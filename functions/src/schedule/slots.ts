@@ -1,6 +1,18 @@
 import { AppError } from '@/core/models/errors';
-import { assertSlotBookable, createSlot, MAX_SLOTS_PER_DATE, type Schedule, type Slot } from '@/core/models/slot';
-import { addDays, BOOKING_WINDOW_DAYS, formatDateTime, listBookingDates, toTrailDate } from '@/core/models/time';
+import {
+  assertSlotBookable,
+  createSlot,
+  MAX_SLOTS_PER_DATE,
+  type Schedule,
+  type Slot,
+} from '@/core/models/slot';
+import {
+  addDays,
+  BOOKING_WINDOW_DAYS,
+  formatDateTime,
+  listBookingDates,
+  toTrailDate,
+} from '@/core/models/time';
 import { TREK_ID } from '@/core/models/trek';
 import type { ServerContext } from '../context';
 import { selectSlots } from '../database/queries';
@@ -59,13 +71,21 @@ export const saveDailyPattern: Handler<'saveDailyPattern'> = ({ database }, { pa
     }
     insertMissingSlots(unit, { ...schedule, pattern }, slots);
     updateSchedule(unit, schedule, { pattern });
-    recordAudit(unit, caller, 'pattern_saved', pattern.map(({ startTime, quota }) => `${startTime} × ${quota}`).join(', '));
+    recordAudit(
+      unit,
+      caller,
+      'pattern_saved',
+      pattern.map(({ startTime, quota }) => `${startTime} × ${quota}`).join(', '),
+    );
   });
 
 export const addSlot: Handler<'addSlot'> = ({ database }, { date, ...template }, caller) =>
   database.runAtomic(async (unit) => {
     const [schedule] = await Promise.all([readSchedule(unit), assertTrekExists(unit)]);
-    const slot = { ...createSlot(date, template, schedule.closuresByDate[date] ? 'closed' : 'open'), isCustom: true };
+    const slot = {
+      ...createSlot(date, template, schedule.closuresByDate[date] ? 'closed' : 'open'),
+      isCustom: true,
+    };
     assertSlotBookable(slot, 0, unit.now);
 
     const activeSlots = (await unit.list(selectSlots(date, date))).filter(({ quota }) => quota > 0);
@@ -73,7 +93,10 @@ export const addSlot: Handler<'addSlot'> = ({ database }, { date, ...template },
     if (existing?.isCustom && existing.quota === slot.quota) return;
     if (existing) throw new AppError('slot_exists');
     if (activeSlots.length >= MAX_SLOTS_PER_DATE) {
-      throw new AppError('invalid_input', { field: 'date', reason: `A date has at most ${MAX_SLOTS_PER_DATE} slots` });
+      throw new AppError('invalid_input', {
+        field: 'date',
+        reason: `A date has at most ${MAX_SLOTS_PER_DATE} slots`,
+      });
     }
     unit.set('slots', slot.id, slot);
     updateSchedule(unit, schedule);
@@ -83,7 +106,8 @@ export const addSlot: Handler<'addSlot'> = ({ database }, { date, ...template },
 export const setQuota: Handler<'setQuota'> = ({ database }, { slotId, quota }, caller) =>
   database.runAtomic(async (unit) => {
     const slot = await unit.get('slots', slotId);
-    if (quota < slot.booked + slot.held) throw new AppError('quota_below_usage', { count: slot.booked + slot.held });
+    if (quota < slot.booked + slot.held)
+      throw new AppError('quota_below_usage', { count: slot.booked + slot.held });
     unit.merge('slots', slotId, { quota, isCustom: true });
     recordAudit(unit, caller, 'quota_set', `${formatDateTime(slot.startsAt)}: ${slot.quota} to ${quota}`);
   });

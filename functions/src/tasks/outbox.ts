@@ -31,7 +31,11 @@ export interface TaskHandler<Kind extends TaskKind> {
 }
 
 /** Stores a side effect in the same commit as its cause. It then runs at least once. */
-export function enqueueTask<Kind extends TaskKind>(unit: UnitOfWork, kind: Kind, payload: TaskPayloads[Kind]): void {
+export function enqueueTask<Kind extends TaskKind>(
+  unit: UnitOfWork,
+  kind: Kind,
+  payload: TaskPayloads[Kind],
+): void {
   const id = unit.createId();
   unit.set('tasks', id, { id, kind, payload, runAt: 0, failureCount: 0 });
 }

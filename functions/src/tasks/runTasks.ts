@@ -39,11 +39,16 @@ function acquireLease({ database }: ServerContext, taskId: string): Promise<Task
 
 function rescheduleTask({ database }: ServerContext, taskId: string, delayMs: number, failureCount: number) {
   return database.runAtomic(async (unit) => {
-    if (await unit.find('tasks', taskId)) unit.merge('tasks', taskId, { runAt: unit.now + delayMs, failureCount });
+    if (await unit.find('tasks', taskId))
+      unit.merge('tasks', taskId, { runAt: unit.now + delayMs, failureCount });
   });
 }
 
-function finishTask<Kind extends TaskKind>({ database }: ServerContext, task: Task<Kind>, isSuccess: boolean) {
+function finishTask<Kind extends TaskKind>(
+  { database }: ServerContext,
+  task: Task<Kind>,
+  isSuccess: boolean,
+) {
   return database.runAtomic(async (unit) => {
     await TASK_HANDLERS[task.kind].recordOutcome?.(unit, task.payload, isSuccess);
     unit.delete('tasks', task.id);
@@ -54,7 +59,9 @@ async function executeTask<Kind extends TaskKind>(context: ServerContext, task: 
   const handler = TASK_HANDLERS[task.kind];
   try {
     const result = await handler.run(context, task.payload);
-    await (result ? rescheduleTask(context, task.id, result.repeatAfterMs, 0) : finishTask(context, task, true));
+    await (result
+      ? rescheduleTask(context, task.id, result.repeatAfterMs, 0)
+      : finishTask(context, task, true));
   } catch (error) {
     const failureCount = task.failureCount + 1;
     logFailure('task_failed', error, { taskId: task.id, kind: task.kind, failureCount });

@@ -17,7 +17,11 @@ export function flagOverdueBookings(context: ServerContext): Promise<void> {
       if (booking.overdueAt !== null || booking.enteredAt === null || !isOverdue(booking, unit.now)) return;
       updateBooking(unit, booking, { overdueAt: unit.now });
 
-      const notification = createStaffNotification({ kind: 'overdue', id }, { bookingId: id, count: booking.count }, unit.now);
+      const notification = createStaffNotification(
+        { kind: 'overdue', id },
+        { bookingId: id, count: booking.count },
+        unit.now,
+      );
       for (const role of ['gate', 'admin']) enqueuePush(context, unit, getRoleTopic(role), notification);
 
       const values = {

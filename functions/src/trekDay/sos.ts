@@ -2,7 +2,13 @@ import { isPaid } from '@/core/models/booking';
 import { formatBookingId } from '@/core/models/bookingId';
 import { AppError } from '@/core/models/errors';
 import { createStaffNotification, getRoleTopic } from '@/core/models/notification';
-import { formatCoordinates, formatPosition, getSosPosition, type Position, type SosEvent } from '@/core/models/sos';
+import {
+  formatCoordinates,
+  formatPosition,
+  getSosPosition,
+  type Position,
+  type SosEvent,
+} from '@/core/models/sos';
 import { formatPeople } from '@/core/models/text';
 import { formatDateTime, MINUTE_MS } from '@/core/models/time';
 import { getOwnBooking, updateBooking } from '../bookings/bookingStore';
@@ -42,7 +48,9 @@ function saveAndAlert(context: ServerContext, unit: UnitOfWork, event: SosEvent)
     subject: `SOS: booking ${values.bookingId}`,
     paragraphs: [
       `A group of ${values.people} asked for help on ${formatDateTime(event.requestedAt)} IST.`,
-      position ? `Position: ${formatPosition(position)}, taken ${formatDateTime(position.at)}` : 'Position: unknown',
+      position
+        ? `Position: ${formatPosition(position)}, taken ${formatDateTime(position.at)}`
+        : 'Position: unknown',
       `Lead: ${event.leadName}, ${event.leadContact}`,
       'This alert repeats every 5 minutes until it is acknowledged in Shola Pass.',
     ],
@@ -51,9 +59,16 @@ function saveAndAlert(context: ServerContext, unit: UnitOfWork, event: SosEvent)
 }
 
 /** Creates the event, or updates its position when the request repeats with a newer one. */
-export const raiseSos: Handler<'raiseSos'> = (context, { sosId, bookingId, requestedAt, position }, { userId }) =>
+export const raiseSos: Handler<'raiseSos'> = (
+  context,
+  { sosId, bookingId, requestedAt, position },
+  { userId },
+) =>
   context.database.runAtomic(async (unit) => {
-    const [booking, existing] = await Promise.all([getOwnBooking(unit, bookingId, userId), unit.find('sosEvents', sosId)]);
+    const [booking, existing] = await Promise.all([
+      getOwnBooking(unit, bookingId, userId),
+      unit.find('sosEvents', sosId),
+    ]);
     if (!isPaid(booking) || (existing && existing.bookingId !== bookingId)) throw new AppError('forbidden');
 
     if (existing) {

@@ -89,7 +89,13 @@ export interface Hold {
   expiresAt: number;
 }
 
-export function createPendingBooking(id: string, userId: string, slot: Slot, count: number, now: number): Booking {
+export function createPendingBooking(
+  id: string,
+  userId: string,
+  slot: Slot,
+  count: number,
+  now: number,
+): Booking {
   return {
     id,
     version: 0,
@@ -169,7 +175,9 @@ export function findTrekDayTicket(bookings: readonly Booking[], now: number): Bo
   return (
     bookings.find((booking) => booking.status === 'entered' && now < booking.startsAt + SOS_WINDOW_MS) ??
     bookings
-      .filter((booking) => getTripStatus(booking, now) === 'confirmed' && getStartOfDay(booking.startsAt) <= now)
+      .filter(
+        (booking) => getTripStatus(booking, now) === 'confirmed' && getStartOfDay(booking.startsAt) <= now,
+      )
       .sort((first, second) => first.startsAt - second.startsAt)[0]
   );
 }

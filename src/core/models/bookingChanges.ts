@@ -40,7 +40,10 @@ export function calculateRefund(booking: Pick<Booking, 'payments' | 'startsAt'>,
 export function allocateRefund(payments: readonly BookingPayment[], amount: number) {
   const allocations: { paymentId: string; amount: number }[] = [];
   for (const payment of [...payments].sort((first, second) => second.amount - first.amount)) {
-    const allocatedAmount = Math.min(amount - sumAmounts(allocations), payment.amount - payment.refundedAmount);
+    const allocatedAmount = Math.min(
+      amount - sumAmounts(allocations),
+      payment.amount - payment.refundedAmount,
+    );
     if (allocatedAmount > 0) allocations.push({ paymentId: payment.id, amount: allocatedAmount });
   }
   return allocations;

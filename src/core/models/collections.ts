@@ -48,5 +48,11 @@ export interface QuerySpec<Name extends string = string, Field extends string = 
 }
 
 export function selectSlots(firstDate: string, lastDate: string): QuerySpec<'slots', 'date'> {
-  return { collection: 'slots', filters: [['date', '>=', firstDate], ['date', '<=', lastDate]] };
+  return {
+    collection: 'slots',
+    filters: [
+      ['date', '>=', firstDate],
+      ['date', '<=', lastDate],
+    ],
+  };
 }

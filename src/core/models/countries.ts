@@ -14,7 +14,10 @@ export function getCountryName(code: string): string {
 }
 
 function normalizeForSearch(text: string): string {
-  return text.normalize('NFD').replace(/[^a-z]/gi, '').toLowerCase();
+  return text
+    .normalize('NFD')
+    .replace(/[^a-z]/gi, '')
+    .toLowerCase();
 }
 
 /** Returns the codes of countries with a name or alias containing `searchText`, prefix matches first. */

@@ -99,7 +99,8 @@ export function hasBlockingAnswer(questions: readonly Question[], answers: Answe
 /** Returns the statement made for this exact passenger. A change of identity invalidates it. */
 export function findStatement(submission: DeclarationSubmission, passenger: Passenger) {
   return submission.statements.find(
-    (statement) => statement.passengerId === passenger.id && statement.identityKey === getIdentityKey(passenger),
+    (statement) =>
+      statement.passengerId === passenger.id && statement.identityKey === getIdentityKey(passenger),
   );
 }
 

@@ -51,7 +51,10 @@ export function getDraftStatement(draft: DeclarationDraft, passenger: Passenger)
   return draft.statementsByIdentity[getIdentityKey(passenger)] ?? EMPTY_STATEMENT;
 }
 
-export function toHealthStatement(questions: readonly Question[], statement: DraftStatement): HealthStatement {
+export function toHealthStatement(
+  questions: readonly Question[],
+  statement: DraftStatement,
+): HealthStatement {
   const answers: Answers = {};
   for (const question of questions) {
     const answer = statement.answersByQuestionKey[getQuestionKey(question)];
@@ -60,7 +63,10 @@ export function toHealthStatement(questions: readonly Question[], statement: Dra
   return { answers, rescuerNote: statement.rescuerNote };
 }
 
-export function fromHealthStatement(questions: readonly Question[], { answers, rescuerNote }: HealthStatement) {
+export function fromHealthStatement(
+  questions: readonly Question[],
+  { answers, rescuerNote }: HealthStatement,
+) {
   const answersByQuestionKey: Record<string, boolean> = {};
   for (const question of questions) {
     const answer = answers[question.id];
@@ -85,7 +91,11 @@ export function findSigner(draft: DeclarationDraft, passengers: readonly Passeng
 }
 
 /** Identifies what an acceptance covers: the form version, the signer and the party. */
-export function getAcceptanceKey(form: DeclarationForm, passengers: readonly Passenger[], draft: DeclarationDraft) {
+export function getAcceptanceKey(
+  form: DeclarationForm,
+  passengers: readonly Passenger[],
+  draft: DeclarationDraft,
+) {
   return JSON.stringify([form.version, findSigner(draft, passengers)?.id, getPartyKey(passengers)]);
 }
 
@@ -102,7 +112,8 @@ export function buildSubmission(
       ...omitHiddenNote(form.questions, toHealthStatement(form.questions, statement)),
       passengerId: passenger.id,
       identityKey: getIdentityKey(passenger),
-      responsibleAdult: adult && relationship ? { passengerId: adult.id, relationship, hasParentalConsent } : null,
+      responsibleAdult:
+        adult && relationship ? { passengerId: adult.id, relationship, hasParentalConsent } : null,
     };
   });
   return {

@@ -1,4 +1,13 @@
-export const SPECIES = ['elephant', 'gaur', 'slothBear', 'wildDog', 'leopard', 'tahr', 'sambar', 'other'] as const;
+export const SPECIES = [
+  'elephant',
+  'gaur',
+  'slothBear',
+  'wildDog',
+  'leopard',
+  'tahr',
+  'sambar',
+  'other',
+] as const;
 export type Species = (typeof SPECIES)[number];
 export type GuideTopic = Species | 'leeches' | 'lightning' | 'mist';
 
@@ -12,17 +21,29 @@ export const FIELD_GUIDE: Record<GuideTopic, GuideEntry> = {
   elephant: {
     name: 'Elephants',
     description: 'Spread ears, a shaking head or thrown dust mean that you are too close.',
-    steps: ['Stay at least 100 m away.', 'Leave its path open and move back quietly.', 'Do not stop to film.'],
+    steps: [
+      'Stay at least 100 m away.',
+      'Leave its path open and move back quietly.',
+      'Do not stop to film.',
+    ],
   },
   gaur: {
     name: 'Gaur',
     description: 'Very large, dark wild cattle with white lower legs. They are hard to see in mist.',
-    steps: ['Stay at least 100 m away.', 'Give most room to a herd with calves.', 'In mist, walk slowly behind your guide.'],
+    steps: [
+      'Stay at least 100 m away.',
+      'Give most room to a herd with calves.',
+      'In mist, walk slowly behind your guide.',
+    ],
   },
   slothBear: {
     name: 'Sloth bear',
     description: 'A shaggy black bear with a pale snout. It is most dangerous when surprised.',
-    steps: ['Keep together and let it hear you coming.', 'Back away slowly. Do not run.', 'Never go near cubs.'],
+    steps: [
+      'Keep together and let it hear you coming.',
+      'Back away slowly. Do not run.',
+      'Never go near cubs.',
+    ],
   },
   wildDog: {
     name: 'Wild dogs',
@@ -52,7 +73,11 @@ export const FIELD_GUIDE: Record<GuideTopic, GuideEntry> = {
   leeches: {
     name: 'Leeches',
     description: 'Common in wet grass and forest after rain.',
-    steps: ['Wear leech socks.', 'Slide one off with a fingernail or a card. Use no salt or flame.', 'Wash the bite and cover it.'],
+    steps: [
+      'Wear leech socks.',
+      'Slide one off with a fingernail or a card. Use no salt or flame.',
+      'Wash the bite and cover it.',
+    ],
   },
   lightning: {
     name: 'Lightning',

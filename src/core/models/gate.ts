@@ -10,7 +10,12 @@ export const gateMarkSchema = z.object({
   kind: z.enum(['entry', 'exit']),
   markedAt: epochMsSchema,
   /** The claims of the ticket that was presented. */
-  ticket: z.object({ bookingId: idSchema, date: dateSchema, slotId: idSchema, count: z.int().min(1).max(99) }),
+  ticket: z.object({
+    bookingId: idSchema,
+    date: dateSchema,
+    slotId: idSchema,
+    count: z.int().min(1).max(99),
+  }),
 });
 export type GateMark = z.infer<typeof gateMarkSchema>;
 export type GateMode = GateMark['kind'];

@@ -20,7 +20,8 @@ export interface ImportedRoute {
 
 function parseFeatures(xml: string): Feature[] {
   try {
-    return gpx(new DOMParser({ onError: onErrorStopParsing }).parseFromString(xml.trim(), 'text/xml')).features;
+    return gpx(new DOMParser({ onError: onErrorStopParsing }).parseFromString(xml.trim(), 'text/xml'))
+      .features;
   } catch {
     throw new AppError('gpx_invalid', { reason: 'It is not valid GPX saved as UTF-8.' });
   }
@@ -33,7 +34,8 @@ function listLinePositions({ geometry }: Feature): Position[] {
 
 function toCoordinates([lon, lat]: Position): Coordinates {
   const result = coordinatesSchema.safeParse({ lat, lon });
-  if (!result.success) throw new AppError('gpx_invalid', { reason: `The point ${lat}, ${lon} is out of range.` });
+  if (!result.success)
+    throw new AppError('gpx_invalid', { reason: `The point ${lat}, ${lon} is out of range.` });
   return result.data;
 }
 
@@ -42,7 +44,8 @@ function listLandmarks(features: readonly Feature[]): Landmark[] {
     const name = String(properties?.name ?? '').trim();
     if (geometry.type !== 'Point' || !name) return [];
     const result = landmarkSchema.safeParse({ ...toCoordinates(geometry.coordinates), name });
-    if (!result.success) throw new AppError('gpx_invalid', { reason: `The waypoint name "${name}" is too long.` });
+    if (!result.success)
+      throw new AppError('gpx_invalid', { reason: `The waypoint name "${name}" is too long.` });
     return [result.data];
   });
 }
@@ -56,11 +59,15 @@ export function parseGpx(bytes: Uint8Array): ImportedRoute {
   if (positions.length < 2) throw new AppError('gpx_invalid', { reason: 'It has no track or route.' });
 
   const points = positions.map(toCoordinates).map(({ lat, lon }) => ({ x: lon, y: lat }));
-  const routePolyline = polyline.encode(simplify(points, SIMPLIFY_TOLERANCE_DEGREES).map(({ x, y }) => [y, x]));
+  const routePolyline = polyline.encode(
+    simplify(points, SIMPLIFY_TOLERANCE_DEGREES).map(({ x, y }) => [y, x]),
+  );
   const landmarks = listLandmarks(features);
   if (routePolyline.length > MAX_POLYLINE_LENGTH || landmarks.length > MAX_LANDMARK_COUNT) {
     throw new AppError('gpx_too_large');
   }
-  const summit = positions.reduce((highest, position) => ((position[2] ?? 0) >= (highest[2] ?? 0) ? position : highest));
+  const summit = positions.reduce((highest, position) =>
+    (position[2] ?? 0) >= (highest[2] ?? 0) ? position : highest,
+  );
   return { routePolyline, landmarks, summit: toCoordinates(summit) };
 }

@@ -18,7 +18,10 @@ const ID_FORMATS: Record<IdType, { pattern: RegExp; message: string }> = {
   aadhaar: { pattern: /^(\d{8}|X{8})\d{4}$/, message: 'An Aadhaar number has 12 digits' },
   passport: { pattern: /^[A-Z0-9]{6,9}$/, message: 'A passport number has 6 to 9 letters and digits' },
   voter: { pattern: /^(?=.*\d)[A-Z0-9]{8,16}$/, message: 'A voter ID has 8 to 16 letters and digits' },
-  license: { pattern: /^(?=.*\d)[A-Z0-9]{6,20}$/, message: 'A licence number has 6 to 20 letters and digits' },
+  license: {
+    pattern: /^(?=.*\d)[A-Z0-9]{6,20}$/,
+    message: 'A licence number has 6 to 20 letters and digits',
+  },
 };
 
 /** Returns the validation message for a malformed, normalized `idNumber`, or null. */

@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import type { Booking } from './booking';
 import { SPECIES } from './fieldGuide';
-import { coordinatesSchema, createLineSchema, createParagraphSchema, epochMsSchema, MAX_EPOCH_MS } from './fields';
+import {
+  coordinatesSchema,
+  createLineSchema,
+  createParagraphSchema,
+  epochMsSchema,
+  MAX_EPOCH_MS,
+} from './fields';
 import { formatDateTime, formatShortDate, getEndOfDay, getStartOfDay, toTrailDate } from './time';
 
 /** The `endsAt` of a notice that applies until further notice. A number keeps range queries simple. */
@@ -18,7 +24,11 @@ export type NoticeType = keyof typeof NOTICE_TYPE_LABELS;
 
 export const SEVERITIES = ['info', 'warning', 'critical'] as const;
 export type Severity = (typeof SEVERITIES)[number];
-export const SEVERITY_LABELS: Record<Severity, string> = { info: 'Info', warning: 'Warning', critical: 'Critical' };
+export const SEVERITY_LABELS: Record<Severity, string> = {
+  info: 'Info',
+  warning: 'Warning',
+  critical: 'Critical',
+};
 
 const sightingSchema = z.object({
   species: z.enum(SPECIES),
@@ -40,7 +50,10 @@ const noticeFieldsSchema = z.object({
 });
 
 export const noticeContentSchema = noticeFieldsSchema
-  .refine((content) => content.endsAt > content.startsAt, { path: ['endsAt'], error: 'The end must be after the start' })
+  .refine((content) => content.endsAt > content.startsAt, {
+    path: ['endsAt'],
+    error: 'The end must be after the start',
+  })
   .refine((content) => (content.type === 'wildlife') === (content.sighting !== null), {
     path: ['type'],
     error: 'A wildlife advisory, and no other type, has a sighting',
@@ -112,7 +125,8 @@ export function getCoveredStartRange(period: NoticePeriod, now: number): { from:
 
 function coversTrip(scope: NoticeScope, tripStartsAt: number, now: number): boolean {
   const { from, until } = getCoveredStartRange(scope, now);
-  const isDateIncluded = scope.closedDates.length === 0 || scope.closedDates.includes(toTrailDate(tripStartsAt));
+  const isDateIncluded =
+    scope.closedDates.length === 0 || scope.closedDates.includes(toTrailDate(tripStartsAt));
   return from <= tripStartsAt && tripStartsAt < until && isDateIncluded;
 }
 

@@ -16,7 +16,10 @@ export function getRoleTopic(role: string): string {
   return `role-${role}`;
 }
 
-export const subjectSchema = z.object({ kind: z.enum(['notice', 'booking', 'sos', 'overdue']), id: z.string() });
+export const subjectSchema = z.object({
+  kind: z.enum(['notice', 'booking', 'sos', 'overdue']),
+  id: z.string(),
+});
 export type NotificationSubject = z.infer<typeof subjectSchema>;
 
 /** The payload of a push, a device notification and an item of the Alerts feed. */
@@ -77,7 +80,13 @@ export function createBookingNotification(
   bookingId: string,
   fields: Pick<AppNotification, 'id' | 'title' | 'body' | 'createdAt'>,
 ): AppNotification {
-  return { ...fields, category: 'booking', severity: 'info', isMutable: true, subject: { kind: 'booking', id: bookingId } };
+  return {
+    ...fields,
+    category: 'booking',
+    severity: 'info',
+    isMutable: true,
+    subject: { kind: 'booking', id: bookingId },
+  };
 }
 
 export function createStaffNotification(

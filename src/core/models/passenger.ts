@@ -31,7 +31,8 @@ const idFieldsSchema = passengerFieldsSchema.pick({ idType: true, idNumber: true
 
 function createPassengerSchema(isMaskedNumberAllowed: (idNumber: string) => boolean) {
   const findError = ({ idType, idNumber }: z.infer<typeof idFieldsSchema>) => {
-    const isMaskRejected = isMaskedAadhaar(idNumber) && !(idType === 'aadhaar' && isMaskedNumberAllowed(idNumber));
+    const isMaskRejected =
+      isMaskedAadhaar(idNumber) && !(idType === 'aadhaar' && isMaskedNumberAllowed(idNumber));
     return findIdNumberError(idType, isMaskRejected ? '' : idNumber);
   };
   return passengerFieldsSchema
@@ -41,7 +42,10 @@ function createPassengerSchema(isMaskedNumberAllowed: (idNumber: string) => bool
       // Runs even when other fields are invalid, so that a form shows all its errors at once.
       when: (payload) => idFieldsSchema.safeParse(payload.value).success,
     })
-    .transform((passenger) => ({ ...passenger, idNumber: maskIdNumber(passenger.idType, passenger.idNumber) }));
+    .transform((passenger) => ({
+      ...passenger,
+      idNumber: maskIdNumber(passenger.idType, passenger.idNumber),
+    }));
 }
 
 export const passengerSchema = createPassengerSchema(() => true);
@@ -61,7 +65,10 @@ export function listAdults(passengers: readonly Passenger[]): Passenger[] {
   return passengers.filter((passenger) => !isMinor(passenger));
 }
 
-export function requiresIdDocument({ nationality, idType }: Pick<Passenger, 'nationality' | 'idType'>): boolean {
+export function requiresIdDocument({
+  nationality,
+  idType,
+}: Pick<Passenger, 'nationality' | 'idType'>): boolean {
   return nationality !== INDIA || (idType !== 'aadhaar' && idType !== 'passport');
 }
 

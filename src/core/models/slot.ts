@@ -87,7 +87,12 @@ export function assertSlotBookable(slot: Slot, count: number, now: number): void
 }
 
 /** Returns up to three bookable slots for `count` passengers, closest to `startsAt` first. */
-export function findNearestSlots(slots: readonly Slot[], startsAt: number, count: number, now: number): Slot[] {
+export function findNearestSlots(
+  slots: readonly Slot[],
+  startsAt: number,
+  count: number,
+  now: number,
+): Slot[] {
   return slots
     .filter((slot) => findSlotRestriction(slot, count, now) === null)
     .sort((first, second) => Math.abs(first.startsAt - startsAt) - Math.abs(second.startsAt - startsAt))

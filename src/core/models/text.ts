@@ -4,12 +4,20 @@ export function normalizeLine(text: string): string {
 }
 
 export function normalizeParagraphs(text: string): string {
-  return text.split(/\r\n|\r|\n/).map(normalizeLine).join('\n').replace(/\n{3,}/g, '\n\n').trim();
+  return text
+    .split(/\r\n|\r|\n/)
+    .map(normalizeLine)
+    .join('\n')
+    .replace(/\n{3,}/g, '\n\n')
+    .trim();
 }
 
 /** Uppercases a typed identifier and removes separators and invisible characters. */
 export function normalizeCode(text: string): string {
-  return text.normalize('NFKC').replace(/[\s\p{Pd}\p{Cf}./#]/gu, '').toUpperCase();
+  return text
+    .normalize('NFKC')
+    .replace(/[\s\p{Pd}\p{Cf}./#]/gu, '')
+    .toUpperCase();
 }
 
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {

@@ -41,7 +41,10 @@ export const trekSchema = z.object({
   durationH: createDecimalSchema(0.5, 24),
   lat: createDecimalSchema(-90, 90),
   lon: createDecimalSchema(-180, 180),
-  routePolyline: z.string().max(MAX_POLYLINE_LENGTH).regex(/^[?-~]*$/),
+  routePolyline: z
+    .string()
+    .max(MAX_POLYLINE_LENGTH)
+    .regex(/^[?-~]*$/),
   routeCredit: createLineSchema(120),
   landmarks: z.array(landmarkSchema).max(MAX_LANDMARK_COUNT),
   farePerAdult: createFareSchema(2),

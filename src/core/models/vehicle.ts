@@ -22,5 +22,7 @@ export function formatRegistration(regNumber: string): string {
 }
 
 export function formatVehicle(vehicle: Vehicle | null): string {
-  return vehicle ? `${formatRegistration(vehicle.regNumber)} · ${VEHICLE_TYPE_LABELS[vehicle.type]}` : 'No vehicle';
+  return vehicle
+    ? `${formatRegistration(vehicle.regNumber)} · ${VEHICLE_TYPE_LABELS[vehicle.type]}`
+    : 'No vehicle';
 }

@@ -6,7 +6,17 @@ const MAX_AGE_MS = 30 * MINUTE_MS;
 export const weatherSchema = z.object({
   fetchedAt: z.number(),
   tempC: z.number(),
-  condition: z.enum(['clear', 'partly_cloudy', 'overcast', 'fog', 'drizzle', 'rain', 'heavy_rain', 'snow', 'thunderstorm']),
+  condition: z.enum([
+    'clear',
+    'partly_cloudy',
+    'overcast',
+    'fog',
+    'drizzle',
+    'rain',
+    'heavy_rain',
+    'snow',
+    'thunderstorm',
+  ]),
   windKph: z.number().nullable(),
   precipMm: z.number().nullable(),
   forecast: z.array(

@@ -20,7 +20,10 @@ export interface OperationResponse<Name extends OperationName> {
 // These scale independently of booking traffic. All other operations share the `api` callable's instances.
 const DEDICATED_CALLABLES: readonly OperationName[] = ['requestCode', 'verifyCode', 'raiseSos'];
 
-export function toCallableRequest(operation: OperationName, input: unknown): { callableName: string; data: unknown } {
+export function toCallableRequest(
+  operation: OperationName,
+  input: unknown,
+): { callableName: string; data: unknown } {
   return DEDICATED_CALLABLES.includes(operation)
     ? { callableName: operation, data: input }
     : { callableName: 'api', data: { operation, input } };

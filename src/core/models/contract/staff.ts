@@ -38,7 +38,11 @@ export const STAFF_OPERATIONS = {
     input: slotTemplateSchema.extend({ date: dateSchema }),
     errors: ['trek_missing', 'slot_exists', 'slot_closed', 'slot_started', 'slot_outside_window'],
   },
-  setQuota: { access: 'admin', input: z.object({ slotId: idSchema, quota: quotaSchema }), errors: ['quota_below_usage'] },
+  setQuota: {
+    access: 'admin',
+    input: z.object({ slotId: idSchema, quota: quotaSchema }),
+    errors: ['quota_below_usage'],
+  },
   previewClosure: { access: 'admin', input: dateRangeSchema, errors: [] },
   closeDates: {
     access: 'admin',
@@ -47,14 +51,22 @@ export const STAFF_OPERATIONS = {
   },
   reopenDate: { access: 'admin', input: z.object({ date: dateSchema }), errors: ['closure_in_progress'] },
   retryRefund: { access: 'admin', input: z.object({ refundId: idSchema }), errors: [] },
-  setRole: { access: 'admin', input: z.object({ contact: contactSchema, role: roleSchema }), errors: ['last_administrator'] },
+  setRole: {
+    access: 'admin',
+    input: z.object({ contact: contactSchema, role: roleSchema }),
+    errors: ['last_administrator'],
+  },
   publishForm: {
     access: 'admin',
     input: z.object({ baseVersion: z.int().min(1), content: formContentSchema }),
     errors: ['edit_conflict'],
   },
   readDeclarations: { access: 'admin', input: z.object({ bookingId: bookingIdSchema }), errors: [] },
-  previewNotice: { access: 'admin', input: z.object({ startsAt: epochMsSchema, endsAt: epochMsSchema }), errors: [] },
+  previewNotice: {
+    access: 'admin',
+    input: z.object({ startsAt: epochMsSchema, endsAt: epochMsSchema }),
+    errors: [],
+  },
   saveNotice: {
     access: 'admin',
     input: noticeEditSchema.extend({ content: noticeContentSchema, shouldNotify: z.boolean() }),
@@ -79,13 +91,22 @@ export interface StaffOutputs {
   saveDailyPattern: void;
   addSlot: void;
   setQuota: void;
-  previewClosure: { bookingCount: number; passengerCount: number; onTrailCount: number; refundAmount: number };
+  previewClosure: {
+    bookingCount: number;
+    passengerCount: number;
+    onTrailCount: number;
+    refundAmount: number;
+  };
   closeDates: void;
   reopenDate: void;
   retryRefund: void;
   setRole: void;
   publishForm: DeclarationForm;
-  readDeclarations: { form: DeclarationForm; declarations: Declaration[]; emergencyContact: EmergencyContact | null };
+  readDeclarations: {
+    form: DeclarationForm;
+    declarations: Declaration[];
+    emergencyContact: EmergencyContact | null;
+  };
   previewNotice: { bookingCount: number };
   saveNotice: Notice;
   endNotice: Notice;

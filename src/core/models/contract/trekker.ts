@@ -14,7 +14,10 @@ import { bookingIdSchema, type OperationSpec } from './operation';
 const partySizeSchema = z.int().min(1).max(MAX_PARTY_SIZE);
 const amountSchema = z.int().min(0);
 
-export const signInCodeSchema = z.string().overwrite(normalizeCode).regex(/^\d{6}$/, 'Enter the 6-digit code');
+export const signInCodeSchema = z
+  .string()
+  .overwrite(normalizeCode)
+  .regex(/^\d{6}$/, 'Enter the 6-digit code');
 
 export const TREKKER_OPERATIONS = {
   getServerTime: { access: 'guest', input: z.object({}), errors: [] },
@@ -37,7 +40,11 @@ export const TREKKER_OPERATIONS = {
   },
   updateHold: {
     access: 'user',
-    input: z.object({ bookingId: bookingIdSchema, count: partySizeSchema, outdatedOrderId: idSchema.nullable() }),
+    input: z.object({
+      bookingId: bookingIdSchema,
+      count: partySizeSchema,
+      outdatedOrderId: idSchema.nullable(),
+    }),
     errors: ['hold_expired', 'already_paid', 'slot_closed', 'slot_started', 'insufficient_capacity'],
   },
   releaseHold: { access: 'user', input: z.object({ bookingId: bookingIdSchema }), errors: ['already_paid'] },

@@ -1,0 +1,82 @@
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { CALLER_NAMES, isAllowed, OWNER_DOCUMENTS, startRulesEnvironment } from './rulesEnvironment';
+
+function allowReads(...callers) {
+  return { get: callers, list: callers };
+}
+
+const OWNER = ['owner'];
+const PUBLIC = allowReads(...CALLER_NAMES);
+const SERVER_ONLY = {};
+
+/** The callers that may use each method. A method that is absent is denied to everyone. */
+const EXPECTED_ACCESS = {
+  treks: PUBLIC,
+  schedules: PUBLIC,
+  slots: PUBLIC,
+  weather: PUBLIC,
+  notices: PUBLIC,
+  declarationForms: PUBLIC,
+  users: { get: OWNER, update: OWNER },
+  passengers: { ...allowReads('owner'), create: OWNER, update: OWNER, delete: OWNER },
+  vehicles: { ...allowReads('owner'), create: OWNER, update: OWNER, delete: OWNER },
+  readMarks: { get: OWNER, create: OWNER, update: OWNER },
+  acknowledgements: { ...allowReads('owner'), create: OWNER, update: OWNER },
+  pings: { ...allowReads('owner', 'admin'), create: OWNER },
+  bookings: allowReads('owner'),
+  alerts: allowReads('owner'),
+  declarations: allowReads('owner'),
+  refunds: allowReads('owner', 'admin'),
+  sosEvents: allowReads('owner', 'admin'),
+  roster: allowReads('gate', 'admin'),
+  noticeRevisions: allowReads('admin'),
+  auditLog: allowReads('admin'),
+  accounts: SERVER_ONLY,
+  signInCodes: SERVER_ONLY,
+  rateLimits: SERVER_ONLY,
+  locks: SERVER_ONLY,
+  holds: SERVER_ONLY,
+  orders: SERVER_ONLY,
+  payments: SERVER_ONLY,
+  idDocuments: SERVER_ONLY,
+  idFileChunks: SERVER_ONLY,
+  noticeDeliveries: SERVER_ONLY,
+  gateMarks: SERVER_ONLY,
+  tasks: SERVER_ONLY,
+};
+
+const METHODS = {
+  get: (reference) => reference.get({ source: 'server' }),
+  list: (reference) => reference.parent.where('userId', '==', 'owner').get({ source: 'server' }),
+  create: (reference, data) => reference.set(data),
+  update: (reference, data) => reference.update(data),
+  delete: (reference) => reference.delete(),
+};
+
+let environment;
+beforeAll(async () => void (environment = await startRulesEnvironment('demo-rules-matrix')));
+afterAll(() => environment.stop());
+
+describe.each(Object.keys(EXPECTED_ACCESS))('%s', (collection) => {
+  const { id, data } = OWNER_DOCUMENTS[collection] ?? { id: 'document-1', data: { userId: 'owner' } };
+  const path = `${collection}/${id}`;
+
+  function resetDocument(shouldExist) {
+    return environment.runAsServer((firestore) =>
+      shouldExist ? firestore.doc(path).set(data) : firestore.doc(path).delete(),
+    );
+  }
+
+  test.each(Object.keys(METHODS))('%s is allowed for exactly the expected callers', async (method) => {
+    const allowedCallers = [];
+    await resetDocument(method !== 'create');
+    for (const caller of CALLER_NAMES) {
+      if (await isAllowed(METHODS[method](environment.clients[caller].doc(path), data))) {
+        allowedCallers.push(caller);
+        await resetDocument(method !== 'create');
+      }
+    }
+    await resetDocument(true);
+    expect(allowedCallers).toEqual(EXPECTED_ACCESS[collection][method] ?? []);
+  });
+});

@@ -1,0 +1,99 @@
+import { describe, expect } from 'vitest';
+import { HOUR_MS, MINUTE_MS } from '@/core/models/time';
+import { FUTURE_SLOT } from '../support/builders';
+import { expectRejection, test } from '../support/serverFixture';
+
+async function bookAndCancel(server, leadMs = 72 * HOUR_MS, expectedRefund = 0) {
+  const { id } = await server.trekker.bookSlot(FUTURE_SLOT.id);
+  server.now = FUTURE_SLOT.startsAt - leadMs;
+  return server.trekker.call('cancelBooking', { bookingId: id, expectedRefund });
+}
+
+async function getRefund(server) {
+  return (await server.listDocuments('refunds'))[0];
+}
+
+describe('cancelBooking', () => {
+  test.for([
+    [48 * HOUR_MS, 100_000],
+    [48 * HOUR_MS - 1, 50_000],
+    [24 * HOUR_MS, 50_000],
+  ])('%i ms before the slot refunds %i paise', async ([leadMs, expected], { server }) => {
+    await bookAndCancel(server, leadMs);
+    await server.drainTasks();
+    expect(server.listRefundedAmounts()).toEqual([expected]);
+  });
+
+  test('is refused just under 24 hours before the slot', async ({ server }) => {
+    await expectRejection(bookAndCancel(server, 24 * HOUR_MS - 1), 'change_not_allowed', {
+      reason: 'past_cutoff',
+    });
+  });
+
+  test('is refused when the quoted refund has dropped', async ({ server }) => {
+    await expectRejection(bookAndCancel(server, 47 * HOUR_MS, 100_000), 'refund_changed', { amount: 50_000 });
+  });
+
+  test('frees the capacity', async ({ server }) => {
+    await bookAndCancel(server);
+    expect((await server.getDocument('slots', FUTURE_SLOT.id)).booked).toBe(0);
+  });
+
+  test('refunds once when called twice concurrently', async ({ server }) => {
+    const input = { bookingId: (await server.trekker.bookSlot(FUTURE_SLOT.id)).id, expectedRefund: 100_000 };
+    await Promise.all([
+      server.trekker.call('cancelBooking', input),
+      server.trekker.call('cancelBooking', input),
+    ]);
+    await server.drainTasks();
+    expect(server.listRefundedAmounts()).toEqual([100_000]);
+  });
+});
+
+describe('a refund', () => {
+  test('completes after the processor refuses it for an hour', async ({ server }) => {
+    server.fakes.processor.isRefusingRefunds = true;
+    await bookAndCancel(server);
+    for (let index = 0; index < 12; index++) await server.advanceTime(5 * MINUTE_MS);
+    server.fakes.processor.isRefusingRefunds = false;
+    await server.advanceTime(HOUR_MS);
+    expect(server.listRefundedAmounts()).toEqual([100_000]);
+  });
+
+  test("is made once when the processor's response is lost", async ({ server }) => {
+    await bookAndCancel(server, 30 * HOUR_MS);
+    // The first request lists existing refunds and succeeds. The second creates the refund.
+    server.fakes.processor.faults.push(undefined, { status: 504, isApplied: true });
+    await server.drainTasks();
+    await server.advanceTime(HOUR_MS);
+    expect(server.listRefundedAmounts()).toEqual([50_000]);
+  });
+
+  test('is marked as failed after a day of refusals', async ({ server }) => {
+    server.fakes.processor.isRefusingRefunds = true;
+    await bookAndCancel(server);
+    for (let index = 0; index < 30; index++) await server.advanceTime(HOUR_MS);
+    expect((await getRefund(server)).status).toBe('failed');
+  });
+
+  test('becomes done on the refund.processed webhook', async ({ server }) => {
+    const { processor } = server.fakes;
+    processor.initialRefundStatus = 'pending';
+    await bookAndCancel(server);
+    await server.drainTasks();
+    processor.webhooks.mode = 'delay';
+    processor.setRefundStatus(processor.state.refunds[0], 'processed');
+    await processor.webhooks.flush();
+    expect((await getRefund(server)).status).toBe('done');
+  });
+
+  test('that failed at the processor succeeds on an administrator retry', async ({ server }) => {
+    server.fakes.processor.initialRefundStatus = 'failed';
+    await bookAndCancel(server);
+    await server.drainTasks();
+    server.fakes.processor.initialRefundStatus = 'processed';
+    await server.admin.call('retryRefund', { refundId: (await getRefund(server)).id });
+    await server.drainTasks();
+    expect(server.listRefundedAmounts()).toEqual([100_000]);
+  });
+});

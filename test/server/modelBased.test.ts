@@ -1,0 +1,207 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { quoteReschedule } from '@/core/models/bookingChanges';
+import { OPERATIONS } from '@/core/models/contract';
+import { calculateFare } from '@/core/models/fare';
+import { DAY_MS, MINUTE_MS } from '@/core/models/time';
+import { createActor } from '../../dev/sample/Actor';
+import { createOrderInput, createParty } from '../../dev/sample/party';
+import { SAMPLE_TREK } from '../../dev/sample/trek';
+import { PROPERTY_OPTIONS } from '../support/builders';
+import { TestServer } from '../support/TestServer';
+
+// The first slot is 25 hours away, so cancellations cross the 50% band and the cutoff.
+const SLOTS = [
+  { id: '20300111-0600', date: '2030-01-11' },
+  { id: '20300120-0600', date: '2030-01-20' },
+];
+const USER_COUNT = 4;
+const QUOTA = 8;
+
+/** Calls an operation and ignores only the errors that its contract declares. */
+async function attemptCall(actor, name, input) {
+  try {
+    return await actor.call(name, input);
+  } catch (error) {
+    if (![...OPERATIONS[name].errors, 'busy'].includes(error.code)) throw error;
+    return null;
+  }
+}
+
+async function startCheckout({ server, user, slot, count }) {
+  const booking = await attemptCall(user.actor, 'createHold', {
+    requestId: crypto.randomUUID(),
+    slotId: slot.id,
+    count,
+  });
+  if (!booking) return;
+  user.bookingId = booking.id;
+  const passengers = createParty(count);
+  const expectedAmount = calculateFare(await server.getDocument('treks', 'main'), passengers).amount;
+  const order = await attemptCall(user.actor, 'createOrder', {
+    ...createOrderInput(booking.id, passengers),
+    expectedAmount,
+  });
+  user.orderId = order?.orderId ?? user.orderId;
+}
+
+async function payAndVerify({ server, user }) {
+  const { orderId } = user;
+  if (orderId)
+    await attemptCall(user.actor, 'verifyPayment', {
+      orderId,
+      receipt: server.fakes.processor.createPayment(orderId),
+    });
+}
+
+const COMMANDS = {
+  startCheckout,
+  payAndVerify,
+  async completeBooking(step) {
+    await startCheckout(step);
+    await payAndVerify(step);
+  },
+  payWithoutVerifying: ({ server, user }) =>
+    user.orderId && server.fakes.processor.createPayment(user.orderId, { status: 'authorized' }),
+  resizeHold: ({ user, count }) =>
+    user.bookingId &&
+    attemptCall(user.actor, 'updateHold', { bookingId: user.bookingId, count, outdatedOrderId: null }),
+  cancelBooking: ({ user }) =>
+    user.bookingId &&
+    attemptCall(user.actor, 'cancelBooking', { bookingId: user.bookingId, expectedRefund: 0 }),
+  async rescheduleBooking(step) {
+    const { server, user, slot } = step;
+    if (!user.bookingId) return;
+    const booking = await server.getDocument('bookings', user.bookingId);
+    const expectedAmount = quoteReschedule(booking, await server.getDocument('treks', 'main')).amountDue;
+    const result = await attemptCall(user.actor, 'rescheduleBooking', {
+      bookingId: booking.id,
+      slotId: slot.id,
+      expectedAmount,
+    });
+    if (!result?.order) return;
+    user.orderId = result.order.orderId;
+    await payAndVerify(step);
+  },
+  markEntry: async ({ server, user }) =>
+    user.bookingId && server.markAtGate('entry', await server.getDocument('bookings', user.bookingId)),
+  expireHolds: ({ server }) => server.advanceTime(16 * MINUTE_MS),
+  deliverWebhooks: ({ server }) => server.fakes.processor.webhooks.flush({ isReversed: true }),
+  changeFare: ({ server, count }) =>
+    server.admin.call('saveTrek', { ...SAMPLE_TREK, farePerAdult: 100_000 + count * 10_100 }),
+  toggleRefundRefusal: ({ server }) =>
+    (server.fakes.processor.isRefusingRefunds = !server.fakes.processor.isRefusingRefunds),
+  async closeAndReopenDate({ server, slot: { date } }) {
+    await attemptCall(server.admin, 'closeDates', {
+      requestId: crypto.randomUUID(),
+      firstDate: date,
+      lastDate: date,
+      reason: 'Rain',
+    });
+    await server.drainTasks();
+    await attemptCall(server.admin, 'reopenDate', { date });
+  },
+};
+
+function sumField(items, field) {
+  return items.reduce((total, item) => total + item[field], 0);
+}
+
+async function assertCapacityInvariants(server) {
+  const [bookings, holds] = await Promise.all([
+    server.listDocuments('bookings'),
+    server.listDocuments('holds'),
+  ]);
+  for (const { id } of SLOTS) {
+    const slot = await server.getDocument('slots', id);
+    const slotBookings = bookings.filter((booking) => booking.slotId === id);
+    expect(slot.booked + slot.held).toBeLessThanOrEqual(QUOTA);
+    expect(slot.held).toBe(
+      sumField(
+        holds.filter((hold) => hold.slotId === id),
+        'count',
+      ),
+    );
+    expect(slot.held).toBe(
+      sumField(
+        slotBookings.filter(({ status }) => status === 'pending_payment'),
+        'count',
+      ),
+    );
+    expect(slot.booked).toBe(
+      sumField(
+        slotBookings.filter((booking) => booking.qrPayload && !booking.cancelledAt),
+        'count',
+      ),
+    );
+  }
+}
+
+async function assertMoneyInvariants(server) {
+  const [bookings, refunds] = await Promise.all([
+    server.listDocuments('bookings'),
+    server.listDocuments('refunds'),
+  ]);
+  const bookingPayments = bookings.flatMap((booking) => booking.payments);
+  expect(refunds.filter(({ status }) => status !== 'done')).toEqual([]);
+
+  for (const payment of server.fakes.processor.listPayments()) {
+    const applied = bookingPayments.filter(({ id }) => id === payment.id);
+    const retainedAmount = sumField(applied, 'amount') - sumField(applied, 'refundedAmount');
+    expect(retainedAmount + payment.amount_refunded).toBe(payment.amount);
+    expect(
+      sumField(
+        refunds.filter(({ paymentId }) => paymentId === payment.id),
+        'amount',
+      ),
+    ).toBe(payment.amount_refunded);
+  }
+  for (const booking of bookings.filter(({ qrPayload }) => qrPayload))
+    expect(sumField(booking.payments, 'amount')).toBe(booking.amount);
+}
+
+const steps = fc.record({
+  command: fc.constantFrom(...Object.keys(COMMANDS), 'completeBooking', 'rescheduleBooking', 'cancelBooking'),
+  userIndex: fc.nat(USER_COUNT - 1),
+  slot: fc.constantFrom(...SLOTS),
+  count: fc.integer({ min: 1, max: 3 }),
+});
+const concurrentRounds = fc.array(fc.array(steps, { minLength: 3, maxLength: 6 }), {
+  minLength: 10,
+  maxLength: 14,
+});
+
+async function runScenario(server, rounds) {
+  server.fakes.processor.webhooks.mode = 'delay';
+  for (const { id } of SLOTS) await server.admin.call('setQuota', { slotId: id, quota: QUOTA });
+  const instances = [server.createInstance(), server.createInstance()];
+  const users = await Promise.all(
+    Array.from({ length: USER_COUNT }, async (_, index) => ({
+      actor: await createActor(instances[index % 2], `user${index}@example.com`),
+    })),
+  );
+
+  for (const round of rounds) {
+    server.now += 1;
+    await Promise.all(
+      round.map((step) => COMMANDS[step.command]({ ...step, server, user: users[step.userIndex] })),
+    );
+    await assertCapacityInvariants(server);
+  }
+  server.fakes.processor.isRefusingRefunds = false;
+  await server.advanceTime(7 * DAY_MS);
+  await assertCapacityInvariants(server);
+  await assertMoneyInvariants(server);
+}
+
+test(
+  'capacity and money are conserved under random concurrent operations',
+  { timeout: 900_000 },
+  async () => {
+    const property = fc.asyncProperty(concurrentRounds, async (rounds) => {
+      const server = await new TestServer().start();
+      await runScenario(server, rounds).finally(() => server.stop());
+    });
+    await fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 12, endOnFailure: true });
+  },
+);

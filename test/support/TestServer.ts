@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
+import { startFakes } from '../../dev/fakes/startFakes';
+import { Actor, createActor } from '../../dev/sample/Actor';
+import { installTrek } from '../../dev/sample/installation';
+import { createDevSettings } from '../../dev/settings';
+import { createContext } from '../../functions/src/context';
+import { selectDueTasks } from '../../functions/src/database/queries';
+import { runMinuteJobs } from '../../functions/src/jobs';
+import { processWebhook } from '../../functions/src/payments/webhook';
+import { createSettingReader } from '../../functions/src/settings';
+import { runDueTasks } from '../../functions/src/tasks/runTasks';
+import { createMark, NOW } from './builders';
+import { InProcessPushChannel } from './InProcessPushChannel';
+
+/** The real handlers and adapters on an isolated emulator project, with a manual clock. */
+export class TestServer {
+  now = NOW;
+  readonly clock = { getTime: () => this.now };
+  readonly projectId = `demo-${randomUUID().slice(0, 18)}`;
+  readonly app = initializeApp({ projectId: this.projectId }, this.projectId);
+  readonly firestore = getFirestore(this.app);
+  readonly push = new InProcessPushChannel();
+  fakes;
+  context;
+  guest: Actor;
+  trekker: Actor;
+  gate: Actor;
+  admin: Actor;
+
+  async start() {
+    this.fakes = await startFakes(this.clock);
+    this.context = this.createInstance().context;
+    const { webhooks } = this.fakes.processor;
+    webhooks.mode = 'drop';
+    webhooks.deliver = ({ body, signature }) => processWebhook(this.context, Buffer.from(body), signature);
+
+    Object.assign(this, await installTrek(this));
+    this.guest = new Actor(this, '', '', 'trekker');
+    this.trekker = await createActor(this, 'asha@example.com');
+    return this;
+  }
+
+  async stop() {
+    this.fakes.stop();
+    await deleteApp(this.app);
+  }
+
+  /** Simulates another function instance: the same database, but no shared memory. */
+  createInstance(settingOverrides = {}) {
+    const getSetting = createSettingReader({ ...createDevSettings(this.fakes.ports), ...settingOverrides });
+    return {
+      fakes: this.fakes,
+      context: createContext({ app: this.app, clock: this.clock, push: this.push, getSetting }),
+    };
+  }
+
+  overrideSettings(settingOverrides) {
+    this.context = this.createInstance(settingOverrides).context;
+  }
+
+  createUser(contact = `${randomUUID()}@example.com`) {
+    return createActor(this, contact);
+  }
+
+  getDocument(collection, id) {
+    return this.context.database.find(collection, id);
+  }
+
+  listDocuments(collection) {
+    return this.context.database.list({ collection });
+  }
+
+  async drainTasks() {
+    while ((await this.context.database.count(selectDueTasks(this.now))) > 0) await runDueTasks(this.context);
+  }
+
+  /** Moves the clock and runs the scheduled jobs once. */
+  async advanceTime(durationMs) {
+    this.now += durationMs;
+    await runMinuteJobs(this.context);
+    await this.drainTasks();
+  }
+
+  closeDates(firstDate, lastDate = firstDate) {
+    return this.admin.call('closeDates', {
+      requestId: randomUUID(),
+      firstDate,
+      lastDate,
+      reason: 'Heavy rain',
+    });
+  }
+
+  markAtGate(kind, booking, markedAt = this.now) {
+    return this.gate.call('syncGateMarks', { marks: [createMark(kind, booking, markedAt)] });
+  }
+
+  listRefundedAmounts() {
+    return this.fakes.processor.state.refunds
+      .filter(({ status }) => status !== 'failed')
+      .map(({ amount }) => amount);
+  }
+}

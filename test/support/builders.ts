@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+import { createPendingBooking } from '@/core/models/booking';
+import { calculateFare } from '@/core/models/fare';
+import { createSlot } from '@/core/models/slot';
+import { DAY_MS, toEpochMs } from '@/core/models/time';
+import { createParty } from '../../dev/sample/party';
+import { SAMPLE_TREK } from '../../dev/sample/trek';
+import { INITIAL_FORM } from '../../functions/src/declarations/initialForm';
+
+export const TODAY = '2030-01-10';
+export const NOW = toEpochMs(TODAY, '05:00');
+export const TODAY_SLOT = createSlot(TODAY, { startTime: '06:00', quota: 50 });
+export const FUTURE_SLOT = createSlot('2030-01-15', { startTime: '06:00', quota: 50 });
+export const OTHER_SLOT = createSlot('2030-01-20', { startTime: '08:30', quota: 50 });
+export const FORM = { ...INITIAL_FORM, version: 1, hash: 'hash', publishedAt: NOW };
+export const PROPERTY_OPTIONS = { seed: 20300110, numRuns: 200 };
+
+export function createBooking(overrides = {}, slot = FUTURE_SLOT) {
+  const passengers = createParty(2);
+  const fare = calculateFare(SAMPLE_TREK, passengers);
+  return {
+    ...createPendingBooking('K7M49XRT', 'user-1', slot, passengers.length, NOW),
+    ...fare,
+    version: 3,
+    status: 'confirmed' as const,
+    trekName: SAMPLE_TREK.name,
+    passengers,
+    leadName: 'Asha Nair',
+    leadContact: '+919847012345',
+    controlRoomPhone: '+919000000000',
+    formVersion: 1,
+    payments: [{ id: 'pay_1', amount: fare.amount, refundedAmount: 0 }],
+    qrPayload: `K7M49XRT|${slot.date}|${slot.id}|2|signature`,
+    ticketDates: [slot.date],
+    confirmedAt: NOW,
+    ...overrides,
+  };
+}
+
+export function createNotice(overrides = {}) {
+  return {
+    id: 'notice-1',
+    type: 'notice' as const,
+    severity: 'info' as const,
+    title: 'Carry water',
+    body: 'The stream is dry.',
+    advice: 'Fill your bottles at base camp.',
+    startsAt: NOW,
+    endsAt: NOW + 7 * DAY_MS,
+    sighting: null,
+    revision: 1,
+    notifiedRevision: 1,
+    notifiedAt: NOW,
+    changedFields: [],
+    closedDates: [],
+    isAllClear: false,
+    lastRequestId: 'request-1',
+    publishedAt: NOW,
+    updatedAt: NOW,
+    ...overrides,
+  };
+}
+
+export function createMark(kind, booking, markedAt) {
+  const { id: bookingId, date, slotId, count } = booking;
+  return { id: randomUUID(), kind, markedAt, ticket: { bookingId, date, slotId, count } };
+}
+
+export function createPdfBytes(byteCount = 1000) {
+  const bytes = Buffer.alloc(byteCount, 'content ');
+  bytes.write('%PDF-1.7\n');
+  return bytes;
+}

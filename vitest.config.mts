@@ -1,0 +1,26 @@
+import path from 'node:path';
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: { alias: { '@': path.resolve('src') } },
+  test: {
+    // A zone far from IST exposes any use of the machine's zone.
+    env: { TZ: 'America/Los_Angeles', METADATA_SERVER_DETECTION: 'none' },
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    maxWorkers: 3,
+    silent: 'passed-only',
+    projects: [
+      { extends: true, test: { name: 'models', include: ['test/{models,project}/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: {
+          name: 'server',
+          include: ['test/{server,rules}/**/*.test.ts'],
+          globalSetup: 'test/support/emulatorSetup.ts',
+          setupFiles: 'test/support/captureLogs.ts',
+        },
+      },
+    ],
+  },
+});
