@@ -193,4 +193,4 @@ export function selectDeliveries(
   };
 }
 
-export { selectSlots } from '@/core/models/collections';
+export { selectSlots } from '@/core/models/queries';

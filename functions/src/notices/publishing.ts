@@ -1,5 +1,5 @@
 import { AppError } from '@/core/models/errors';
-import { isSeverityRaised, isUrgent, listChangedFields, type Notice } from '@/core/models/notice';
+import { isEscalation, listChangedFields, type Notice } from '@/core/models/notice';
 import { recordAudit } from '../runtime/audit';
 import type { Handler } from '../runtime/handler';
 import { insertNotice, reviseNotice } from './noticeStore';
@@ -34,14 +34,12 @@ export const saveNotice: Handler<'saveNotice'> = (context, input, caller) =>
     );
     if (previous.closedDates.length > 0 && changesClosure) throw new AppError('notice_has_closed_dates');
 
-    const isEscalated =
-      isSeverityRaised(previous.severity, content.severity) || (isUrgent(content) && !isUrgent(previous));
     return reviseNotice(
       context,
       unit,
       previous,
       { ...content, lastRequestId },
-      input.shouldNotify || isEscalated,
+      input.shouldNotify || isEscalation(previous, content),
     );
   });
 

@@ -2,7 +2,15 @@ import { getRefundableAmount } from '@/core/models/bookingChanges';
 import { AppError } from '@/core/models/errors';
 import type { Notice } from '@/core/models/notice';
 import type { Slot } from '@/core/models/slot';
-import { addDays, countDates, formatShortDate, listDates, toEpochMs, toTrailDate } from '@/core/models/time';
+import {
+  addDays,
+  countDates,
+  formatDateRange,
+  formatShortDate,
+  listDates,
+  toEpochMs,
+  toTrailDate,
+} from '@/core/models/time';
 import { selectBookingsStarting, selectSlots } from '../database/queries';
 import type { UnitOfWork } from '../database/UnitOfWork';
 import { insertNotice, reviseNotice } from '../notices/noticeStore';
@@ -22,7 +30,7 @@ function describeClosedDates(
   const firstDate = closedDates[0];
   const lastDate = closedDates.at(-1);
   if (!firstDate || !lastDate) return null;
-  const range = [...new Set([firstDate, lastDate])].map(formatShortDate).join(' to ');
+  const range = formatDateRange(firstDate, lastDate);
   const hasGaps = countDates(firstDate, lastDate) > closedDates.length;
   const { from, until } = toStartRange(firstDate, lastDate);
   return {

@@ -188,3 +188,8 @@ export function isSosAvailable(booking: Booking, now: number): boolean {
   if (booking.status === 'entered') return true;
   return getStartOfDay(booking.startsAt) <= now && now < booking.startsAt + SOS_WINDOW_MS;
 }
+
+/** Ignores the date, so that a wrong device clock can never hide a QR code. The gate checks the date. */
+export function hasUsableTicket(booking: Booking): boolean {
+  return booking.status === 'confirmed' || booking.status === 'entered';
+}

@@ -46,13 +46,3 @@ export interface QuerySpec<Name extends string = string, Field extends string = 
   orderBy?: [field: Field, direction: 'asc' | 'desc'];
   limit?: number;
 }
-
-export function selectSlots(firstDate: string, lastDate: string): QuerySpec<'slots', 'date'> {
-  return {
-    collection: 'slots',
-    filters: [
-      ['date', '>=', firstDate],
-      ['date', '<=', lastDate],
-    ],
-  };
-}

@@ -42,3 +42,9 @@ export const emergencyContactSchema = z.object({
   phone: createParsedSchema(parsePhone, 'Enter a phone number, with + and the country code if outside India'),
 });
 export type EmergencyContact = z.infer<typeof emergencyContactSchema>;
+
+/** Parses the fields of an optional emergency contact. Two blank fields give null. */
+export function parseEmergencyContact(fields: EmergencyContact) {
+  const isBlank = !fields.name.trim() && !fields.phone.trim();
+  return emergencyContactSchema.nullable().safeParse(isBlank ? null : fields);
+}

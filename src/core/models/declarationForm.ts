@@ -40,7 +40,3 @@ export const declarationFormSchema = formContentSchema.extend({
   publishedAt: z.number(),
 });
 export type DeclarationForm = z.infer<typeof declarationFormSchema>;
-
-export function splitLines(text: string): string[] {
-  return text.split('\n').filter(Boolean);
-}

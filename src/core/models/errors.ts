@@ -31,6 +31,7 @@ export type ErrorCode =
   | 'declarations_locked'
   | 'fare_changed'
   | 'payment_unavailable'
+  | 'payment_in_progress'
   | 'signature_invalid'
   | 'change_not_allowed'
   | 'refund_changed'
@@ -45,8 +46,7 @@ export type ErrorCode =
   | 'file_too_large'
   | 'file_type_unsupported'
   | 'gpx_invalid'
-  | 'gpx_too_large'
-  | 'storage_failed';
+  | 'gpx_too_large';
 
 export interface ErrorDetails {
   /** The input path or setting name that was rejected. */

@@ -1,4 +1,4 @@
-import { sumAmounts } from './money';
+import { formatRupees, sumAmounts } from './money';
 import type { Trek } from './trek';
 
 export type FareTable = Pick<Trek, 'farePerAdult' | 'farePerChild' | 'childMaxAge'>;
@@ -15,7 +15,9 @@ export interface Fare {
   amount: number;
 }
 
-export const FARE_KIND_LABELS = { adult: 'Adult fare', child: 'Child fare' } as const;
+export function describeFareLine({ kind, count, unitAmount }: FareLine): string {
+  return `${kind === 'adult' ? 'Adult' : 'Child'} fare, ${count} × ${formatRupees(unitAmount)}`;
+}
 
 export function calculateFare(fares: FareTable, passengers: readonly { age: number }[]): Fare {
   const childCount = passengers.filter((passenger) => passenger.age <= fares.childMaxAge).length;

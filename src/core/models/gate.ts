@@ -65,3 +65,18 @@ export function getVerdict(entry: RosterEntry, signedSlotId: string, mode: GateM
   if (isUnlisted(entry)) return 'admit_unlisted';
   return countClearedPassengers(entry) < entry.count ? 'admit_partial' : 'admit';
 }
+
+/** Applies the unsent marks for `entry`, except an entry mark that the server has already applied. */
+export function applyQueuedMarks(entry: RosterEntry, marks: readonly GateMark[]): RosterEntry {
+  return marks
+    .filter(
+      (mark) =>
+        mark.ticket.bookingId === entry.id &&
+        !(mark.kind === 'entry' && mark.markedAt === entry.lastEnteredAt),
+    )
+    .reduce(applyGateMark, entry);
+}
+
+export function isAdmission(verdict: Verdict): boolean {
+  return verdict === 'admit' || verdict === 'admit_partial' || verdict === 'admit_unlisted';
+}

@@ -8,7 +8,7 @@ import {
   epochMsSchema,
   MAX_EPOCH_MS,
 } from './fields';
-import { formatDateTime, formatShortDate, getEndOfDay, getStartOfDay, toTrailDate } from './time';
+import { formatDateRange, formatDateTime, getEndOfDay, getStartOfDay, toTrailDate } from './time';
 
 /** The `endsAt` of a notice that applies until further notice. A number keeps range queries simple. */
 export const NO_END = MAX_EPOCH_MS;
@@ -85,8 +85,10 @@ export function getNoticePhase({ startsAt, endsAt }: NoticePeriod, now: number):
   return startsAt <= now ? 'active' : 'coming';
 }
 
-export function isSeverityRaised(previous: Severity, next: Severity): boolean {
-  return SEVERITIES.indexOf(next) > SEVERITIES.indexOf(previous);
+/** An escalation, which always notifies again, is a rise in severity or a change to a closure. */
+export function isEscalation(previous: NoticeContent, next: NoticeContent): boolean {
+  const isSeverityRaised = SEVERITIES.indexOf(next.severity) > SEVERITIES.indexOf(previous.severity);
+  return isSeverityRaised || (next.type === 'closure' && previous.type !== 'closure');
 }
 
 /** An urgent notice cannot be muted, and is also sent by e-mail or SMS. */
@@ -152,8 +154,7 @@ export function formatNoticePeriod({ startsAt, endsAt }: NoticePeriod): string {
   if (startsAt !== getStartOfDay(startsAt) || endsAt !== getStartOfDay(endsAt)) {
     return `${formatDateTime(startsAt)} to ${formatDateTime(endsAt)}`;
   }
-  const dates = new Set([toTrailDate(startsAt), toTrailDate(endsAt - 1)]);
-  return [...dates].map(formatShortDate).join(' to ');
+  return formatDateRange(toTrailDate(startsAt), toTrailDate(endsAt - 1));
 }
 
 export interface NoticeReach {

@@ -92,3 +92,8 @@ export function listOnTrail(entries: readonly RosterEntry[]): RosterEntry[] {
     .filter((entry) => entry.status === 'entered')
     .sort((first, second) => (first.enteredAt ?? 0) - (second.enteredAt ?? 0));
 }
+
+/** If nobody is cleared, the group was admitted from an outdated roster, so all of them are out. */
+export function countPassengersOnTrail(entry: RosterEntry): number {
+  return countClearedPassengers(entry) || entry.count;
+}

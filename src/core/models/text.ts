@@ -31,3 +31,7 @@ export function formatPeople(count: number): string {
 export function formatList(items: readonly string[]): string {
   return items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items.join('');
 }
+
+export function splitLines(text: string): string[] {
+  return text.split('\n').filter(Boolean);
+}

@@ -68,6 +68,12 @@ export function formatShortDate(date: string): string {
   return formatDate(date, 'ccc, d LLL');
 }
 
+export function formatDateRange(firstDate: string, lastDate: string): string {
+  return firstDate === lastDate
+    ? formatShortDate(firstDate)
+    : `${formatShortDate(firstDate)} to ${formatShortDate(lastDate)}`;
+}
+
 export function formatTime(epochMs: number): string {
   return DateTime.fromMillis(epochMs, IST).toFormat('h:mm a');
 }

@@ -26,3 +26,9 @@ export function formatVehicle(vehicle: Vehicle | null): string {
     ? `${formatRegistration(vehicle.regNumber)} · ${VEHICLE_TYPE_LABELS[vehicle.type]}`
     : 'No vehicle';
 }
+
+/** Parses the fields of an optional vehicle. A blank registration gives null. */
+export function parseOptionalVehicle(fields: Omit<Vehicle, 'id'>) {
+  const id = normalizeCode(fields.regNumber);
+  return vehicleSchema.nullable().safeParse(id ? { ...fields, id } : null);
+}

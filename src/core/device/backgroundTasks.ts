@@ -1,0 +1,49 @@
+import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
+import * as Location from 'expo-location';
+import { defineTask, isTaskRegisteredAsync } from 'expo-task-manager';
+import type { BackgroundTasks } from './contracts';
+import { toPosition } from './location';
+
+const NOTICE_TASK = 'check-notices';
+const POSITION_TASK = 'share-position';
+const NOTICE_INTERVAL_MINUTES = 15;
+// Shorter than the ping interval, because iOS ignores `timeInterval` and the handler throttles by timestamp.
+const POSITION_INTERVAL_MS = 60_000;
+
+export const backgroundTasks: BackgroundTasks = {
+  define(loadHandlers) {
+    defineTask(NOTICE_TASK, async () => {
+      try {
+        await (await loadHandlers()).checkNotices();
+        return BackgroundTaskResult.Success;
+      } catch {
+        return BackgroundTaskResult.Failed;
+      }
+    });
+    defineTask<{ locations?: Location.LocationObject[] } | null>(POSITION_TASK, async ({ data }) => {
+      const location = data?.locations?.at(-1);
+      if (location) await (await loadHandlers()).reportPosition(toPosition(location));
+    });
+  },
+
+  scheduleNoticeCheck: () => registerTaskAsync(NOTICE_TASK, { minimumInterval: NOTICE_INTERVAL_MINUTES }),
+
+  startPositionUpdates: () =>
+    Location.startLocationUpdatesAsync(POSITION_TASK, {
+      accuracy: Location.Accuracy.High,
+      activityType: Location.ActivityType.Fitness,
+      timeInterval: POSITION_INTERVAL_MS,
+      deferredUpdatesInterval: POSITION_INTERVAL_MS,
+      distanceInterval: 0,
+      pausesUpdatesAutomatically: false,
+      showsBackgroundLocationIndicator: true,
+      foregroundService: {
+        notificationTitle: 'Sharing your location',
+        notificationBody: 'The control room gets your position every 5 minutes until you exit.',
+      },
+    }),
+
+  async stopPositionUpdates() {
+    if (await isTaskRegisteredAsync(POSITION_TASK)) await Location.stopLocationUpdatesAsync(POSITION_TASK);
+  },
+};

@@ -1,0 +1,102 @@
+import { randomUUID } from 'expo-crypto';
+import { z } from 'zod';
+import {
+  applyQueuedMarks,
+  gateMarkSchema,
+  type GateMode,
+  getVerdict,
+  MAX_MARKS_PER_SYNC,
+  type Verdict,
+} from '../models/gate';
+import { createUnlistedEntry, type RosterEntry } from '../models/roster';
+import { type TicketClaims, verifyTicket } from '../models/ticketSignature';
+import { toTrailDate } from '../models/time';
+import { getEnvironment } from '../ports/environment';
+import { fetchDocument } from '../repositories/documents';
+import { getNow } from './clockStore';
+import { callOperation } from './operations';
+import { createPersistedStore } from './persistence';
+import { upsertRosterEntries, useRosterStore } from './rosterStore';
+import { useSessionStore } from './sessionStore';
+
+const LOOKUP_TIMEOUT_MS = 3000;
+
+const markQueueSchema = z.object({ marks: z.array(gateMarkSchema) });
+
+/** Unsent marks. They belong to the device, so they outlast a sign-out. */
+export const useMarkQueue = createPersistedStore<z.infer<typeof markQueueSchema>>(
+  'gateMarks',
+  { marks: [] },
+  (data) => markQueueSchema.safeParse(data).data,
+);
+
+export interface CheckedTicket {
+  claims: TicketClaims;
+  entry: RosterEntry;
+}
+
+export interface CheckResult {
+  verdict: Verdict;
+  ticket?: CheckedTicket;
+}
+
+/** Rejects if the entry is not stored and the server does not answer. */
+async function findEntry(bookingId: string): Promise<RosterEntry | null> {
+  return (
+    useRosterStore.getState().entriesById.get(bookingId) ??
+    fetchDocument('roster', bookingId, LOOKUP_TIMEOUT_MS)
+  );
+}
+
+function evaluateTicket({ claims, entry: storedEntry }: CheckedTicket, mode: GateMode): CheckResult {
+  const entry = applyQueuedMarks(storedEntry, useMarkQueue.getState().marks);
+  return {
+    verdict: getVerdict(entry, claims.slotId, mode, toTrailDate(getNow())),
+    ticket: { claims, entry },
+  };
+}
+
+export function toCheckedTicket(entry: RosterEntry): CheckedTicket {
+  return {
+    entry,
+    claims: { bookingId: entry.id, date: entry.date, slotId: entry.slotId, count: entry.count },
+  };
+}
+
+export async function checkPayload(payload: string, mode: GateMode): Promise<CheckResult> {
+  const check = verifyTicket(payload, getEnvironment().ticketPublicKeys);
+  if ('error' in check) return { verdict: check.error };
+  const entry = await findEntry(check.claims.bookingId).catch(() => null);
+  return evaluateTicket({ claims: check.claims, entry: entry ?? createUnlistedEntry(check.claims) }, mode);
+}
+
+export async function checkBookingId(bookingId: string, mode: GateMode): Promise<CheckResult> {
+  try {
+    const entry = await findEntry(bookingId);
+    return entry ? evaluateTicket(toCheckedTicket(entry), mode) : { verdict: 'not_found' };
+  } catch {
+    const claims = useMarkQueue.getState().marks.find(({ ticket }) => ticket.bookingId === bookingId)?.ticket;
+    return claims
+      ? evaluateTicket({ claims, entry: createUnlistedEntry(claims) }, mode)
+      : { verdict: 'lookup_unavailable' };
+  }
+}
+
+export async function queueMark(kind: GateMode, { claims, entry }: CheckedTicket): Promise<void> {
+  // An exit must not precede the entry that it ends, even if two gates' clocks differ.
+  const markedAt = Math.max(getNow(), entry.lastEnteredAt ?? 0);
+  await useMarkQueue.update({
+    marks: [...useMarkQueue.getState().marks, { id: randomUUID(), kind, markedAt, ticket: claims }],
+  });
+}
+
+export async function sendQueuedMarks(): Promise<void> {
+  while (useMarkQueue.getState().marks.length > 0) {
+    const marks = useMarkQueue.getState().marks.slice(0, MAX_MARKS_PER_SYNC);
+    const entries = await callOperation('syncGateMarks', { marks });
+    if (useSessionStore.getState().session?.role === 'gate') await upsertRosterEntries(entries);
+    await useMarkQueue.update({
+      marks: useMarkQueue.getState().marks.filter((mark) => !marks.includes(mark)),
+    });
+  }
+}

@@ -1,0 +1,49 @@
+import { selectSavedPassengers, selectSavedVehicles } from '../models/queries';
+import { getEffectiveRole, getUserContact, type User } from '../models/user';
+import { getIdToken, subscribeToAuthUser } from '../repositories/auth';
+import { subscribeToDocument, subscribeToQuery } from '../repositories/documents';
+import { switchSession } from '../stores/accountActions';
+import { useProfileStore } from '../stores/profileStore';
+import { useAuthStore, useSessionStore } from '../stores/sessionStore';
+import { combineStops, type Stop } from './worker';
+
+export function startAuthSync(): Stop {
+  return subscribeToAuthUser((authUserId) => {
+    const isRestored = useAuthStore.getState().authUserId === undefined;
+    useAuthStore.setState({ authUserId, hasUnclaimedRole: false });
+    // Recovers from a damaged session entry. The profile listener then fills in the contact and role.
+    if (isRestored && authUserId && !useSessionStore.getState().session) {
+      void switchSession({ userId: authUserId, contact: '', role: 'trekker' });
+    }
+  });
+}
+
+async function applyRole(user: User): Promise<void> {
+  const claimedRole = await getIdToken().then(
+    (token) => token.claimedRole,
+    () => useSessionStore.getState().session?.role,
+  );
+  const { session } = useSessionStore.getState();
+  if (session?.userId !== user.id) return;
+  const role = getEffectiveRole(claimedRole, user.role);
+  useAuthStore.setState({ hasUnclaimedRole: role !== user.role });
+  if (role !== session.role || !session.contact)
+    await switchSession({ userId: user.id, contact: getUserContact(user), role });
+}
+
+function applyUser(user: User | null): void {
+  if (!user) return;
+  const { displayName, shareLocationDefault, emergencyContact, mutedCategories } = user;
+  void useProfileStore.update({
+    preferences: { displayName, shareLocationDefault, emergencyContact, mutedCategories },
+  });
+  void applyRole(user);
+}
+
+export function startProfileSync(userId: string): Stop {
+  return combineStops([
+    subscribeToDocument('users', userId, applyUser),
+    subscribeToQuery(selectSavedPassengers(userId), (passengers) => useProfileStore.update({ passengers })),
+    subscribeToQuery(selectSavedVehicles(userId), (vehicles) => useProfileStore.update({ vehicles })),
+  ]);
+}

@@ -1,0 +1,88 @@
+import {
+  getRoleTopic,
+  getUserTopic,
+  mergeReadMarks,
+  NOTICES_TOPIC,
+  notificationSchema,
+  type PersonalAlert,
+  type ReadMarks,
+} from '../models/notification';
+import { selectLatestAlerts, selectOwnAcknowledgements } from '../models/queries';
+import { SECOND_MS } from '../models/time';
+import type { Role } from '../models/user';
+import { getEnvironment } from '../ports/environment';
+import { subscribeToDocument, subscribeToQuery, writeDocument } from '../repositories/documents';
+import { storeAcknowledgement, useAlertStore } from '../stores/alertStore';
+import { useBookingStore } from '../stores/bookingStore';
+import { useClockStore } from '../stores/clockStore';
+import { assertOnline, useConnectivityStore } from '../stores/connectivityStore';
+import { presentNotification, scheduleReminders } from '../stores/notificationStore';
+import { usePermissionStore } from '../stores/permissionStore';
+import { useProfileStore } from '../stores/profileStore';
+import { combineStops, startWorker, type Stop } from './worker';
+
+const RETRY_INTERVAL_MS = 30 * SECOND_MS;
+
+function storePersonalAlerts(personalAlerts: PersonalAlert[]): void {
+  void useAlertStore.update({ personalAlerts });
+  void Promise.allSettled(personalAlerts.map(presentNotification));
+}
+
+function storeServerReadMarks(serverMarks: ReadMarks | null): void {
+  if (serverMarks)
+    void useAlertStore.update({ readMarks: mergeReadMarks(serverMarks, useAlertStore.getState().readMarks) });
+}
+
+async function sendUnsentMarks(userId: string): Promise<void> {
+  assertOnline();
+  const { acknowledgementsByNotice, readMarks, hasUnsentReadMarks } = useAlertStore.getState();
+  const unsentEntries = Object.entries(acknowledgementsByNotice).filter(([, { isSent }]) => !isSent);
+  await Promise.allSettled(
+    unsentEntries.map(async ([noticeId, { revision }]) => {
+      const id = `${userId}.${noticeId}`;
+      await writeDocument('acknowledgements', id, { id, userId, noticeId, revision });
+      storeAcknowledgement(noticeId, revision, true);
+    }),
+  );
+  if (!hasUnsentReadMarks) return;
+  await writeDocument('readMarks', userId, readMarks);
+  const isUnchanged = JSON.stringify(useAlertStore.getState().readMarks) === JSON.stringify(readMarks);
+  if (isUnchanged) await useAlertStore.update({ hasUnsentReadMarks: false });
+}
+
+export function startAlertSync(userId: string): Stop {
+  return combineStops([
+    subscribeToQuery(selectLatestAlerts(userId), storePersonalAlerts),
+    subscribeToDocument('readMarks', userId, storeServerReadMarks),
+    startWorker(() => sendUnsentMarks(userId), [useAlertStore, useConnectivityStore], RETRY_INTERVAL_MS),
+  ]);
+}
+
+/** Receives acknowledgements of `noticeIds` that the user made on another device. */
+export function startAcknowledgementSync(userId: string, noticeIds: readonly string[]): Stop {
+  return subscribeToQuery(selectOwnAcknowledgements(userId, noticeIds), (acknowledgements) => {
+    for (const { noticeId, revision } of acknowledgements) storeAcknowledgement(noticeId, revision, true);
+  });
+}
+
+export function startReminderSync(): Stop {
+  return startWorker(scheduleReminders, [
+    useBookingStore,
+    useProfileStore,
+    usePermissionStore,
+    useClockStore,
+  ]);
+}
+
+export function startPushSync(userId: string | null, role: Role): Stop | undefined {
+  const { pushChannel } = getEnvironment();
+  if (!pushChannel) return undefined;
+  const topics = userId ? [NOTICES_TOPIC, getUserTopic(userId), getRoleTopic(role)] : [NOTICES_TOPIC];
+  return combineStops([
+    startWorker(() => pushChannel.register(topics), [useConnectivityStore, usePermissionStore]),
+    pushChannel.onMessage((payload) => {
+      const notification = notificationSchema.safeParse(payload).data;
+      if (notification) void Promise.allSettled([presentNotification(notification)]);
+    }),
+  ]);
+}

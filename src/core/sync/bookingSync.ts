@@ -1,0 +1,37 @@
+import { isPaid, isUpcoming } from '../models/booking';
+import { selectBookingsFrom } from '../models/queries';
+import { DAY_MS, SECOND_MS, toEpochMs } from '../models/time';
+import { subscribeToQuery } from '../repositories/documents';
+import { applyServerBookings, listBookings, useBookingStore } from '../stores/bookingStore';
+import { getNow } from '../stores/clockStore';
+import { useConnectivityStore } from '../stores/connectivityStore';
+import { loadDeclarationRecord, removeExpiredRecords } from '../stores/declarationRecordStore';
+import { checkPendingPayment } from '../stores/paymentStore';
+import { combineStops, startWorker, type Stop } from './worker';
+
+const RECENT_PERIOD_MS = 3 * DAY_MS;
+const PAYMENT_POLL_INTERVAL_MS = 3 * SECOND_MS;
+
+/** Bookings that start before this time are history: they are paged on demand, not listened to. */
+export function getHistoryCutoff(today: string): number {
+  return toEpochMs(today) - RECENT_PERIOD_MS;
+}
+
+async function storeUpcomingDeclarations(): Promise<void> {
+  const tickets = listBookings().filter((booking) => isPaid(booking) && isUpcoming(booking, getNow()));
+  await Promise.allSettled(tickets.map(loadDeclarationRecord));
+}
+
+export function startBookingSync(userId: string, today: string): Stop {
+  // A booking that is stored as entered stays in the query until its exit arrives, however old it is.
+  const enteredStartTimes = listBookings()
+    .filter(({ status }) => status === 'entered')
+    .map(({ startsAt }) => startsAt);
+  const minStartsAt = Math.min(getHistoryCutoff(today), ...enteredStartTimes);
+  return combineStops([
+    subscribeToQuery(selectBookingsFrom(userId, minStartsAt), applyServerBookings),
+    startWorker(checkPendingPayment, [], PAYMENT_POLL_INTERVAL_MS),
+    startWorker(storeUpcomingDeclarations, [useBookingStore, useConnectivityStore]),
+    startWorker(() => removeExpiredRecords(listBookings()), []),
+  ]);
+}

@@ -1,0 +1,78 @@
+import { createStaffNotification } from '../models/notification';
+import {
+  selectOverdueRoster,
+  selectRosterForDates,
+  selectRosterOnTrail,
+  selectUnresolvedSosEvents,
+} from '../models/queries';
+import type { RosterEntry } from '../models/roster';
+import { addDays, MINUTE_MS, SECOND_MS } from '../models/time';
+import { subscribeToQuery } from '../repositories/documents';
+import { assertOnline, useConnectivityStore } from '../stores/connectivityStore';
+import { useControlRoomStore } from '../stores/controlRoomStore';
+import { sendQueuedMarks, useMarkQueue } from '../stores/gateStore';
+import { presentNotification } from '../stores/notificationStore';
+import { callOperation } from '../stores/operations';
+import { recordRosterSync, replaceRoster } from '../stores/rosterStore';
+import { combineStops, startWorker, type Stop } from './worker';
+
+const MARK_RETRY_INTERVAL_MS = 5 * SECOND_MS;
+
+function announceOverdueGroups(entries: readonly RosterEntry[]): void {
+  const notifications = entries.flatMap(({ id, count, overdueAt }) =>
+    overdueAt === null
+      ? []
+      : createStaffNotification({ kind: 'overdue', id }, { bookingId: id, count }, overdueAt),
+  );
+  void Promise.allSettled(notifications.map(presentNotification));
+}
+
+export function startGateSync(today: string): Stop {
+  let datedEntries: RosterEntry[] | undefined;
+  let onTrailEntries: RosterEntry[] | undefined;
+
+  // Waits for both queries, because the result of one alone would drop entries from the stored roster.
+  function applyResults(): void {
+    if (!datedEntries || !onTrailEntries) return;
+    void replaceRoster([...datedEntries, ...onTrailEntries]);
+    recordRosterSync();
+  }
+
+  // An idle listener is indistinguishable from a hanging one, so the roster's age needs a round trip.
+  async function confirmConnection(): Promise<void> {
+    await callOperation('getServerTime', {});
+    assertOnline();
+    if (datedEntries && onTrailEntries) recordRosterSync();
+  }
+
+  return combineStops([
+    subscribeToQuery(selectRosterForDates([today, addDays(today, 1)]), (entries) => {
+      datedEntries = entries;
+      applyResults();
+    }),
+    subscribeToQuery(selectRosterOnTrail(), (entries) => {
+      onTrailEntries = entries;
+      applyResults();
+      announceOverdueGroups(entries);
+    }),
+    startWorker(confirmConnection, [], MINUTE_MS),
+    startWorker(sendQueuedMarks, [useMarkQueue, useConnectivityStore], MARK_RETRY_INTERVAL_MS),
+  ]);
+}
+
+export function startControlRoomSync(): Stop {
+  return combineStops([
+    subscribeToQuery(selectUnresolvedSosEvents(), (unresolvedEvents) => {
+      useControlRoomStore.setState({ unresolvedEvents });
+      const notifications = unresolvedEvents.map((event) =>
+        createStaffNotification({ kind: 'sos', id: event.id }, event, event.createdAt),
+      );
+      void Promise.allSettled(notifications.map(presentNotification));
+    }),
+    subscribeToQuery(selectOverdueRoster(), (overdueEntries) => {
+      useControlRoomStore.setState({ overdueEntries });
+      announceOverdueGroups(overdueEntries);
+    }),
+    () => useControlRoomStore.setState(useControlRoomStore.getInitialState()),
+  ]);
+}

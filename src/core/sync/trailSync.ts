@@ -1,0 +1,54 @@
+import { backgroundTasks } from '../device/backgroundTasks';
+import type { Notice } from '../models/notice';
+import { createNoticeNotification } from '../models/notification';
+import { selectCurrentNotices, selectLatestNotices } from '../models/queries';
+import { toEpochMs } from '../models/time';
+import { type Trek, TREK_ID } from '../models/trek';
+import { fetchPage, subscribeToDocument, subscribeToQuery } from '../repositories/documents';
+import { getNow } from '../stores/clockStore';
+import { useConnectivityStore } from '../stores/connectivityStore';
+import { presentNotification } from '../stores/notificationStore';
+import { useTrailStore } from '../stores/trailStore';
+import { combineStops, startWorker, type Stop } from './worker';
+
+function setServerReachable(isServerReachable: boolean): void {
+  if (useConnectivityStore.getState().isServerReachable !== isServerReachable)
+    useConnectivityStore.setState({ isServerReachable });
+}
+
+function storeTrek(trek: Trek | null): void {
+  void useTrailStore.update({ trek });
+  setServerReachable(true);
+}
+
+function storeCurrentNotices(notices: Notice[]): Promise<boolean> {
+  return useTrailStore.update({ notices, updatedAt: getNow() });
+}
+
+async function storeLatestNotices(latestNotices: Notice[]): Promise<void> {
+  await useTrailStore.update({ latestNotices });
+  const relevantNotices = latestNotices.filter((notice) => notice.endsAt > getNow() || notice.isAllClear);
+  await Promise.allSettled(relevantNotices.map(createNoticeNotification).map(presentNotification));
+}
+
+/** The background task: stores and announces notices without a listener. */
+export async function checkNotices(): Promise<void> {
+  const [current, latest] = await Promise.all([
+    fetchPage(selectCurrentNotices(getNow())),
+    fetchPage(selectLatestNotices()),
+  ]);
+  await Promise.all([storeCurrentNotices(current.documents), storeLatestNotices(latest.documents)]);
+}
+
+export function startCurrentNoticeSync(today: string): Stop {
+  return subscribeToQuery(selectCurrentNotices(toEpochMs(today)), storeCurrentNotices);
+}
+
+export function startTrailSync(): Stop {
+  return combineStops([
+    subscribeToDocument('treks', TREK_ID, storeTrek, () => setServerReachable(false)),
+    subscribeToDocument('weather', TREK_ID, (weather) => useTrailStore.update({ weather })),
+    subscribeToQuery(selectLatestNotices(), storeLatestNotices),
+    startWorker(backgroundTasks.scheduleNoticeCheck, []),
+  ]);
+}

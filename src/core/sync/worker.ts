@@ -1,0 +1,42 @@
+export type Stop = () => void;
+
+interface Observable {
+  subscribe(listener: () => void): Stop;
+}
+
+export function combineStops(stops: readonly (Stop | undefined)[]): Stop {
+  return () => stops.forEach((stop) => stop?.());
+}
+
+/**
+ * Runs `work` now, after every change of `triggers`, and every `intervalMs`, one run at a time.
+ * A rejection is ignored: `work` reads its input from a store, so the next run retries it.
+ */
+export function startWorker(
+  work: () => Promise<unknown>,
+  triggers: readonly Observable[],
+  intervalMs?: number,
+): Stop {
+  let isRunning = false;
+  let isRequested = false;
+
+  async function requestRun(): Promise<void> {
+    isRequested = true;
+    if (isRunning) return;
+    isRunning = true;
+    while (isRequested) {
+      isRequested = false;
+      await work().catch(() => {});
+    }
+    isRunning = false;
+  }
+
+  const timer = intervalMs ? setInterval(requestRun, intervalMs) : undefined;
+  const stopTriggers = combineStops(triggers.map((trigger) => trigger.subscribe(requestRun)));
+  void requestRun();
+  return () => {
+    isRequested = false;
+    clearInterval(timer);
+    stopTriggers();
+  };
+}
