@@ -1,0 +1,63 @@
+import { type PropsWithChildren, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { COLORS, type Tone, TONES } from '@/constants/colors';
+import { RADII, SPACING } from '@/constants/layout';
+import { getErrorMessage } from '@/core/models/errorMessages';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Layout';
+
+const DEFAULT_ICONS: Record<Tone, IconName> = {
+  success: 'check-circle-outline',
+  info: 'information-outline',
+  warning: 'alert-outline',
+  danger: 'alert-circle-outline',
+  neutral: 'information-outline',
+};
+
+interface BannerProps extends PropsWithChildren {
+  tone: Tone;
+  icon?: IconName;
+  title?: string;
+  message?: string;
+}
+
+/** A tinted message. Its children are its action buttons. */
+export function Banner({ tone, icon = DEFAULT_ICONS[tone], title, message, children }: BannerProps) {
+  const { text, tint } = TONES[tone];
+  return (
+    <Row role={tone === 'danger' ? 'alert' : undefined} style={[styles.banner, { backgroundColor: tint }]}>
+      <Icon name={icon} size={20} color={text} />
+      <Column gap="xs" isFlexible>
+        {title ? (
+          <AppText variant="label" color={text}>
+            {title}
+          </AppText>
+        ) : null}
+        {message ? (
+          <AppText variant="caption" color={title ? COLORS.text : text}>
+            {message}
+          </AppText>
+        ) : null}
+        {children ? (
+          <Row canWrap style={styles.actions}>
+            {children}
+          </Row>
+        ) : null}
+      </Column>
+    </Row>
+  );
+}
+
+export function ErrorBanner({ error }: { error: unknown }) {
+  const message = error ? getErrorMessage(error) : null;
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+  return message ? <Banner tone="danger" message={message} /> : null;
+}
+
+const styles = StyleSheet.create({
+  banner: { alignItems: 'flex-start', padding: SPACING.md, borderRadius: RADII.input },
+  actions: { marginTop: SPACING.xs },
+});

@@ -1,0 +1,61 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { Banner, ErrorBanner } from './Banner';
+import { Button } from './Button';
+import { Screen, type ScreenProps } from './Screen';
+import { ConfirmSheet } from './Sheet';
+
+interface FormScreenProps extends ScreenProps {
+  submitLabel: string;
+  onSubmit: () => void;
+  isDirty: boolean;
+  hasFieldErrors?: boolean;
+  status: { isPending: boolean; isSuccess: boolean; error: unknown };
+}
+
+/** A screen with a submit button. It asks before discarding edits, and closes after a successful save. */
+export function FormScreen({
+  submitLabel,
+  onSubmit,
+  isDirty,
+  hasFieldErrors,
+  status,
+  footer,
+  children,
+  ...screenProps
+}: FormScreenProps) {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(isDirty && !status.isSuccess, ({ data }) => setBlockedAction(data.action));
+
+  useEffect(() => {
+    if (status.isSuccess) navigation.goBack();
+  }, [status.isSuccess, navigation]);
+
+  const formFooter = (
+    <>
+      {footer}
+      {hasFieldErrors ? (
+        <Banner tone="danger" message="Check the fields marked in red." />
+      ) : (
+        <ErrorBanner error={status.error} />
+      )}
+      <Button label={submitLabel} isLoading={status.isPending} onPress={onSubmit} />
+    </>
+  );
+  return (
+    <Screen {...screenProps} footer={formFooter}>
+      {children}
+      {blockedAction && (
+        <ConfirmSheet
+          title="Discard changes?"
+          message="What you entered here has not been saved."
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          onConfirm={() => navigation.dispatch(blockedAction)}
+          onClose={() => setBlockedAction(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,14 @@
+import { CAN_OPEN_SETTINGS, openAppSettings } from '@/core/device/links';
+import { Banner } from './Banner';
+import { Button } from './Button';
+
+export function PermissionDeniedBanner({ title, message }: { title: string; message: string }) {
+  const browserHint = CAN_OPEN_SETTINGS ? '' : " You can allow it in your browser's site settings.";
+  return (
+    <Banner tone="warning" title={title} message={message + browserHint}>
+      {CAN_OPEN_SETTINGS && (
+        <Button label="Open settings" variant="outlined" isCompact onPress={openAppSettings} />
+      )}
+    </Banner>
+  );
+}
