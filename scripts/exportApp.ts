@@ -3,6 +3,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { generateSW } from 'workbox-build';
 
+export const EXPO_CLI = require.resolve('expo/bin/cli');
 // Exports and the bundler need no Expo account or version check.
 export const EXPO_ENVIRONMENT = { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' };
 
@@ -37,16 +38,15 @@ export async function exportApp(
 ): Promise<void> {
   // The Hermes compiler is distributed for x64 only on Linux.
   const bytecodeArguments = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-  const exportArguments = [
-    projectDirectory,
-    '--platform',
-    platform,
-    '--output-dir',
-    path.resolve(outputDirectory),
-  ];
-  execFileSync('npx', ['expo', 'export', ...exportArguments, ...bytecodeArguments, ...extraArguments], {
-    env: { ...process.env, ...EXPO_ENVIRONMENT, NODE_ENV: 'production' },
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+  const exportArguments = ['--platform', platform, '--output-dir', path.resolve(outputDirectory)];
+  execFileSync(
+    process.execPath,
+    [EXPO_CLI, 'export', ...exportArguments, ...bytecodeArguments, ...extraArguments],
+    {
+      cwd: projectDirectory,
+      env: { ...process.env, ...EXPO_ENVIRONMENT, NODE_ENV: 'production' },
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
+  );
   if (platform === 'web') await addServiceWorker(outputDirectory);
 }

@@ -1,0 +1,73 @@
+const path = require('node:path');
+
+const PRIMARY_COLOR = '#2E7D32';
+const APPLICATION_ID = process.env.APPLICATION_ID || 'app.sholapass';
+
+/** @type {(context: import('expo/config').ConfigContext) => import('expo/config').ExpoConfig} */
+module.exports = function createConfig({ projectRoot }) {
+  // Relative to the project, so that another project can extend this configuration.
+  const resolveFile = (file) => `./${path.relative(projectRoot, path.join(__dirname, file))}`;
+  return {
+    name: 'Shola Pass',
+    slug: 'shola-pass',
+    scheme: 'sholapass',
+    version: '1.0.0',
+    orientation: 'portrait',
+    userInterfaceStyle: 'light',
+    icon: resolveFile('assets/icon.png'),
+    web: { output: 'single', favicon: resolveFile('assets/icon.png'), themeColor: PRIMARY_COLOR },
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      supportsTablet: true,
+      infoPlist: {
+        // The payment sheet checks which UPI apps are installed.
+        LSApplicationQueriesSchemes: ['tez', 'phonepe', 'paytmmp'],
+        RCTAsyncStorageExcludeFromBackup: true,
+      },
+    },
+    android: {
+      package: APPLICATION_ID,
+      adaptiveIcon: { foregroundImage: resolveFile('assets/adaptive-icon.png'), backgroundColor: '#14451C' },
+      allowBackup: false,
+      // Without this permission, Android 12 and later may deliver a reminder late.
+      permissions: ['SCHEDULE_EXACT_ALARM'],
+      blockedPermissions: [
+        'READ_EXTERNAL_STORAGE',
+        'WRITE_EXTERNAL_STORAGE',
+        'SYSTEM_ALERT_WINDOW',
+        'WRITE_SETTINGS',
+      ].map((name) => `android.permission.${name}`),
+    },
+    plugins: [
+      '@maplibre/maplibre-react-native',
+      'expo-background-task',
+      [
+        'expo-camera',
+        {
+          cameraPermission: 'Shola Pass uses the camera to photograph an ID and to scan tickets at the gate.',
+          microphonePermission: false,
+          recordAudioAndroid: false,
+        },
+      ],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission:
+            'Shola Pass shows where you are on the trail and sends your position with an SOS. If you turn sharing on, it also sends your position every 5 minutes until you exit.',
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          motionUsagePermission: false,
+          isIosBackgroundLocationEnabled: true,
+          isAndroidBackgroundLocationEnabled: false,
+          isAndroidForegroundServiceEnabled: true,
+        },
+      ],
+      ['expo-notifications', { icon: resolveFile('assets/notification-icon.png'), color: PRIMARY_COLOR }],
+      [
+        'expo-splash-screen',
+        { image: resolveFile('assets/splash.png'), imageWidth: 160, backgroundColor: '#FAFCFA' },
+      ],
+      resolveFile('plugins/withoutDeviceTransfer.js'),
+    ],
+  };
+};

@@ -1,0 +1,6 @@
+import { registerRootComponent } from 'expo';
+import { createApp } from '@/app/createApp';
+
+registerRootComponent(
+  createApp(async () => (await import('@/app/productionRuntime')).createProductionRuntime()),
+);

@@ -1,0 +1,89 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from 'react-native-paper';
+import { AppText } from '@/components/AppText';
+import { Icon, type IconName } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
+import { COLORS } from '@/constants/colors';
+import { CONTENT_COLUMN, SPACING } from '@/constants/layout';
+import { useControlRoomStore } from '@/core/stores/controlRoomStore';
+import { AccountBanners } from '@/features/account/components/AccountBanners';
+import { useUnreadCount } from '@/features/alerts/hooks/useAlertFeed';
+import { CriticalNoticeBanner } from '@/features/notices/components/CriticalNoticeBanner';
+import type { TabParamList } from './routes';
+
+type TabName = keyof TabParamList;
+
+const TABS: Record<TabName, { label: string; icon: IconName }> = {
+  Explore: { label: 'Explore', icon: 'compass-outline' },
+  Book: { label: 'Book', icon: 'calendar-plus' },
+  Trips: { label: 'Trips', icon: 'ticket-confirmation-outline' },
+  Alerts: { label: 'Alerts', icon: 'bell-outline' },
+  Profile: { label: 'Profile', icon: 'account-circle-outline' },
+  Scan: { label: 'Scan', icon: 'qrcode-scan' },
+  OnTrail: { label: 'On trail', icon: 'hiking' },
+  Slots: { label: 'Slots', icon: 'calendar-month-outline' },
+  Notices: { label: 'Notices', icon: 'bullhorn-outline' },
+  Sos: { label: 'SOS', icon: 'lifebuoy' },
+};
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const unreadCount = useUnreadCount();
+  const incidentCount = useControlRoomStore(
+    (room) => (room.unresolvedEvents?.length ?? 0) + room.overdueEntries.length,
+  );
+  const badges: Partial<Record<TabName, { count: number; unit: string }>> = {
+    Alerts: { count: unreadCount, unit: 'unread' },
+    Sos: { count: incidentCount, unit: 'active' },
+  };
+
+  return (
+    <View>
+      <View style={CONTENT_COLUMN}>
+        <AccountBanners />
+        <CriticalNoticeBanner isInset />
+      </View>
+      <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        <View role="tablist" style={styles.tabs}>
+          {state.routes.map((route, index) => {
+            const { label, icon } = TABS[route.name as TabName];
+            const badge = badges[route.name as TabName];
+            const isSelected = index === state.index;
+            return (
+              <Touchable
+                key={route.key}
+                role="tab"
+                label={badge?.count ? `${label}, ${badge.count} ${badge.unit}` : label}
+                aria-selected={isSelected}
+                onPress={() => navigation.navigate(route.name)}
+                style={styles.tab}
+              >
+                <View
+                  style={[styles.pill, { backgroundColor: isSelected ? COLORS.primary : COLORS.surface }]}
+                >
+                  <Icon name={icon} size={24} color={isSelected ? COLORS.onPrimary : COLORS.text} />
+                  {badge?.count ? (
+                    <Badge size={18} style={styles.badge}>
+                      {badge.count}
+                    </Badge>
+                  ) : null}
+                </View>
+                <AppText variant="tiny" color={isSelected ? COLORS.primary : COLORS.text} isScaleLimited>
+                  {label}
+                </AppText>
+              </Touchable>
+            );
+          })}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1, borderTopColor: COLORS.border, backgroundColor: COLORS.surface },
+  tabs: { ...CONTENT_COLUMN, flexDirection: 'row', minHeight: 70, paddingHorizontal: SPACING.xs },
+  tab: { flex: 1, alignItems: 'center', gap: 2 },
+  pill: { width: 60, height: 36, borderRadius: 18, alignItems: 'center', justifyContent: 'center' },
+  badge: { position: 'absolute', top: -2, right: 4, fontWeight: '700' },
+});

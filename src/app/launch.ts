@@ -1,0 +1,26 @@
+import { Linking } from 'react-native';
+import { type Booking, findTrekDayTicket, hasUsableTicket } from '@/core/models/booking';
+import { listBookings } from '@/core/stores/bookingStore';
+import { hydrateBootState } from '@/core/stores/bootState';
+import { getNow } from '@/core/stores/clockStore';
+import { useSessionStore } from '@/core/stores/sessionStore';
+
+export const URL_SCHEME = 'sholapass';
+
+// Captures the path of a web URL or an app link.
+const PATH_PATTERN = new RegExp(`^(?:https?://[^/]+|${URL_SCHEME}:/)/+([^?#]*)`);
+
+export interface Launch {
+  /** The stored ticket that the app opens on. */
+  ticket: Booking | undefined;
+}
+
+/** Selects the ticket that the launch link names or, without a link, the ticket for today. */
+export async function readLaunch(): Promise<Launch> {
+  const [url] = await Promise.all([Linking.getInitialURL(), hydrateBootState()]);
+  const path = PATH_PATTERN.exec(url ?? '')?.[1];
+  const tickets = listBookings().filter(hasUsableTicket);
+  if (path) return { ticket: tickets.find((booking) => path === `ticket/${booking.id}`) };
+  const isTrekker = useSessionStore.getState().session?.role === 'trekker';
+  return { ticket: isTrekker ? findTrekDayTicket(tickets, getNow()) : undefined };
+}

@@ -1,0 +1,58 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { URL_SCHEME } from './launch';
+import type { StackParamList } from './routes';
+
+export const LINKING: LinkingOptions<StackParamList> = {
+  prefixes: [`${URL_SCHEME}://`],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Explore: '',
+          Book: 'book',
+          Trips: 'trips',
+          Alerts: 'alerts',
+          Profile: 'profile',
+          Scan: 'gate/scan',
+          OnTrail: 'gate/on-trail',
+          Slots: 'admin/slots',
+          Notices: 'admin/notices',
+          Sos: 'admin/sos',
+        },
+      },
+      SignIn: 'sign-in',
+      Notice: 'notice/:noticeId',
+      FieldGuide: 'field-guide',
+      Privacy: 'privacy',
+      Ticket: 'ticket/:bookingId',
+      Passengers: 'book/passengers',
+      PassengerForm: 'book/passenger',
+      Vehicle: 'book/vehicle',
+      Declarations: 'book/declarations',
+      Review: 'book/review',
+      DeclarationRecord: 'ticket/:bookingId/declarations',
+      HealthUpdate: 'ticket/:bookingId/health/:passengerId',
+      Reschedule: 'ticket/:bookingId/reschedule',
+      ActiveTrek: 'ticket/:bookingId/trek',
+      ProfileDetails: 'profile/details',
+      SavedPassenger: 'profile/passenger',
+      SavedVehicle: 'profile/vehicle',
+      NotificationSettings: 'profile/notifications',
+      StaffMenu: 'staff/menu',
+      StaffTrips: 'staff/trips',
+      TrekEditor: 'admin/trek',
+      DailyPattern: 'admin/pattern',
+      CloseDates: 'admin/close-dates',
+      NoticeEditor: 'admin/notice-editor',
+      NoticeReach: 'admin/notices/:noticeId',
+      SosDetail: 'admin/sos/:sosId',
+      Refunds: 'admin/refunds',
+      Staff: 'admin/staff',
+      AuditLog: 'admin/log',
+      FormVersions: 'admin/form',
+      FormEditor: 'admin/form-editor',
+      DeclarationLookup: 'admin/declarations',
+    },
+  },
+};

@@ -1,0 +1,47 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { deviceNotifications } from '@/core/device/notifications';
+import { isPaid } from '@/core/models/booking';
+import { useBookingStore } from '@/core/stores/bookingStore';
+import { clearDraft, useDraftStore } from '@/core/stores/draftStore';
+import { createSubjectAction } from '@/features/alerts/createSubjectAction';
+import type { StackParamList } from './routes';
+
+const BOOKING_ROUTES = ['Book', 'Passengers', 'Vehicle', 'Declarations', 'Review'];
+
+export const navigationRef = createNavigationContainerRef<StackParamList>();
+
+/** A navigation state that shows a ticket, with Trips behind it. */
+export function createTicketState(bookingId: string) {
+  return {
+    index: 1,
+    routes: [
+      { name: 'Tabs', state: { routes: [{ name: 'Trips' }] } },
+      { name: 'Ticket', params: { bookingId } },
+    ],
+  };
+}
+
+/** Navigation that follows from events outside any screen: a notification tap or a confirmed payment. */
+export function useNavigationEffects(isReady: boolean): void {
+  const draftBookingId = useDraftStore((state) => state.hold?.bookingId);
+  const paidBookingId = useBookingStore(({ bookingsById }) => {
+    const booking = draftBookingId ? bookingsById[draftBookingId] : undefined;
+    return booking && isPaid(booking) ? booking.id : null;
+  });
+
+  useEffect(() => {
+    if (!isReady || !paidBookingId) return;
+    if (BOOKING_ROUTES.includes(navigationRef.getCurrentRoute()?.name ?? '')) {
+      navigationRef.resetRoot(createTicketState(paidBookingId));
+    }
+    clearDraft();
+  }, [isReady, paidBookingId]);
+
+  useEffect(() => {
+    if (!isReady) return undefined;
+    return deviceNotifications.addTapListener((subject) =>
+      navigationRef.dispatch(createSubjectAction(subject)),
+    );
+  }, [isReady]);
+}

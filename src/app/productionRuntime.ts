@@ -1,0 +1,39 @@
+import { razorpaySheet } from '@/core/device/razorpaySheet';
+import { FUNCTIONS_REGION } from '@/core/models/contract';
+import { AppError } from '@/core/models/errors';
+import { KEY_PATTERN } from '@/core/models/ticketSignature';
+import { initializeFirebase } from '@/core/repositories/firebase';
+import { createRuntime, type Runtime } from './createRuntime';
+
+// Expo inlines only literal `process.env.NAME` expressions, so the name and the value are passed separately.
+function requireSetting(name: string, value: string | undefined): string {
+  if (!value?.trim()) throw new AppError('not_configured', { field: name, reason: 'missing' });
+  return value.trim();
+}
+
+function readTicketPublicKeys(): string[] {
+  const name = 'EXPO_PUBLIC_TICKET_PUBLIC_KEYS';
+  const keys = requireSetting(name, process.env.EXPO_PUBLIC_TICKET_PUBLIC_KEYS)
+    .split(/[\s,]+/)
+    .filter(Boolean);
+  if (!keys.every((key) => KEY_PATTERN.test(key)))
+    throw new AppError('not_configured', { field: name, reason: 'invalid' });
+  return keys;
+}
+
+export function createProductionRuntime(): Promise<Runtime> {
+  const projectId = requireSetting(
+    'EXPO_PUBLIC_FIREBASE_PROJECT_ID',
+    process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+  );
+  const apiKey = requireSetting('EXPO_PUBLIC_FIREBASE_API_KEY', process.env.EXPO_PUBLIC_FIREBASE_API_KEY);
+  const mapTilesKey = process.env.EXPO_PUBLIC_MAP_TILES_KEY;
+  initializeFirebase({ apiKey, projectId });
+  return createRuntime({
+    functionsUrl: `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net`,
+    ticketPublicKeys: readTicketPublicKeys(),
+    mapTiles: mapTilesKey ? { url: 'https://tile.googleapis.com', key: mapTilesKey } : null,
+    paymentSheet: razorpaySheet,
+    pushChannel: null,
+  });
+}

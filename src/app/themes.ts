@@ -1,0 +1,22 @@
+import { DefaultTheme } from '@react-navigation/native';
+import { MD3LightTheme } from 'react-native-paper';
+import { COLORS } from '@/constants/colors';
+
+export const PAPER_THEME = {
+  ...MD3LightTheme,
+  colors: {
+    ...MD3LightTheme.colors,
+    primary: COLORS.primary,
+    background: COLORS.page,
+    surface: COLORS.surface,
+    onSurface: COLORS.text,
+    onSurfaceVariant: COLORS.textSecondary,
+    outline: COLORS.controlBorder,
+    error: COLORS.danger,
+  },
+};
+
+export const NAVIGATION_THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: COLORS.primary, background: COLORS.page },
+};

@@ -1,0 +1,56 @@
+import { useEffect } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { useNow } from '@/core/hooks/useNow';
+import { useAuthenticatedUserId, useRole } from '@/core/hooks/useSession';
+import { MINUTE_MS, toTrailDate } from '@/core/models/time';
+import { useTrailStore } from '@/core/stores/trailStore';
+import { startAuthSync, startProfileSync } from '@/core/sync/accountSync';
+import {
+  startAcknowledgementSync,
+  startAlertSync,
+  startPushSync,
+  startReminderSync,
+} from '@/core/sync/alertSync';
+import { startBookingSync } from '@/core/sync/bookingSync';
+import { startDeviceSync } from '@/core/sync/deviceSync';
+import { startControlRoomSync, startGateSync } from '@/core/sync/staffSync';
+import { startCurrentNoticeSync, startTrailSync } from '@/core/sync/trailSync';
+import { startLocationSharing, startSosSync } from '@/core/sync/trekDaySync';
+import { combineStops } from '@/core/sync/worker';
+
+/** Owns the lifetime of every long-running listener and worker. */
+export function useAppSync(): void {
+  const userId = useAuthenticatedUserId();
+  const role = useRole();
+  // Queries that contain a date restart when the date changes.
+  const today = toTrailDate(useNow(MINUTE_MS));
+  const noticeIds = useTrailStore(useShallow((state) => state.notices.map((notice) => notice.id)));
+
+  useEffect(
+    () =>
+      combineStops([
+        startDeviceSync(),
+        startAuthSync(),
+        startTrailSync(),
+        startReminderSync(),
+        startLocationSharing(),
+        startSosSync(),
+      ]),
+    [],
+  );
+  useEffect(() => startCurrentNoticeSync(today), [today]);
+  useEffect(() => startPushSync(userId, role), [userId, role]);
+
+  useEffect(
+    () => (userId ? combineStops([startProfileSync(userId), startAlertSync(userId)]) : undefined),
+    [userId],
+  );
+  useEffect(() => (userId ? startBookingSync(userId, today) : undefined), [userId, today]);
+  useEffect(
+    () => (userId && noticeIds.length > 0 ? startAcknowledgementSync(userId, noticeIds) : undefined),
+    [userId, noticeIds],
+  );
+
+  useEffect(() => (userId && role === 'gate' ? startGateSync(today) : undefined), [userId, role, today]);
+  useEffect(() => (userId && role === 'admin' ? startControlRoomSync() : undefined), [userId, role]);
+}

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Banner } from '@/components/Banner';
+import { Card } from '@/components/Layout';
+import { ListRow } from '@/components/ListRow';
+import { ConfirmSheet } from '@/components/Sheet';
+import { useAction } from '@/core/hooks/useAction';
+import { useRole } from '@/core/hooks/useSession';
+import { formatCount } from '@/core/models/text';
+import { deleteAccount, signOut } from '@/core/stores/accountActions';
+import { useMarkQueue } from '@/core/stores/gateStore';
+import { useSosStore } from '@/core/stores/sosStore';
+
+function SignOutSheet({ onClose }: { onClose: () => void }) {
+  const action = useAction(signOut);
+  const removedData = useRole() === 'gate' ? 'The roster is' : 'Your tickets are';
+  const unsentMarkCount = useMarkQueue((state) => state.marks.length);
+  const hasUnsentSos = useSosStore((state) =>
+    Object.values(state.sosByBooking).some((sos) => sos.status === null),
+  );
+  return (
+    <ConfirmSheet
+      title="Sign out?"
+      message={`${removedData} removed from this phone until you sign in again, which needs a connection.`}
+      confirmLabel="Sign out"
+      cancelLabel="Stay signed in"
+      status={action}
+      onConfirm={action.run}
+      onClose={onClose}
+    >
+      {unsentMarkCount > 0 && (
+        <Banner
+          tone="warning"
+          message={`${formatCount(unsentMarkCount, 'gate mark')} will be sent when the next checker signs in here.`}
+        />
+      )}
+      {hasUnsentSos && (
+        <Banner tone="danger" message="Your SOS has not been sent. Signing out stops the retries." />
+      )}
+    </ConfirmSheet>
+  );
+}
+
+function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
+  const action = useAction(deleteAccount);
+  return (
+    <ConfirmSheet
+      title="Delete your account?"
+      message="Your sign-in, profile, saved passengers, vehicles, ID files and alerts are deleted for good. The operator keeps past bookings, payments and waivers as its records. Location pings are erased 30 days after a trek and health answers after a year. If a trek had an SOS, its records are kept."
+      confirmLabel="Delete my account"
+      cancelLabel="Keep my account"
+      status={action}
+      onConfirm={action.run}
+      onClose={onClose}
+    />
+  );
+}
+
+export function AccountActions() {
+  const navigation = useNavigation();
+  const [openSheet, setOpenSheet] = useState<'signOut' | 'delete' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  return (
+    <Card>
+      <ListRow
+        icon="shield-lock-outline"
+        title="Privacy notice"
+        onPress={() => navigation.navigate('Privacy')}
+      />
+      <ListRow icon="logout" title="Sign out" onPress={() => setOpenSheet('signOut')} />
+      <ListRow
+        icon="account-remove-outline"
+        tone="danger"
+        title="Delete account"
+        onPress={() => setOpenSheet('delete')}
+      />
+      {openSheet === 'signOut' && <SignOutSheet onClose={closeSheet} />}
+      {openSheet === 'delete' && <DeleteAccountSheet onClose={closeSheet} />}
+    </Card>
+  );
+}

@@ -1,0 +1,119 @@
+import { useNavigation } from '@react-navigation/native';
+import { ErrorBanner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Card, Section } from '@/components/Layout';
+import { ListRow } from '@/components/ListRow';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { Screen } from '@/components/Screen';
+import { SwitchRow } from '@/components/Toggles';
+import { useAction } from '@/core/hooks/useAction';
+import { useSession } from '@/core/hooks/useSession';
+import { formatContact } from '@/core/models/contact';
+import { formatRegistration, VEHICLE_TYPE_LABELS } from '@/core/models/vehicle';
+import { requestPermission } from '@/core/stores/permissionStore';
+import { savePreferences, useProfileStore } from '@/core/stores/profileStore';
+import { describePassenger } from '@/features/party/describePassenger';
+import { AccountActions } from '../components/AccountActions';
+
+const VEHICLE_ICONS = { 'two-wheeler': 'motorbike', car: 'car-outline', bus: 'bus' } as const;
+
+async function saveSharingDefault(shareLocationDefault: boolean): Promise<void> {
+  await savePreferences({ shareLocationDefault });
+  if (shareLocationDefault) await requestPermission('location');
+}
+
+function ProfileContent({ contact }: { contact: string }) {
+  const navigation = useNavigation();
+  const { preferences, passengers, vehicles } = useProfileStore();
+  const sharingUpdate = useAction(saveSharingDefault);
+  return (
+    <>
+      <OfflineBanner message="Connect to change your profile." />
+      <Card>
+        <ListRow
+          icon="account-outline"
+          title={preferences.displayName || 'Add your name'}
+          description={formatContact(contact)}
+          onPress={() => navigation.navigate('ProfileDetails')}
+        />
+        <ListRow
+          icon="phone-alert-outline"
+          title="Emergency contact"
+          description={preferences.emergencyContact?.name ?? 'Not added'}
+          onPress={() => navigation.navigate('ProfileDetails')}
+        />
+      </Card>
+      <Section title="Saved passengers">
+        <Card>
+          {passengers.map((passenger) => (
+            <ListRow
+              key={passenger.id}
+              icon="account-outline"
+              title={passenger.name}
+              description={describePassenger(passenger)}
+              onPress={() => navigation.navigate('SavedPassenger', { passengerId: passenger.id })}
+            />
+          ))}
+          <ListRow
+            icon="plus"
+            title="Add a passenger"
+            onPress={() => navigation.navigate('SavedPassenger')}
+          />
+        </Card>
+      </Section>
+      <Section title="Saved vehicles">
+        <Card>
+          {vehicles.map(({ id, regNumber, type }) => (
+            <ListRow
+              key={id}
+              icon={VEHICLE_ICONS[type]}
+              title={formatRegistration(regNumber)}
+              description={VEHICLE_TYPE_LABELS[type]}
+              onPress={() => navigation.navigate('SavedVehicle', { vehicleId: id })}
+            />
+          ))}
+          <ListRow icon="plus" title="Add a vehicle" onPress={() => navigation.navigate('SavedVehicle')} />
+        </Card>
+      </Section>
+      <Section title="Settings">
+        <Card>
+          <ListRow
+            icon="bell-outline"
+            title="Notification settings"
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
+          <SwitchRow
+            label="Share my location on treks"
+            description="From entry to exit, the control room gets your position every 5 minutes."
+            value={preferences.shareLocationDefault}
+            onChange={sharingUpdate.run}
+          />
+          <ErrorBanner error={sharingUpdate.error} />
+        </Card>
+      </Section>
+      <AccountActions />
+    </>
+  );
+}
+
+export function ProfileScreen() {
+  const navigation = useNavigation();
+  const session = useSession();
+  return (
+    <Screen title="Profile" isTab>
+      {session ? (
+        <ProfileContent contact={session.contact} />
+      ) : (
+        <EmptyState
+          icon="account-circle-outline"
+          title="You are not signed in"
+          message="Sign in to book a pass, keep your tickets and save your group."
+        >
+          <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />
+          <Button label="Privacy notice" variant="text" onPress={() => navigation.navigate('Privacy')} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

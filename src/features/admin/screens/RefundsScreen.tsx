@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { AppText } from '@/components/AppText';
+import { ErrorBanner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { ChoiceGroup, toOptions } from '@/components/Choices';
+import { DataView } from '@/components/DataView';
+import { EmptyState } from '@/components/EmptyState';
+import { Card } from '@/components/Layout';
+import { Screen } from '@/components/Screen';
+import { useOperation } from '@/core/hooks/useAction';
+import { useLiveQuery } from '@/core/hooks/useServerData';
+import { formatBookingId } from '@/core/models/bookingId';
+import { type Refund, REFUND_REASON_LABELS } from '@/core/models/payment';
+import { PAGE_SIZE, selectRefundsByStatus } from '@/core/models/queries';
+import { formatDateTime } from '@/core/models/time';
+import { RefundHeading } from '@/features/trips/components/RefundList';
+
+const STATUS_OPTIONS = toOptions({ failed: 'Failed', pending: 'Pending' });
+
+function RefundCard({ refund }: { refund: Refund }) {
+  const retry = useOperation('retryRefund');
+  return (
+    <Card gap="sm">
+      <RefundHeading refund={refund} />
+      <AppText>
+        {formatBookingId(refund.bookingId)} · {REFUND_REASON_LABELS[refund.reason]}
+      </AppText>
+      <AppText variant="caption" selectable>
+        Started {formatDateTime(refund.createdAt)} · {refund.paymentId}
+      </AppText>
+      <ErrorBanner error={retry.error} />
+      <Button
+        label={retry.isSuccess ? 'Retried. Retry again' : 'Retry now'}
+        variant="outlined"
+        isCompact
+        isLoading={retry.isPending}
+        onPress={() => retry.run({ refundId: refund.id })}
+      />
+    </Card>
+  );
+}
+
+export function RefundsScreen() {
+  const [status, setStatus] = useState<'failed' | 'pending'>('failed');
+  const refunds = useLiveQuery(selectRefundsByStatus(status));
+  return (
+    <Screen
+      title="Refunds"
+      pinnedContent={
+        <ChoiceGroup
+          label="Refunds to show"
+          isLabelHidden
+          options={STATUS_OPTIONS}
+          value={status}
+          onChange={setStatus}
+        />
+      }
+    >
+      <DataView source={refunds}>
+        {(data) =>
+          data.length === 0 ? (
+            <EmptyState
+              icon="cash-check"
+              title={`No ${status} refunds`}
+              message="A refund is retried for about a day before it is listed as failed."
+            />
+          ) : (
+            data.map((refund) => <RefundCard key={refund.id} refund={refund} />)
+          )
+        }
+      </DataView>
+      {refunds.data?.length === PAGE_SIZE && (
+        <AppText variant="caption">These are the oldest {PAGE_SIZE}. More appear as they are done.</AppText>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,155 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Calendar, type DayStatus } from '@/components/Calendar';
+import { DataView } from '@/components/DataView';
+import { Card, Row, Section } from '@/components/Layout';
+import { ListRow } from '@/components/ListRow';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { ProgressLine } from '@/components/ProgressLine';
+import { ConfirmSheet } from '@/components/Sheet';
+import { useOperation } from '@/core/hooks/useAction';
+import { useNow } from '@/core/hooks/useNow';
+import { useLiveDocument } from '@/core/hooks/useServerData';
+import { useSlots } from '@/core/hooks/useSlots';
+import type { Closure, Schedule, Slot } from '@/core/models/slot';
+import {
+  BOOKING_WINDOW_DAYS,
+  countDates,
+  formatDate,
+  formatShortDate,
+  formatTime,
+  listDates,
+  toTrailDate,
+} from '@/core/models/time';
+import { TREK_ID } from '@/core/models/trek';
+import { SetupChecklist } from '../components/SetupChecklist';
+import { AddSlotSheet, QuotaSheet } from '../components/SlotSheets';
+import { StaffTabScreen } from '../components/StaffTabScreen';
+
+function SlotCard({ slot }: { slot: Slot }) {
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <Card>
+      <ListRow
+        icon="clock-outline"
+        title={formatTime(slot.startsAt)}
+        description={`${slot.booked} booked · ${slot.held} held · quota ${slot.quota}`}
+        onPress={() => setIsEditing(true)}
+      />
+      <ProgressLine label="Places taken" fraction={(slot.booked + slot.held) / Math.max(1, slot.quota)} />
+      {isEditing && <QuotaSheet slot={slot} onClose={() => setIsEditing(false)} />}
+    </Card>
+  );
+}
+
+function ClosureBanner({ date, closure }: { date: string; closure: Closure }) {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const reopening = useOperation('reopenDate');
+  return (
+    <Banner
+      tone="warning"
+      icon="boom-gate-outline"
+      title={closure.isProcessed ? 'This date is closed' : 'Closed. Refunds are being started.'}
+      message={closure.reason}
+    >
+      <Button label="Reopen this date" variant="outlined" isCompact onPress={() => setIsConfirming(true)} />
+      {isConfirming && (
+        <ConfirmSheet
+          title={`Reopen ${formatShortDate(date)}?`}
+          message="Sales start again. Bookings that the closure cancelled stay cancelled."
+          confirmLabel="Reopen"
+          cancelLabel="Keep it closed"
+          status={reopening}
+          onConfirm={() => reopening.run({ date })}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </Banner>
+  );
+}
+
+function SlotCalendar({
+  slots,
+  schedule,
+  today,
+}: {
+  slots: readonly Slot[];
+  schedule: Schedule;
+  today: string;
+}) {
+  const navigation = useNavigation();
+  const [selectedDate, setSelectedDate] = useState(today);
+  const [isAddingSlot, setIsAddingSlot] = useState(false);
+  const closure = schedule.closuresByDate[selectedDate];
+  // Extends past the booking window to the last closed date, so that every closure can be reopened.
+  const dayCount = Math.max(
+    BOOKING_WINDOW_DAYS,
+    ...Object.keys(schedule.closuresByDate).map((date) => countDates(today, date)),
+  );
+
+  function getDayStatus(date: string): DayStatus {
+    if (schedule.closuresByDate[date]) return { caption: 'Closed', isUnavailable: true };
+    const bookedCount = slots
+      .filter((slot) => slot.date === date)
+      .reduce((total, slot) => total + slot.booked, 0);
+    return { caption: `${bookedCount} sold` };
+  }
+
+  return (
+    <>
+      <Calendar
+        dates={listDates(today, dayCount)}
+        selectedDate={selectedDate}
+        onSelect={setSelectedDate}
+        getDayStatus={getDayStatus}
+      />
+      <Section title={formatDate(selectedDate, 'cccc, d LLLL')}>
+        {closure && <ClosureBanner key={selectedDate} date={selectedDate} closure={closure} />}
+        {slots
+          .filter((slot) => slot.date === selectedDate)
+          .map((slot) => (
+            <SlotCard key={slot.id} slot={slot} />
+          ))}
+        {!closure && (
+          <Row canWrap gap="md">
+            <Button label="Add a slot" icon="plus" variant="outlined" onPress={() => setIsAddingSlot(true)} />
+            <Button
+              label="Close this date"
+              variant="outlined"
+              isDestructive
+              onPress={() => navigation.navigate('CloseDates', { date: selectedDate })}
+            />
+          </Row>
+        )}
+      </Section>
+      {isAddingSlot && <AddSlotSheet date={selectedDate} onClose={() => setIsAddingSlot(false)} />}
+    </>
+  );
+}
+
+export function SlotsScreen() {
+  const now = useNow();
+  const slots = useSlots(now);
+  const schedule = useLiveDocument('schedules', TREK_ID);
+  const needsSetup = schedule.data === null || schedule.data?.pattern.length === 0;
+  return (
+    <StaffTabScreen title="Slots">
+      <OfflineBanner message="These figures may be out of date." />
+      {needsSetup ? (
+        <SetupChecklist />
+      ) : (
+        <DataView source={schedule}>
+          {(scheduleData) => (
+            <DataView source={slots}>
+              {(slotData) => (
+                <SlotCalendar slots={slotData} schedule={scheduleData} today={toTrailDate(now)} />
+              )}
+            </DataView>
+          )}
+        </DataView>
+      )}
+    </StaffTabScreen>
+  );
+}

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { usePagedQuery } from '@/core/hooks/useServerData';
+import { useAuthenticatedUserId } from '@/core/hooks/useSession';
+import { createNoticeNotification, isUnread, mergeNotifications } from '@/core/models/notification';
+import { PAGE_SIZE, selectLatestAlerts, selectLatestNotices } from '@/core/models/queries';
+import { useAlertStore } from '@/core/stores/alertStore';
+import { useTrailStore } from '@/core/stores/trailStore';
+
+export function useUnreadCount(): number {
+  const latestNotices = useTrailStore((state) => state.latestNotices);
+  const { personalAlerts, readMarks } = useAlertStore();
+  return [...latestNotices.map(createNoticeNotification), ...personalAlerts].filter((item) =>
+    isUnread(item, readMarks),
+  ).length;
+}
+
+/**
+ * Merges notices and personal alerts. The first page is stored and live. Both sources are paged together,
+ * so the newest `pageCount` × PAGE_SIZE merged items have no gaps.
+ */
+export function useAlertFeed() {
+  const userId = useAuthenticatedUserId();
+  const latestNotices = useTrailStore((state) => state.latestNotices);
+  const personalAlerts = useAlertStore((state) => state.personalAlerts);
+  const [pageCount, setPageCount] = useState(1);
+  const olderNotices = usePagedQuery(pageCount > 1 ? selectLatestNotices() : null);
+  const olderAlerts = usePagedQuery(pageCount > 1 && userId ? selectLatestAlerts(userId) : null);
+  const sources = [olderNotices, olderAlerts];
+
+  const noticesById = new Map(
+    [...(olderNotices.data ?? []), ...latestNotices].map((notice) => [notice.id, notice]),
+  );
+  const loadedItems = mergeNotifications([
+    ...[...noticesById.values()].map(createNoticeNotification),
+    ...(olderAlerts.data ?? []),
+    ...personalAlerts,
+  ]);
+  const error = olderNotices.error ?? olderAlerts.error;
+  const isFetching = sources.some((source) => source.isFetching);
+
+  function fetchNextPage(): void {
+    if (!error) setPageCount(pageCount + 1);
+    for (const source of sources) {
+      if (error ? source.isError : source.hasNextPage) void source.fetchNextPage();
+    }
+  }
+
+  const hasNextPage = isFetching || error !== null || loadedItems.length >= pageCount * PAGE_SIZE;
+  return {
+    items: loadedItems.slice(0, pageCount * PAGE_SIZE),
+    pager: { hasNextPage, isFetching, error, fetchNextPage },
+  };
+}

@@ -1,0 +1,99 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { Screen, type ScreenProps } from '@/components/Screen';
+import { Stepper } from '@/components/Stepper';
+import { useIsKeyboardVisible } from '@/core/hooks/useIsKeyboardVisible';
+import { useNow } from '@/core/hooks/useNow';
+import { SECOND_MS } from '@/core/models/time';
+import { useBookingStore } from '@/core/stores/bookingStore';
+import { useDraftStore } from '@/core/stores/draftStore';
+import { HoldCountdown, HoldRenewal } from './HoldStatus';
+import { CheckingPayment, useIsCheckingPayment } from './PaymentStatus';
+
+const STEPS = [
+  { label: 'Slot', icon: 'calendar' },
+  { label: 'Passengers', icon: 'account-multiple' },
+  { label: 'Vehicle', icon: 'car' },
+  { label: 'Declarations', icon: 'clipboard-pulse' },
+  { label: 'Review', icon: 'credit-card-outline' },
+] as const;
+
+export type StepName = (typeof STEPS)[number]['label'];
+
+export function useReturnToStep(): (step: StepName) => void {
+  const navigation = useNavigation();
+  return (step) =>
+    navigation.dispatch(
+      step === 'Slot' ? StackActions.popTo('Tabs', { screen: 'Book' }) : StackActions.popTo(step),
+    );
+}
+
+interface BookingStepScreenProps extends Pick<ScreenProps, 'footer' | 'scrollRef' | 'children'> {
+  step: StepName;
+  title?: string;
+}
+
+/** The frame of every booking step: stepper, hold countdown, and the states that replace a step. */
+export function BookingStepScreen({
+  step,
+  title = step,
+  footer,
+  scrollRef,
+  children,
+}: BookingStepScreenProps) {
+  const returnToStep = useReturnToStep();
+  const now = useNow(SECOND_MS);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const hold = useDraftStore((state) => state.hold);
+  const isExpiredOnServer = useBookingStore(
+    (state) => hold !== null && state.bookingsById[hold.bookingId]?.status === 'expired',
+  );
+  const isCheckingPayment = useIsCheckingPayment(hold?.bookingId);
+
+  if (!hold) {
+    return (
+      <Screen title={title}>
+        <EmptyState
+          icon="calendar-plus"
+          title="No places are held"
+          message="Choose a date and a slot to start a booking."
+        >
+          <Button label="Choose a slot" onPress={() => returnToStep('Slot')} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  if (isCheckingPayment)
+    return (
+      <Screen title={title}>
+        <CheckingPayment />
+      </Screen>
+    );
+
+  const isExpired = isExpiredOnServer || hold.expiresAt <= now;
+  const pinnedContent = (
+    <>
+      {!isKeyboardVisible && (
+        <Stepper
+          steps={STEPS}
+          currentIndex={STEPS.findIndex(({ label }) => label === step)}
+          onStepPress={(index) => returnToStep(STEPS[index]?.label ?? 'Slot')}
+        />
+      )}
+      {!isExpired && <HoldCountdown hold={hold} />}
+    </>
+  );
+  return (
+    <Screen
+      title={title}
+      scrollRef={scrollRef}
+      pinnedContent={pinnedContent}
+      footer={isExpired ? <HoldRenewal hold={hold} /> : footer}
+    >
+      <OfflineBanner message="Connect to book. What you have entered is saved on this phone." />
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,110 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Banner, ErrorBanner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { Row } from '@/components/Layout';
+import { TONES } from '@/constants/colors';
+import { RADII, SPACING } from '@/constants/layout';
+import { useAction } from '@/core/hooks/useAction';
+import { useNow } from '@/core/hooks/useNow';
+import { useSlots } from '@/core/hooks/useSlots';
+import { HOLD_DURATION_MS } from '@/core/models/booking';
+import { hasErrorCode } from '@/core/models/errors';
+import { findNearestSlots } from '@/core/models/slot';
+import { formatCount, formatPeople } from '@/core/models/text';
+import { formatCountdown, formatDateTime, MINUTE_MS, SECOND_MS } from '@/core/models/time';
+import type { DraftHold } from '@/core/stores/draftStore';
+import { holdSlot } from '@/core/stores/holdActions';
+import { PaymentResultBanner } from './PaymentStatus';
+
+const WARNING_THRESHOLD_MS = 2 * MINUTE_MS;
+
+function describeHold(hold: DraftHold, remainingMs: number): string {
+  if (remainingMs <= 0) return 'The hold has ended. You can renew it next.';
+  if (remainingMs <= WARNING_THRESHOLD_MS) return `Hurry: your hold ends in ${formatCountdown(remainingMs)}`;
+  return `${formatCount(hold.count, 'place')} held for ${formatCountdown(Math.min(remainingMs, HOLD_DURATION_MS))}`;
+}
+
+export function HoldCountdown({ hold }: { hold: DraftHold }) {
+  const remainingMs = hold.expiresAt - useNow(SECOND_MS);
+  const isEnding = remainingMs <= WARNING_THRESHOLD_MS;
+  const { text, tint } = TONES[isEnding ? 'warning' : 'success'];
+
+  useEffect(() => {
+    if (isEnding) AccessibilityInfo.announceForAccessibility('Less than two minutes left to pay');
+  }, [isEnding]);
+
+  return (
+    <Row role="timer" style={[styles.countdown, { backgroundColor: tint }]}>
+      <Icon name={isEnding ? 'timer-alert-outline' : 'timer-outline'} size={18} color={text} />
+      <AppText variant="label" color={text} isScaleLimited style={styles.digits}>
+        {describeHold(hold, remainingMs)}
+      </AppText>
+    </Row>
+  );
+}
+
+function NearestSlots({ hold, onSelect }: { hold: DraftHold; onSelect: (slotId: string) => void }) {
+  const now = useNow();
+  const { data: slots } = useSlots(now);
+  if (!slots) return null;
+  const nearestSlots = findNearestSlots(slots, hold.startsAt, hold.count, now);
+  if (nearestSlots.length === 0)
+    return <Banner tone="neutral" message={`No slot has room for ${formatPeople(hold.count)} right now.`} />;
+  return (
+    <Banner tone="info" title={`Nearest slots for ${formatPeople(hold.count)}`}>
+      {nearestSlots.map((slot) => (
+        <Button
+          key={slot.id}
+          label={formatDateTime(slot.startsAt)}
+          variant="outlined"
+          isCompact
+          onPress={() => onSelect(slot.id)}
+        />
+      ))}
+    </Banner>
+  );
+}
+
+export function HoldRenewal({ hold }: { hold: DraftHold }) {
+  const renewal = useAction((slotId: string) => holdSlot(slotId, hold.count));
+  const isSlotUnavailable = hasErrorCode(
+    renewal.error,
+    'insufficient_capacity',
+    'slot_closed',
+    'slot_started',
+  );
+  return (
+    <>
+      <PaymentResultBanner bookingId={hold.bookingId} />
+      {renewal.error ? (
+        <ErrorBanner error={renewal.error} />
+      ) : (
+        <Banner
+          tone="warning"
+          icon="timer-off-outline"
+          title="Your hold has expired"
+          message="Everything you entered is saved."
+        />
+      )}
+      {isSlotUnavailable && <NearestSlots hold={hold} onSelect={renewal.run} />}
+      <Button
+        label="Hold the places again"
+        isLoading={renewal.isPending}
+        onPress={() => renewal.run(hold.slotId)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  countdown: {
+    justifyContent: 'center',
+    paddingVertical: 6,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.pill,
+  },
+  digits: { fontVariant: ['tabular-nums'] },
+});

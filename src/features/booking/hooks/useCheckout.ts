@@ -1,0 +1,75 @@
+import { useAction } from '@/core/hooks/useAction';
+import { parseEmergencyContact } from '@/core/models/contact';
+import type { ParsedInput } from '@/core/models/contract';
+import { AppError, hasErrorCode } from '@/core/models/errors';
+import { calculateFare } from '@/core/models/fare';
+import { findPartyProblems } from '@/core/models/passenger';
+import { parseOptionalVehicle } from '@/core/models/vehicle';
+import { useDraftStore } from '@/core/stores/draftStore';
+import { expireDraftHold, setDraftIdDocument } from '@/core/stores/holdActions';
+import { callOperation } from '@/core/stores/operations';
+import { payOrder } from '@/core/stores/paymentStore';
+import { savePreferences } from '@/core/stores/profileStore';
+import { useTrailStore } from '@/core/stores/trailStore';
+import { describeDeclarationProblem } from '@/features/declarations/describeDeclaration';
+import { useDeclarationDraft } from '@/features/declarations/hooks/useDeclarationDraft';
+import { describePartyProblem } from '@/features/party/describePassenger';
+import type { StepName } from '../components/BookingStepScreen';
+
+interface MissingItem {
+  message: string;
+  step: StepName;
+}
+
+async function orderAndPay(input: ParsedInput<'createOrder'>): Promise<void> {
+  const { bookingId, emergencyContact } = input;
+  try {
+    const order = await callOperation('createOrder', input);
+    await useDraftStore.update({ orderId: order.orderId });
+    // The booking has its own copy, so a failure only means typing the contact again next time.
+    if (emergencyContact) savePreferences({ emergencyContact }).catch(() => {});
+    await payOrder(bookingId, order);
+  } catch (error) {
+    if (hasErrorCode(error, 'hold_expired', 'slot_closed')) return expireDraftHold();
+    if (error instanceof AppError && error.code === 'id_document_missing')
+      setDraftIdDocument(error.details.passengerId ?? '', null);
+    throw error;
+  }
+}
+
+export function useCheckout() {
+  const { hold, passengers, vehicle: vehicleFields } = useDraftStore();
+  const trek = useTrailStore((state) => state.trek);
+  const { submission, problems: declarationProblems, emergencyContactFields } = useDeclarationDraft();
+  const vehicle = parseOptionalVehicle(vehicleFields);
+  const emergencyContact = parseEmergencyContact(emergencyContactFields);
+  const fare = trek && calculateFare(trek, passengers);
+
+  const missingItems: MissingItem[] = [
+    ...findPartyProblems(passengers, hold?.count ?? 0).map((problem) => ({
+      message: describePartyProblem(problem),
+      step: 'Passengers' as const,
+    })),
+    ...declarationProblems.map((problem) => ({
+      message: describeDeclarationProblem(problem),
+      step: 'Declarations' as const,
+    })),
+  ];
+  if (!vehicle.success) missingItems.push({ message: 'Correct the vehicle registration', step: 'Vehicle' });
+  if (!emergencyContact.success)
+    missingItems.push({ message: 'Complete or clear the emergency contact', step: 'Declarations' });
+
+  const canPay = hold && fare && submission && missingItems.length === 0;
+  const payment = useAction(async () => {
+    if (!canPay) return;
+    await orderAndPay({
+      bookingId: hold.bookingId,
+      passengers,
+      vehicle: vehicle.data ?? null,
+      emergencyContact: emergencyContact.data ?? null,
+      declarations: submission,
+      expectedAmount: fare.amount,
+    });
+  });
+  return { fare, vehicle: vehicle.data ?? null, missingItems, canPay: Boolean(canPay), payment };
+}

@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Banner, ErrorBanner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { DataView } from '@/components/DataView';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { ConfirmSheet } from '@/components/Sheet';
+import { useAction } from '@/core/hooks/useAction';
+import { useIsOffline } from '@/core/hooks/useIsOffline';
+import { useNow } from '@/core/hooks/useNow';
+import { useScrollToEnd } from '@/core/hooks/useScrollToEnd';
+import { useSlots } from '@/core/hooks/useSlots';
+import { formatPeople } from '@/core/models/text';
+import { formatDateTime } from '@/core/models/time';
+import { type DraftHold, useDraftStore } from '@/core/stores/draftStore';
+import { releaseHold } from '@/core/stores/holdActions';
+import { ConnectToBook } from '../components/ConnectToBook';
+import { PartySizeField } from '../components/PartySizeField';
+import { CheckingPayment, useIsCheckingPayment } from '../components/PaymentStatus';
+import { SlotPicker } from '../components/SlotPicker';
+import { useSlotSelection } from '../hooks/useSlotSelection';
+
+function DraftBanner({ hold }: { hold: DraftHold }) {
+  const navigation = useNavigation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const release = useAction(() => releaseHold(hold.bookingId));
+  return (
+    <Banner
+      tone="info"
+      icon="progress-clock"
+      title="Booking in progress"
+      message={`${formatDateTime(hold.startsAt)} · ${formatPeople(hold.count)}. Choosing another slot keeps your details.`}
+    >
+      <Button label="Continue booking" isCompact onPress={() => navigation.navigate('Passengers')} />
+      <Button label="Discard" variant="outlined" isCompact onPress={() => setIsConfirming(true)} />
+      {isConfirming && (
+        <ConfirmSheet
+          title="Discard this booking?"
+          message="The places are released, and what you entered for this booking is removed."
+          confirmLabel="Discard booking"
+          cancelLabel="Keep it"
+          status={release}
+          onConfirm={release.run}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </Banner>
+  );
+}
+
+export function BookScreen() {
+  const now = useNow();
+  const slots = useSlots(now);
+  const isOffline = useIsOffline();
+  const hold = useDraftStore((state) => state.hold);
+  const isCheckingPayment = useIsCheckingPayment(hold?.bookingId);
+  // The chosen size applies until the hold changes. The hold's own size then takes over.
+  const [choice, setChoice] = useState<{ count: number; hold: DraftHold | null }>();
+  const count = choice?.hold === hold ? choice.count : (hold?.count ?? 1);
+  const { selectSlot, loadingSlotId, error, clearError } = useSlotSelection();
+  const { scrollRef, scrollToEnd } = useScrollToEnd();
+
+  function handleDateChange(): void {
+    if (error) clearError();
+    scrollToEnd();
+  }
+
+  if (isOffline || isCheckingPayment) {
+    return (
+      <Screen title="Book" isTab>
+        {isCheckingPayment ? <CheckingPayment /> : <ConnectToBook />}
+      </Screen>
+    );
+  }
+  const partySizeField = slots.data?.length ? (
+    <PartySizeField value={count} onChange={(nextCount) => setChoice({ count: nextCount, hold })} />
+  ) : null;
+  return (
+    <Screen
+      title="Book"
+      isTab
+      scrollRef={scrollRef}
+      pinnedContent={partySizeField}
+      footer={error && <ErrorBanner error={error} />}
+    >
+      {hold && <DraftBanner hold={hold} />}
+      <DataView source={slots}>
+        {(data) =>
+          data.length === 0 ? (
+            <EmptyState
+              icon="calendar-clock"
+              title="Booking has not opened"
+              message="The trail office has not published any dates yet. Please check back."
+            />
+          ) : (
+            <SlotPicker
+              slots={data}
+              now={now}
+              loadingSlotId={loadingSlotId}
+              onSelect={(slot) => selectSlot(slot.id, count)}
+              onDateChange={handleDateChange}
+            />
+          )
+        }
+      </DataView>
+    </Screen>
+  );
+}

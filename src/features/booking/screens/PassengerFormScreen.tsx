@@ -1,0 +1,65 @@
+import { useEffect, useState } from 'react';
+import type { StackScreenProps } from '@/app/routes';
+import { Checkbox } from '@/components/Toggles';
+import { useAction } from '@/core/hooks/useAction';
+import { useIsOffline } from '@/core/hooks/useIsOffline';
+import type { Passenger, PassengerInput } from '@/core/models/passenger';
+import { useDraftStore } from '@/core/stores/draftStore';
+import { putDraftPassenger } from '@/core/stores/holdActions';
+import { savePassenger, useProfileStore } from '@/core/stores/profileStore';
+import { PassengerForm } from '@/features/party/PassengerForm';
+import { HoldCountdown } from '../components/HoldStatus';
+import { SavedPassengerPicker } from '../components/SavedPassengerPicker';
+
+function storeUnsavedPassenger({
+  name,
+  age,
+  gender,
+  nationality,
+  idType,
+  idDocumentId,
+}: PassengerInput): void {
+  void useDraftStore.update({
+    unsavedPassenger: { name, age: String(age), gender, nationality, idType, idDocumentId },
+  });
+}
+
+function clearUnsavedPassenger(): void {
+  void useDraftStore.update({ unsavedPassenger: null });
+}
+
+export function PassengerFormScreen({ route }: StackScreenProps<'PassengerForm'>) {
+  const { passengerId, replacedId } = route.params ?? {};
+  const { hold, passengers, unsavedPassenger } = useDraftStore();
+  const passenger = passengers.find(({ id }) => id === passengerId);
+  const isSaved = useProfileStore((state) => state.passengers.some(({ id }) => id === passengerId));
+  const isOffline = useIsOffline();
+  const [shouldSave, setShouldSave] = useState(false);
+
+  const submission = useAction(async (submitted: Passenger) => {
+    if (shouldSave && !isOffline) await savePassenger(submitted);
+    await putDraftPassenger(submitted, replacedId);
+  });
+  // An app kill does not unmount, so only then do the typed fields remain for the next launch.
+  useEffect(() => clearUnsavedPassenger, []);
+
+  return (
+    <PassengerForm
+      title={passenger ? 'Edit passenger' : 'Add passenger'}
+      submitLabel="Done"
+      initialValues={passenger ?? unsavedPassenger ?? undefined}
+      submission={submission}
+      onValuesChange={passenger ? undefined : storeUnsavedPassenger}
+      pinnedContent={hold && <HoldCountdown hold={hold} />}
+      leadingContent={replacedId ? <SavedPassengerPicker selection={submission} /> : null}
+    >
+      {!isOffline && (
+        <Checkbox
+          label={isSaved ? 'Also update in my profile' : 'Save to my profile for next time'}
+          value={shouldSave}
+          onChange={setShouldSave}
+        />
+      )}
+    </PassengerForm>
+  );
+}

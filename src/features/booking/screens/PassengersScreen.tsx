@@ -1,0 +1,89 @@
+import type { StackScreenProps } from '@/app/routes';
+import { AppText } from '@/components/AppText';
+import { ErrorBanner } from '@/components/Banner';
+import { Button, IconButton } from '@/components/Button';
+import { Card } from '@/components/Layout';
+import { ListRow } from '@/components/ListRow';
+import { COLORS } from '@/constants/colors';
+import { useAction } from '@/core/hooks/useAction';
+import { findPartyProblems, MAX_PARTY_SIZE, type Passenger } from '@/core/models/passenger';
+import { formatCount } from '@/core/models/text';
+import { useDraftStore } from '@/core/stores/draftStore';
+import { putDraftPassenger, resizeHold } from '@/core/stores/holdActions';
+import { describePartyProblem } from '@/features/party/describePassenger';
+import { BookingStepScreen } from '../components/BookingStepScreen';
+import { DraftPassengerCard } from '../components/DraftPassengerCard';
+import { SavedPassengerPicker } from '../components/SavedPassengerPicker';
+
+export function PassengersScreen({ navigation }: StackScreenProps<'Passengers'>) {
+  const passengers = useDraftStore((state) => state.passengers);
+  const heldCount = useDraftStore((state) => state.hold?.count ?? 0);
+  const addition = useAction((passenger: Passenger) => putDraftPassenger(passenger));
+  const resizing = useAction(resizeHold);
+  const [problem] = findPartyProblems(passengers, heldCount);
+  const missingCount = heldCount - passengers.length;
+  const emptyPositions = Array.from(
+    { length: Math.max(0, missingCount) },
+    (_, index) => passengers.length + index + 1,
+  );
+  const openForm = () => navigation.navigate('PassengerForm');
+
+  const footer = (
+    <>
+      <ErrorBanner error={addition.error ?? resizing.error} />
+      {problem && (
+        <AppText variant="caption" isCentered isScaleLimited>
+          {missingCount > 0
+            ? `Add ${formatCount(missingCount, 'passenger')} to continue`
+            : describePartyProblem(problem)}
+        </AppText>
+      )}
+      {missingCount < 0 ? (
+        <Button
+          label={`Hold ${passengers.length} places`}
+          isLoading={resizing.isPending}
+          onPress={() => resizing.run(passengers.length)}
+        />
+      ) : (
+        <Button
+          label="Continue"
+          isDisabled={problem !== undefined}
+          isLoading={addition.isPending || resizing.isPending}
+          onPress={() => navigation.navigate('Vehicle')}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <BookingStepScreen step="Passengers" footer={footer}>
+      {passengers.length < MAX_PARTY_SIZE && <SavedPassengerPicker selection={addition} />}
+      {passengers.map((passenger) => (
+        <DraftPassengerCard key={passenger.id} passenger={passenger} />
+      ))}
+      {emptyPositions.map((position) => (
+        <Card key={position}>
+          <ListRow
+            icon="account-plus-outline"
+            title={`Add passenger ${position}`}
+            description="Name, age and ID"
+            onPress={openForm}
+            trailing={
+              heldCount > 1 && (
+                <IconButton
+                  icon="close"
+                  color={COLORS.textSecondary}
+                  label={`Release place ${position}`}
+                  onPress={() => resizing.run(heldCount - 1)}
+                />
+              )
+            }
+          />
+        </Card>
+      ))}
+      {missingCount <= 0 && passengers.length < MAX_PARTY_SIZE && (
+        <Button label="Add another passenger" icon="plus" variant="outlined" onPress={openForm} />
+      )}
+    </BookingStepScreen>
+  );
+}

@@ -1,0 +1,112 @@
+import { AppText } from '@/components/AppText';
+import { Banner, ErrorBanner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Facts } from '@/components/Facts';
+import { Card, DashedRule } from '@/components/Layout';
+import { ListRow } from '@/components/ListRow';
+import { useIsOffline } from '@/core/hooks/useIsOffline';
+import { useNow } from '@/core/hooks/useNow';
+import { CHANGE_CUTOFF_MS, FULL_REFUND_CUTOFF_MS, getRefundPercent } from '@/core/models/bookingChanges';
+import { formatRupees } from '@/core/models/money';
+import { formatPeople } from '@/core/models/text';
+import { formatDateTime, formatShortDate, formatTime, toTrailDate } from '@/core/models/time';
+import { formatVehicle } from '@/core/models/vehicle';
+import { useDraftStore } from '@/core/stores/draftStore';
+import { TripNotices } from '@/features/notices/components/NoticeCard';
+import { describePassenger } from '@/features/party/describePassenger';
+import { BookingStepScreen, useReturnToStep } from '../components/BookingStepScreen';
+import { FareSummary } from '../components/FareSummary';
+import { PaymentResultBanner } from '../components/PaymentStatus';
+import { useCheckout } from '../hooks/useCheckout';
+
+function RefundPolicy({ startsAt }: { startsAt: number }) {
+  const refundPercent = getRefundPercent(startsAt, useNow());
+  if (refundPercent === 0)
+    return (
+      <Banner
+        tone="warning"
+        message="This slot starts within 24 hours, so the booking cannot be cancelled or moved."
+      />
+    );
+  const fullRefundText =
+    refundPercent === 100
+      ? `Cancel by ${formatDateTime(startsAt - FULL_REFUND_CUTOFF_MS)} for a full refund. `
+      : '';
+  return (
+    <Banner
+      tone="neutral"
+      message={`${fullRefundText}Until ${formatDateTime(startsAt - CHANGE_CUTOFF_MS)} you can cancel for a 50% refund, or reschedule once.`}
+    />
+  );
+}
+
+export function ReviewScreen() {
+  const returnToStep = useReturnToStep();
+  const isOffline = useIsOffline();
+  const { hold, passengers } = useDraftStore();
+  const { fare, vehicle, missingItems, canPay, payment } = useCheckout();
+
+  const footer = hold && (
+    <>
+      {payment.error ? (
+        <ErrorBanner error={payment.error} />
+      ) : (
+        <PaymentResultBanner bookingId={hold.bookingId} />
+      )}
+      <Button
+        label={fare ? `Pay ${formatRupees(fare.amount)}` : 'Pay'}
+        icon="lock-outline"
+        isDisabled={!canPay || isOffline}
+        isLoading={payment.isPending}
+        onPress={payment.run}
+      />
+    </>
+  );
+
+  return (
+    <BookingStepScreen step="Review" title="Review and pay" footer={footer}>
+      {missingItems.length > 0 && (
+        <Card>
+          <AppText variant="subheading">Before you can pay</AppText>
+          {missingItems.map(({ message, step }, index) => (
+            <ListRow
+              key={index}
+              icon="alert-outline"
+              tone="warning"
+              title={message}
+              onPress={() => returnToStep(step)}
+            />
+          ))}
+        </Card>
+      )}
+      {hold && (
+        <>
+          <TripNotices startsAt={hold.startsAt} />
+          <Card>
+            <Facts
+              facts={[
+                { icon: 'calendar', label: 'Date', value: formatShortDate(toTrailDate(hold.startsAt)) },
+                { icon: 'clock-outline', label: 'Start', value: formatTime(hold.startsAt) },
+                { icon: 'account-multiple-outline', label: 'Party', value: formatPeople(hold.count) },
+              ]}
+            />
+            <DashedRule />
+            {fare && <FareSummary fare={fare} totalLabel="Total" />}
+          </Card>
+          <RefundPolicy startsAt={hold.startsAt} />
+        </>
+      )}
+      <Card>
+        {passengers.map((passenger) => (
+          <ListRow
+            key={passenger.id}
+            icon="account-outline"
+            title={passenger.name}
+            description={describePassenger(passenger)}
+          />
+        ))}
+        <ListRow icon="car-outline" title={formatVehicle(vehicle)} />
+      </Card>
+    </BookingStepScreen>
+  );
+}

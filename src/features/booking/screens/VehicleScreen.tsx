@@ -1,0 +1,83 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import type { StackScreenProps } from '@/app/routes';
+import { AppText } from '@/components/AppText';
+import { ErrorBanner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { ChoiceGroup } from '@/components/Choices';
+import { Checkbox } from '@/components/Toggles';
+import { COLORS } from '@/constants/colors';
+import { useAction } from '@/core/hooks/useAction';
+import { normalizeCode } from '@/core/models/text';
+import { formatRegistration, parseOptionalVehicle, type Vehicle } from '@/core/models/vehicle';
+import { type Draft, useDraftStore } from '@/core/stores/draftStore';
+import { saveVehicle, useProfileStore } from '@/core/stores/profileStore';
+import { VehicleFields } from '@/features/party/VehicleFields';
+import { BookingStepScreen } from '../components/BookingStepScreen';
+
+function storeVehicleFields(vehicle: Draft['vehicle']): void {
+  void useDraftStore.update({ vehicle });
+}
+
+export function VehicleScreen({ navigation }: StackScreenProps<'Vehicle'>) {
+  const fields = useDraftStore((state) => state.vehicle);
+  const savedVehicles = useProfileStore((state) => state.vehicles);
+  const [shouldSave, setShouldSave] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const openNextStep = () => navigation.navigate('Declarations');
+  const saving = useAction((vehicle: Vehicle) => saveVehicle({ ...vehicle, id: randomUUID() }), openNextStep);
+
+  const regNumber = normalizeCode(fields.regNumber);
+  const canSave = regNumber !== '' && !savedVehicles.some((vehicle) => vehicle.regNumber === regNumber);
+
+  function selectSavedVehicle(selectedNumber: string): void {
+    const { type } = savedVehicles.find((vehicle) => vehicle.regNumber === selectedNumber) ?? fields;
+    storeVehicleFields({ regNumber: formatRegistration(selectedNumber), type });
+  }
+
+  function submitStep(): void {
+    setIsSubmitted(true);
+    const result = parseOptionalVehicle(fields);
+    if (result.data && canSave && shouldSave) saving.run(result.data);
+    else if (result.success) openNextStep();
+  }
+
+  const footer = (
+    <>
+      <ErrorBanner error={saving.error} />
+      <Button
+        label={regNumber ? 'Continue' : 'Continue without a vehicle'}
+        isLoading={saving.isPending}
+        onPress={submitStep}
+      />
+    </>
+  );
+  const savedOptions = savedVehicles.map((vehicle) => ({
+    value: vehicle.regNumber,
+    label: formatRegistration(vehicle.regNumber),
+  }));
+
+  return (
+    <BookingStepScreen step="Vehicle" footer={footer}>
+      <AppText color={COLORS.textSecondary}>
+        Optional. Add the vehicle that you will park at the trailhead.
+      </AppText>
+      {savedOptions.length > 0 && (
+        <ChoiceGroup
+          label="Saved vehicles"
+          options={[...savedOptions, { value: '', label: 'No vehicle' }]}
+          value={regNumber}
+          onChange={selectSavedVehicle}
+        />
+      )}
+      <VehicleFields
+        value={fields}
+        onChange={storeVehicleFields}
+        shouldShowError={isSubmitted && regNumber !== ''}
+      />
+      {canSave && (
+        <Checkbox label="Save to my profile for next time" value={shouldSave} onChange={setShouldSave} />
+      )}
+    </BookingStepScreen>
+  );
+}

@@ -1,0 +1,43 @@
+import { Banner } from '@/components/Banner';
+import { ChoiceGroup } from '@/components/Choices';
+import { Checkbox } from '@/components/Toggles';
+import { findSigner, getAcceptanceKey } from '@/core/models/declarationDraft';
+import type { DeclarationForm } from '@/core/models/declarationForm';
+import { listAdults } from '@/core/models/passenger';
+import { formatList } from '@/core/models/text';
+import { updateDeclarations, useDraftStore } from '@/core/stores/draftStore';
+
+export function WaiverAcceptance({ form }: { form: DeclarationForm }) {
+  const { passengers, declarations } = useDraftStore();
+  const adults = listAdults(passengers);
+  const signer = findSigner(declarations, passengers);
+  if (!signer)
+    return <Banner tone="warning" message="Only an adult on this booking can accept the waiver." />;
+
+  const acceptanceKey = getAcceptanceKey(form, passengers, declarations);
+  const isAccepted = declarations.acceptanceKey === acceptanceKey;
+  const otherNames = passengers.filter(({ id }) => id !== signer.id).map(({ name }) => name);
+  return (
+    <>
+      {adults.length > 1 && (
+        <ChoiceGroup
+          label="Who is accepting?"
+          options={adults.map(({ id, name }) => ({ value: id, label: name }))}
+          value={signer.id}
+          onChange={(signerId) => updateDeclarations({ signerId, acceptanceKey: null })}
+        />
+      )}
+      {declarations.acceptanceKey !== null && !isAccepted && (
+        <Banner
+          tone="warning"
+          message="The form or your group has changed since you accepted. Please read it and accept again."
+        />
+      )}
+      <Checkbox
+        label={`I, ${signer.name}, have read the waiver and accept it for ${formatList(['myself', ...otherNames])}.`}
+        value={isAccepted}
+        onChange={(isChecked) => updateDeclarations({ acceptanceKey: isChecked ? acceptanceKey : null })}
+      />
+    </>
+  );
+}

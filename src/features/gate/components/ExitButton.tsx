@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { AppText } from '@/components/AppText';
+import { Button, type ButtonProps } from '@/components/Button';
+import { Sheet } from '@/components/Sheet';
+import { useAction } from '@/core/hooks/useAction';
+import { countPassengersOnTrail } from '@/core/models/roster';
+import { type CheckedTicket, queueMark } from '@/core/stores/gateStore';
+
+interface ExitButtonProps extends Pick<ButtonProps, 'variant' | 'isCompact'> {
+  ticket: CheckedTicket;
+  onMarked?: () => void;
+}
+
+export function ExitButton({ ticket, onMarked, ...buttonProps }: ExitButtonProps) {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const marking = useAction(() => queueMark('exit', ticket), onMarked);
+  const count = countPassengersOnTrail(ticket.entry);
+  return (
+    <>
+      <Button {...buttonProps} label="Mark exit" onPress={() => setIsConfirming(true)} />
+      {isConfirming && (
+        <Sheet title="Is everyone back?" onClose={() => setIsConfirming(false)}>
+          <AppText>Count the group. If anyone is missing, they stay on the On trail list.</AppText>
+          <Button
+            label={count === 1 ? 'The trekker is back' : `All ${count} are back`}
+            isLoading={marking.isPending}
+            onPress={marking.run}
+          />
+          <Button label="Not yet" variant="outlined" onPress={() => setIsConfirming(false)} />
+        </Sheet>
+      )}
+    </>
+  );
+}

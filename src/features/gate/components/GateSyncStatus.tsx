@@ -1,0 +1,35 @@
+import { Row } from '@/components/Layout';
+import { StatusChip } from '@/components/StatusChip';
+import { useIsOffline } from '@/core/hooks/useIsOffline';
+import { useNow } from '@/core/hooks/useNow';
+import { formatCount } from '@/core/models/text';
+import { formatAge, MINUTE_MS } from '@/core/models/time';
+import { useMarkQueue } from '@/core/stores/gateStore';
+import { useRosterStore } from '@/core/stores/rosterStore';
+
+const STALE_AFTER_MS = 10 * MINUTE_MS;
+
+export function GateSyncStatus() {
+  const now = useNow();
+  const isOffline = useIsOffline();
+  const syncedAt = useRosterStore((state) => state.syncedAt);
+  const queuedCount = useMarkQueue((state) => state.marks.length);
+  const isFresh = syncedAt !== null && now - syncedAt < STALE_AFTER_MS;
+  return (
+    <Row canWrap>
+      {isOffline && <StatusChip label="Offline" tone="neutral" icon="wifi-off" />}
+      <StatusChip
+        label={syncedAt === null ? 'No roster yet' : `Roster updated ${formatAge(syncedAt, now)}`}
+        tone={isFresh ? 'success' : 'warning'}
+        icon="clipboard-list-outline"
+      />
+      {queuedCount > 0 && (
+        <StatusChip
+          label={`${formatCount(queuedCount, 'mark')} to send`}
+          tone="info"
+          icon="cloud-upload-outline"
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,42 @@
+import type { PropsWithChildren } from 'react';
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { ContactButton } from '@/components/ContactButton';
+import { Card, Row } from '@/components/Layout';
+import { StatusChip } from '@/components/StatusChip';
+import { formatBookingId } from '@/core/models/bookingId';
+import { countPassengersOnTrail, isOverdue, type RosterEntry } from '@/core/models/roster';
+import { formatPeople } from '@/core/models/text';
+import { formatDateTime, formatDuration } from '@/core/models/time';
+
+const CONFLICT_MESSAGES = {
+  duplicate_entry: 'This ticket was admitted twice. Two groups may be out.',
+  invalid_ticket: 'Admitted on a ticket that was cancelled or moved.',
+};
+
+export function OnTrailCard({
+  entry,
+  now,
+  children,
+}: PropsWithChildren<{ entry: RosterEntry; now: number }>) {
+  const enteredAt = entry.enteredAt ?? now;
+  return (
+    <Card role="group" aria-label={formatBookingId(entry.id)} gap="sm">
+      <Row isSpread canWrap>
+        <AppText variant="subheading">{entry.leadName || 'Name not known'}</AppText>
+        {isOverdue(entry, now) && <StatusChip label="Overdue" tone="danger" icon="clock-alert-outline" />}
+      </Row>
+      <AppText>
+        {formatPeople(countPassengersOnTrail(entry))} · {formatBookingId(entry.id)}
+      </AppText>
+      <AppText variant="caption">
+        Entered {formatDateTime(enteredAt)} · out for {formatDuration(now - enteredAt)}
+      </AppText>
+      {entry.entryConflict && <Banner tone="warning" message={CONFLICT_MESSAGES[entry.entryConflict]} />}
+      <Row canWrap>
+        {entry.leadContact ? <ContactButton contact={entry.leadContact} /> : null}
+        {children}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,75 @@
+import { CameraView } from 'expo-camera';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { IconButton } from '@/components/Button';
+import { COLORS } from '@/constants/colors';
+import { RADII, SPACING } from '@/constants/layout';
+import { prepareBarcodeDecoder } from '@/core/device/barcodeDecoder';
+
+interface QrScannerProps {
+  onScan: (payload: string) => void;
+  isTorchOn: boolean;
+  onTorchChange: (isOn: boolean) => void;
+}
+
+export function QrScanner({ onScan, isTorchOn, onTorchChange }: QrScannerProps) {
+  const [cameraState, setCameraState] = useState<'preparing' | 'ready' | 'failed'>('preparing');
+
+  useEffect(() => {
+    prepareBarcodeDecoder().then(
+      () => setCameraState('ready'),
+      () => setCameraState('failed'),
+    );
+  }, []);
+
+  if (cameraState === 'failed')
+    return <Banner tone="danger" message="The camera could not start. Enter the booking ID below." />;
+  return (
+    <View style={styles.preview}>
+      {cameraState === 'ready' && (
+        <CameraView
+          style={StyleSheet.absoluteFill}
+          facing="back"
+          enableTorch={isTorchOn}
+          barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
+          onBarcodeScanned={({ data }) => onScan(data)}
+          onMountError={() => setCameraState('failed')}
+        />
+      )}
+      <View style={styles.viewfinder} />
+      <View style={styles.torch}>
+        <IconButton
+          icon={isTorchOn ? 'flashlight' : 'flashlight-off'}
+          label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
+          onPress={() => onTorchChange(!isTorchOn)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: {
+    height: 300,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.sheet,
+    overflow: 'hidden',
+    backgroundColor: COLORS.text,
+  },
+  viewfinder: {
+    width: 210,
+    height: 210,
+    borderRadius: RADII.sheet,
+    borderWidth: 3,
+    borderColor: COLORS.onPrimary,
+  },
+  torch: {
+    position: 'absolute',
+    right: SPACING.md,
+    bottom: SPACING.md,
+    borderRadius: RADII.pill,
+    backgroundColor: COLORS.surface,
+  },
+});

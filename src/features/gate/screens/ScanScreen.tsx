@@ -1,0 +1,103 @@
+import { useIsFocused } from '@react-navigation/native';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useState } from 'react';
+import { AccessibilityInfo, Keyboard } from 'react-native';
+import { ErrorBanner } from '@/components/Banner';
+import { BookingIdForm } from '@/components/BookingIdForm';
+import { Button } from '@/components/Button';
+import { CameraPermissionGate } from '@/components/CameraPermissionGate';
+import { ChoiceGroup, toOptions } from '@/components/Choices';
+import { EmptyState } from '@/components/EmptyState';
+import { Row } from '@/components/Layout';
+import { useAction } from '@/core/hooks/useAction';
+import { type GateMode, isAdmission } from '@/core/models/gate';
+import { countClearedPassengers } from '@/core/models/roster';
+import { checkBookingId, checkPayload, type CheckResult, queueMark } from '@/core/stores/gateStore';
+import { StaffTabScreen } from '@/features/admin/components/StaffTabScreen';
+import { ExitButton } from '../components/ExitButton';
+import { GateSyncStatus } from '../components/GateSyncStatus';
+import { QrScanner } from '../components/QrScanner';
+import { VerdictPanel } from '../components/VerdictPanel';
+import { describeVerdict, getVerdictTone } from '../verdictText';
+
+const MODE_OPTIONS = toOptions<GateMode>({ entry: 'Entry', exit: 'Exit' });
+const HAPTIC_TYPES = {
+  success: NotificationFeedbackType.Success,
+  warning: NotificationFeedbackType.Warning,
+  danger: NotificationFeedbackType.Error,
+};
+
+function announceResult(result: CheckResult): void {
+  Keyboard.dismiss();
+  void notificationAsync(HAPTIC_TYPES[getVerdictTone(result.verdict)]);
+  AccessibilityInfo.announceForAccessibility(describeVerdict(result).join('. '));
+}
+
+function ScanResult({ result, onNext }: { result: CheckResult; onNext: () => void }) {
+  const { verdict, ticket } = result;
+  const [recordedMark, setRecordedMark] = useState<'Entry' | 'Exit' | null>(null);
+  const entryMarking = useAction(queueMark, () => setRecordedMark('Entry'));
+
+  if (recordedMark) {
+    return (
+      <StaffTabScreen title="Scan" footer={<Button label="Scan next" icon="qrcode-scan" onPress={onNext} />}>
+        <GateSyncStatus />
+        <EmptyState
+          icon="check-bold"
+          title={`${recordedMark} recorded`}
+          message="It is sent as soon as this phone has a connection."
+        />
+      </StaffTabScreen>
+    );
+  }
+
+  const canEnter = ticket && isAdmission(verdict) && countClearedPassengers(ticket.entry) > 0;
+  const canExit = ticket && (verdict === 'exit' || verdict === 'already_entered');
+  const footer = (
+    <Row canWrap gap="md">
+      <Button label="Scan next" variant={canEnter || canExit ? 'outlined' : 'filled'} onPress={onNext} />
+      {canEnter && (
+        <Button
+          label="Mark entry"
+          isLoading={entryMarking.isPending}
+          onPress={() => entryMarking.run('entry', ticket)}
+        />
+      )}
+      {canExit && <ExitButton ticket={ticket} onMarked={() => setRecordedMark('Exit')} />}
+    </Row>
+  );
+  return (
+    <StaffTabScreen title="Scan" footer={footer}>
+      <VerdictPanel result={result} />
+    </StaffTabScreen>
+  );
+}
+
+export function ScanScreen() {
+  const isFocused = useIsFocused();
+  const [mode, setMode] = useState<GateMode>('entry');
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const check = useAction((runCheck: () => Promise<CheckResult>) => runCheck(), announceResult);
+  if (check.result) return <ScanResult result={check.result} onNext={check.reset} />;
+
+  return (
+    <StaffTabScreen title="Scan">
+      <ChoiceGroup label="Scan mode" isLabelHidden options={MODE_OPTIONS} value={mode} onChange={setMode} />
+      <GateSyncStatus />
+      <CameraPermissionGate alternative="You can also enter the booking ID below.">
+        {isFocused && (
+          <QrScanner
+            isTorchOn={isTorchOn}
+            onTorchChange={setIsTorchOn}
+            onScan={(payload) => check.run(() => checkPayload(payload, mode))}
+          />
+        )}
+      </CameraPermissionGate>
+      <ErrorBanner error={check.error} />
+      <BookingIdForm
+        isLoading={check.isPending}
+        onSubmit={(bookingId) => check.run(() => checkBookingId(bookingId, mode))}
+      />
+    </StaffTabScreen>
+  );
+}

@@ -1,0 +1,76 @@
+import type { StyleSpecification } from '@maplibre/maplibre-react-native';
+import { COLORS, TONES } from '@/constants/colors';
+import type { Coordinates } from '@/core/models/fields';
+import type { Bounds } from '@/core/models/route';
+
+export const MAP_PADDING = { top: 20, right: 20, bottom: 20, left: 20 };
+
+export interface MapMarker extends Coordinates {
+  name: string;
+  color: string;
+}
+
+export interface MapContent {
+  route: readonly Coordinates[];
+  markers: readonly MapMarker[];
+  bounds: Bounds;
+}
+
+/** The contract of MapCanvas.tsx and MapCanvas.web.tsx. */
+export interface MapCanvasProps extends MapContent {
+  tileUrlTemplate: string | undefined;
+  onPress?: (coordinates: Coordinates) => void;
+}
+
+/** Builds a style that needs no fonts or sprites, so the route draws with no network. */
+export function createMapStyle({ route, markers, tileUrlTemplate }: MapCanvasProps): StyleSpecification {
+  const style: StyleSpecification = {
+    version: 8,
+    sources: {
+      route: {
+        type: 'geojson',
+        data: {
+          type: 'MultiLineString',
+          coordinates: route.length > 1 ? [route.map(({ lat, lon }) => [lon, lat])] : [],
+        },
+      },
+      markers: {
+        type: 'geojson',
+        data: {
+          type: 'FeatureCollection',
+          features: markers.map(({ lat, lon, color }) => ({
+            type: 'Feature',
+            properties: { color },
+            geometry: { type: 'Point', coordinates: [lon, lat] },
+          })),
+        },
+      },
+    },
+    layers: [{ id: 'background', type: 'background', paint: { 'background-color': TONES.success.tint } }],
+  };
+  if (tileUrlTemplate) {
+    style.sources.tiles = { type: 'raster', tiles: [tileUrlTemplate], tileSize: 256 };
+    style.layers.push({ id: 'tiles', type: 'raster', source: 'tiles' });
+  }
+  style.layers.push(
+    {
+      id: 'route',
+      type: 'line',
+      source: 'route',
+      layout: { 'line-join': 'round', 'line-cap': 'round' },
+      paint: { 'line-color': COLORS.primary, 'line-width': 4 },
+    },
+    {
+      id: 'markers',
+      type: 'circle',
+      source: 'markers',
+      paint: {
+        'circle-color': ['get', 'color'],
+        'circle-radius': 7,
+        'circle-stroke-color': COLORS.surface,
+        'circle-stroke-width': 3,
+      },
+    },
+  );
+  return style;
+}

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Button } from '@/components/Button';
+import { ChoiceGroup, toOptions } from '@/components/Choices';
+import { DataView, LoadMoreButton } from '@/components/DataView';
+import { EmptyState } from '@/components/EmptyState';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { useNow } from '@/core/hooks/useNow';
+import { usePagedQuery } from '@/core/hooks/useServerData';
+import { getNoticePhase, type NoticePhase } from '@/core/models/notice';
+import { selectEndedNotices } from '@/core/models/queries';
+import { getNow } from '@/core/stores/clockStore';
+import { useTrailStore } from '@/core/stores/trailStore';
+import { StaffTabScreen } from '@/features/admin/components/StaffTabScreen';
+import { NoticeCard } from '../components/NoticeCard';
+
+const PHASE_OPTIONS = toOptions<NoticePhase>({ active: 'Active', coming: 'Coming', ended: 'Ended' });
+
+export function NoticeListScreen() {
+  const navigation = useNavigation();
+  const now = useNow();
+  const [{ phase, selectedAt }, setSelection] = useState({ phase: 'active' as NoticePhase, selectedAt: now });
+  const { notices, updatedAt } = useTrailStore();
+  const endedNotices = usePagedQuery(phase === 'ended' ? selectEndedNotices(selectedAt) : null);
+  const currentNotices = notices
+    .filter((notice) => getNoticePhase(notice, now) === phase)
+    .sort((first, second) => second.notifiedAt - first.notifiedAt);
+
+  return (
+    <StaffTabScreen
+      title="Notices"
+      pinnedContent={
+        <ChoiceGroup
+          label="Notices to show"
+          isLabelHidden
+          options={PHASE_OPTIONS}
+          value={phase}
+          onChange={(nextPhase) => setSelection({ phase: nextPhase, selectedAt: getNow() })}
+        />
+      }
+      footer={<Button label="New notice" icon="plus" onPress={() => navigation.navigate('NoticeEditor')} />}
+    >
+      <OfflineBanner />
+      <DataView
+        source={
+          phase === 'ended'
+            ? endedNotices
+            : { data: updatedAt === null ? undefined : currentNotices, error: null }
+        }
+      >
+        {(data) =>
+          data.length === 0 ? (
+            <EmptyState
+              icon="bullhorn-outline"
+              title={`No ${phase} notices`}
+              message="Publish a notice to tell trekkers about wildlife, weather or the trail."
+            />
+          ) : (
+            data.map((notice) => (
+              <NoticeCard
+                key={notice.id}
+                notice={notice}
+                now={now}
+                onPress={() => navigation.navigate('NoticeReach', { noticeId: notice.id })}
+              />
+            ))
+          )
+        }
+      </DataView>
+      <LoadMoreButton pager={endedNotices} />
+    </StaffTabScreen>
+  );
+}

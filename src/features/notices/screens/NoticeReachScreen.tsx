@@ -1,0 +1,172 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import type { StackScreenProps } from '@/app/routes';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { ContactButton } from '@/components/ContactButton';
+import { DataView } from '@/components/DataView';
+import { Disclosure } from '@/components/Disclosure';
+import { Facts } from '@/components/Facts';
+import { Card, Column, DashedRule, Row, Section } from '@/components/Layout';
+import { Screen } from '@/components/Screen';
+import { ConfirmSheet } from '@/components/Sheet';
+import { Checkbox } from '@/components/Toggles';
+import { useOperation } from '@/core/hooks/useAction';
+import { useNow } from '@/core/hooks/useNow';
+import { useLiveQuery, useOperationQuery } from '@/core/hooks/useServerData';
+import { formatBookingId } from '@/core/models/bookingId';
+import { isUrgent, type Notice, SEVERITY_LABELS } from '@/core/models/notice';
+import { selectNoticeRevisions } from '@/core/models/queries';
+import { formatDateTime } from '@/core/models/time';
+import { NoticeDetails } from '../components/NoticeDetails';
+import { useNotice } from '../useNotice';
+
+function ReachSection({ notice, hasEnded }: { notice: Notice; hasEnded: boolean }) {
+  const reach = useOperationQuery('getNoticeReach', { noticeId: notice.id });
+  return (
+    <Section
+      title="Reach"
+      action={
+        <Button
+          label="Refresh"
+          icon="refresh"
+          variant="text"
+          isCompact
+          isLoading={reach.isFetching}
+          onPress={reach.refetch}
+        />
+      }
+    >
+      <DataView source={reach}>
+        {({ bookingCount, sentCount, failedCount, pendingCount, unacknowledged, unacknowledgedCount }) => (
+          <Card>
+            {!hasEnded && (
+              <Facts
+                facts={[
+                  { label: 'Bookings touched', value: bookingCount },
+                  { label: 'Not acknowledged', value: unacknowledgedCount },
+                ]}
+              />
+            )}
+            {isUrgent(notice) ? (
+              <Facts
+                facts={[
+                  { label: 'Messages sent', value: sentCount },
+                  { label: 'Sending', value: pendingCount },
+                  { label: 'Failed', value: failedCount },
+                ]}
+              />
+            ) : (
+              <AppText variant="caption" isCentered>
+                Only closures and critical notices go by e-mail or SMS.
+              </AppText>
+            )}
+            {unacknowledged.map(({ id, leadName, leadContact, startsAt, status }) => (
+              <Column key={id} gap="sm">
+                <DashedRule />
+                <AppText variant="strong">{leadName} has not acknowledged</AppText>
+                <AppText variant="caption">
+                  {formatBookingId(id)} · {status === 'entered' ? 'On the trail' : formatDateTime(startsAt)}
+                </AppText>
+                <ContactButton contact={leadContact} />
+              </Column>
+            ))}
+            {unacknowledgedCount > unacknowledged.length && (
+              <AppText variant="caption">The {unacknowledged.length} that start soonest are listed.</AppText>
+            )}
+          </Card>
+        )}
+      </DataView>
+    </Section>
+  );
+}
+
+function EarlierRevisions({ notice }: { notice: Notice }) {
+  const revisions = useLiveQuery(selectNoticeRevisions(notice.id));
+  return (
+    <DataView source={revisions}>
+      {(data) =>
+        data
+          .filter(({ revision }) => revision < notice.revision)
+          .sort((first, second) => second.revision - first.revision)
+          .map(({ revision, updatedAt, severity, title, body, advice }) => (
+            <Column key={revision} gap="xs">
+              <DashedRule />
+              <AppText variant="caption">
+                Revision {revision} · {formatDateTime(updatedAt)} · {SEVERITY_LABELS[severity]}
+              </AppText>
+              <AppText>{[title, body, advice].filter(Boolean).join('\n')}</AppText>
+            </Column>
+          ))
+      }
+    </DataView>
+  );
+}
+
+function EndNoticeSheet({ notice, onClose }: { notice: Notice; onClose: () => void }) {
+  const [request] = useState(() => ({
+    requestId: randomUUID(),
+    noticeId: notice.id,
+    baseRevision: notice.revision,
+  }));
+  const [shouldSendAllClear, setShouldSendAllClear] = useState(notice.severity !== 'info');
+  const ending = useOperation('endNotice', onClose);
+  return (
+    <ConfirmSheet
+      title="End this notice now?"
+      message="It disappears from Explore and from tickets."
+      confirmLabel="End notice"
+      cancelLabel="Keep it"
+      status={ending}
+      onConfirm={() => ending.run({ ...request, shouldSendAllClear })}
+      onClose={onClose}
+    >
+      <Checkbox label="Send an all-clear" value={shouldSendAllClear} onChange={setShouldSendAllClear} />
+    </ConfirmSheet>
+  );
+}
+
+export function NoticeReachScreen({ navigation, route }: StackScreenProps<'NoticeReach'>) {
+  const now = useNow();
+  const source = useNotice(route.params.noticeId);
+  const [isEnding, setIsEnding] = useState(false);
+
+  const footer = source.data && source.data.endsAt > now && (
+    <Row canWrap gap="md">
+      {source.data.closedDates.length > 0 ? (
+        <Button
+          label="Reopen in Slots"
+          variant="outlined"
+          onPress={() => navigation.popTo('Tabs', { screen: 'Slots' })}
+        />
+      ) : (
+        <Button label="End now" variant="outlined" isDestructive onPress={() => setIsEnding(true)} />
+      )}
+      <Button
+        label="Edit"
+        icon="pencil-outline"
+        onPress={() => navigation.navigate('NoticeEditor', route.params)}
+      />
+    </Row>
+  );
+  return (
+    <Screen title="Published notice" footer={footer}>
+      <DataView source={source}>
+        {(notice) => (
+          <>
+            <NoticeDetails notice={notice} now={now} />
+            <ReachSection key={notice.revision} notice={notice} hasEnded={notice.endsAt <= now} />
+            {notice.revision > 1 && (
+              <Card>
+                <Disclosure title="Earlier revisions" icon="history">
+                  <EarlierRevisions notice={notice} />
+                </Disclosure>
+              </Card>
+            )}
+            {isEnding && <EndNoticeSheet notice={notice} onClose={() => setIsEnding(false)} />}
+          </>
+        )}
+      </DataView>
+    </Screen>
+  );
+}

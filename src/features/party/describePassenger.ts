@@ -1,0 +1,16 @@
+import { getCountryName } from '@/core/models/countries';
+import { formatIdSummary } from '@/core/models/idNumber';
+import type { PartyProblem, Passenger } from '@/core/models/passenger';
+
+export function describePassenger({ age, nationality, idType, idNumber }: Passenger): string {
+  return `${age} · ${getCountryName(nationality)} · ${formatIdSummary(idType, idNumber)}`;
+}
+
+export function describePartyProblem({ code, passenger }: PartyProblem): string {
+  return {
+    count_mismatch: 'The number of passengers must match the places held',
+    adult_missing: 'Anyone under 18 needs an adult in the same booking',
+    duplicate_passenger: `${passenger?.name} is listed twice`,
+    id_document_missing: `Upload an ID for ${passenger?.name}`,
+  }[code];
+}

@@ -1,0 +1,129 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { ContactButton } from '@/components/ContactButton';
+import { IconDisc } from '@/components/Icon';
+import { Card, Column, Row } from '@/components/Layout';
+import { PermissionDeniedBanner } from '@/components/PermissionDeniedBanner';
+import type { StatusStyle } from '@/components/StatusChip';
+import { TONES } from '@/constants/colors';
+import { openSmsDraft } from '@/core/device/links';
+import { useAction } from '@/core/hooks/useAction';
+import { useIsOffline } from '@/core/hooks/useIsOffline';
+import { useNow } from '@/core/hooks/useNow';
+import { useLiveQuery } from '@/core/hooks/useServerData';
+import { useAuthenticatedUserId } from '@/core/hooks/useSession';
+import type { Booking } from '@/core/models/booking';
+import { formatContact } from '@/core/models/contact';
+import { selectBookingSosEvents } from '@/core/models/queries';
+import { formatSosText, type SosStatus } from '@/core/models/sos';
+import { SECOND_MS } from '@/core/models/time';
+import { usePermissionStore } from '@/core/stores/permissionStore';
+import { applyServerSosEvents, type LocalSos, raiseSos, useSosStore } from '@/core/stores/sosStore';
+import { SosButton } from './SosButton';
+
+const SMS_FALLBACK_DELAY_MS = 5 * SECOND_MS;
+
+const PHASES: Record<SosStatus | 'sending' | 'unsent', StatusStyle & { message: string }> = {
+  sending: { label: 'Sending', tone: 'info', icon: 'access-point', message: 'Contacting the control room.' },
+  unsent: {
+    label: 'Not sent',
+    tone: 'danger',
+    icon: 'access-point-off',
+    message:
+      'The control room has not received it. We keep trying while the app is open. Send it by SMS too.',
+  },
+  open: {
+    label: 'Help requested',
+    tone: 'warning',
+    icon: 'lifebuoy',
+    message: 'The control room is being alerted. Stay together, and stay where you are if it is safe.',
+  },
+  acknowledged: {
+    label: 'Acknowledged',
+    tone: 'success',
+    icon: 'account-check-outline',
+    message: 'The control room has seen your SOS. Keep your phone on.',
+  },
+  resolved: {
+    label: 'Resolved',
+    tone: 'success',
+    icon: 'check-circle-outline',
+    message: 'The control room has closed this SOS. You can send another.',
+  },
+};
+
+function SosProgress({ sos, controlRoomPhone }: { sos: LocalSos; controlRoomPhone: string }) {
+  const isOffline = useIsOffline();
+  const hasTimedOut = useNow(SECOND_MS) - sos.request.requestedAt >= SMS_FALLBACK_DELAY_MS;
+  const phase = sos.status ?? (isOffline || hasTimedOut ? 'unsent' : 'sending');
+  const { label, tone, icon, message } = PHASES[phase];
+  const smsText = formatSosText(sos.request);
+  const smsDraft = useAction(() => openSmsDraft(controlRoomPhone, smsText));
+  useEffect(() => AccessibilityInfo.announceForAccessibility(`${label}. ${message}`), [label, message]);
+
+  return (
+    <>
+      <Row gap="md">
+        <IconDisc name={icon} tone={tone} size={56} />
+        <AppText variant="heading" color={TONES[tone].text} isScaleLimited>
+          {label}
+        </AppText>
+      </Row>
+      <AppText>{message}</AppText>
+      {phase === 'unsent' && (
+        <>
+          <Button label="Send SOS by SMS" icon="message-alert-outline" isDestructive onPress={smsDraft.run} />
+          {smsDraft.error && (
+            <Banner
+              tone="danger"
+              message="This device cannot send an SMS. Send the text below from another phone."
+            />
+          )}
+          <AppText variant="caption" selectable>
+            To {formatContact(controlRoomPhone)}: {smsText}
+          </AppText>
+        </>
+      )}
+      {phase !== 'resolved' && !sos.request.position && (
+        <Banner tone="warning" message="This SOS has no position. If you can, call and say where you are." />
+      )}
+    </>
+  );
+}
+
+export function SosPanel({ booking }: { booking: Booking }) {
+  const userId = useAuthenticatedUserId();
+  const sos = useSosStore((state) => state.sosByBooking[booking.id]);
+  const isLocationDenied = usePermissionStore((state) => state.location === 'denied');
+  const { data: serverEvents } = useLiveQuery(userId ? selectBookingSosEvents(userId, booking.id) : null);
+  useEffect(() => applyServerSosEvents(serverEvents ?? []), [serverEvents]);
+
+  return (
+    <Card>
+      {sos && <SosProgress sos={sos} controlRoomPhone={booking.controlRoomPhone} />}
+      {(!sos || sos.status === 'resolved') && (
+        <Column gap="none">
+          <SosButton onTrigger={() => raiseSos(booking.id)} />
+        </Column>
+      )}
+      {isLocationDenied && (
+        <PermissionDeniedBanner
+          title="Location is off"
+          message="An SOS still sends, but without your position."
+        />
+      )}
+      <Row canWrap>
+        <ContactButton contact="112" isCompact={false} isDestructive />
+        <ContactButton
+          contact={booking.controlRoomPhone}
+          label="Control room"
+          accessibleLabel="Call the control room"
+          isCompact={false}
+        />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,140 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import type { StackScreenProps } from '@/app/routes';
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { Button, IconButton } from '@/components/Button';
+import { DataView } from '@/components/DataView';
+import { EmptyState } from '@/components/EmptyState';
+import { Facts } from '@/components/Facts';
+import { Card, Section } from '@/components/Layout';
+import { Screen } from '@/components/Screen';
+import { SwitchRow } from '@/components/Toggles';
+import { TONES } from '@/constants/colors';
+import { useBooking } from '@/core/hooks/useBookings';
+import { useNow } from '@/core/hooks/useNow';
+import { type Booking, isSosAvailable } from '@/core/models/booking';
+import { formatPosition } from '@/core/models/sos';
+import { formatAge, formatDuration, formatTime } from '@/core/models/time';
+import { trackPosition, usePositionStore, useSharingStore } from '@/core/stores/locationStore';
+import { requestPermission, usePermissionStore } from '@/core/stores/permissionStore';
+import { useProfileStore } from '@/core/stores/profileStore';
+import { FieldGuideLink } from '@/features/explore/components/FieldGuideLink';
+import { RouteMap } from '@/features/map/RouteMap';
+import { CriticalNoticeBanner } from '@/features/notices/components/CriticalNoticeBanner';
+import { TripNotices } from '@/features/notices/components/NoticeCard';
+import { SosPanel } from '../components/SosPanel';
+
+function SharingToggle({ bookingId }: { bookingId: string }) {
+  const { isEnabledByBooking } = useSharingStore();
+  const isEnabledByDefault = useProfileStore((state) => state.preferences.shareLocationDefault);
+  const isGranted = usePermissionStore((state) => state.location === 'granted');
+  const hasFailed = usePositionStore((state) => state.hasSharingFailed);
+
+  async function setSharing(isEnabled: boolean): Promise<void> {
+    if (isEnabled && !(await requestPermission('location'))) return;
+    await useSharingStore.update({ isEnabledByBooking: { ...isEnabledByBooking, [bookingId]: isEnabled } });
+  }
+
+  return (
+    <Card>
+      <SwitchRow
+        label="Share my location"
+        description="With the control room, every 5 minutes, until you exit."
+        value={isGranted && (isEnabledByBooking[bookingId] ?? isEnabledByDefault)}
+        onChange={setSharing}
+      />
+      {hasFailed && (
+        <Banner tone="danger" message="Sharing could not start. Check that location services are on." />
+      )}
+    </Card>
+  );
+}
+
+function PositionSection({ now }: { now: number }) {
+  const permission = usePermissionStore((state) => state.location);
+  const position = usePositionStore((state) => state.position);
+  useFocusEffect(useCallback(() => (permission === 'granted' ? trackPosition() : undefined), [permission]));
+  return (
+    <Section title="Where you are">
+      <RouteMap markers={position ? [{ ...position, name: 'You', color: TONES.info.text }] : []} />
+      <AppText variant="caption" selectable>
+        {position
+          ? `${formatPosition(position)}, ${formatAge(position.at, now)}`
+          : 'Your position is not known yet.'}
+      </AppText>
+    </Section>
+  );
+}
+
+function ActiveTrek({ booking, now }: { booking: Booking; now: number }) {
+  const permission = usePermissionStore((state) => state.location);
+  const enteredAt = booking.status === 'entered' ? booking.enteredAt : null;
+  return (
+    <>
+      <CriticalNoticeBanner />
+      {enteredAt !== null && (
+        <Card>
+          <Facts
+            facts={[
+              { label: 'On the trail', value: formatDuration(now - enteredAt) },
+              { label: 'Entered at', value: formatTime(enteredAt) },
+            ]}
+          />
+        </Card>
+      )}
+      {permission === 'undetermined' && (
+        <Banner
+          tone="info"
+          icon="crosshairs-gps"
+          message="Allow location now, so that an SOS can say where you are."
+        >
+          <Button label="Allow location" isCompact onPress={() => requestPermission('location')} />
+        </Banner>
+      )}
+      <SosPanel booking={booking} />
+      {enteredAt !== null && <SharingToggle bookingId={booking.id} />}
+      <TripNotices startsAt={now} />
+      <PositionSection now={now} />
+      <FieldGuideLink />
+    </>
+  );
+}
+
+export function ActiveTrekScreen({ navigation, route }: StackScreenProps<'ActiveTrek'>) {
+  const now = useNow();
+  const source = useBooking(route.params.bookingId);
+  return (
+    <Screen
+      title="Active trek"
+      headerAction={
+        <IconButton
+          icon="qrcode"
+          label="Show ticket"
+          onPress={() => navigation.popTo('Ticket', route.params)}
+        />
+      }
+    >
+      <DataView source={source}>
+        {(booking) => {
+          if (isSosAvailable(booking, now)) return <ActiveTrek booking={booking} now={now} />;
+          if (booking.status === 'exited')
+            return (
+              <EmptyState
+                icon="flag-checkered"
+                title="Welcome back"
+                message="Your exit is recorded, and location sharing has stopped."
+              />
+            );
+          return (
+            <EmptyState
+              icon="hiking"
+              title="This trek is not active"
+              message="SOS is here on the day of your trek. In any emergency, call 112."
+            />
+          );
+        }}
+      </DataView>
+    </Screen>
+  );
+}

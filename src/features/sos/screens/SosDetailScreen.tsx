@@ -1,0 +1,124 @@
+import { useState } from 'react';
+import type { StackScreenProps } from '@/app/routes';
+import { AppText } from '@/components/AppText';
+import { ErrorBanner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { ContactButton } from '@/components/ContactButton';
+import { DataView } from '@/components/DataView';
+import { Card, Column, DashedRule, DetailRow, Row, Section } from '@/components/Layout';
+import { Screen } from '@/components/Screen';
+import { ConfirmSheet } from '@/components/Sheet';
+import { TONES } from '@/constants/colors';
+import { useOperation } from '@/core/hooks/useAction';
+import { useNow } from '@/core/hooks/useNow';
+import { useLiveDocument, useLiveQuery } from '@/core/hooks/useServerData';
+import { listLatestRevisions } from '@/core/models/declaration';
+import { selectLatestPings } from '@/core/models/queries';
+import { formatPosition, type SosEvent } from '@/core/models/sos';
+import { formatTime } from '@/core/models/time';
+import { HealthSummary } from '@/features/declarations/components/DeclarationRecordView';
+import { RouteMap } from '@/features/map/RouteMap';
+import { listSosMarkers, SosEventSummary } from '../components/SosEventSummary';
+
+function RescueNotes({ bookingId }: { bookingId: string }) {
+  const { result, error, isPending, run } = useOperation('readDeclarations');
+  if (!result) {
+    return (
+      <>
+        <ErrorBanner error={error} />
+        <Button
+          label="Show health notes and contact"
+          variant="outlined"
+          isLoading={isPending}
+          onPress={() => run({ bookingId })}
+        />
+        <AppText variant="caption" isCentered>
+          This read is logged under your name.
+        </AppText>
+      </>
+    );
+  }
+  return (
+    <Card>
+      <DetailRow label="Emergency contact" value={result.emergencyContact?.name ?? 'None given'} />
+      {result.emergencyContact && <ContactButton contact={result.emergencyContact.phone} />}
+      {listLatestRevisions(result.declarations).map((declaration) => (
+        <Column key={declaration.id} gap="sm">
+          <DashedRule />
+          <AppText variant="strong">{declaration.passengerName}</AppText>
+          <HealthSummary questions={result.form.questions} declaration={declaration} />
+        </Column>
+      ))}
+    </Card>
+  );
+}
+
+function SosDetail({ event }: { event: SosEvent }) {
+  const now = useNow();
+  const { data: pings = [] } = useLiveQuery(selectLatestPings(event.bookingId));
+  const markers = [
+    ...pings.map((ping) => ({ ...ping, name: 'Shared positions', color: TONES.info.text })),
+    ...listSosMarkers(event),
+  ];
+  return (
+    <>
+      <Card gap="sm">
+        <SosEventSummary event={event} now={now} />
+        <ContactButton contact={event.leadContact} />
+      </Card>
+      {markers.length > 0 && <RouteMap markers={markers} />}
+      <Section title="For rescuers">
+        <RescueNotes bookingId={event.bookingId} />
+      </Section>
+      <Section title="Latest shared positions">
+        {pings.length === 0 && <AppText variant="caption">This group has not shared its location.</AppText>}
+        {pings.map((ping) => (
+          <AppText key={ping.id} selectable>
+            {formatTime(ping.at)} · {formatPosition(ping)}
+          </AppText>
+        ))}
+      </Section>
+    </>
+  );
+}
+
+export function SosDetailScreen({ route }: StackScreenProps<'SosDetail'>) {
+  const { sosId } = route.params;
+  const source = useLiveDocument('sosEvents', sosId);
+  const [isResolving, setIsResolving] = useState(false);
+  const acknowledgement = useOperation('setSosStatus');
+  const resolution = useOperation('setSosStatus', () => setIsResolving(false));
+  const status = source.data?.status;
+
+  const footer = status && status !== 'resolved' && (
+    <>
+      <ErrorBanner error={acknowledgement.error} />
+      <Row canWrap gap="md">
+        <Button label="Resolve" variant="outlined" onPress={() => setIsResolving(true)} />
+        {status === 'open' && (
+          <Button
+            label="Acknowledge"
+            isLoading={acknowledgement.isPending}
+            onPress={() => acknowledgement.run({ sosId, status: 'acknowledged' })}
+          />
+        )}
+      </Row>
+    </>
+  );
+  return (
+    <Screen title="SOS event" footer={footer}>
+      <DataView source={source}>{(event) => <SosDetail event={event} />}</DataView>
+      {isResolving && (
+        <ConfirmSheet
+          title="Resolve this SOS?"
+          message="Do this only when the group is safe. They will see it as resolved."
+          confirmLabel="Mark as resolved"
+          cancelLabel="Keep it open"
+          status={resolution}
+          onConfirm={() => resolution.run({ sosId, status: 'resolved' })}
+          onClose={() => setIsResolving(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { AppText } from '@/components/AppText';
+import { DataView, LoadMoreButton } from '@/components/DataView';
+import { Disclosure } from '@/components/Disclosure';
+import { EmptyState } from '@/components/EmptyState';
+import { Card, Section } from '@/components/Layout';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { Touchable } from '@/components/Touchable';
+import { useNow } from '@/core/hooks/useNow';
+import { usePagedQuery } from '@/core/hooks/useServerData';
+import { selectResolvedSosEvents } from '@/core/models/queries';
+import { listOnTrail } from '@/core/models/roster';
+import type { SosEvent } from '@/core/models/sos';
+import { useControlRoomStore } from '@/core/stores/controlRoomStore';
+import { StaffTabScreen } from '@/features/admin/components/StaffTabScreen';
+import { NotificationPrompt } from '@/features/alerts/components/NotificationPrompt';
+import { OnTrailCard } from '@/features/gate/components/OnTrailCard';
+import { RouteMap } from '@/features/map/RouteMap';
+import { listSosMarkers, SosEventSummary } from '../components/SosEventSummary';
+
+function compareByUrgency(first: SosEvent, second: SosEvent): number {
+  return (
+    Number(second.status === 'open') - Number(first.status === 'open') || first.createdAt - second.createdAt
+  );
+}
+
+function SosEventCards({ events, now }: { events: readonly SosEvent[]; now: number }) {
+  const navigation = useNavigation();
+  return events.map((event) => (
+    <Touchable
+      key={event.id}
+      label={`SOS from ${event.leadName}, ${event.status}`}
+      onPress={() => navigation.navigate('SosDetail', { sosId: event.id })}
+    >
+      <Card gap="sm">
+        <SosEventSummary event={event} now={now} />
+      </Card>
+    </Touchable>
+  ));
+}
+
+function ResolvedEvents({ now }: { now: number }) {
+  const events = usePagedQuery(selectResolvedSosEvents());
+  return (
+    <>
+      <DataView source={events}>
+        {(data) =>
+          data.length > 0 ? (
+            <SosEventCards events={data} now={now} />
+          ) : (
+            <AppText variant="caption">None yet.</AppText>
+          )
+        }
+      </DataView>
+      <LoadMoreButton pager={events} />
+    </>
+  );
+}
+
+export function SosListScreen() {
+  const now = useNow();
+  const { unresolvedEvents, overdueEntries } = useControlRoomStore();
+  const markers = unresolvedEvents?.flatMap(listSosMarkers) ?? [];
+  return (
+    <StaffTabScreen title="SOS">
+      <OfflineBanner message="A new SOS will not appear here until you are connected." />
+      <NotificationPrompt message="Get an alert on this phone for each SOS while the app is open." />
+      <DataView source={{ data: unresolvedEvents, error: null }}>
+        {(events) =>
+          events.length + overdueEntries.length === 0 ? (
+            <EmptyState
+              icon="shield-check-outline"
+              title="No open SOS"
+              message="Requests for help and overdue groups appear here at once."
+            />
+          ) : (
+            <SosEventCards events={[...events].sort(compareByUrgency)} now={now} />
+          )
+        }
+      </DataView>
+      {markers.length > 0 && <RouteMap markers={markers} />}
+      {overdueEntries.length > 0 && (
+        <Section title="Overdue groups">
+          {listOnTrail(overdueEntries).map((entry) => (
+            <OnTrailCard key={entry.id} entry={entry} now={now} />
+          ))}
+        </Section>
+      )}
+      <Disclosure title="Resolved events" icon="history">
+        <ResolvedEvents now={now} />
+      </Disclosure>
+    </StaffTabScreen>
+  );
+}

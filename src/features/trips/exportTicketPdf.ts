@@ -1,0 +1,36 @@
+import { toString as renderQrCode } from 'qrcode';
+import { deviceFiles } from '@/core/device/files';
+import type { Booking } from '@/core/models/booking';
+import { formatBookingId } from '@/core/models/bookingId';
+import { describeFareLine } from '@/core/models/fare';
+import { formatRupees } from '@/core/models/money';
+import { renderDocument, renderTable, renderText } from '@/core/models/printDocument';
+import { formatPeople } from '@/core/models/text';
+import { formatFullDateTime } from '@/core/models/time';
+import { formatVehicle } from '@/core/models/vehicle';
+import { describePassenger } from '@/features/party/describePassenger';
+
+export async function exportTicketPdf(booking: Booking): Promise<void> {
+  const title = `Shola Pass ${formatBookingId(booking.id)}`;
+  const passengerRows = booking.passengers.map((passenger) => [
+    booking.notClearedPassengerIds.includes(passenger.id)
+      ? `${passenger.name} (Not cleared)`
+      : passenger.name,
+    describePassenger(passenger),
+  ]);
+  const fareRows = booking.fareLines.map((line) => [describeFareLine(line), formatRupees(line.amount)]);
+
+  const html = renderDocument(title, [
+    renderText('h1', booking.trekName),
+    renderText('p', `${formatFullDateTime(booking.startsAt)} IST · ${formatPeople(booking.count)}`),
+    await renderQrCode(booking.qrPayload, { type: 'svg' }),
+    renderText('h2', `Booking ID ${formatBookingId(booking.id)}`),
+    renderText('p', "Show this code and everyone's ID at the gate. The whole group enters together."),
+    renderText('h3', 'Passengers'),
+    renderTable([...passengerRows, ['Vehicle', formatVehicle(booking.vehicle)]]),
+    renderText('h3', 'Receipt'),
+    renderTable([...fareRows, ['Paid', formatRupees(booking.amount)]]),
+    renderText('p', `Control room: ${booking.controlRoomPhone}. All emergencies: 112.`),
+  ]);
+  await deviceFiles.exportPdf(title, html);
+}

@@ -1,0 +1,36 @@
+import { useFocusEffect } from '@react-navigation/native';
+import * as Brightness from 'expo-brightness';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { useCallback } from 'react';
+import { Platform } from 'react-native';
+
+const KEEP_AWAKE_TAG = 'ticket';
+
+/** Returns a function that restores the previous brightness. */
+async function maximizeBrightness(): Promise<() => Promise<void>> {
+  const previousBrightness = await Brightness.getBrightnessAsync();
+  await Brightness.setBrightnessAsync(1);
+  // Android overrides only this activity's brightness. iOS changes the system value.
+  return Platform.OS === 'android'
+    ? Brightness.restoreSystemBrightnessAsync
+    : () => Brightness.setBrightnessAsync(previousBrightness);
+}
+
+async function keepScreenAwake(): Promise<() => Promise<void>> {
+  await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+  return () => deactivateKeepAwake(KEEP_AWAKE_TAG);
+}
+
+/** Keeps the screen bright and awake while a QR code is shown, where the platform allows it. */
+export function useTicketDisplay(isQrVisible: boolean): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (!isQrVisible) return undefined;
+      const activations = [maximizeBrightness(), keepScreenAwake()].map((activation) =>
+        activation.catch(() => null),
+      );
+      return () =>
+        void Promise.allSettled(activations.map((activation) => activation.then((restore) => restore?.())));
+    }, [isQrVisible]),
+  );
+}

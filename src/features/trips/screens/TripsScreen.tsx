@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { FlatList } from 'react-native';
+import { Button } from '@/components/Button';
+import { ChoiceGroup, toOptions } from '@/components/Choices';
+import { LoadMoreButton } from '@/components/DataView';
+import { EmptyState } from '@/components/EmptyState';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { LIST_PROPS, Screen } from '@/components/Screen';
+import { Skeleton } from '@/components/Skeleton';
+import { useIsOffline } from '@/core/hooks/useIsOffline';
+import { useNow } from '@/core/hooks/useNow';
+import { useNeedsSignIn, useRole } from '@/core/hooks/useSession';
+import { type Booking, isPaid } from '@/core/models/booking';
+import { useBookingStore } from '@/core/stores/bookingStore';
+import { useDraftStore } from '@/core/stores/draftStore';
+import { TripCard } from '../components/TripCard';
+import { type TripFilter, useTrips } from '../hooks/useTrips';
+
+const FILTER_OPTIONS = toOptions<TripFilter>({ upcoming: 'Upcoming', past: 'Past' });
+
+function NoTrips({ filter }: { filter: TripFilter }) {
+  const navigation = useNavigation();
+  const needsSignIn = useNeedsSignIn();
+  const canBook = useRole() === 'trekker';
+  const message =
+    filter === 'upcoming'
+      ? 'Book a pass, and your ticket will be here, even with no signal.'
+      : 'Finished and cancelled trips appear here.';
+  return (
+    <EmptyState icon="hiking" title="No trips yet" message={message}>
+      {canBook && <Button label="Book" onPress={() => navigation.navigate('Tabs', { screen: 'Book' })} />}
+      {needsSignIn && (
+        <Button
+          label="Sign in to see your trips"
+          variant="text"
+          onPress={() => navigation.navigate('SignIn', { shouldReturn: true })}
+        />
+      )}
+    </EmptyState>
+  );
+}
+
+export function TripsScreen() {
+  const navigation = useNavigation();
+  const now = useNow();
+  const role = useRole();
+  const [filter, setFilter] = useState<TripFilter>('upcoming');
+  const { trips, history } = useTrips(filter, now);
+  const isOffline = useIsOffline();
+  const needsSignIn = useNeedsSignIn();
+  const hasServerResult = useBookingStore((state) => state.hasServerResult);
+  const draftBookingId = useDraftStore((state) => state.hold?.bookingId);
+  const isLoading = !isOffline && !needsSignIn && (!hasServerResult || history.isLoading);
+
+  function openTrip(booking: Booking): void {
+    if (booking.id === draftBookingId && !isPaid(booking)) navigation.navigate('Passengers');
+    else navigation.navigate('Ticket', { bookingId: booking.id });
+  }
+
+  const pinnedContent = (
+    <>
+      <ChoiceGroup
+        label="Trips to show"
+        isLabelHidden
+        options={FILTER_OPTIONS}
+        value={filter}
+        onChange={setFilter}
+      />
+      <OfflineBanner message="Showing the trips saved on this phone." />
+    </>
+  );
+  return (
+    <Screen title="Trips" isTab={role === 'trekker'} hasOwnScroll pinnedContent={pinnedContent}>
+      <FlatList
+        {...LIST_PROPS}
+        data={trips}
+        renderItem={({ item }) => <TripCard booking={item} now={now} onPress={() => openTrip(item)} />}
+        ListEmptyComponent={isLoading ? <Skeleton /> : <NoTrips filter={filter} />}
+        ListFooterComponent={
+          isOffline ? null : (
+            <LoadMoreButton pager={{ ...history, hasNextPage: history.hasNextPage || history.isError }} />
+          )
+        }
+      />
+    </Screen>
+  );
+}

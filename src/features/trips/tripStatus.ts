@@ -1,0 +1,12 @@
+import type { StatusStyle } from '@/components/StatusChip';
+import type { TripStatus } from '@/core/models/booking';
+
+export const TRIP_STATUS_STYLES: Record<TripStatus, StatusStyle> = {
+  pending_payment: { label: 'Awaiting payment', tone: 'warning', icon: 'timer-outline' },
+  confirmed: { label: 'Confirmed', tone: 'success', icon: 'check-circle-outline' },
+  entered: { label: 'Entered', tone: 'info', icon: 'hiking' },
+  exited: { label: 'Completed', tone: 'success', icon: 'flag-checkered' },
+  cancelled: { label: 'Cancelled', tone: 'danger', icon: 'close-circle-outline' },
+  expired: { label: 'Expired', tone: 'neutral', icon: 'timer-off-outline' },
+  not_used: { label: 'Not used', tone: 'neutral', icon: 'minus-circle-outline' },
+};
