@@ -1,6 +1,6 @@
 import './stack/disableCloudDetection';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
-import { EXPO_ENVIRONMENT } from '../scripts/exportApp';
+import { EXPO_CLI, EXPO_ENVIRONMENT } from '../scripts/exportApp';
 import { runCommand } from '../scripts/runCommand';
 import { DEFAULT_BASE_PORT, getPorts, SAMPLE_CONTACTS } from './constants';
 import { seedSampleData } from './sample/seedSampleData';
@@ -17,7 +17,7 @@ const lanHost = process.env.DEV_HOST;
 
 function startMetro() {
   const expoArguments = ['start', 'dev', '--port', String(ports.metro), lanHost ? '--lan' : '--localhost'];
-  return startProcess(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
+  return startProcess(process.execPath, [EXPO_CLI, ...expoArguments], {
     logFile: getStatePath(DEFAULT_BASE_PORT, 'metro.log'),
     readyPattern: /Waiting on/,
     environment: {

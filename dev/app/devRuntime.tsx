@@ -1,0 +1,38 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { createRuntime, type Runtime } from '@/app/createRuntime';
+import type { Launch } from '@/app/launch';
+import { FUNCTIONS_REGION } from '@/core/models/contract';
+import { initializeFirebase } from '@/core/repositories/firebase';
+import { queryClient } from '@/core/stores/queryClient';
+import { DEV_PROJECT_ID, DEV_PUBLIC_KEY } from '../constants';
+import { createHttpPushChannel } from '../fakes/httpPushChannel';
+import { DevPanel } from './DevPanel';
+import { FAKES_URL, STACK_HOST, STACK_PORTS } from './stackAddress';
+import { testPaymentSheet, TestPaymentSheetHost } from './TestPaymentSheet';
+
+export async function createDevRuntime(): Promise<Runtime> {
+  const { auth, firestore } = initializeFirebase({ apiKey: 'local', projectId: DEV_PROJECT_ID });
+  connectAuthEmulator(auth, `http://${STACK_HOST}:${STACK_PORTS.auth}`, { disableWarnings: true });
+  connectFirestoreEmulator(firestore, STACK_HOST, STACK_PORTS.firestore);
+
+  const runtime = await createRuntime({
+    functionsUrl: `http://${STACK_HOST}:${STACK_PORTS.functions}/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}`,
+    ticketPublicKeys: [DEV_PUBLIC_KEY],
+    mapTiles: { url: `${FAKES_URL}/tiles`, key: 'local' },
+    paymentSheet: testPaymentSheet,
+    pushChannel: createHttpPushChannel(`${FAKES_URL}/push`),
+  });
+
+  function MainApp({ launch }: { launch: Launch }) {
+    return (
+      <QueryClientProvider client={queryClient}>
+        <runtime.MainApp launch={launch} />
+        <TestPaymentSheetHost />
+        <DevPanel />
+      </QueryClientProvider>
+    );
+  }
+  return { ...runtime, MainApp };
+}

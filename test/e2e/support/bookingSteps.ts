@@ -1,0 +1,110 @@
+import { expect } from '@playwright/test';
+import { formatDate, formatTime } from '@/core/models/time';
+import { FUTURE_SLOT } from '../../support/builders';
+import type { Phone } from '../../support/Phone';
+import { decodeQrImage } from '../../support/qrImages';
+
+export const ADULT = { name: 'Asha Nair', age: 34 };
+export const SECOND_ADULT = { name: 'Ravi Menon', age: 36 };
+export const MINOR = { name: 'Meenu', age: 12 };
+
+export async function tapSlot(phone: Phone, slot = FUTURE_SLOT) {
+  await phone.selectOption(new RegExp(`^${formatDate(slot.date, 'cccc d LLLL')}`));
+  await phone.tapButton(new RegExp(`^${formatTime(slot.startsAt)}`));
+}
+
+export async function selectSlot(phone: Phone, count = 1, slot = FUTURE_SLOT) {
+  await phone.tapTab('Book');
+  for (let index = 1; index < count; index++) await phone.tapButton('More people');
+  await tapSlot(phone, slot);
+}
+
+export async function fillPassengerForm(
+  phone: Phone,
+  { name, age, country = '', idType = 'Aadhaar', idNumber = '2341 2341 2346' },
+) {
+  await phone.fillField('Full name', name);
+  await phone.fillField('Age', String(age));
+  await phone.selectOption('Female');
+  if (country) {
+    await phone.tapButton(/^Nationality/);
+    await phone.fillField('Search countries', country.slice(0, 4).toLowerCase());
+    await phone.tapButton(country);
+  }
+  await phone.selectOption(idType);
+  await phone.fillField('ID number', idNumber);
+}
+
+export function openPassengerForm(phone: Phone) {
+  return phone.page
+    .getByRole('button', { name: /^Add (passenger \d|another passenger)/ })
+    .first()
+    .click();
+}
+
+export async function addPassenger(phone: Phone, passenger) {
+  await openPassengerForm(phone);
+  await fillPassengerForm(phone, passenger);
+  await phone.tapButton('Done');
+  await phone.findRole('button', `Remove ${passenger.name}`).waitFor();
+}
+
+export async function chooseFile(phone: Phone, buttonName: string, file) {
+  const [chooser] = await Promise.all([phone.page.waitForEvent('filechooser'), phone.tapButton(buttonName)]);
+  await chooser.setFiles(file);
+}
+
+export async function continueToDeclarations(phone: Phone) {
+  await phone.tapButton('Continue');
+  await phone.tapButton('Continue without a vehicle');
+}
+
+export async function reachDeclarations(phone: Phone, passengers = [ADULT], slot = FUTURE_SLOT) {
+  await selectSlot(phone, passengers.length, slot);
+  for (const passenger of passengers) await addPassenger(phone, passenger);
+  await continueToDeclarations(phone);
+}
+
+export async function declareHealthy(phone: Phone, { name, age }) {
+  const card = phone.findRole('group', name);
+  if (age < 18) {
+    await card.getByRole('radio', { name: ADULT.name }).click();
+    await card.getByRole('radio', { name: 'Parent' }).click();
+  }
+  await card.getByRole('button', { name: 'None of these apply' }).click();
+}
+
+export function answerQuestion(phone: Phone, question: string, answer: 'Yes' | 'No') {
+  return phone.findRole('radiogroup', question).getByRole('radio', { name: answer }).click();
+}
+
+export async function acceptWaiverAndContinue(phone: Phone) {
+  await phone.findRole('checkbox', /have read the waiver/).click();
+  await phone.tapButton('Continue');
+}
+
+export async function reachReview(phone: Phone, passengers = [ADULT], slot = FUTURE_SLOT) {
+  await reachDeclarations(phone, passengers, slot);
+  for (const passenger of passengers) await declareHealthy(phone, passenger);
+  await acceptWaiverAndContinue(phone);
+}
+
+export async function submitPayment(phone: Phone, outcome: 'Succeed' | 'Fail' | 'Hang' = 'Succeed') {
+  await phone.tapButton(/^Pay ₹/);
+  await phone.tapButton(outcome);
+}
+
+/** Waits for the full Ticket screen, which replaces the start-up pass, before taking the screenshot. */
+export async function captureQrCode(phone: Phone) {
+  await expect(phone.findRole('button', 'Save or share as PDF')).toBeVisible();
+  return phone.findRole('img', 'Ticket QR code').screenshot();
+}
+
+export async function readQrCode(phone: Phone) {
+  return decodeQrImage(await captureQrCode(phone));
+}
+
+export async function openTicket(phone: Phone, booking) {
+  await phone.openPath(`/ticket/${booking.id}`);
+  await expect(phone.findText('Saved on this phone')).toBeVisible();
+}

@@ -1,0 +1,1 @@
+export { buildDevTargets as default } from '../../../dev/stack/devBuild';
