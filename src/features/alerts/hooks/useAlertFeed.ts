@@ -23,8 +23,12 @@ export function useAlertFeed() {
   const latestNotices = useTrailStore((state) => state.latestNotices);
   const personalAlerts = useAlertStore((state) => state.personalAlerts);
   const [pageCount, setPageCount] = useState(1);
-  const olderNotices = usePagedQuery(pageCount > 1 ? selectLatestNotices() : null);
-  const olderAlerts = usePagedQuery(pageCount > 1 && userId ? selectLatestAlerts(userId) : null);
+  // Paging restarts from the newest item, so a request needs a second page's worth to get ahead.
+  const limit = 2 * PAGE_SIZE;
+  const olderNotices = usePagedQuery(pageCount > 1 ? { ...selectLatestNotices(), limit } : null);
+  const olderAlerts = usePagedQuery(
+    pageCount > 1 && userId ? { ...selectLatestAlerts(userId), limit } : null,
+  );
   const sources = [olderNotices, olderAlerts];
 
   const noticesById = new Map(
@@ -41,7 +45,8 @@ export function useAlertFeed() {
   function fetchNextPage(): void {
     if (!error) setPageCount(pageCount + 1);
     for (const source of sources) {
-      if (error ? source.isError : source.hasNextPage) void source.fetchNextPage();
+      const needsItems = source.hasNextPage && (source.data?.length ?? 0) < (pageCount + 1) * PAGE_SIZE;
+      if (error ? source.isError : needsItems) void source.fetchNextPage();
     }
   }
 
