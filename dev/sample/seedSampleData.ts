@@ -11,7 +11,7 @@ import { type Backend, createActor } from './Actor';
 import { createNoticeContent, fillSlot, getSlotId, installTrek, publishNotice } from './installation';
 import { createParty } from './party';
 
-async function seedInstallation(backend: Backend, now: number): Promise<void> {
+export async function seedInstallation(backend: Backend, now: number): Promise<void> {
   const { admin } = await installTrek(backend);
   const getDate = (dayOffset: number) => addDays(toTrailDate(now), dayOffset);
 

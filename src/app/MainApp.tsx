@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider } from 'react-native-paper';
 import { enableScreens } from 'react-native-screens';
@@ -15,7 +16,7 @@ import { NAVIGATION_THEME, PAPER_THEME } from './themes';
 import { useAppSync } from './useAppSync';
 
 // The default on phones. On the web it removes inactive tabs from the keyboard focus order.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 /** Renders nothing, so that its store subscriptions do not re-render the navigators. */
 function AppEffects({ isNavigationReady }: { isNavigationReady: boolean }) {

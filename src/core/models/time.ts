@@ -93,7 +93,8 @@ export function formatCountdown(durationMs: number): string {
 export function formatDuration(durationMs: number): string {
   const duration = Duration.fromMillis(Math.max(0, durationMs));
   if (durationMs >= 2 * DAY_MS) return duration.toFormat("d 'days'");
-  return duration.toFormat(durationMs >= HOUR_MS ? "h 'h' m 'min'" : "m 'min'");
+  if (durationMs < HOUR_MS) return duration.toFormat("m 'min'");
+  return duration.toFormat(durationMs % HOUR_MS < MINUTE_MS ? "h 'h'" : "h 'h' m 'min'");
 }
 
 export function formatAge(epochMs: number, now: number): string {

@@ -1,5 +1,7 @@
+import { openURL } from 'expo-linking';
 import { AppText } from '@/components/AppText';
 import { BulletList } from '@/components/BulletList';
+import { Button } from '@/components/Button';
 import { Section } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { FILE_RETENTION_DAYS } from '@/core/models/retention';
@@ -17,7 +19,7 @@ const SECTIONS = {
     "Gate staff see names, ages, the last four characters of each ID, the vehicle and the lead's contact, and ID files on the trek date. They see whether someone is cleared, never why.",
     'Administrators can read declarations and ID files. Each such read is logged.',
     'Razorpay handles your payment. We never see your card or UPI details.',
-    "Google stores the data and serves the map. Google's terms (maps.google.com/help/terms_maps) and privacy policy (policies.google.com/privacy) apply to the map.",
+    "Google stores the data and serves the map. Google's terms and privacy policy, linked below, apply to the map.",
   ],
   'How long we keep it': [
     `ID files and location pings: ${FILE_RETENTION_DAYS} days after the trek. A saved passenger's ID file stays while they are saved.`,
@@ -51,6 +53,20 @@ export function PrivacyScreen() {
           answer does not satisfy you, you can complain to the Data Protection Board of India.
         </AppText>
       </Section>
+      <Button
+        label="Google Maps terms"
+        icon="open-in-new"
+        variant="text"
+        isCompact
+        onPress={() => openURL('https://maps.google.com/help/terms_maps/')}
+      />
+      <Button
+        label="Google privacy policy"
+        icon="open-in-new"
+        variant="text"
+        isCompact
+        onPress={() => openURL('https://policies.google.com/privacy')}
+      />
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ import { useDraftStore } from '@/core/stores/draftStore';
 import { HoldCountdown, HoldRenewal } from './HoldStatus';
 import { CheckingPayment, useIsCheckingPayment } from './PaymentStatus';
 
-const STEPS = [
+export const BOOKING_STEPS = [
   { label: 'Slot', icon: 'calendar' },
   { label: 'Passengers', icon: 'account-multiple' },
   { label: 'Vehicle', icon: 'car' },
@@ -20,7 +20,7 @@ const STEPS = [
   { label: 'Review', icon: 'credit-card-outline' },
 ] as const;
 
-export type StepName = (typeof STEPS)[number]['label'];
+export type StepName = (typeof BOOKING_STEPS)[number]['label'];
 
 export function useReturnToStep(): (step: StepName) => void {
   const navigation = useNavigation();
@@ -77,9 +77,9 @@ export function BookingStepScreen({
     <>
       {!isKeyboardVisible && (
         <Stepper
-          steps={STEPS}
-          currentIndex={STEPS.findIndex(({ label }) => label === step)}
-          onStepPress={(index) => returnToStep(STEPS[index]?.label ?? 'Slot')}
+          steps={BOOKING_STEPS}
+          currentIndex={BOOKING_STEPS.findIndex(({ label }) => label === step)}
+          onStepPress={(index) => returnToStep(BOOKING_STEPS[index]?.label ?? 'Slot')}
         />
       )}
       {!isExpired && <HoldCountdown hold={hold} />}

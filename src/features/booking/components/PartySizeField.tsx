@@ -1,41 +1,37 @@
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/Button';
-import { Card, Row } from '@/components/Layout';
-import { SPACING } from '@/constants/layout';
+import { Row } from '@/components/Layout';
 import { MAX_PARTY_SIZE } from '@/core/models/passenger';
 import { formatPeople } from '@/core/models/text';
 
 export function PartySizeField({ value, onChange }: { value: number; onChange: (count: number) => void }) {
   return (
-    <Card style={styles.card}>
-      <Row isSpread canWrap>
-        <AppText variant="strong">Party size</AppText>
-        <Row gap="none">
-          <IconButton
-            icon="minus-circle-outline"
-            size={30}
-            label="Fewer people"
-            isDisabled={value <= 1}
-            onPress={() => onChange(value - 1)}
-          />
-          <AppText variant="strong" aria-live="polite" isCentered style={styles.count}>
-            {formatPeople(value)}
-          </AppText>
-          <IconButton
-            icon="plus-circle"
-            size={30}
-            label="More people"
-            isDisabled={value >= MAX_PARTY_SIZE}
-            onPress={() => onChange(value + 1)}
-          />
-        </Row>
+    <Row isSpread canWrap>
+      <AppText variant="strong">Party size</AppText>
+      <Row gap="none">
+        <IconButton
+          icon="minus-circle-outline"
+          size={30}
+          label="Fewer people"
+          isDisabled={value <= 1}
+          onPress={() => onChange(value - 1)}
+        />
+        <AppText variant="strong" aria-live="polite" isCentered style={styles.count}>
+          {formatPeople(value)}
+        </AppText>
+        <IconButton
+          icon="plus-circle"
+          size={30}
+          label="More people"
+          isDisabled={value >= MAX_PARTY_SIZE}
+          onPress={() => onChange(value + 1)}
+        />
       </Row>
-    </Card>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: SPACING.xs, paddingRight: SPACING.sm },
   count: { minWidth: 80 },
 });

@@ -6,6 +6,7 @@ import { DataView } from '@/components/DataView';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { ConfirmSheet } from '@/components/Sheet';
+import { Stepper } from '@/components/Stepper';
 import { useAction } from '@/core/hooks/useAction';
 import { useIsOffline } from '@/core/hooks/useIsOffline';
 import { useNow } from '@/core/hooks/useNow';
@@ -15,6 +16,7 @@ import { formatPeople } from '@/core/models/text';
 import { formatDateTime } from '@/core/models/time';
 import { type DraftHold, useDraftStore } from '@/core/stores/draftStore';
 import { releaseHold } from '@/core/stores/holdActions';
+import { BOOKING_STEPS } from '../components/BookingStepScreen';
 import { ConnectToBook } from '../components/ConnectToBook';
 import { PartySizeField } from '../components/PartySizeField';
 import { CheckingPayment, useIsCheckingPayment } from '../components/PaymentStatus';
@@ -73,17 +75,16 @@ export function BookScreen() {
       </Screen>
     );
   }
-  const partySizeField = slots.data?.length ? (
-    <PartySizeField value={count} onChange={(nextCount) => setChoice({ count: nextCount, hold })} />
-  ) : null;
+  const hasSlots = Boolean(slots.data?.length);
+  const footer = hasSlots && (
+    <>
+      <ErrorBanner error={error} />
+      <PartySizeField value={count} onChange={(nextCount) => setChoice({ count: nextCount, hold })} />
+    </>
+  );
   return (
-    <Screen
-      title="Book"
-      isTab
-      scrollRef={scrollRef}
-      pinnedContent={partySizeField}
-      footer={error && <ErrorBanner error={error} />}
-    >
+    <Screen title="Book" isTab scrollRef={scrollRef} footer={footer}>
+      {hasSlots && <Stepper steps={BOOKING_STEPS} currentIndex={0} />}
       {hold && <DraftBanner hold={hold} />}
       <DataView source={slots}>
         {(data) =>

@@ -31,7 +31,7 @@ function QuestionRow({ question, answer, onAnswer }: QuestionRowProps) {
   const [isReasonVisible, setIsReasonVisible] = useState(false);
   return (
     <Column gap="xs">
-      <Row>
+      <Row canWrap>
         <Touchable
           label={`${question.text} Why we ask`}
           aria-expanded={isReasonVisible}
@@ -80,7 +80,7 @@ export function HealthQuestions({ questions, value, onChange, onNoneApply }: Hea
   }
 
   return (
-    <Column gap="sm">
+    <Column gap="xs">
       {questions.map((question) => (
         <QuestionRow
           key={question.id}
@@ -111,4 +111,7 @@ export function HealthQuestions({ questions, value, onChange, onNoneApply }: Hea
   );
 }
 
-const styles = StyleSheet.create({ question: { flex: 1 }, questionText: { lineHeight: 21 } });
+const styles = StyleSheet.create({
+  question: { flex: 1, minWidth: '50%' },
+  questionText: { lineHeight: 21 },
+});

@@ -40,7 +40,7 @@ function PassengerRow({ passenger }: { passenger: RosterEntry['passengers'][numb
         icon={isCleared ? 'account-outline' : 'account-cancel-outline'}
         tone={isCleared ? 'success' : 'danger'}
         title={name}
-        description={`${age} · ${formatIdSummary(idType, idLastFour)}`}
+        description={`Age ${age} · ${formatIdSummary(idType, idLastFour)}`}
         trailing={
           idDocumentId !== null &&
           !isOffline && (

@@ -22,6 +22,14 @@ function describeNoticeKind({ severity, type }: NoticeContent): string {
   return `${SEVERITY_STYLES[severity].label} · ${CATEGORY_STYLES[type].label}`;
 }
 
+function getNoticeCaption(notice: NoticeContent & Partial<Notice>, now: number): string {
+  // The title of a notice that closed dates already names them.
+  if (notice.closedDates?.length) return notice.body;
+  if (notice.sighting && getNoticePhase(notice, now) === 'active')
+    return `Seen ${formatAge(notice.sighting.seenAt, now)}`;
+  return formatNoticePeriod(notice);
+}
+
 export function NoticeSummary({
   notice,
   now,
@@ -33,7 +41,6 @@ export function NoticeSummary({
 }) {
   const { tone, icon } = SEVERITY_STYLES[notice.severity];
   const { text, tint } = TONES[tone];
-  const isActiveSighting = notice.sighting && getNoticePhase(notice, now) === 'active';
   return (
     <Row gap="md" style={[styles.card, { backgroundColor: tint }]}>
       <Icon name={icon} size={26} color={text} />
@@ -42,10 +49,8 @@ export function NoticeSummary({
           {describeNoticeKind(notice)}
         </AppText>
         <AppText variant="strong">{notice.title}</AppText>
-        <AppText variant="caption">
-          {isActiveSighting && notice.sighting
-            ? `Seen ${formatAge(notice.sighting.seenAt, now)}`
-            : formatNoticePeriod(notice)}
+        <AppText variant="caption" numberOfLines={2}>
+          {getNoticeCaption(notice, now)}
         </AppText>
       </Column>
       {hasChevron && <Icon name="chevron-right" color={text} />}
