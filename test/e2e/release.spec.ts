@@ -1,0 +1,153 @@
+import { expect } from '@playwright/test';
+import { createParty } from '../../dev/sample/party';
+import { seedInstallation } from '../../dev/sample/seedSampleData';
+import { FUTURE_SLOT, NOW, TODAY_SLOT } from '../support/builders';
+import { listScreens } from '../support/screenCatalog';
+import {
+  acceptWaiverAndContinue,
+  ADULT,
+  answerQuestion,
+  declareHealthy,
+  fillPassengerForm,
+  MINOR,
+  openTicket,
+  reachDeclarations,
+  submitPayment,
+} from './support/bookingSteps';
+import { test } from './support/fixtures';
+import { auditScreen } from './support/screenAudit';
+import { enterTrail, holdSosButton, LOCATION_OPTIONS } from './support/sosSteps';
+
+const POSITION = { lat: 10.0931, lon: 77.1972, accuracyM: 12, at: NOW };
+
+async function seedScreens(stack, actors) {
+  await seedInstallation(stack, NOW);
+  const booking = await actors.trekker.bookSlot(FUTURE_SLOT.id, createParty(3));
+  const activeBooking = await enterTrail(actors);
+  await actors.trekker.call('raiseSos', {
+    sosId: 'sos-1',
+    bookingId: booking.id,
+    requestedAt: NOW,
+    position: POSITION,
+  });
+  const notice = (await stack.context.database.list({ collection: 'notices' })).find(
+    ({ type }) => type === 'wildlife',
+  );
+  return listScreens({
+    bookingId: booking.id,
+    activeBookingId: activeBooking.id,
+    noticeId: notice.id,
+    sosId: 'sos-1',
+  });
+}
+
+async function auditWhenVisible(phone, name, readyText) {
+  await phone.findText(readyText).waitFor();
+  await auditScreen(phone, name);
+}
+
+test.describe('accessibility and layout', { tag: '@release' }, () => {
+  test.slow();
+
+  for (const role of ['guest', 'trekker', 'booker', 'gate', 'admin']) {
+    test(`every ${role} screen`, async ({ stack, actors, openPhone }) => {
+      const screens = await seedScreens(stack, actors);
+      const phone = await openPhone({ ...actors, booker: actors.trekker }[role], {
+        ...LOCATION_OPTIONS,
+        permissions: ['geolocation', 'camera'],
+      });
+      if (role === 'booker') await reachDeclarations(phone, [ADULT, MINOR]);
+      for (const [name, urlPath, readyText] of screens[role]) {
+        await phone.openPath(urlPath);
+        await auditWhenVisible(phone, name, readyText);
+      }
+    });
+  }
+
+  test('empty and offline states', async ({ stack: _stack, openPhone }) => {
+    const phone = await openPhone();
+    for (const [tab, readyText] of [
+      ['Explore', 'has not opened'],
+      ['Trips', 'No trips yet'],
+      ['Alerts', 'No alerts'],
+      ['Profile', 'not signed in'],
+    ]) {
+      await phone.tapTab(tab);
+      await auditWhenVisible(phone, `${tab}Empty`, readyText);
+    }
+    await phone.setOffline(true);
+    await phone.tapTab('Book');
+    await auditWhenVisible(phone, 'BookOffline', 'Connect to book');
+  });
+
+  test('booking states', async ({ actors, openPhone }) => {
+    const phone = await openPhone(actors.trekker);
+    await reachDeclarations(phone, [ADULT, MINOR]);
+    await answerQuestion(phone, 'Pregnant?', 'Yes');
+    await auditWhenVisible(phone, 'DeclarationBlocked', 'We are sorry');
+    await phone.tapButton('Replace this person');
+    await fillPassengerForm(phone, { ...ADULT, age: 70, idType: 'Voter ID', idNumber: '1' });
+    await phone.tapButton('Done');
+    await phone.findText('Choose file').scrollIntoViewIfNeeded();
+    await auditWhenVisible(phone, 'PassengerErrors', 'A voter ID has');
+    await phone.tapButton('Back');
+    await phone.tapButton('Discard');
+    await phone.tapButton('Correct the answer');
+    await declareHealthy(phone, ADULT);
+    await auditWhenVisible(phone, 'DeclarationMinor', 'Who is responsible');
+    await declareHealthy(phone, MINOR);
+    await auditWhenVisible(phone, 'DeclarationWaiver', '2 of 2 declared');
+    await acceptWaiverAndContinue(phone);
+    await auditWhenVisible(phone, 'ReviewComplete', 'Child fare');
+    await submitPayment(phone, 'Hang');
+    await auditWhenVisible(phone, 'CheckingPayment', 'Checking payment');
+  });
+
+  test('the cancellation sheet', async ({ actors, openPhone }) => {
+    const phone = await openPhone(actors.trekker);
+    await openTicket(phone, await actors.trekker.bookSlot(FUTURE_SLOT.id, createParty(2)));
+    await phone.tapButton('Cancel');
+    await auditWhenVisible(phone, 'CancelSheet', '100% refund');
+    await phone.tapButton(/^Cancel and refund/);
+    await auditWhenVisible(phone, 'TicketCancelled', /^Refunded$/);
+  });
+
+  test('a gate verdict', async ({ actors, openPhone }) => {
+    const booking = await actors.trekker.bookSlot(TODAY_SLOT.id, createParty(3));
+    const phone = await openPhone(actors.gate);
+    await phone.fillField('Booking ID', booking.id);
+    await phone.tapButton('Look up');
+    await auditWhenVisible(phone, 'Verdict', 'Valid ticket');
+  });
+
+  test('an unsent SOS', async ({ actors, openPhone }) => {
+    await enterTrail(actors);
+    const phone = await openPhone(actors.trekker, LOCATION_OPTIONS);
+    await phone.tapButton(/^You are on the trail/);
+    await phone.setOffline(true);
+    await holdSosButton(phone);
+    await auditWhenVisible(phone, 'SosNotSent', 'Not sent');
+  });
+});
+
+test(
+  'a crash of the Ticket screen leaves the QR code and SOS available',
+  { tag: '@release' },
+  async ({ actors, openPhone }) => {
+    const booking = await actors.trekker.bookSlot(TODAY_SLOT.id);
+    const phone = await openPhone(actors.trekker);
+    await openTicket(phone, booking);
+    await phone.findRole('button', 'Trail map and SOS').waitFor();
+    await phone.setOffline(true);
+    await phone.page.evaluate((bookingId) => {
+      const key = Object.keys(localStorage).find((name) => name.endsWith(`bookings/${bookingId}`));
+      localStorage.setItem(key, localStorage.getItem(key).replace('"fareLines":[', '"fareLines":[null,'));
+    }, booking.id);
+    await phone.restart();
+
+    await expect(phone.findText('This screen could not be shown')).toBeVisible();
+    await expect(phone.findRole('img', 'Ticket QR code')).toBeVisible();
+    await expect(phone.findRole('button', 'SOS. Hold for 3 seconds')).toBeVisible();
+    expect(phone.consoleErrors.splice(0).join()).toContain('TypeError');
+  },
+);
