@@ -12,6 +12,7 @@ export default defineConfig({
     silent: 'passed-only',
     projects: [
       { extends: true, test: { name: 'models', include: ['test/{models,project}/**/*.test.ts'] } },
+      { extends: true, test: { name: 'build', include: ['test/build/*.test.ts'] } },
       {
         extends: true,
         test: {

@@ -1,0 +1,16 @@
+// Packages that are published as untranspiled source or as ES modules only.
+const TRANSPILED_PACKAGES =
+  '(jest-)?react-native|@react-native|@?expo|@react-navigation|standard-navigation|@noble|@scure|p-timeout|react-error-boundary';
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: ['android', 'ios'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/screens/*.test.tsx'],
+    setupFilesAfterEnv: ['<rootDir>/test/screens/support/setup.tsx'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES})`],
+    clearMocks: true,
+  })),
+};

@@ -1,0 +1,51 @@
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@maplibre/maplibre-react-native', () => ({ Map: 'MapLibreMap', Camera: 'MapLibreCamera' }));
+jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => ({ __esModule: true, default: 'Icon' }));
+jest.mock('react-native-razorpay', () => ({ __esModule: true, default: { open: jest.fn() } }));
+jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
+jest.mock('expo-camera', () => ({ CameraView: 'CameraView', useCameraPermissions: jest.fn() }));
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: async () => ({ isConnected: true }),
+  addNetworkStateListener: () => ({ remove() {} }),
+}));
+
+// jest-expo has no mock of this package's Android modules, so it cannot be mocked automatically.
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { DEFAULT: 5, HIGH: 6, MAX: 7 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  addNotificationResponseReceivedListener: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
+
+// Automatic mocks keep each library's real export names, so a call to a missing function fails.
+jest.mock('expo-background-task');
+jest.mock('expo-brightness');
+jest.mock('expo-haptics');
+jest.mock('expo-keep-awake');
+jest.mock('expo-linking');
+jest.mock('expo-location');
+jest.mock('expo-print');
+jest.mock('expo-sharing');
+jest.mock('expo-task-manager');
+
+jest.mock('@/core/repositories/documents', () => jest.requireActual('./fakeDocuments'));
+jest.mock('@/core/repositories/callables', () => ({ invokeCallable: jest.fn() }));
+jest.mock('@/core/repositories/auth', () => ({
+  subscribeToAuthUser: jest.fn(),
+  clearCredentials: jest.fn(),
+}));

@@ -1,0 +1,97 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import * as Brightness from 'expo-brightness';
+import { File, Paths } from 'expo-file-system';
+import { activateKeepAwakeAsync } from 'expo-keep-awake';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Linking, Platform } from 'react-native';
+import RazorpayCheckout from 'react-native-razorpay';
+import { createApp } from '@/app/createApp';
+import { razorpaySheet } from '@/core/device/razorpaySheet';
+import { AppError } from '@/core/models/errors';
+import { storeBooking } from '@/core/stores/bookingStore';
+import { ACTIVE_BOOKING, advanceTimers, BOOKING, renderApp, startRuntime } from './support/renderApp';
+
+const ORDER = {
+  orderId: 'order_1',
+  keyId: 'key',
+  amount: 100_000,
+  merchantName: 'Office',
+  description: 'Pass',
+  contact: '+919847012345',
+  expiresAt: 0,
+};
+
+describe('start-up', () => {
+  async function launchWithStoredTicket(importRuntime) {
+    await startRuntime();
+    await storeBooking(ACTIVE_BOOKING);
+    jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
+    const App = createApp(importRuntime);
+    render(<App />);
+    await advanceTimers();
+    await advanceTimers();
+  }
+
+  test("draws today's ticket before the runtime has loaded", async () => {
+    await launchWithStoredTicket(() => new Promise(() => {}));
+    expect(screen.getByLabelText('Ticket QR code')).toBeOnTheScreen();
+  });
+
+  test('names a missing setting', async () => {
+    await launchWithStoredTicket(() =>
+      Promise.reject(
+        new AppError('not_configured', { field: 'EXPO_PUBLIC_FIREBASE_API_KEY', reason: 'missing' }),
+      ),
+    );
+    expect(screen.getByText(/EXPO_PUBLIC_FIREBASE_API_KEY is missing/)).toBeOnTheScreen();
+  });
+});
+
+describe('the Ticket screen', () => {
+  test('maximizes the brightness', async () => {
+    await renderApp(`/ticket/${BOOKING.id}`);
+    expect(Brightness.setBrightnessAsync).toHaveBeenCalledWith(1);
+  });
+
+  test('keeps the display awake', async () => {
+    await renderApp(`/ticket/${BOOKING.id}`);
+    expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('restores the brightness when it closes', async () => {
+    jest.mocked(Brightness.getBrightnessAsync).mockResolvedValue(0.4);
+    await renderApp(`/ticket/${BOOKING.id}`);
+    fireEvent.press(screen.getByLabelText('Back'));
+    await advanceTimers();
+    if (Platform.OS === 'android') expect(Brightness.restoreSystemBrightnessAsync).toHaveBeenCalled();
+    else expect(Brightness.setBrightnessAsync).toHaveBeenLastCalledWith(0.4);
+  });
+
+  test('shares a PDF named after the booking', async () => {
+    const printedFile = new File(Paths.cache, 'printed.pdf');
+    printedFile.create();
+    jest.mocked(printToFileAsync).mockResolvedValue({ uri: printedFile.uri, numberOfPages: 1 });
+    await renderApp(`/ticket/${BOOKING.id}`);
+    fireEvent.press(screen.getByLabelText('Save or share as PDF'));
+    await advanceTimers();
+    expect(decodeURI(jest.mocked(shareAsync).mock.lastCall[0])).toMatch(/Shola Pass K7M4-9XRT\.pdf$/);
+  });
+});
+
+describe('the native payment sheet', () => {
+  test("is opened with the server's order", async () => {
+    jest
+      .mocked(RazorpayCheckout.open)
+      .mockResolvedValue({ razorpay_payment_id: 'pay_1', razorpay_signature: 'signature' });
+    expect(await razorpaySheet.open(ORDER, 60_000)).toEqual({ paymentId: 'pay_1', signature: 'signature' });
+    expect(RazorpayCheckout.open).toHaveBeenCalledWith(
+      expect.objectContaining({ key: 'key', order_id: 'order_1', amount: 100_000, timeout: 60 }),
+    );
+  });
+
+  test('reports a rejection as an unknown outcome', async () => {
+    jest.mocked(RazorpayCheckout.open).mockRejectedValue({ code: 0, description: 'payment_cancelled' });
+    expect(await razorpaySheet.open(ORDER, 60_000)).toBeNull();
+  });
+});

@@ -1,0 +1,131 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useCameraPermissions } from 'expo-camera';
+import * as Haptics from 'expo-haptics';
+import { openSettings, openURL } from 'expo-linking';
+import * as Location from 'expo-location';
+import { isTaskRegisteredAsync } from 'expo-task-manager';
+import { Platform } from 'react-native';
+import { openSmsDraft } from '@/core/device/links';
+import { MINUTE_MS } from '@/core/models/time';
+import { invokeCallable } from '@/core/repositories/callables';
+import { signOut } from '@/core/stores/accountActions';
+import { storeBooking } from '@/core/stores/bookingStore';
+import { useMarkQueue } from '@/core/stores/gateStore';
+import { createMark, NOW } from '../support/builders';
+import { writeDocument } from './support/fakeDocuments';
+import { ACTIVE_BOOKING, advanceTimers, renderApp, startRuntime } from './support/renderApp';
+
+const TREK_PATH = `/ticket/${ACTIVE_BOOKING.id}/trek`;
+const SOS_LABEL = 'SOS. Hold for 3 seconds';
+
+describe('SOS', () => {
+  test.each([
+    [2900, 0],
+    [3000, 1],
+  ])('a hold of %i ms sends %i requests', async (durationMs, expected) => {
+    await renderApp(TREK_PATH);
+    const button = screen.getByLabelText(SOS_LABEL);
+    fireEvent(button, 'pressIn');
+    await advanceTimers(durationMs);
+    fireEvent(button, 'pressOut');
+    await advanceTimers(1000);
+    expect(jest.mocked(invokeCallable).mock.calls.filter(([name]) => name === 'raiseSos')).toHaveLength(
+      expected,
+    );
+  });
+
+  test('a screen reader can send it without holding', async () => {
+    await renderApp(TREK_PATH);
+    fireEvent(screen.getByLabelText(SOS_LABEL), 'accessibilityAction');
+    fireEvent.press(screen.getByLabelText('Send SOS'));
+    await advanceTimers();
+    expect(screen.getByText('Help requested')).toBeOnTheScreen();
+  });
+
+  test("the SMS draft uses the platform's separator", async () => {
+    await openSmsDraft('+919000000000', 'Help & water');
+    expect(openURL).toHaveBeenCalledWith(
+      Platform.select({
+        android: 'sms:+919000000000?body=Help%20%26%20water',
+        ios: 'sms:+919000000000&body=Help%20%26%20water',
+      }),
+    );
+  });
+});
+
+describe('location sharing', () => {
+  const toggleSharing = async () => fireEvent.press(screen.getByLabelText('Share my location'));
+
+  async function startSharing() {
+    const runtime = await renderApp(TREK_PATH);
+    await act(toggleSharing);
+    await advanceTimers();
+    return runtime;
+  }
+
+  test('does not start while the toggle is off', async () => {
+    await renderApp(TREK_PATH);
+    expect(Location.startLocationUpdatesAsync).not.toHaveBeenCalled();
+  });
+
+  test('starts background updates with a foreground service', async () => {
+    await startSharing();
+    expect(Location.startLocationUpdatesAsync).toHaveBeenCalledWith(
+      'share-position',
+      expect.objectContaining({ foregroundService: expect.any(Object) }),
+    );
+  });
+
+  test('sends one ping every five minutes', async () => {
+    const { reportPosition } = await startSharing();
+    for (let minute = 0; minute <= 11; minute++)
+      await act(() => reportPosition({ lat: 10.09, lon: 77.2, accuracyM: 5, at: NOW + minute * MINUTE_MS }));
+    expect(writeDocument.mock.calls.map(([, , ping]) => (ping.at - NOW) / MINUTE_MS)).toEqual([0, 5, 10]);
+  });
+
+  test.each([
+    ['toggle-off', toggleSharing],
+    ['exit', () => storeBooking({ ...ACTIVE_BOOKING, version: 4, status: 'exited' })],
+    ['sign-out', signOut],
+  ])('stops at %s', async (_description, performAction) => {
+    await startSharing();
+    jest.mocked(isTaskRegisteredAsync).mockResolvedValueOnce(true);
+    await act(performAction);
+    await advanceTimers();
+    expect(Location.stopLocationUpdatesAsync).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('the gate', () => {
+  test('vibrates with an error for a code that is not a ticket', async () => {
+    await renderApp('/gate/scan', 'gate');
+    fireEvent(screen.UNSAFE_getByType('CameraView'), 'barcodeScanned', { data: 'https://example.com' });
+    await advanceTimers();
+    expect(screen.getByText('Not a ticket')).toBeOnTheScreen();
+    expect(Haptics.notificationAsync).toHaveBeenCalledWith('error');
+  });
+
+  test('turns the torch on', async () => {
+    await renderApp('/gate/scan', 'gate');
+    fireEvent.press(screen.getByLabelText('Turn torch on'));
+    expect(screen.UNSAFE_getByType('CameraView').props.enableTorch).toBe(true);
+  });
+
+  test('links to the settings when the camera is denied', async () => {
+    jest
+      .mocked(useCameraPermissions)
+      .mockReturnValue([{ granted: false, status: 'denied' }, jest.fn(), jest.fn()]);
+    await renderApp('/gate/scan', 'gate');
+    fireEvent.press(screen.getByLabelText('Open settings'));
+    expect(openSettings).toHaveBeenCalled();
+  });
+
+  test('keeps unsent marks through a sign-out and a restart', async () => {
+    const marks = [createMark('exit', ACTIVE_BOOKING, NOW)];
+    await startRuntime('gate');
+    await useMarkQueue.update({ marks });
+    await signOut();
+    await renderApp('/gate/scan', 'gate');
+    expect(invokeCallable).toHaveBeenCalledWith('syncGateMarks', { marks });
+  });
+});

@@ -1,0 +1,30 @@
+import * as appQueries from '@/core/models/queries';
+import * as serverQueries from '../../functions/src/database/queries';
+
+const RANGE_OPERATORS = ['<', '<=', '>', '>='];
+
+/** Returns the composite index that `spec` needs. Firestore serves equality-only and one-field queries itself. */
+export function findRequiredIndex({ collection, filters = [], orderBy }) {
+  const sortField = orderBy?.[0] ?? filters.find(([, operator]) => RANGE_OPERATORS.includes(operator))?.[0];
+  const prefixFilters = filters.filter(([field]) => field !== sortField);
+  if (!sortField || prefixFilters.length === 0) return null;
+  return {
+    collectionGroup: collection,
+    queryScope: 'COLLECTION',
+    fields: [
+      ...prefixFilters.map(([fieldPath, operator]) =>
+        operator.startsWith('array')
+          ? { fieldPath, arrayConfig: 'CONTAINS' }
+          : { fieldPath, order: 'ASCENDING' },
+      ),
+      { fieldPath: sortField, order: orderBy?.[1] === 'desc' ? 'DESCENDING' : 'ASCENDING' },
+    ],
+  };
+}
+
+/** An index depends on a query's fields, not its values, so any argument will do. */
+export function listQuerySpecs() {
+  return Object.entries({ ...appQueries, ...serverQueries })
+    .filter(([name]) => name.startsWith('select'))
+    .map(([name, createSpec]) => [name, createSpec('a', 'b', 'c')]);
+}
