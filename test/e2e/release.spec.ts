@@ -1,8 +1,6 @@
 import { expect } from '@playwright/test';
 import { createParty } from '../../dev/sample/party';
-import { seedInstallation } from '../../dev/sample/seedSampleData';
-import { FUTURE_SLOT, NOW, TODAY_SLOT } from '../support/builders';
-import { listScreens } from '../support/screenCatalog';
+import { FUTURE_SLOT, TODAY_SLOT } from '../support/builders';
 import {
   acceptWaiverAndContinue,
   ADULT,
@@ -16,30 +14,8 @@ import {
 } from './support/bookingSteps';
 import { test } from './support/fixtures';
 import { auditScreen } from './support/screenAudit';
+import { seedScreens } from './support/seedScreens';
 import { enterTrail, holdSosButton, LOCATION_OPTIONS } from './support/sosSteps';
-
-const POSITION = { lat: 10.0931, lon: 77.1972, accuracyM: 12, at: NOW };
-
-async function seedScreens(stack, actors) {
-  await seedInstallation(stack, NOW);
-  const booking = await actors.trekker.bookSlot(FUTURE_SLOT.id, createParty(3));
-  const activeBooking = await enterTrail(actors);
-  await actors.trekker.call('raiseSos', {
-    sosId: 'sos-1',
-    bookingId: booking.id,
-    requestedAt: NOW,
-    position: POSITION,
-  });
-  const notice = (await stack.context.database.list({ collection: 'notices' })).find(
-    ({ type }) => type === 'wildlife',
-  );
-  return listScreens({
-    bookingId: booking.id,
-    activeBookingId: activeBooking.id,
-    noticeId: notice.id,
-    sosId: 'sos-1',
-  });
-}
 
 async function auditWhenVisible(phone, name, readyText) {
   await phone.findText(readyText).waitFor();

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { GateState } from './booking';
 import { dateSchema, epochMsSchema, idSchema } from './fields';
 import { countClearedPassengers, isUnlisted, type RosterEntry } from './roster';
+import type { TicketClaims } from './ticketSignature';
 
 export const MAX_MARKS_PER_SYNC = 50;
 
@@ -79,4 +80,31 @@ export function applyQueuedMarks(entry: RosterEntry, marks: readonly GateMark[])
 
 export function isAdmission(verdict: Verdict): boolean {
   return verdict === 'admit' || verdict === 'admit_partial' || verdict === 'admit_unlisted';
+}
+
+export interface CheckedTicket {
+  claims: TicketClaims;
+  entry: RosterEntry;
+}
+
+export interface CheckResult {
+  verdict: Verdict;
+  ticket?: CheckedTicket;
+}
+
+export function toCheckedTicket(entry: RosterEntry): CheckedTicket {
+  return {
+    entry,
+    claims: { bookingId: entry.id, date: entry.date, slotId: entry.slotId, count: entry.count },
+  };
+}
+
+export function evaluateTicket(
+  { claims, entry: storedEntry }: CheckedTicket,
+  queuedMarks: readonly GateMark[],
+  mode: GateMode,
+  today: string,
+): CheckResult {
+  const entry = applyQueuedMarks(storedEntry, queuedMarks);
+  return { verdict: getVerdict(entry, claims.slotId, mode, today), ticket: { claims, entry } };
 }

@@ -1,15 +1,16 @@
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import {
-  applyQueuedMarks,
+  type CheckedTicket,
+  type CheckResult,
+  evaluateTicket,
   gateMarkSchema,
   type GateMode,
-  getVerdict,
   MAX_MARKS_PER_SYNC,
-  type Verdict,
+  toCheckedTicket,
 } from '../models/gate';
 import { createUnlistedEntry, type RosterEntry } from '../models/roster';
-import { type TicketClaims, verifyTicket } from '../models/ticketSignature';
+import { verifyTicket } from '../models/ticketSignature';
 import { toTrailDate } from '../models/time';
 import { getEnvironment } from '../ports/environment';
 import { fetchDocument } from '../repositories/documents';
@@ -30,16 +31,6 @@ export const useMarkQueue = createPersistedStore<z.infer<typeof markQueueSchema>
   (data) => markQueueSchema.safeParse(data).data,
 );
 
-export interface CheckedTicket {
-  claims: TicketClaims;
-  entry: RosterEntry;
-}
-
-export interface CheckResult {
-  verdict: Verdict;
-  ticket?: CheckedTicket;
-}
-
 /** Rejects if the entry is not stored and the server does not answer. */
 async function findEntry(bookingId: string): Promise<RosterEntry | null> {
   return (
@@ -48,36 +39,25 @@ async function findEntry(bookingId: string): Promise<RosterEntry | null> {
   );
 }
 
-function evaluateTicket({ claims, entry: storedEntry }: CheckedTicket, mode: GateMode): CheckResult {
-  const entry = applyQueuedMarks(storedEntry, useMarkQueue.getState().marks);
-  return {
-    verdict: getVerdict(entry, claims.slotId, mode, toTrailDate(getNow())),
-    ticket: { claims, entry },
-  };
-}
-
-export function toCheckedTicket(entry: RosterEntry): CheckedTicket {
-  return {
-    entry,
-    claims: { bookingId: entry.id, date: entry.date, slotId: entry.slotId, count: entry.count },
-  };
+function checkTicket(ticket: CheckedTicket, mode: GateMode): CheckResult {
+  return evaluateTicket(ticket, useMarkQueue.getState().marks, mode, toTrailDate(getNow()));
 }
 
 export async function checkPayload(payload: string, mode: GateMode): Promise<CheckResult> {
   const check = verifyTicket(payload, getEnvironment().ticketPublicKeys);
   if ('error' in check) return { verdict: check.error };
   const entry = await findEntry(check.claims.bookingId).catch(() => null);
-  return evaluateTicket({ claims: check.claims, entry: entry ?? createUnlistedEntry(check.claims) }, mode);
+  return checkTicket({ claims: check.claims, entry: entry ?? createUnlistedEntry(check.claims) }, mode);
 }
 
 export async function checkBookingId(bookingId: string, mode: GateMode): Promise<CheckResult> {
   try {
     const entry = await findEntry(bookingId);
-    return entry ? evaluateTicket(toCheckedTicket(entry), mode) : { verdict: 'not_found' };
+    return entry ? checkTicket(toCheckedTicket(entry), mode) : { verdict: 'not_found' };
   } catch {
     const claims = useMarkQueue.getState().marks.find(({ ticket }) => ticket.bookingId === bookingId)?.ticket;
     return claims
-      ? evaluateTicket({ claims, entry: createUnlistedEntry(claims) }, mode)
+      ? checkTicket({ claims, entry: createUnlistedEntry(claims) }, mode)
       : { verdict: 'lookup_unavailable' };
   }
 }

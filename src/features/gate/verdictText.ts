@@ -1,8 +1,7 @@
-import type { Verdict } from '@/core/models/gate';
+import type { CheckResult, Verdict } from '@/core/models/gate';
 import { countClearedPassengers } from '@/core/models/roster';
 import { formatPeople } from '@/core/models/text';
 import { formatDate, formatDateTime } from '@/core/models/time';
-import type { CheckResult } from '@/core/stores/gateStore';
 
 export function getVerdictTone(verdict: Verdict): 'success' | 'warning' | 'danger' {
   if (verdict === 'admit' || verdict === 'exit') return 'success';

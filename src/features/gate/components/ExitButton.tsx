@@ -3,8 +3,9 @@ import { AppText } from '@/components/AppText';
 import { Button, type ButtonProps } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { useAction } from '@/core/hooks/useAction';
+import type { CheckedTicket } from '@/core/models/gate';
 import { countPassengersOnTrail } from '@/core/models/roster';
-import { type CheckedTicket, queueMark } from '@/core/stores/gateStore';
+import { queueMark } from '@/core/stores/gateStore';
 
 interface ExitButtonProps extends Pick<ButtonProps, 'variant' | 'isCompact'> {
   ticket: CheckedTicket;

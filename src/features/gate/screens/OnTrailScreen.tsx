@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Column } from '@/components/Layout';
 import { LIST_PROPS } from '@/components/Screen';
 import { useNow } from '@/core/hooks/useNow';
-import { applyQueuedMarks, type GateMark } from '@/core/models/gate';
+import { applyQueuedMarks, type GateMark, toCheckedTicket } from '@/core/models/gate';
 import {
   countPassengersOnTrail,
   createUnlistedEntry,
@@ -13,7 +13,7 @@ import {
   type RosterEntry,
 } from '@/core/models/roster';
 import { formatCount, formatPeople } from '@/core/models/text';
-import { toCheckedTicket, useMarkQueue } from '@/core/stores/gateStore';
+import { useMarkQueue } from '@/core/stores/gateStore';
 import { useRosterStore } from '@/core/stores/rosterStore';
 import { StaffTabScreen } from '@/features/admin/components/StaffTabScreen';
 import { NotificationPrompt } from '@/features/alerts/components/NotificationPrompt';
