@@ -11,5 +11,13 @@ const clock = new OffsetClock(process.env.DEV_CLOCK_FILE ?? '');
 const context = createDevContext(initializeApp(), basePort, clock);
 
 // The emulator does not run schedules. The stack runs the jobs itself.
-export const { api, requestCode, verifyCode, raiseSos, idFiles, paymentWebhook, onTaskCreated } =
-  buildFunctions(context, []);
+export const {
+  api,
+  requestCode,
+  verifyCode,
+  raiseSos,
+  idFiles,
+  paymentWebhook,
+  onTaskCreated,
+  onUrgentTaskCreated,
+} = buildFunctions(context, []);

@@ -33,7 +33,10 @@ export function buildFunctions(context: ServerContext, secrets: string[]) {
     // The limits cap concurrent connections to the mail server and the SMS gateway at 30.
     onTaskCreated: onDocumentCreated(
       { ...backgroundOptions, document: 'tasks/{taskId}', concurrency: 10, maxInstances: 3 },
-      (event) => runTask(context, event.params.taskId),
+      (event) => runTask(context, 'tasks', event.params.taskId),
+    ),
+    onUrgentTaskCreated: onDocumentCreated({ ...options, document: 'urgentTasks/{taskId}' }, (event) =>
+      runTask(context, 'urgentTasks', event.params.taskId),
     ),
     minuteJobs: onSchedule({ ...jobOptions, schedule: '* * * * *' }, () => runMinuteJobs(context)),
     dailyJobs: onSchedule({ ...jobOptions, schedule: '0 0 * * *', retryCount: 3 }, () =>

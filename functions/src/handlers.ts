@@ -10,7 +10,7 @@ import { readDeclarations, updateHealthAnswers } from './declarations/records';
 import { getNoticeReach, previewNotice } from './notices/audience';
 import { endNotice, saveNotice } from './notices/publishing';
 import { createOrder } from './payments/createOrder';
-import { retryRefund } from './payments/refundProcessing';
+import { markRefundPaid, retryRefund } from './payments/refundProcessing';
 import { verifyPayment } from './payments/verifyPayment';
 import type { Handler } from './runtime/handler';
 import { closeDates, previewClosure, reopenDate } from './schedule/closures';
@@ -30,6 +30,7 @@ export const HANDLERS: { [Name in OperationName]: Handler<Name> } = {
   deleteAccount,
   endNotice,
   getNoticeReach,
+  markRefundPaid,
   previewClosure,
   previewNotice,
   publishForm,

@@ -18,6 +18,7 @@ export const {
   idFiles,
   paymentWebhook,
   onTaskCreated,
+  onUrgentTaskCreated,
   minuteJobs,
   dailyJobs,
 } = buildFunctions(context, SECRET_NAMES);

@@ -21,7 +21,14 @@ describe('parseContact', () => {
     expect(parseContact(' Asha@Example.COM ')).toBe('asha@example.com');
   });
 
-  test.each(['', '98470', '011 2345 6789', 'asha@', 'a@example.com,b@example.com'])('rejects %j', (text) => {
+  test.each([
+    '',
+    '98470',
+    '011 2345 6789',
+    'asha@',
+    'asha9847012345example.com',
+    'a@example.com,b@example.com',
+  ])('rejects %j', (text) => {
     expect(parseContact(text)).toBeNull();
   });
 });
@@ -29,6 +36,7 @@ describe('parseContact', () => {
 describe('vehicle registration', () => {
   test.each([
     ['kl-06 ab 1234', 'KL 06 AB 1234'],
+    ['KL 7 1234', 'KL 07 1234'],
     ['KL.6.A.12', 'KL 6 A 12'],
     ['22 BH 1234 AA', '22 BH 1234 AA'],
     ['dl11caa1111', 'DL 11 CAA 1111'],
@@ -48,12 +56,15 @@ describe('parseTime', () => {
     ['6', '06:00'],
     ['6:30 am', '06:30'],
     ['6.30 P.M.', '18:30'],
+    ['6 30 am', '06:30'],
     ['0630', '06:30'],
     ['12 am', '00:00'],
     ['14:05', '14:05'],
   ])('reads %j as %j', (text, expected) => expect(parseTime(text)).toBe(expected));
 
-  test.each(['', '25:00', '6:75', 'dawn'])('rejects %j', (text) => expect(parseTime(text)).toBeNull());
+  test.each(['', '25:00', '6:75', '24', '1 5', '18:30 am', 'dawn'])('rejects %j', (text) =>
+    expect(parseTime(text)).toBeNull(),
+  );
 });
 
 describe('typed numbers', () => {

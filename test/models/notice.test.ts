@@ -27,6 +27,11 @@ describe('affectsBooking', () => {
     expect(affectsBooking(createNotice({ startsAt: noon }), createBooking({}, TODAY_SLOT), noon)).toBe(true);
   });
 
+  test('excludes a group that is on the trail on a reopened date', () => {
+    const closure = createNotice({ closedDates: ['2030-01-09', '2030-01-11'] });
+    expect(affectsBooking(closure, createBooking({ status: 'entered' }, TODAY_SLOT), NOW)).toBe(false);
+  });
+
   test('excludes a trip that starts when the notice ends', () => {
     expect(affectsBooking(createNotice({ endsAt: FUTURE_SLOT.startsAt }), createBooking(), NOW)).toBe(false);
   });

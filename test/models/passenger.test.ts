@@ -42,6 +42,7 @@ describe('passengerSchema', () => {
     ['passport', 'A1234'],
     ['passport', 'A123456789'],
     ['voter', 'unknown'],
+    ['voter', '2341 2341 2346'],
     ['license', 'XXXXXXXX2346'],
   ])('rejects the %s number %j', (idType, idNumber) => {
     expect(parsePassenger({ idType, idNumber }).error.issues[0].path).toEqual(['idNumber']);

@@ -43,6 +43,7 @@ const EXPECTED_ACCESS = {
   noticeDeliveries: SERVER_ONLY,
   gateMarks: SERVER_ONLY,
   tasks: SERVER_ONLY,
+  urgentTasks: SERVER_ONLY,
 };
 
 const METHODS = {

@@ -31,6 +31,13 @@ describe('slots', () => {
     expect(await getQuota(server)).toBe(2);
   });
 
+  test('a slot that leaves the pattern does not resell cancelled capacity', async ({ server }) => {
+    const { id } = await server.trekker.bookSlot(slotId);
+    await server.admin.call('saveDailyPattern', { pattern: [{ startTime: '7 am', quota: 40 }] });
+    await server.trekker.call('cancelBooking', { bookingId: id, expectedRefund: 0 });
+    await expectRejection(server.trekker.createHold(slotId), 'insufficient_capacity');
+  });
+
   test('a new pattern leaves an individually set quota alone', async ({ server }) => {
     await server.admin.call('setQuota', { slotId, quota: 5 });
     await server.admin.call('saveDailyPattern', { pattern: [{ startTime: '06:00', quota: 80 }] });

@@ -3,7 +3,7 @@ import { HOUR_MS, MINUTE_MS } from '@/core/models/time';
 import { FUTURE_SLOT } from '../support/builders';
 import { expectRejection, test } from '../support/serverFixture';
 
-async function bookAndCancel(server, leadMs = 72 * HOUR_MS, expectedRefund = 0) {
+async function cancelNewBooking(server, leadMs = 72 * HOUR_MS, expectedRefund = 0) {
   const { id } = await server.trekker.bookSlot(FUTURE_SLOT.id);
   server.now = FUTURE_SLOT.startsAt - leadMs;
   return server.trekker.call('cancelBooking', { bookingId: id, expectedRefund });
@@ -19,23 +19,25 @@ describe('cancelBooking', () => {
     [48 * HOUR_MS - 1, 50_000],
     [24 * HOUR_MS, 50_000],
   ])('%i ms before the slot refunds %i paise', async ([leadMs, expected], { server }) => {
-    await bookAndCancel(server, leadMs);
+    await cancelNewBooking(server, leadMs);
     await server.drainTasks();
     expect(server.listRefundedAmounts()).toEqual([expected]);
   });
 
   test('is refused just under 24 hours before the slot', async ({ server }) => {
-    await expectRejection(bookAndCancel(server, 24 * HOUR_MS - 1), 'change_not_allowed', {
+    await expectRejection(cancelNewBooking(server, 24 * HOUR_MS - 1), 'change_not_allowed', {
       reason: 'past_cutoff',
     });
   });
 
   test('is refused when the quoted refund has dropped', async ({ server }) => {
-    await expectRejection(bookAndCancel(server, 47 * HOUR_MS, 100_000), 'refund_changed', { amount: 50_000 });
+    await expectRejection(cancelNewBooking(server, 47 * HOUR_MS, 100_000), 'refund_changed', {
+      amount: 50_000,
+    });
   });
 
   test('frees the capacity', async ({ server }) => {
-    await bookAndCancel(server);
+    await cancelNewBooking(server);
     expect((await server.getDocument('slots', FUTURE_SLOT.id)).booked).toBe(0);
   });
 
@@ -53,7 +55,7 @@ describe('cancelBooking', () => {
 describe('a refund', () => {
   test('completes after the processor refuses it for an hour', async ({ server }) => {
     server.fakes.processor.isRefusingRefunds = true;
-    await bookAndCancel(server);
+    await cancelNewBooking(server);
     for (let index = 0; index < 12; index++) await server.advanceTime(5 * MINUTE_MS);
     server.fakes.processor.isRefusingRefunds = false;
     await server.advanceTime(HOUR_MS);
@@ -61,7 +63,7 @@ describe('a refund', () => {
   });
 
   test("is made once when the processor's response is lost", async ({ server }) => {
-    await bookAndCancel(server, 30 * HOUR_MS);
+    await cancelNewBooking(server, 30 * HOUR_MS);
     // The first request lists existing refunds and succeeds. The second creates the refund.
     server.fakes.processor.faults.push(undefined, { status: 504, isApplied: true });
     await server.drainTasks();
@@ -71,7 +73,7 @@ describe('a refund', () => {
 
   test('is marked as failed after a day of refusals', async ({ server }) => {
     server.fakes.processor.isRefusingRefunds = true;
-    await bookAndCancel(server);
+    await cancelNewBooking(server);
     for (let index = 0; index < 30; index++) await server.advanceTime(HOUR_MS);
     expect((await getRefund(server)).status).toBe('failed');
   });
@@ -79,7 +81,7 @@ describe('a refund', () => {
   test('becomes done on the refund.processed webhook', async ({ server }) => {
     const { processor } = server.fakes;
     processor.initialRefundStatus = 'pending';
-    await bookAndCancel(server);
+    await cancelNewBooking(server);
     await server.drainTasks();
     processor.webhooks.mode = 'delay';
     processor.setRefundStatus(processor.state.refunds[0], 'processed');
@@ -87,9 +89,17 @@ describe('a refund', () => {
     expect((await getRefund(server)).status).toBe('done');
   });
 
+  test('that failed can be marked as paid another way', async ({ server }) => {
+    server.fakes.processor.initialRefundStatus = 'failed';
+    await cancelNewBooking(server);
+    await server.drainTasks();
+    await server.admin.call('markRefundPaid', { refundId: (await getRefund(server)).id });
+    expect((await getRefund(server)).status).toBe('done');
+  });
+
   test('that failed at the processor succeeds on an administrator retry', async ({ server }) => {
     server.fakes.processor.initialRefundStatus = 'failed';
-    await bookAndCancel(server);
+    await cancelNewBooking(server);
     await server.drainTasks();
     server.fakes.processor.initialRefundStatus = 'processed';
     await server.admin.call('retryRefund', { refundId: (await getRefund(server)).id });

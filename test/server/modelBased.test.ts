@@ -7,6 +7,7 @@ import { DAY_MS, MINUTE_MS } from '@/core/models/time';
 import { createActor } from '../../dev/sample/Actor';
 import { createOrderInput, createParty } from '../../dev/sample/party';
 import { SAMPLE_TREK } from '../../dev/sample/trek';
+import { processClosureTask } from '../../functions/src/schedule/closureProcessing';
 import { PROPERTY_OPTIONS } from '../support/builders';
 import { TestServer } from '../support/TestServer';
 
@@ -45,7 +46,7 @@ async function startCheckout({ server, user, slot, count }) {
   user.orderId = order?.orderId ?? user.orderId;
 }
 
-async function payAndVerify({ server, user }) {
+async function payOrder({ server, user }) {
   const { orderId } = user;
   if (orderId)
     await attemptCall(user.actor, 'verifyPayment', {
@@ -54,12 +55,21 @@ async function payAndVerify({ server, user }) {
     });
 }
 
+function closeDate(server, date) {
+  return attemptCall(server.admin, 'closeDates', {
+    requestId: crypto.randomUUID(),
+    firstDate: date,
+    lastDate: date,
+    reason: 'Rain',
+  });
+}
+
 const COMMANDS = {
   startCheckout,
-  payAndVerify,
+  payOrder,
   async completeBooking(step) {
     await startCheckout(step);
-    await payAndVerify(step);
+    await payOrder(step);
   },
   payWithoutVerifying: ({ server, user }) =>
     user.orderId && server.fakes.processor.createPayment(user.orderId, { status: 'authorized' }),
@@ -81,7 +91,7 @@ const COMMANDS = {
     });
     if (!result?.order) return;
     user.orderId = result.order.orderId;
-    await payAndVerify(step);
+    await payOrder(step);
   },
   markEntry: async ({ server, user }) =>
     user.bookingId && server.markAtGate('entry', await server.getDocument('bookings', user.bookingId)),
@@ -92,14 +102,19 @@ const COMMANDS = {
   toggleRefundRefusal: ({ server }) =>
     (server.fakes.processor.isRefusingRefunds = !server.fakes.processor.isRefusingRefunds),
   async closeAndReopenDate({ server, slot: { date } }) {
-    await attemptCall(server.admin, 'closeDates', {
-      requestId: crypto.randomUUID(),
-      firstDate: date,
-      lastDate: date,
-      reason: 'Rain',
-    });
+    await closeDate(server, date);
     await server.drainTasks();
     await attemptCall(server.admin, 'reopenDate', { date });
+  },
+  /** Processes a closure on an instance that crashes after `count - 1` commits. A later job resumes it. */
+  async interruptClosure({ server, slot: { date }, count }) {
+    await closeDate(server, date);
+    const { context } = server.createInstance();
+    const runAtomic = context.database.runAtomic.bind(context.database);
+    let commitCount = 0;
+    context.database.runAtomic = (work) =>
+      ++commitCount < count ? runAtomic(work) : Promise.reject(new Error('Injected crash'));
+    await Promise.allSettled([processClosureTask.run(context, { date })]);
   },
 };
 
@@ -161,7 +176,11 @@ async function assertMoneyInvariants(server) {
 }
 
 const steps = fc.record({
-  command: fc.constantFrom(...Object.keys(COMMANDS), 'completeBooking', 'rescheduleBooking', 'cancelBooking'),
+  // Booking commands are weighted, so that closures do not leave the slots closed for most of a run.
+  command: fc.oneof(
+    fc.constantFrom(...Object.keys(COMMANDS)),
+    fc.constantFrom('startCheckout', 'completeBooking', 'rescheduleBooking', 'cancelBooking'),
+  ),
   userIndex: fc.nat(USER_COUNT - 1),
   slot: fc.constantFrom(...SLOTS),
   count: fc.integer({ min: 1, max: 3 }),

@@ -119,6 +119,14 @@ describe('delivery by e-mail', () => {
     });
   });
 
+  test('reaches a group that a same-day closure cancelled', async ({ server }) => {
+    await server.trekker.bookSlot(TODAY_SLOT.id);
+    await server.closeDates(TODAY_SLOT.date);
+    await server.drainTasks();
+    await publishNotice(server.admin, CRITICAL);
+    expect(await listNoticeMessages(server)).toHaveLength(1);
+  });
+
   test('escapes markup', async ({ server }) => {
     await server.trekker.bookSlot(FUTURE_SLOT.id);
     await publishNotice(server.admin, { ...CRITICAL, body: '<script>alert(1)</script>' });
@@ -136,4 +144,14 @@ describe('delivery by e-mail', () => {
     });
     expect(await listNoticeMessages(server, `All clear: ${CRITICAL.title}`)).toHaveLength(1);
   });
+});
+
+test('an SMS shortens a long title to the 30 characters of a DLT variable', async ({ server }) => {
+  await (await server.createUser('+919847012345')).bookSlot(FUTURE_SLOT.id);
+  await server.drainTasks();
+  await publishNotice(server.admin, { ...CRITICAL, title: 'Wildfire between base camp and Rhodo Valley' });
+  await server.drainTasks();
+  expect(server.fakes.inbox.messages.at(-1).text).toContain(
+    ': Wildfire between base camp a... 10 Jan to 17 Jan.',
+  );
 });

@@ -160,6 +160,14 @@ describe('exactly one full refund results from', () => {
     expect(await getOutcome(server)).toEqual(ONE_REFUND);
   });
 
+  test('a party changed after the hold expired', async ({ server }) => {
+    const { bookingId, orderId } = await server.trekker.createOrder(slotId);
+    await server.advanceTime(HOLD_DURATION_MS);
+    await server.trekker.call('updateHold', { bookingId, count: 2, outdatedOrderId: orderId });
+    await server.trekker.payOrder(orderId);
+    expect(await getOutcome(server)).toEqual(ONE_REFUND);
+  });
+
   test('a passenger swapped at the same fare after the order', async ({ server }) => {
     const { bookingId, orderId } = await server.trekker.createOrder(slotId);
     await server.trekker.call('createOrder', createOrderInput(bookingId, [createPassenger(1)]));
@@ -237,4 +245,13 @@ test('a payment that the bank has not answered is reported as pending', async ({
   const { orderId } = await server.trekker.createOrder(slotId);
   server.fakes.processor.createPayment(orderId, { status: 'created' });
   expect((await server.trekker.call('verifyPayment', { orderId, receipt: null })).outcome).toBe('pending');
+});
+
+test('reconciliation backs off after HTTP 429', async ({ server }) => {
+  const { orderId } = await server.trekker.createOrder(slotId);
+  server.fakes.processor.faults.push({ status: 429 });
+  await server.advanceTime(10 * MINUTE_MS);
+  expect((await server.getDocument('orders', orderId)).nextCheckAt).toBeGreaterThanOrEqual(
+    server.now + 5 * MINUTE_MS,
+  );
 });

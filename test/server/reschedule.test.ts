@@ -4,7 +4,7 @@ import { SAMPLE_TREK } from '../../dev/sample/trek';
 import { FUTURE_SLOT, OTHER_SLOT } from '../support/builders';
 import { expectRejection, test } from '../support/serverFixture';
 
-async function bookAndReschedule(server, fareIncrease = 0) {
+async function rescheduleNewBooking(server, fareIncrease = 0) {
   const { id } = await server.trekker.bookSlot(FUTURE_SLOT.id);
   await server.admin.call('saveTrek', {
     ...SAMPLE_TREK,
@@ -30,18 +30,18 @@ async function listReminderTitles(server) {
 
 describe('rescheduleBooking', () => {
   test('moves the capacity to the new slot', async ({ server }) => {
-    await bookAndReschedule(server);
+    await rescheduleNewBooking(server);
     expect(await getBookedCounts(server)).toEqual([0, 1]);
   });
 
   test('signs a ticket for the new slot', async ({ server }) => {
-    expect((await bookAndReschedule(server)).booking.qrPayload).toContain(
+    expect((await rescheduleNewBooking(server)).booking.qrPayload).toContain(
       `|${OTHER_SLOT.date}|${OTHER_SLOT.id}|`,
     );
   });
 
   test('works only once', async ({ server }) => {
-    const { booking } = await bookAndReschedule(server);
+    const { booking } = await rescheduleNewBooking(server);
     const input = { bookingId: booking.id, slotId: FUTURE_SLOT.id, expectedAmount: 0 };
     await expectRejection(server.trekker.call('rescheduleBooking', input), 'change_not_allowed', {
       reason: 'already_rescheduled',
@@ -49,12 +49,12 @@ describe('rescheduleBooking', () => {
   });
 
   test('keeps the old slot until the difference is paid', async ({ server }) => {
-    await bookAndReschedule(server, 20_000);
+    await rescheduleNewBooking(server, 20_000);
     expect(await getBookedCounts(server)).toEqual([1, 0]);
   });
 
   test('moves the booking once the difference is paid', async ({ server }) => {
-    const { order } = await bookAndReschedule(server, 20_000);
+    const { order } = await rescheduleNewBooking(server, 20_000);
     expect((await server.trekker.payOrder(order.orderId)).booking).toMatchObject({
       slotId: OTHER_SLOT.id,
       amount: 120_000,
@@ -62,7 +62,7 @@ describe('rescheduleBooking', () => {
   });
 
   test('refunds the difference if the new slot fills first', async ({ server }) => {
-    const { order } = await bookAndReschedule(server, 20_000);
+    const { order } = await rescheduleNewBooking(server, 20_000);
     await server.admin.call('setQuota', { slotId: OTHER_SLOT.id, quota: 0 });
     await server.trekker.payOrder(order.orderId);
     await server.drainTasks();
@@ -70,7 +70,7 @@ describe('rescheduleBooking', () => {
   });
 
   test('is followed by a cancellation that refunds both payments', async ({ server }) => {
-    const { booking, order } = await bookAndReschedule(server, 20_000);
+    const { booking, order } = await rescheduleNewBooking(server, 20_000);
     await server.trekker.payOrder(order.orderId);
     await server.trekker.call('cancelBooking', { bookingId: booking.id, expectedRefund: 120_000 });
     await server.drainTasks();
@@ -99,7 +99,9 @@ describe('reminders', () => {
   });
 
   test('follow a reschedule', async ({ server }) => {
-    expect((await bookAndReschedule(server)).booking.nextReminderAt).toBe(toEpochMs('2030-01-19', '18:00'));
+    expect((await rescheduleNewBooking(server)).booking.nextReminderAt).toBe(
+      toEpochMs('2030-01-19', '18:00'),
+    );
   });
 
   test('are not sent after a cancellation', async ({ server }) => {

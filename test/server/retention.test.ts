@@ -86,6 +86,7 @@ describe('deleteAccount', () => {
   test('removes ID files', async ({ server }) => {
     await uploadIdFile(server);
     await server.trekker.call('deleteAccount', {});
+    await server.drainTasks();
     expect(await server.listDocuments('idFileChunks')).toEqual([]);
   });
 

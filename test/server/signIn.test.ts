@@ -127,6 +127,12 @@ test('a failed delivery can be retried immediately', async ({ server }) => {
   expect(server.fakes.inbox.listMessages(EMAIL)).toHaveLength(1);
 });
 
+test('failed deliveries count towards the request limit', async ({ server }) => {
+  server.fakes.inbox.isUnavailable = true;
+  for (let index = 0; index < 5; index++) await expectRejection(requestCode(server), 'delivery_failed');
+  await expectRejection(requestCode(server), 'rate_limited');
+});
+
 test('only a hash of the code is stored', async ({ server }) => {
   await requestCode(server);
   const [state] = await server.listDocuments('signInCodes');

@@ -95,6 +95,19 @@ describe('SOS', () => {
     expect(await raiseSos(server, booking)).toEqual({ status: 'open' });
   });
 
+  test('is stored even if the control room address is not set', async ({ server }) => {
+    const booking = await server.trekker.bookSlot(TODAY_SLOT.id);
+    server.overrideSettings({ CONTROL_ROOM_EMAIL: '' });
+    expect(await raiseSos(server, booking)).toEqual({ status: 'open' });
+  });
+
+  test('alerts again when a current position replaces a stale one', async ({ server }) => {
+    const booking = await server.trekker.bookSlot(TODAY_SLOT.id);
+    await raiseSos(server, booking, { ...POSITION, at: NOW - HOUR_MS });
+    await raiseSos(server, booking);
+    expect(await listControlRoomMail(server)).toHaveLength(2);
+  });
+
   test('is refused for an unpaid booking', async ({ server }) => {
     await expectRejection(raiseSos(server, await server.trekker.createHold(TODAY_SLOT.id)), 'forbidden');
   });

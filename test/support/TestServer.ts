@@ -73,7 +73,9 @@ export class TestServer {
   }
 
   async drainTasks() {
-    while ((await this.context.database.count(selectDueTasks(this.now))) > 0) await runDueTasks(this.context);
+    const countDueTasks = (queue) => this.context.database.count(selectDueTasks(queue, this.now));
+    while ((await countDueTasks('tasks')) + (await countDueTasks('urgentTasks')) > 0)
+      await runDueTasks(this.context);
   }
 
   /** Moves the clock and runs the scheduled jobs once. */

@@ -12,6 +12,7 @@ import {
 import type { UnitOfWork } from '../database/UnitOfWork';
 import { deleteIdFile } from '../idFiles/idFileStorage';
 import type { Handler } from '../runtime/handler';
+import { enqueueTask, type TaskHandler } from '../tasks/outbox';
 import { assertNotLastAdministrator } from './roles';
 import { getContactId } from './users';
 
@@ -24,7 +25,9 @@ async function assertNothingOutstanding(unit: UnitOfWork, userId: string): Promi
   if (refunds.length > 0) throw new AppError('account_in_use', { reason: 'refund' });
 }
 
-async function deleteOwnedData({ database }: ServerContext, userId: string): Promise<void> {
+async function deleteUserData({ database, auth }: ServerContext, userId: string): Promise<void> {
+  // Unlike deleteUser, deleteUsers succeeds for a user that does not exist.
+  await auth.deleteUsers([userId]);
   for (const collection of ['passengers', 'vehicles', 'alerts', 'acknowledgements'] as const) {
     await deleteMatches(database, selectOwnedDocuments(collection, userId));
   }
@@ -36,9 +39,13 @@ async function deleteOwnedData({ database }: ServerContext, userId: string): Pro
   );
 }
 
-/** Each step is idempotent, so a repeated call completes an interrupted deletion. */
-export const deleteAccount: Handler<'deleteAccount'> = async (context, _input, { userId }) => {
-  await context.database.runAtomic(async (unit) => {
+export const deleteUserDataTask: TaskHandler<'deleteUserData'> = {
+  maxFailureCount: Infinity,
+  run: (context, { userId }) => deleteUserData(context, userId),
+};
+
+export const deleteAccount: Handler<'deleteAccount'> = ({ database }, _input, { userId }) =>
+  database.runAtomic(async (unit) => {
     const user = await unit.find('users', userId);
     if (!user) return;
     await assertNothingOutstanding(unit, userId);
@@ -46,8 +53,5 @@ export const deleteAccount: Handler<'deleteAccount'> = async (context, _input, {
     unit.delete('accounts', getContactId(getUserContact(user)));
     unit.delete('users', userId);
     unit.delete('readMarks', userId);
+    enqueueTask(unit, 'deleteUserData', { userId });
   });
-  await deleteOwnedData(context, userId);
-  // Unlike deleteUser, deleteUsers succeeds for a user that does not exist.
-  await context.auth.deleteUsers([userId]);
-};

@@ -33,6 +33,7 @@ async function readSignInState(unit: UnitOfWork, contact: string): Promise<SignI
     codes,
     attemptCount: stored && codes.length > 0 ? stored.attemptCount : 0,
     requestTimes: stored?.requestTimes.filter((time) => time > unit.now - HOUR_MS) ?? [],
+    resendAt: stored?.resendAt ?? 0,
     replay: stored?.replay && stored.replay.expiresAt > unit.now ? stored.replay : null,
     expiresAt: unit.now + HOUR_MS,
   };
@@ -61,12 +62,10 @@ async function deliverCode(context: ServerContext, contact: string, code: string
       sms: { template: 'signInCode', values: { code } },
     });
   } catch (error) {
-    // Removes the request time, so that an immediate retry sends again instead of reporting success.
-    await context.database.runAtomic(async (unit) => {
-      const state = await readSignInState(unit, contact);
-      const codes = state.codes.filter(({ hash }) => hash !== hashSecret(context, contact, code));
-      unit.set('signInCodes', state.id, { ...state, codes, requestTimes: state.requestTimes.slice(0, -1) });
-    });
+    // Lets an immediate retry send again. The code stays valid, because it may still arrive.
+    await context.database.runAtomic((unit) =>
+      unit.merge('signInCodes', getContactId(contact), { resendAt: 0 }),
+    );
     if (!(error instanceof ServiceError)) throw error;
     logFailure('code_delivery_failed', error);
     throw new AppError('delivery_failed');
@@ -80,8 +79,7 @@ export const requestCode: Handler<'requestCode'> = async (context, { contact }, 
 
   const { resendAt, isIssued } = await database.runAtomic(async (unit) => {
     const state = await readSignInState(unit, contact);
-    const earliestResendAt = (state.requestTimes.at(-1) ?? 0) + RESEND_DELAY_MS;
-    if (unit.now < earliestResendAt) return { resendAt: earliestResendAt, isIssued: false };
+    if (unit.now < state.resendAt) return { resendAt: state.resendAt, isIssued: false };
 
     assertRequestAllowed(state, unit.now);
     await consumeRateLimit(database, unit, RATE_LIMITS.codesPerAddress, caller.ipAddress);
@@ -96,6 +94,7 @@ export const requestCode: Handler<'requestCode'> = async (context, { contact }, 
         { hash: hashSecret(context, contact, code), expiresAt: unit.now + CODE_LIFETIME_MS },
       ],
       requestTimes: [...state.requestTimes, unit.now],
+      resendAt: unit.now + RESEND_DELAY_MS,
     });
     return { resendAt: unit.now + RESEND_DELAY_MS, isIssued: true };
   });
@@ -122,7 +121,14 @@ export const verifyCode: Handler<'verifyCode'> = async (context, { contact, code
       return null;
     }
     const replay = replayHash ? { hash: replayHash, expiresAt: unit.now + REPLAY_WINDOW_MS } : null;
-    unit.set('signInCodes', state.id, { ...state, codes: [], attemptCount: 0, requestTimes: [], replay });
+    unit.set('signInCodes', state.id, {
+      ...state,
+      codes: [],
+      attemptCount: 0,
+      requestTimes: [],
+      resendAt: 0,
+      replay,
+    });
     return findOrCreateUser(unit, contact);
   });
 

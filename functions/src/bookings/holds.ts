@@ -1,4 +1,4 @@
-import { type Booking, createPendingBooking, isPaid } from '@/core/models/booking';
+import { type Booking, createPendingBooking, getTripStatus, isPaid } from '@/core/models/booking';
 import { encodeBookingId } from '@/core/models/bookingId';
 import { AppError } from '@/core/models/errors';
 import { assertSlotBookable } from '@/core/models/slot';
@@ -51,8 +51,11 @@ export const updateHold: Handler<'updateHold'> = (
 ) =>
   context.database.runAtomic(async (unit) => {
     const booking = await getOwnBooking(unit, bookingId, userId);
-    assertHoldActive(booking, unit.now);
     const isOrderOutdated = outdatedOrderId !== null && outdatedOrderId === booking.openOrderId;
+    // An expired booking's order is voided too, or a late payment would confirm the previous party.
+    if (isOrderOutdated && getTripStatus(booking, unit.now) === 'expired')
+      return updateBooking(unit, booking, { openOrderId: null });
+    assertHoldActive(booking, unit.now);
     if (count === booking.count && !isOrderOutdated) return booking;
 
     if (count > booking.count) {

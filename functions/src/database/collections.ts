@@ -32,6 +32,7 @@ export interface SignInState {
   codes: { hash: string; expiresAt: number }[];
   attemptCount: number;
   requestTimes: number[];
+  resendAt: number;
   /** Lets the client repeat a successful verification whose response it did not receive. */
   replay: { hash: string; expiresAt: number } | null;
   expiresAt: number;
@@ -58,6 +59,7 @@ export interface ServerCollections extends AppCollections {
   noticeDeliveries: NoticeDelivery;
   gateMarks: GateMark & { checkerId: string; receivedAt: number };
   tasks: Task;
+  urgentTasks: Task;
 }
 
 export type CollectionName = keyof ServerCollections;

@@ -1,5 +1,6 @@
 import type { BookingStatus } from '@/core/models/booking';
 import type { QuerySpec } from '@/core/models/collections';
+import type { TaskQueue } from '../tasks/outbox';
 import type { NoticeDelivery, ServerQuery } from './collections';
 
 const PAGE_SIZE = 100;
@@ -123,8 +124,8 @@ export function selectOrdersToReconcile(now: number): ServerQuery<'orders'> {
   return { ...selectDue('orders', 'nextCheckAt', now), limit: 10 };
 }
 
-export function selectDueTasks(now: number): ServerQuery<'tasks'> {
-  return selectDue('tasks', 'runAt', now);
+export function selectDueTasks(queue: TaskQueue, now: number): ServerQuery<TaskQueue> {
+  return selectDue(queue, 'runAt', now);
 }
 
 export function selectSosEventsToRepeat(now: number): ServerQuery<'sosEvents'> {

@@ -12,6 +12,11 @@ export const sendMessageTask: TaskHandler<'sendMessage'> = {
   },
 };
 
+export const alertControlRoomTask: TaskHandler<'alertControlRoom'> = {
+  maxFailureCount: 10,
+  run: (context, { settingName, message }) => sendMessage(context, context.getSetting(settingName), message),
+};
+
 export const sendPushTask: TaskHandler<'sendPush'> = {
   maxFailureCount: 6,
   run: async (context, { topic, notification }) => context.push?.send(topic, notification),
@@ -42,6 +47,6 @@ export function notifyUser(
 }
 
 export function notifyControlRoom(context: ServerContext, unit: UnitOfWork, message: Message): void {
-  enqueueMessage(unit, context.getSetting('CONTROL_ROOM_EMAIL'), message);
-  if (context.sms) enqueueMessage(unit, context.getSetting('CONTROL_ROOM_PHONE'), message);
+  enqueueTask(unit, 'alertControlRoom', { settingName: 'CONTROL_ROOM_EMAIL', message });
+  if (context.sms) enqueueTask(unit, 'alertControlRoom', { settingName: 'CONTROL_ROOM_PHONE', message });
 }

@@ -10,7 +10,7 @@ const DEFAULT_TEXTS = {
   notice: 'Shola Pass: {title}. {period}. Open the app to see what to do.',
   turnBack: 'Shola Pass: {title}. If you are already on the trail, turn back now.',
   allClear: 'Shola Pass: all clear. {title} no longer applies.',
-  sos: 'Shola Pass SOS: booking {bookingId}, {people}, contact {contact}, position {position}.',
+  sos: 'Shola Pass SOS: booking {bookingId}, {people}, contact {contact}, position {position} as of {locatedAt}.',
   overdue:
     'Shola Pass: booking {bookingId}, {people}, entered {enteredAt} and is overdue. Contact {contact}.',
 };
@@ -20,11 +20,23 @@ export interface SmsContent {
   values: Record<string, string>;
 }
 
+// Operators block a message in which a DLT template variable is longer than this.
+const MAX_VALUE_LENGTH = 30;
+
+function truncateValue(value: string): string {
+  const characters = [...value];
+  return characters.length > MAX_VALUE_LENGTH
+    ? `${characters.slice(0, MAX_VALUE_LENGTH - 2).join('')}..`
+    : value;
+}
+
 export function renderSms(getSetting: SettingReader, to: string, { template, values }: SmsContent): Sms {
   const { text = DEFAULT_TEXTS[template], metadata = {} } = getSetting('SMS_TEMPLATES')[template] ?? {};
   return {
     to,
     metadata,
-    text: text.replace(/\{(\w+)\}/g, (placeholder, name: string) => values[name] ?? placeholder),
+    text: text.replace(/\{(\w+)\}/g, (placeholder, name: string) =>
+      truncateValue(values[name] ?? placeholder),
+    ),
   };
 }

@@ -1,5 +1,12 @@
 import { type Booking, isPaid } from '@/core/models/booking';
-import { affectsBooking, appliesToday, getCoveredStartRange, type NoticeScope } from '@/core/models/notice';
+import {
+  affectsBooking,
+  appliesToday,
+  getCoveredStartRange,
+  mayBeOnTrail,
+  type NoticeScope,
+} from '@/core/models/notice';
+import { getEndOfDay, getStartOfDay } from '@/core/models/time';
 import type { NoticeDelivery } from '../database/collections';
 import type { Database } from '../database/Database';
 import {
@@ -13,8 +20,20 @@ import type { Handler } from '../runtime/handler';
 
 const MAX_LISTED_BOOKINGS = 100;
 
+function selectCancelledToday(now: number) {
+  return selectBookingsStarting('cancelled', { from: getStartOfDay(now), until: getEndOfDay(now) });
+}
+
+async function countGroupsPossiblyOnTrail(database: Database, now: number): Promise<number> {
+  let groupCount = await database.count(selectEnteredBookings());
+  for await (const page of database.listPages(selectCancelledToday(now))) {
+    groupCount += page.filter((booking) => mayBeOnTrail(booking, now)).length;
+  }
+  return groupCount;
+}
+
 /**
- * Yields the bookings that `scope` affects, each once. Confirmed bookings are read before the two states
+ * Yields the bookings that `scope` affects, each once. Confirmed bookings are read before the states
  * that they can move to, so a booking that changes during the iteration is not missed. Groups on the
  * trail are also read first, because they need the message soonest.
  */
@@ -24,6 +43,7 @@ export async function* listAudiencePages(database: Database, scope: NoticeScope,
     selectBookingsStarting('confirmed', getCoveredStartRange(scope, now)),
     selectEnteredBookings(),
     selectBookingsClosedBy(scope.id),
+    selectCancelledToday(now),
   ];
   const visitedIds = new Set<string>();
   for (const spec of specs) {
@@ -39,11 +59,11 @@ export async function* listAudiencePages(database: Database, scope: NoticeScope,
 
 export const previewNotice: Handler<'previewNotice'> = async ({ database, clock }, period) => {
   const now = clock.getTime();
-  const [confirmedCount, enteredCount] = await Promise.all([
+  const [confirmedCount, onTrailCount] = await Promise.all([
     database.count(selectBookingsStarting('confirmed', getCoveredStartRange(period, now))),
-    appliesToday(period, now) ? database.count(selectEnteredBookings()) : 0,
+    appliesToday(period, now) ? countGroupsPossiblyOnTrail(database, now) : 0,
   ]);
-  return { bookingCount: confirmedCount + enteredCount };
+  return { bookingCount: confirmedCount + onTrailCount };
 };
 
 export const getNoticeReach: Handler<'getNoticeReach'> = async ({ database, clock }, { noticeId }) => {

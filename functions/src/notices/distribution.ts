@@ -1,7 +1,7 @@
 import type { Booking } from '@/core/models/booking';
 import { formatBookingId } from '@/core/models/bookingId';
-import { appliesToday, formatNoticePeriod, type Notice } from '@/core/models/notice';
-import { toTrailDate } from '@/core/models/time';
+import { appliesToday, formatNoticePeriod, NO_END, type Notice } from '@/core/models/notice';
+import { formatDateRange, formatShortDate, toTrailDate } from '@/core/models/time';
 import type { UnitOfWork } from '../database/UnitOfWork';
 import type { Message } from '../messages/sendMessage';
 import { enqueueTask, type TaskHandler } from '../tasks/outbox';
@@ -20,12 +20,16 @@ function createNoticeMessage(notice: Notice, booking: Booking, now: number): Mes
   // An offline gate may not have reported an entry, so every booking for today is told to turn back.
   const mayBeOnTrail = booking.status === 'entered' || booking.date === toTrailDate(now);
   const mustTurnBack = notice.type === 'closure' && appliesToday(notice, now) && mayBeOnTrail;
-  const period = formatNoticePeriod(notice);
+  const firstDate = toTrailDate(notice.startsAt);
+  const period =
+    notice.endsAt === NO_END
+      ? `From ${formatShortDate(firstDate)}`
+      : formatDateRange(firstDate, toTrailDate(notice.endsAt - 1));
   return {
     subject: title,
     paragraphs: [
       mustTurnBack ? 'If you are already on the trail, turn back now.' : '',
-      period,
+      formatNoticePeriod(notice),
       notice.body,
       notice.advice && `What to do:\n${notice.advice}`,
       reference,

@@ -20,7 +20,8 @@ export async function insertOrder(
   amount: number,
   reschedule: Order['reschedule'],
 ): Promise<Order> {
-  // Fails before any money moves if the ticket could not be signed afterwards.
+  // Fails before any money moves if the ticket could not be signed, or its SOS could not be delivered.
+  context.getSetting('CONTROL_ROOM_EMAIL');
   context.getSetting('TICKET_SIGNING_KEY');
   await consumeRateLimit(context.database, unit, RATE_LIMITS.orders, booking.userId);
   const order: Order = {

@@ -1,4 +1,5 @@
 import { formatBookingId } from '@/core/models/bookingId';
+import { AppError } from '@/core/models/errors';
 import { formatRupees } from '@/core/models/money';
 import { createBookingNotification } from '@/core/models/notification';
 import type { Refund } from '@/core/models/payment';
@@ -71,6 +72,10 @@ export const processRefundTask: TaskHandler<'processRefund'> = {
   },
 };
 
+function describeRefund(refund: Refund): string {
+  return `${formatBookingId(refund.bookingId)}: ${formatRupees(refund.amount)}`;
+}
+
 export const retryRefund: Handler<'retryRefund'> = ({ database }, { refundId }, caller) =>
   database.runAtomic(async (unit) => {
     const refund = await unit.get('refunds', refundId);
@@ -83,10 +88,15 @@ export const retryRefund: Handler<'retryRefund'> = ({ database }, { refundId }, 
       });
     }
     enqueueTask(unit, 'processRefund', { refundId });
-    recordAudit(
-      unit,
-      caller,
-      'refund_retried',
-      `${formatBookingId(refund.bookingId)}: ${formatRupees(refund.amount)}`,
-    );
+    recordAudit(unit, caller, 'refund_retried', describeRefund(refund));
+  });
+
+/** Records that a failed refund was paid outside this system. */
+export const markRefundPaid: Handler<'markRefundPaid'> = ({ database }, { refundId }, caller) =>
+  database.runAtomic(async (unit) => {
+    const refund = await unit.get('refunds', refundId);
+    if (refund.status === 'done') return;
+    if (refund.status === 'pending') throw new AppError('edit_conflict');
+    unit.merge('refunds', refundId, { status: 'done' });
+    recordAudit(unit, caller, 'refund_marked_paid', describeRefund(refund));
   });

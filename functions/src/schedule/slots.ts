@@ -64,10 +64,11 @@ export const saveDailyPattern: Handler<'saveDailyPattern'> = ({ database }, { pa
     const [schedule] = await Promise.all([readSchedule(unit), assertTrekExists(unit)]);
     const slots = await listWindowSlots(unit);
     for (const slot of slots.filter(({ isCustom, startsAt }) => !isCustom && startsAt > unit.now)) {
-      // A slot that left the pattern keeps its bookings and sells no more.
-      const patternQuota = pattern.find(({ startTime }) => startTime === slot.startTime)?.quota ?? 0;
-      const quota = Math.max(patternQuota, slot.booked + slot.held);
-      if (quota !== slot.quota) unit.merge('slots', slot.id, { quota });
+      const template = pattern.find(({ startTime }) => startTime === slot.startTime);
+      const quota = Math.max(template?.quota ?? 0, slot.booked + slot.held);
+      const isRetired = template === undefined;
+      if (quota !== slot.quota || isRetired !== slot.isRetired)
+        unit.merge('slots', slot.id, { quota, isRetired });
     }
     insertMissingSlots(unit, { ...schedule, pattern }, slots);
     updateSchedule(unit, schedule, { pattern });
@@ -108,6 +109,6 @@ export const setQuota: Handler<'setQuota'> = ({ database }, { slotId, quota }, c
     const slot = await unit.get('slots', slotId);
     if (quota < slot.booked + slot.held)
       throw new AppError('quota_below_usage', { count: slot.booked + slot.held });
-    unit.merge('slots', slotId, { quota, isCustom: true });
+    unit.merge('slots', slotId, { quota, isCustom: true, isRetired: false });
     recordAudit(unit, caller, 'quota_set', `${formatDateTime(slot.startsAt)}: ${slot.quota} to ${quota}`);
   });

@@ -6,6 +6,9 @@ import type { Message } from '../messages/sendMessage';
 
 export interface TaskPayloads {
   sendMessage: { to: string; message: Message; deliveryId: string | null };
+  /** The address is read when the task runs, so that a bad setting cannot stop an SOS from being stored. */
+  alertControlRoom: { settingName: 'CONTROL_ROOM_EMAIL' | 'CONTROL_ROOM_PHONE'; message: Message };
+  deleteUserData: { userId: string };
   sendPush: { topic: string; notification: AppNotification };
   processRefund: { refundId: string };
   /** The audience is every booking that one of `scopes` affected at the time `audienceAt`. */
@@ -14,8 +17,13 @@ export interface TaskPayloads {
 }
 export type TaskKind = keyof TaskPayloads;
 
+/** Control-room alerts have their own queue and workers, so that bulk messages cannot delay them. */
+export const TASK_QUEUES = ['urgentTasks', 'tasks'] as const;
+export type TaskQueue = (typeof TASK_QUEUES)[number];
+
 export interface Task<Kind extends TaskKind = TaskKind> {
   id: string;
+  queue: TaskQueue;
   kind: Kind;
   payload: TaskPayloads[Kind];
   runAt: number;
@@ -37,5 +45,6 @@ export function enqueueTask<Kind extends TaskKind>(
   payload: TaskPayloads[Kind],
 ): void {
   const id = unit.createId();
-  unit.set('tasks', id, { id, kind, payload, runAt: 0, failureCount: 0 });
+  const queue = kind === 'alertControlRoom' ? 'urgentTasks' : 'tasks';
+  unit.set(queue, id, { id, queue, kind, payload, runAt: 0, failureCount: 0 });
 }

@@ -1,21 +1,24 @@
 import createLimiter from 'p-limit';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/core/models/time';
+import { deleteUserDataTask } from '../accounts/deleteAccount';
 import type { ServerContext } from '../context';
-import { processEach } from '../database/batchProcessing';
+import { awaitAll, processEach } from '../database/batchProcessing';
 import { selectDueTasks } from '../database/queries';
-import { sendMessageTask, sendPushTask } from '../messages/messageTasks';
+import { alertControlRoomTask, sendMessageTask, sendPushTask } from '../messages/messageTasks';
 import { distributeNoticeTask } from '../notices/distribution';
 import { processRefundTask } from '../payments/refundProcessing';
 import { ServiceError } from '../ports';
 import { logFailure } from '../runtime/logging';
 import { processClosureTask } from '../schedule/closureProcessing';
-import type { Task, TaskHandler, TaskKind } from './outbox';
+import { type Task, TASK_QUEUES, type TaskHandler, type TaskKind, type TaskQueue } from './outbox';
 
 const LEASE_MS = 2 * MINUTE_MS;
 const MAX_CONCURRENT_TASKS = 10;
 
 const TASK_HANDLERS: { [Kind in TaskKind]: TaskHandler<Kind> } = {
   sendMessage: sendMessageTask,
+  alertControlRoom: alertControlRoomTask,
+  deleteUserData: deleteUserDataTask,
   sendPush: sendPushTask,
   processRefund: processRefundTask,
   distributeNotice: distributeNoticeTask,
@@ -28,19 +31,23 @@ function getBackoffMs(failureCount: number): number {
 }
 
 /** Postpones a due task by LEASE_MS. If the worker crashes, the task becomes due again. */
-function acquireLease({ database }: ServerContext, taskId: string): Promise<Task | null> {
+function acquireLease({ database }: ServerContext, queue: TaskQueue, taskId: string): Promise<Task | null> {
   return database.runAtomic(async (unit) => {
-    const task = await unit.find('tasks', taskId);
+    const task = await unit.find(queue, taskId);
     if (!task || task.runAt > unit.now) return null;
-    unit.merge('tasks', taskId, { runAt: unit.now + LEASE_MS });
+    unit.merge(queue, taskId, { runAt: unit.now + LEASE_MS });
     return task;
   });
 }
 
-function rescheduleTask({ database }: ServerContext, taskId: string, delayMs: number, failureCount: number) {
+function rescheduleTask(
+  { database }: ServerContext,
+  { queue, id }: Task,
+  delayMs: number,
+  failureCount: number,
+) {
   return database.runAtomic(async (unit) => {
-    if (await unit.find('tasks', taskId))
-      unit.merge('tasks', taskId, { runAt: unit.now + delayMs, failureCount });
+    if (await unit.find(queue, id)) unit.merge(queue, id, { runAt: unit.now + delayMs, failureCount });
   });
 }
 
@@ -51,7 +58,7 @@ function finishTask<Kind extends TaskKind>(
 ) {
   return database.runAtomic(async (unit) => {
     await TASK_HANDLERS[task.kind].recordOutcome?.(unit, task.payload, isSuccess);
-    unit.delete('tasks', task.id);
+    unit.delete(task.queue, task.id);
   });
 }
 
@@ -59,26 +66,28 @@ async function executeTask<Kind extends TaskKind>(context: ServerContext, task: 
   const handler = TASK_HANDLERS[task.kind];
   try {
     const result = await handler.run(context, task.payload);
-    await (result
-      ? rescheduleTask(context, task.id, result.repeatAfterMs, 0)
-      : finishTask(context, task, true));
+    await (result ? rescheduleTask(context, task, result.repeatAfterMs, 0) : finishTask(context, task, true));
   } catch (error) {
     const failureCount = task.failureCount + 1;
     logFailure('task_failed', error, { taskId: task.id, kind: task.kind, failureCount });
     const isPermanent = error instanceof ServiceError && error.isPermanent;
     if (isPermanent || failureCount >= handler.maxFailureCount) await finishTask(context, task, false);
-    else await rescheduleTask(context, task.id, getBackoffMs(failureCount), failureCount);
+    else await rescheduleTask(context, task, getBackoffMs(failureCount), failureCount);
   }
 }
 
-export async function runTask(context: ServerContext, taskId: string): Promise<void> {
-  const task = await acquireLease(context, taskId);
+export async function runTask(context: ServerContext, queue: TaskQueue, taskId: string): Promise<void> {
+  const task = await acquireLease(context, queue, taskId);
   if (task) await executeTask(context, task);
 }
 
-export function runDueTasks(context: ServerContext): Promise<void> {
+function runQueue(context: ServerContext, queue: TaskQueue): Promise<void> {
   const limitConcurrency = createLimiter(MAX_CONCURRENT_TASKS);
-  return processEach(context.database, selectDueTasks(context.clock.getTime()), (task) =>
-    limitConcurrency(() => runTask(context, task.id)),
+  return processEach(context.database, selectDueTasks(queue, context.clock.getTime()), (task) =>
+    limitConcurrency(() => runTask(context, queue, task.id)),
   );
+}
+
+export function runDueTasks(context: ServerContext): Promise<void> {
+  return awaitAll(TASK_QUEUES.map((queue) => runQueue(context, queue)));
 }

@@ -33,7 +33,7 @@ function toPositionFields(position: Position | null) {
 }
 
 /** Saves `event`, alerts the control room and schedules the next alert while the event is open. */
-function saveAndAlert(context: ServerContext, unit: UnitOfWork, event: SosEvent): void {
+function saveEventWithAlert(context: ServerContext, unit: UnitOfWork, event: SosEvent): void {
   const nextAlertAt = event.status === 'open' ? unit.now + REPEAT_INTERVAL_MS : null;
   unit.set('sosEvents', event.id, { ...event, nextAlertAt });
 
@@ -43,6 +43,7 @@ function saveAndAlert(context: ServerContext, unit: UnitOfWork, event: SosEvent)
     people: formatPeople(event.count),
     contact: event.leadContact,
     position: position ? formatCoordinates(position) : 'unknown',
+    locatedAt: formatDateTime(position?.at ?? event.requestedAt),
   };
   notifyControlRoom(context, unit, {
     subject: `SOS: booking ${values.bookingId}`,
@@ -74,7 +75,8 @@ export const raiseSos: Handler<'raiseSos'> = (
     if (existing) {
       if (position && position.at > (existing.locatedAt ?? 0) && existing.status !== 'resolved') {
         const event = { ...existing, ...toPositionFields(position) };
-        if (existing.locatedAt === null) saveAndAlert(context, unit, event);
+        const wasPositionStale = (existing.locatedAt ?? 0) < existing.requestedAt - MINUTE_MS;
+        if (wasPositionStale) saveEventWithAlert(context, unit, event);
         else unit.set('sosEvents', sosId, event);
       }
       return { status: existing.status };
@@ -82,7 +84,7 @@ export const raiseSos: Handler<'raiseSos'> = (
 
     await consumeRateLimit(context.database, unit, RATE_LIMITS.sosEvents, userId);
     const { leadName, leadContact, count } = booking;
-    saveAndAlert(context, unit, {
+    saveEventWithAlert(context, unit, {
       ...toPositionFields(position),
       id: sosId,
       bookingId,
@@ -114,7 +116,8 @@ export function repeatSosAlerts(context: ServerContext): Promise<void> {
   return processEach(database, selectSosEventsToRepeat(clock.getTime()), ({ id }) =>
     database.runAtomic(async (unit) => {
       const event = await unit.get('sosEvents', id);
-      if (event.nextAlertAt !== null && event.nextAlertAt <= unit.now) saveAndAlert(context, unit, event);
+      if (event.nextAlertAt !== null && event.nextAlertAt <= unit.now)
+        saveEventWithAlert(context, unit, event);
     }),
   );
 }

@@ -9,7 +9,10 @@ function removeInvisibleCharacters(text: string): string {
 }
 
 function parseValidPhone(text: string) {
-  const phone = parsePhoneNumberFromString(removeInvisibleCharacters(text), 'IN');
+  const phone = parsePhoneNumberFromString(removeInvisibleCharacters(text), {
+    defaultCountry: 'IN',
+    extract: false,
+  });
   return phone?.isValid() ? phone : null;
 }
 

@@ -26,6 +26,9 @@ const ID_FORMATS: Record<IdType, { pattern: RegExp; message: string }> = {
 
 /** Returns the validation message for a malformed, normalized `idNumber`, or null. */
 export function findIdNumberError(idType: IdType, idNumber: string): string | null {
+  // Under another ID type, an Aadhaar number would be stored in full.
+  if (idType !== 'aadhaar' && isIdentityCard(idNumber, 'IN'))
+    return 'This looks like an Aadhaar number. Choose Aadhaar as the ID type.';
   const { pattern, message } = ID_FORMATS[idType];
   return pattern.test(idNumber) ? null : message;
 }

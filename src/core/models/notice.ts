@@ -8,7 +8,7 @@ import {
   epochMsSchema,
   MAX_EPOCH_MS,
 } from './fields';
-import { formatDateRange, formatDateTime, getEndOfDay, getStartOfDay, toTrailDate } from './time';
+import { DAY_MS, formatDateRange, formatDateTime, getEndOfDay, getStartOfDay, toTrailDate } from './time';
 
 /** The `endsAt` of a notice that applies until further notice. A number keeps range queries simple. */
 export const NO_END = MAX_EPOCH_MS;
@@ -125,25 +125,39 @@ export function getCoveredStartRange(period: NoticePeriod, now: number): { from:
   return { from: getStartOfDay(Math.max(period.startsAt, now)), until: period.endsAt };
 }
 
+/** An empty `closedDates` does not restrict the dates. */
+function includesDate(closedDates: readonly string[], epochMs: number): boolean {
+  return closedDates.length === 0 || closedDates.includes(toTrailDate(epochMs));
+}
+
 function coversTrip(scope: NoticeScope, tripStartsAt: number, now: number): boolean {
   const { from, until } = getCoveredStartRange(scope, now);
-  const isDateIncluded =
-    scope.closedDates.length === 0 || scope.closedDates.includes(toTrailDate(tripStartsAt));
-  return from <= tripStartsAt && tripStartsAt < until && isDateIncluded;
+  return from <= tripStartsAt && tripStartsAt < until && includesDate(scope.closedDates, tripStartsAt);
 }
 
 export function listTripNotices(notices: readonly Notice[], tripStartsAt: number, now: number): Notice[] {
   return notices.filter((notice) => notice.endsAt > now && coversTrip(notice, tripStartsAt, now));
 }
 
-/** True if `period` applies at some time between `now` and midnight. */
-export function appliesToday(period: NoticePeriod, now: number): boolean {
-  return period.endsAt > now && period.startsAt < getEndOfDay(now);
+/** True if the notice applies at some time between `now` and midnight. */
+export function appliesToday(
+  { startsAt, endsAt, closedDates = [] }: NoticePeriod & Partial<NoticeScope>,
+  now: number,
+): boolean {
+  return endsAt > now && startsAt < getEndOfDay(now) && includesDate(closedDates, now);
+}
+
+/** An offline gate may have admitted a group without knowing that a closure cancelled its booking. */
+export function mayBeOnTrail(booking: Booking, now: number): boolean {
+  if (booking.status !== 'cancelled') return booking.status === 'entered';
+  const isClosedSinceYesterday =
+    booking.closureNoticeId !== null && (booking.cancelledAt ?? 0) >= getStartOfDay(now) - DAY_MS;
+  return isClosedSinceYesterday && booking.date === toTrailDate(now);
 }
 
 export function affectsBooking(scope: NoticeScope, booking: Booking, now: number): boolean {
   if (scope.endsAt <= now) return false;
-  if (booking.status === 'entered') return appliesToday(scope, now);
+  if (mayBeOnTrail(booking, now) && appliesToday(scope, now)) return true;
   const isIncluded = booking.status === 'confirmed' || booking.closureNoticeId === scope.id;
   return isIncluded && coversTrip(scope, booking.startsAt, now);
 }

@@ -3,8 +3,15 @@ import { formatBookingId } from './bookingId';
 import { isUrgent, type Notice, SEVERITIES } from './notice';
 import { formatPeople } from './text';
 
-export const MUTABLE_CATEGORIES = ['notice', 'wildlife', 'weather', 'safety', 'booking', 'reminder'] as const;
-export type MutableCategory = (typeof MUTABLE_CATEGORIES)[number];
+export const OPTIONAL_CATEGORIES = [
+  'notice',
+  'wildlife',
+  'weather',
+  'safety',
+  'booking',
+  'reminder',
+] as const;
+export type OptionalCategory = (typeof OPTIONAL_CATEGORIES)[number];
 
 export const NOTICES_TOPIC = 'notices';
 
@@ -26,9 +33,9 @@ export type NotificationSubject = z.infer<typeof subjectSchema>;
 export const notificationSchema = z.object({
   /** Equal on every delivery route, so that the device can deduplicate. */
   id: z.string(),
-  category: z.enum([...MUTABLE_CATEGORIES, 'closure']),
+  category: z.enum([...OPTIONAL_CATEGORIES, 'closure']),
   severity: z.enum(SEVERITIES),
-  isMutable: z.boolean(),
+  canBeMuted: z.boolean(),
   title: z.string(),
   body: z.string(),
   subject: subjectSchema,
@@ -54,7 +61,7 @@ export function mergeReadMarks(first: ReadMarks, second: ReadMarks): ReadMarks {
 }
 
 export function isMuted(notification: AppNotification, mutedCategories: readonly string[]): boolean {
-  return notification.isMutable && mutedCategories.includes(notification.category);
+  return notification.canBeMuted && mutedCategories.includes(notification.category);
 }
 
 /** Deduplicates by ID, keeping the last copy, and sorts newest first. */
@@ -68,7 +75,7 @@ export function createNoticeNotification(notice: Notice): AppNotification {
     id: `notice-${notice.id}-${notice.notifiedRevision}`,
     category: notice.type,
     severity: notice.isAllClear ? 'info' : notice.severity,
-    isMutable: !isUrgent(notice),
+    canBeMuted: !isUrgent(notice),
     title: notice.isAllClear ? `All clear: ${notice.title}` : notice.title,
     body: notice.isAllClear ? 'This notice no longer applies.' : notice.body || notice.advice,
     subject: { kind: 'notice', id: notice.id },
@@ -84,7 +91,7 @@ export function createBookingNotification(
     ...fields,
     category: 'booking',
     severity: 'info',
-    isMutable: true,
+    canBeMuted: true,
     subject: { kind: 'booking', id: bookingId },
   };
 }
@@ -98,7 +105,7 @@ export function createStaffNotification(
     id: `${subject.kind}-${subject.id}`,
     category: 'safety',
     severity: 'critical',
-    isMutable: false,
+    canBeMuted: false,
     title: subject.kind === 'sos' ? 'SOS on the trail' : 'A group is overdue',
     body: `Booking ${formatBookingId(group.bookingId)}, ${formatPeople(group.count)}.`,
     subject,

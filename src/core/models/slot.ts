@@ -19,6 +19,8 @@ export interface Slot {
   status: 'open' | 'closed';
   /** True when an administrator set this slot individually. The daily pattern then skips it. */
   isCustom: boolean;
+  /** True once the slot has left the daily pattern. It keeps its bookings and sells no more. */
+  isRetired: boolean;
   /** Lower bound on the expiry of this slot's holds. Null when `held` is 0. */
   minHoldExpiresAt: number | null;
 }
@@ -64,12 +66,13 @@ export function createSlot(date: string, template: SlotTemplate, status: Slot['s
     held: 0,
     status,
     isCustom: false,
+    isRetired: false,
     minHoldExpiresAt: null,
   };
 }
 
 export function getRemainingCount(slot: Slot): number {
-  return slot.quota - slot.booked - slot.held;
+  return slot.isRetired ? 0 : slot.quota - slot.booked - slot.held;
 }
 
 /** Returns the reason that `count` more passengers cannot be added to `slot`, or null if they can. */

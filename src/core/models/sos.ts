@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { formatBookingId } from './bookingId';
 import { type Coordinates, coordinatesSchema, epochMsSchema, idSchema } from './fields';
-import { formatTime, MINUTE_MS } from './time';
+import { formatDateTime, MINUTE_MS } from './time';
 
 export const PING_INTERVAL_MS = 5 * MINUTE_MS;
 
@@ -61,6 +61,6 @@ export function formatPosition(position: Position): string {
 }
 
 export function formatSosText({ bookingId, position }: Pick<SosRequest, 'bookingId' | 'position'>): string {
-  const location = position ? `${formatPosition(position)} at ${formatTime(position.at)}` : 'unknown';
+  const location = position ? `${formatPosition(position)} on ${formatDateTime(position.at)}` : 'unknown';
   return `SOS. We need help on the trail. Booking ${formatBookingId(bookingId)}. Position: ${location}.`;
 }

@@ -53,9 +53,11 @@ const TIME_FORMATS = ['h:mma', 'ha', 'H:mm', 'H', 'HHmm'];
 /** Parses a typed time such as "6", "6.30 am" or "0630" to HH:mm. Returns null for anything else. */
 export function parseTime(text: string): string | null {
   const compactText = text
-    .replace(/(\d)\.(\d)/, '$1:$2')
+    .replace(/(\d)[.\s]+(\d)/, '$1:$2')
     .replace(/[\s.]/g, '')
     .toUpperCase();
+  // Luxon accepts the hour 24, and hours above 12 with a meridiem.
+  if (/^24|^(1[3-9]|2\d).*AM$/.test(compactText)) return null;
   const candidates = TIME_FORMATS.map((format) => DateTime.fromFormat(compactText, format, IST));
   return candidates.find((candidate) => candidate.isValid)?.toFormat('HH:mm') ?? null;
 }
@@ -71,7 +73,7 @@ export function formatShortDate(date: string): string {
 export function formatDateRange(firstDate: string, lastDate: string): string {
   return firstDate === lastDate
     ? formatShortDate(firstDate)
-    : `${formatShortDate(firstDate)} to ${formatShortDate(lastDate)}`;
+    : `${formatDate(firstDate, 'd LLL')} to ${formatDate(lastDate, 'd LLL')}`;
 }
 
 export function formatTime(epochMs: number): string {
@@ -87,11 +89,13 @@ export function formatFullDateTime(epochMs: number): string {
 }
 
 export function formatCountdown(durationMs: number): string {
-  return Duration.fromObject({ seconds: Math.ceil(Math.max(0, durationMs) / SECOND_MS) }).toFormat('m:ss');
+  return Duration.fromObject({ seconds: Math.ceil(Math.max(0, durationMs) / SECOND_MS) }, IST).toFormat(
+    'm:ss',
+  );
 }
 
 export function formatDuration(durationMs: number): string {
-  const duration = Duration.fromMillis(Math.max(0, durationMs));
+  const duration = Duration.fromMillis(Math.max(0, durationMs), IST);
   if (durationMs >= 2 * DAY_MS) return duration.toFormat("d 'days'");
   if (durationMs < HOUR_MS) return duration.toFormat("m 'min'");
   return duration.toFormat(durationMs % HOUR_MS < MINUTE_MS ? "h 'h'" : "h 'h' m 'min'");

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { emergencyContactSchema } from './contact';
 import { createLineSchema } from './fields';
-import { MUTABLE_CATEGORIES } from './notification';
+import { OPTIONAL_CATEGORIES } from './notification';
 
 export const roleSchema = z.enum(['trekker', 'gate', 'admin']);
 export type Role = z.infer<typeof roleSchema>;
@@ -17,7 +17,7 @@ export const preferencesSchema = z.object({
   displayName: createLineSchema(80),
   shareLocationDefault: z.boolean(),
   emergencyContact: emergencyContactSchema.nullable(),
-  mutedCategories: z.array(z.enum(MUTABLE_CATEGORIES)),
+  mutedCategories: z.array(z.enum(OPTIONAL_CATEGORIES)),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 
@@ -68,6 +68,7 @@ export const AUDIT_ACTION_LABELS = {
   declarations_read: 'Read declarations',
   id_document_read: 'Opened an ID file',
   refund_retried: 'Retried a refund',
+  refund_marked_paid: 'Marked a refund as paid another way',
   sos_updated: 'Updated an SOS',
 } as const;
 export type AuditAction = keyof typeof AUDIT_ACTION_LABELS;

@@ -51,6 +51,7 @@ export const STAFF_OPERATIONS = {
   },
   reopenDate: { access: 'admin', input: z.object({ date: dateSchema }), errors: ['closure_in_progress'] },
   retryRefund: { access: 'admin', input: z.object({ refundId: idSchema }), errors: [] },
+  markRefundPaid: { access: 'admin', input: z.object({ refundId: idSchema }), errors: ['edit_conflict'] },
   setRole: {
     access: 'admin',
     input: z.object({ contact: contactSchema, role: roleSchema }),
@@ -100,6 +101,7 @@ export interface StaffOutputs {
   closeDates: void;
   reopenDate: void;
   retryRefund: void;
+  markRefundPaid: void;
   setRole: void;
   publishForm: DeclarationForm;
   readDeclarations: {
