@@ -56,7 +56,8 @@ module.exports = function createConfig({ projectRoot }) {
             'Shola Pass shows where you are on the trail and sends your position with an SOS. If you turn sharing on, it also sends your position every 5 minutes until you exit.',
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          // The App Store requires this text because expo-location links Core Motion. It is never requested.
+          motionUsagePermission: 'Shola Pass does not read your motion activity.',
           isIosBackgroundLocationEnabled: true,
           isAndroidBackgroundLocationEnabled: false,
           isAndroidForegroundServiceEnabled: true,

@@ -2,8 +2,8 @@ import type { ComponentType } from 'react';
 import type { BackgroundHandlers } from '@/core/device/contracts';
 import { type Environment, setEnvironment } from '@/core/ports/environment';
 import { hydrateStores } from '@/core/stores/accountActions';
-import { reportPosition } from '@/core/stores/locationStore';
 import { checkNotices } from '@/core/sync/trailSync';
+import { reportPosition } from '@/core/sync/trekDaySync';
 import type { Launch } from './launch';
 import { MainApp } from './MainApp';
 

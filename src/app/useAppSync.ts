@@ -16,7 +16,7 @@ import { startDeviceSync } from '@/core/sync/deviceSync';
 import { startControlRoomSync, startGateSync } from '@/core/sync/staffSync';
 import { startCurrentNoticeSync, startTrailSync } from '@/core/sync/trailSync';
 import { startLocationSharing, startSosSync } from '@/core/sync/trekDaySync';
-import { combineStops } from '@/core/sync/worker';
+import { combineDisposers } from '@/core/sync/worker';
 
 /** Owns the lifetime of every long-running listener and worker. */
 export function useAppSync(): void {
@@ -28,7 +28,7 @@ export function useAppSync(): void {
 
   useEffect(
     () =>
-      combineStops([
+      combineDisposers([
         startDeviceSync(),
         startAuthSync(),
         startTrailSync(),
@@ -42,7 +42,7 @@ export function useAppSync(): void {
   useEffect(() => startPushSync(userId, role), [userId, role]);
 
   useEffect(
-    () => (userId ? combineStops([startProfileSync(userId), startAlertSync(userId)]) : undefined),
+    () => (userId ? combineDisposers([startProfileSync(userId), startAlertSync(userId)]) : undefined),
     [userId],
   );
   useEffect(() => (userId ? startBookingSync(userId, today) : undefined), [userId, today]);

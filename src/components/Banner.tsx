@@ -1,7 +1,8 @@
-import { type PropsWithChildren, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import type { PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
 import { COLORS, type Tone, TONES } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
+import { useAnnouncement } from '@/core/hooks/useAnnouncement';
 import { getErrorMessage } from '@/core/models/errorMessages';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -51,9 +52,7 @@ export function Banner({ tone, icon = DEFAULT_ICONS[tone], title, message, child
 
 export function ErrorBanner({ error }: { error: unknown }) {
   const message = error ? getErrorMessage(error) : null;
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
   return message ? <Banner tone="danger" message={message} /> : null;
 }
 

@@ -14,11 +14,19 @@ export function CameraPermissionGate({ alternative, children }: PropsWithChildre
 
   if (!permission) return <Skeleton cardCount={1} />;
   if (permission.granted) return children;
+  // Android reports `denied` after one refusal, although it would still show the prompt.
+  const allowButton = permission.canAskAgain && (
+    <Button label="Allow camera" isCompact onPress={requestPermission} />
+  );
   if (permission.status === 'denied')
-    return <PermissionDeniedBanner title="Camera is off" message={alternative} />;
+    return (
+      <PermissionDeniedBanner title="Camera is off" message={alternative}>
+        {allowButton}
+      </PermissionDeniedBanner>
+    );
   return (
     <Banner tone="info" icon="camera-outline" title="Shola Pass needs the camera" message={alternative}>
-      <Button label="Allow camera" isCompact onPress={requestPermission} />
+      {allowButton}
     </Banner>
   );
 }

@@ -7,6 +7,7 @@ import { CONTENT_COLUMN, HEADER_HEIGHT, MIN_TARGET_SIZE, RADII, SHADOWS, SPACING
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
+import { useIsScrollLocked } from './scrollLock';
 
 export interface ScreenProps extends PropsWithChildren {
   title: string;
@@ -57,6 +58,7 @@ export function Screen({
   ...headerProps
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
+  const isScrollLocked = useIsScrollLocked();
   const bottomInset = headerProps.isTab ? 0 : insets.bottom;
   return (
     // Android is edge-to-edge, so its window does not resize for the keyboard either.
@@ -70,7 +72,7 @@ export function Screen({
       {hasOwnScroll ? (
         <View style={styles.fill}>{children}</View>
       ) : (
-        <ScrollView ref={scrollRef} {...SCROLL_PROPS}>
+        <ScrollView ref={scrollRef} scrollEnabled={!isScrollLocked} {...SCROLL_PROPS}>
           {children}
         </ScrollView>
       )}

@@ -3,6 +3,7 @@ import { StyleSheet, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { COLORS } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
+import { useAnnouncement } from '@/core/hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Column } from './Layout';
 
@@ -31,8 +32,9 @@ export const CONTACT_INPUT_PROPS = {
 } as const;
 
 export function FieldError({ message }: { message?: string }) {
+  useAnnouncement(message);
   return message ? (
-    <AppText variant="caption" role="alert" aria-live="polite" color={COLORS.danger}>
+    <AppText variant="caption" role="alert" color={COLORS.danger}>
       {message}
     </AppText>
   ) : null;

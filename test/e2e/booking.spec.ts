@@ -7,12 +7,12 @@ import { FUTURE_SLOT, TODAY_SLOT } from '../support/builders';
 import {
   addPassenger,
   ADULT,
-  declareHealthy,
+  declareNoConditions,
   fillPassengerForm,
   MINOR,
   openPassengerForm,
-  reachDeclarations,
-  reachReview,
+  navigateToDeclarations,
+  navigateToReview,
   readQrCode,
   selectSlot,
   submitPayment,
@@ -55,8 +55,8 @@ test.describe('acceptance', { tag: '@booking' }, () => {
 
   test('4: Pay stays disabled while the waiver is unticked', async ({ actors, openPhone }) => {
     const phone = await openPhone(actors.trekker);
-    await reachDeclarations(phone);
-    await declareHealthy(phone, ADULT);
+    await navigateToDeclarations(phone);
+    await declareNoConditions(phone, ADULT);
     await phone.tapButton('Continue');
     await expect(phone.findRole('button', 'Accept the waiver')).toBeVisible();
     await expect(phone.findRole('button', 'Pay ₹1,000')).toBeDisabled();
@@ -64,7 +64,7 @@ test.describe('acceptance', { tag: '@booking' }, () => {
 
   test('5: a payment confirms the booking and shows its QR code', async ({ actors, openPhone }) => {
     const phone = await openPhone(actors.trekker);
-    await reachReview(phone, [ADULT, MINOR]);
+    await navigateToReview(phone, [ADULT, MINOR]);
     await phone.tapButton('Pay ₹1,500');
     await phone.tapButton('Succeed');
     await expect(phone.findText('Confirmed')).toBeVisible();
@@ -76,7 +76,7 @@ test.describe('acceptance', { tag: '@booking' }, () => {
     openPhone,
   }) => {
     const phone = await openPhone(actors.trekker);
-    await reachReview(phone);
+    await navigateToReview(phone);
     await submitPayment(phone);
     await expect(phone.findText('Saved on this phone')).toBeVisible();
 
@@ -136,7 +136,7 @@ test.describe('booking', { tag: '@booking' }, () => {
 
   test('a failed payment returns to Review, where it can be retried', async ({ actors, openPhone }) => {
     const phone = await openPhone(actors.trekker);
-    await reachReview(phone);
+    await navigateToReview(phone);
     await submitPayment(phone, 'Fail');
     await expect(phone.findText('The payment did not go through')).toBeVisible();
     await submitPayment(phone);

@@ -9,7 +9,7 @@ import {
   chooseFile,
   fillPassengerForm,
   openTicket,
-  reachReview,
+  navigateToReview,
   readQrCode,
   submitPayment,
   tapSlot,
@@ -103,7 +103,7 @@ test.describe('the trekker', { tag: '@changes' }, () => {
     expect(await readQrCode(phone)).toBe(booking.qrPayload);
   });
 
-  test('adds and removes a saved passenger', async ({ actors, openPhone }) => {
+  test('removes a saved passenger', async ({ actors, openPhone }) => {
     const phone = await openPhone(actors.trekker);
     await phone.tapTab('Profile');
     await phone.tapButton('Add a passenger');
@@ -155,7 +155,7 @@ test.describe('the administrator', { tag: '@changes' }, () => {
     await adminPhone.fillField('Quota', '40');
     await adminPhone.tapButton('Save pattern');
 
-    await reachReview(phone);
+    await navigateToReview(phone);
     await submitPayment(phone);
     await expect(adminPhone.findRole('radio', 'Tuesday 15 January, 1 sold')).toBeVisible();
     expect(await readQrCode(phone)).toContain(FUTURE_SLOT.id);

@@ -8,11 +8,11 @@ import {
   ADULT,
   chooseFile,
   continueToDeclarations,
-  declareHealthy,
+  declareNoConditions,
   fillPassengerForm,
   MINOR,
   openPassengerForm,
-  reachReview,
+  navigateToReview,
   readQrCode,
   selectSlot,
   submitPayment,
@@ -44,7 +44,7 @@ test.describe('the draft', { tag: '@ticket' }, () => {
 
   test('survives an app kill', async ({ actors, openPhone }) => {
     const phone = await openPhone(actors.trekker);
-    await reachReview(phone);
+    await navigateToReview(phone);
     await phone.restart('/book');
     await phone.tapButton('Continue booking');
     await continueToDeclarations(phone);
@@ -72,7 +72,7 @@ test.describe('the draft', { tag: '@ticket' }, () => {
 
   test('is held again with one tap after expiry', async ({ stack, actors, openPhone }) => {
     const phone = await openPhone(actors.trekker);
-    await reachReview(phone);
+    await navigateToReview(phone);
     await advanceTime(stack, HOLD_DURATION_MS);
     await phone.tapButton('Hold the places again');
     await submitPayment(phone);
@@ -81,7 +81,7 @@ test.describe('the draft', { tag: '@ticket' }, () => {
 
   test('is offered the nearest slots when its own has filled', async ({ stack, actors, openPhone }) => {
     const phone = await openPhone(actors.trekker);
-    await reachReview(phone);
+    await navigateToReview(phone);
     await advanceTime(stack, HOLD_DURATION_MS);
     await actors.admin.call('setQuota', { slotId: FUTURE_SLOT.id, quota: 0 });
     await phone.tapButton('Hold the places again');
@@ -101,7 +101,7 @@ test.describe('the draft', { tag: '@ticket' }, () => {
     await phone.fillField('Registration number', 'kl-06 ab 1234');
     await phone.findRole('checkbox', /Save to my profile/).click();
     await phone.tapButton('Continue');
-    await declareHealthy(phone, ADULT);
+    await declareNoConditions(phone, ADULT);
     await acceptWaiverAndContinue(phone);
     await submitPayment(phone);
     await phone.findText('Saved on this phone').waitFor();
@@ -112,7 +112,7 @@ test.describe('the draft', { tag: '@ticket' }, () => {
     await phone.tapButton('Continue');
     await phone.selectOption('KL 06 AB 1234');
     await phone.tapButton('Continue');
-    await declareHealthy(phone, ADULT);
+    await declareNoConditions(phone, ADULT);
     await acceptWaiverAndContinue(phone);
     await expect(phone.findText('KL 06 AB 1234 · Car')).toBeVisible();
     await expect(phone.findRole('button', 'Pay ₹1,000')).toBeEnabled();
@@ -146,7 +146,7 @@ test.describe('the draft', { tag: '@ticket' }, () => {
     await phone.tapButton('Retry upload');
 
     await continueToDeclarations(phone);
-    for (const passenger of passengers) await declareHealthy(phone, passenger);
+    for (const passenger of passengers) await declareNoConditions(phone, passenger);
     await acceptWaiverAndContinue(phone);
     await phone.tapButton('Pay ₹9,500');
     await phone.tapButton('Succeed');

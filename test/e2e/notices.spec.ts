@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { MINUTE_MS, SECOND_MS } from '@/core/models/time';
 import { createNoticeContent, publishNotice } from '../../dev/sample/installation';
 import { FUTURE_SLOT, NOW, TODAY_SLOT } from '../support/builders';
-import { openTicket, reachReview } from './support/bookingSteps';
+import { openTicket, navigateToReview } from './support/bookingSteps';
 import { advanceTime, test } from './support/fixtures';
 import { recordNotifications } from './support/notifications';
 
@@ -173,7 +173,7 @@ test.describe('reading', { tag: '@notices' }, () => {
   test('a notice appears on Review', async ({ actors, openPhone }) => {
     await publishNotice(actors.admin, INFO);
     const phone = await openPhone(actors.trekker);
-    await reachReview(phone);
+    await navigateToReview(phone);
     await expect(phone.findRole('button', INFO_CARD)).toBeVisible();
   });
 
@@ -205,10 +205,7 @@ test.describe('reading', { tag: '@notices' }, () => {
     await expect(secondPhone.findRole('tab', 'Alerts')).toBeVisible();
   });
 
-  test('a muted type is not announced, while a critical notice is announced once', async ({
-    actors,
-    openPhone,
-  }) => {
+  test('muting a type silences only its notices that are not critical', async ({ actors, openPhone }) => {
     const phone = await openPhone(actors.trekker);
     await phone.openPath('/profile/notifications');
     await phone.findRole('switch', 'Safety notices').click();

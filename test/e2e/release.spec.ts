@@ -5,11 +5,11 @@ import {
   acceptWaiverAndContinue,
   ADULT,
   answerQuestion,
-  declareHealthy,
+  declareNoConditions,
   fillPassengerForm,
   MINOR,
   openTicket,
-  reachDeclarations,
+  navigateToDeclarations,
   submitPayment,
 } from './support/bookingSteps';
 import { test } from './support/fixtures';
@@ -32,7 +32,7 @@ test.describe('accessibility and layout', { tag: '@release' }, () => {
         ...LOCATION_OPTIONS,
         permissions: ['geolocation', 'camera'],
       });
-      if (role === 'booker') await reachDeclarations(phone, [ADULT, MINOR]);
+      if (role === 'booker') await navigateToDeclarations(phone, [ADULT, MINOR]);
       for (const [name, urlPath, readyText] of screens[role]) {
         await phone.openPath(urlPath);
         await auditWhenVisible(phone, name, readyText);
@@ -58,7 +58,7 @@ test.describe('accessibility and layout', { tag: '@release' }, () => {
 
   test('booking states', async ({ actors, openPhone }) => {
     const phone = await openPhone(actors.trekker);
-    await reachDeclarations(phone, [ADULT, MINOR]);
+    await navigateToDeclarations(phone, [ADULT, MINOR]);
     await answerQuestion(phone, 'Pregnant?', 'Yes');
     await auditWhenVisible(phone, 'DeclarationBlocked', 'We are sorry');
     await phone.tapButton('Replace this person');
@@ -69,9 +69,9 @@ test.describe('accessibility and layout', { tag: '@release' }, () => {
     await phone.tapButton('Back');
     await phone.tapButton('Discard');
     await phone.tapButton('Correct the answer');
-    await declareHealthy(phone, ADULT);
+    await declareNoConditions(phone, ADULT);
     await auditWhenVisible(phone, 'DeclarationMinor', 'Who is responsible');
-    await declareHealthy(phone, MINOR);
+    await declareNoConditions(phone, MINOR);
     await auditWhenVisible(phone, 'DeclarationWaiver', '2 of 2 declared');
     await acceptWaiverAndContinue(phone);
     await auditWhenVisible(phone, 'ReviewComplete', 'Child fare');

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@/core/models/time';
 import { createPassenger } from '../../dev/sample/party';
 import { FUTURE_SLOT, TODAY_SLOT } from '../support/builders';
 import { decodeQrImage } from '../support/qrImages';
-import { openTicket, reachReview, readQrCode, submitPayment } from './support/bookingSteps';
+import { openTicket, navigateToReview, readQrCode, submitPayment } from './support/bookingSteps';
 import { findPrintedDocument } from './support/files';
 import { advanceTime, test } from './support/fixtures';
 
@@ -24,7 +24,7 @@ function removeCredentials(phone) {
 test.describe('payment', { tag: '@ticket' }, () => {
   test('a double tap on Pay creates one order', async ({ stack, actors, openPhone }) => {
     const phone = await openPhone(actors.trekker);
-    await reachReview(phone);
+    await navigateToReview(phone);
     await expect(phone.findRole('button', 'Pay ₹1,000')).toBeEnabled();
     await phone
       .findRole('button', 'Pay ₹1,000')
@@ -39,7 +39,7 @@ test.describe('payment', { tag: '@ticket' }, () => {
     openPhone,
   }) => {
     const phone = await openPhone(actors.trekker);
-    await reachReview(phone);
+    await navigateToReview(phone);
     await phone.waitForOfflineCache();
     await submitPayment(phone, 'Hang');
     await phone.findText('Checking payment').waitFor();
@@ -57,7 +57,7 @@ test.describe('payment', { tag: '@ticket' }, () => {
     const { processor } = stack.fakes;
     processor.webhooks.mode = 'drop';
     const phone = await openPhone(actors.trekker);
-    await reachReview(phone);
+    await navigateToReview(phone);
     await phone.tapButton('Pay ₹1,000');
     await phone.findText('Test payment').waitFor();
     processor.createPayment(Object.keys(processor.state.orders)[0]);
@@ -71,7 +71,7 @@ test.describe('payment', { tag: '@ticket' }, () => {
     openPhone,
   }) => {
     const phone = await openPhone(actors.trekker);
-    await reachReview(phone);
+    await navigateToReview(phone);
     await phone.tapButton('Pay ₹1,000');
     await phone.findText('Test payment').waitFor();
     await advanceTime(stack, 15 * MINUTE_MS);

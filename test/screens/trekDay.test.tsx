@@ -11,6 +11,7 @@ import { invokeCallable } from '@/core/repositories/callables';
 import { signOut } from '@/core/stores/accountActions';
 import { storeBooking } from '@/core/stores/bookingStore';
 import { useMarkQueue } from '@/core/stores/gateStore';
+import { raiseSos } from '@/core/stores/sosStore';
 import { createMark, NOW } from '../support/builders';
 import { writeDocument } from './support/fakeDocuments';
 import { ACTIVE_BOOKING, advanceTimers, renderApp, startRuntime } from './support/renderApp';
@@ -40,6 +41,14 @@ describe('SOS', () => {
     fireEvent.press(screen.getByLabelText('Send SOS'));
     await advanceTimers();
     expect(screen.getByText('Help requested')).toBeOnTheScreen();
+  });
+
+  test('a background position update sends a queued SOS while no screen is mounted', async () => {
+    const { reportPosition } = await startRuntime();
+    await raiseSos(ACTIVE_BOOKING.id);
+    const position = { lat: 10.09, lon: 77.2, accuracyM: 5, at: NOW + 20 * MINUTE_MS };
+    await reportPosition(position);
+    expect(invokeCallable).toHaveBeenCalledWith('raiseSos', expect.objectContaining({ position }));
   });
 
   test("the SMS draft uses the platform's separator", async () => {
@@ -74,6 +83,12 @@ describe('location sharing', () => {
       'share-position',
       expect.objectContaining({ foregroundService: expect.any(Object) }),
     );
+  });
+
+  test('reports that it could not start while location services are off', async () => {
+    jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValue(false);
+    await startSharing();
+    expect(screen.getByText(/Sharing could not start/)).toBeOnTheScreen();
   });
 
   test('sends one ping every five minutes', async () => {

@@ -28,8 +28,10 @@ export const backgroundTasks: BackgroundTasks = {
 
   scheduleNoticeCheck: () => registerTaskAsync(NOTICE_TASK, { minimumInterval: NOTICE_INTERVAL_MINUTES }),
 
-  startPositionUpdates: () =>
-    Location.startLocationUpdatesAsync(POSITION_TASK, {
+  async startPositionUpdates() {
+    // Android would start the foreground service and then deliver nothing.
+    if (!(await Location.hasServicesEnabledAsync())) throw new Error('Location services are disabled');
+    await Location.startLocationUpdatesAsync(POSITION_TASK, {
       accuracy: Location.Accuracy.High,
       activityType: Location.ActivityType.Fitness,
       timeInterval: POSITION_INTERVAL_MS,
@@ -39,9 +41,11 @@ export const backgroundTasks: BackgroundTasks = {
       showsBackgroundLocationIndicator: true,
       foregroundService: {
         notificationTitle: 'Sharing your location',
-        notificationBody: 'The control room gets your position every 5 minutes until you exit.',
+        notificationBody:
+          'The control room gets your position for as long as sharing is on or an SOS is unsent.',
       },
-    }),
+    });
+  },
 
   async stopPositionUpdates() {
     if (await isTaskRegisteredAsync(POSITION_TASK)) await Location.stopLocationUpdatesAsync(POSITION_TASK);

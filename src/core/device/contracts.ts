@@ -8,6 +8,8 @@ export interface DeviceFiles {
   readBytes(uri: string): Promise<Uint8Array<ArrayBuffer>>;
   /** Deletes a cached copy made by the camera, the picker or the image converter. */
   deleteTemporaryFile(uri: string): void;
+  /** Deletes the copies that `showPdf` and `exportPdf` left behind. */
+  deletePdfs(): void;
   showPdf(bytes: Uint8Array<ArrayBuffer>): Promise<void>;
   /** Lets the user save or share `html` as a PDF. `fileName` has no extension. */
   exportPdf(fileName: string, html: string): Promise<void>;

@@ -2,7 +2,12 @@ import type { DeviceFiles } from './contracts';
 
 const PRINT_FRAME_ID = 'print-frame';
 
+function deletePdfs(): void {
+  document.getElementById(PRINT_FRAME_ID)?.remove();
+}
+
 export const deviceFiles: DeviceFiles = {
+  deletePdfs,
   readBytes: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
   deleteTemporaryFile: (uri) => URL.revokeObjectURL(uri),
 
@@ -12,7 +17,7 @@ export const deviceFiles: DeviceFiles = {
 
   // The browser's print dialog offers "Save as PDF", and it shapes every script correctly.
   exportPdf(fileName, html) {
-    document.getElementById(PRINT_FRAME_ID)?.remove();
+    deletePdfs();
     const frame = Object.assign(document.createElement('iframe'), {
       id: PRINT_FRAME_ID,
       title: fileName,

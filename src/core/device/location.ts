@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import type { Position } from '../models/sos';
+import { HOUR_MS } from '../models/time';
 import type { DeviceLocation } from './contracts';
 import { toPermissionState } from './permissions';
 
@@ -16,12 +17,21 @@ export const deviceLocation: DeviceLocation = {
 
   async watchPosition(onPosition) {
     // Without a network, the first GPS fix can take minutes.
-    const lastKnown = await Location.getLastKnownPositionAsync();
+    const lastKnown = await Location.getLastKnownPositionAsync({ maxAge: HOUR_MS });
     if (lastKnown) onPosition(toPosition(lastKnown));
-    const subscription = await Location.watchPositionAsync(
-      { accuracy: Location.Accuracy.High, timeInterval: 5000, distanceInterval: 0 },
-      (location) => onPosition(toPosition(location)),
-    );
+
+    const startWatching = (mayShowUserSettingsDialog: boolean) =>
+      Location.watchPositionAsync(
+        {
+          accuracy: Location.Accuracy.High,
+          timeInterval: 5000,
+          distanceInterval: 0,
+          mayShowUserSettingsDialog,
+        },
+        (location) => onPosition(toPosition(location)),
+      );
+    // Android rejects when the user declines its accuracy dialog, although GPS alone would work.
+    const subscription = await startWatching(true).catch(() => startWatching(false));
     return () => subscription.remove();
   },
 };

@@ -1,4 +1,6 @@
+import { MINUTE_MS } from '../models/time';
 import type { PaymentSheet } from '../ports/PaymentSheet';
+import { withTimeout } from '../repositories/timeout';
 import { toCheckoutOptions, toReceipt } from './checkoutOptions';
 
 export const razorpaySheet: PaymentSheet = {
@@ -6,6 +8,8 @@ export const razorpaySheet: PaymentSheet = {
     // The package accesses its native modules on import, so it is loaded only when needed.
     const { default: checkout } = await import('react-native-razorpay');
     // Its rejection codes do not distinguish a cancellation from a slow UPI approval.
-    return checkout.open(toCheckoutOptions(order, timeoutMs)).then(toReceipt, () => null);
+    const result = checkout.open(toCheckoutOptions(order, timeoutMs));
+    // On Android it can also return without sending any event.
+    return withTimeout(result, timeoutMs + MINUTE_MS).then(toReceipt, () => null);
   },
 };

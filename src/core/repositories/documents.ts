@@ -48,7 +48,7 @@ function buildQuery(spec: QuerySpec) {
 }
 
 /** Firestore ends a listener at its first error. This starts it again after a delay. */
-function keepSubscribed(
+function subscribeWithRetry(
   subscribe: (onFailure: (error: unknown) => void) => Unsubscribe,
   onError?: ErrorHandler,
 ) {
@@ -73,7 +73,7 @@ export function subscribeToQuery<Name extends CollectionName>(
 ): Unsubscribe {
   // Only changed documents are decoded, and unchanged ones keep their object identity.
   const documentsById = new Map<string, AppCollections[Name]>();
-  return keepSubscribed(
+  return subscribeWithRetry(
     (onFailure) =>
       onSnapshot(
         buildQuery(spec),
@@ -99,7 +99,7 @@ export function subscribeToDocument<Name extends CollectionName>(
   onData: (document: AppCollections[Name] | null) => void,
   onError?: ErrorHandler,
 ): Unsubscribe {
-  return keepSubscribed(
+  return subscribeWithRetry(
     (onFailure) =>
       onSnapshot(
         doc(getFirestore(), name, id),

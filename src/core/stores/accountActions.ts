@@ -1,3 +1,4 @@
+import { deviceFiles } from '../device/files';
 import { removeEntries } from '../device/storage';
 import { getUserContact } from '../models/user';
 import { clearCredentials, signInWithToken } from '../repositories/auth';
@@ -71,6 +72,7 @@ export async function signOut(): Promise<void> {
   await clearCredentials();
   await switchSession(null);
   await removeEntries(keyPrefix);
+  deviceFiles.deletePdfs();
 }
 
 export async function deleteAccount(): Promise<void> {

@@ -51,6 +51,13 @@ export async function resizeHold(count: number): Promise<void> {
   await useDraftStore.update({ hold: { ...hold, count }, orderId: null });
 }
 
+/** Voids the open order, so that a late payment cannot confirm health answers that have since changed. */
+export function voidDraftOrder(): void {
+  const { hold } = useDraftStore.getState();
+  // After a failure `orderId` stays set, so the next change tries again.
+  if (hold) resizeHold(hold.count).catch(() => {});
+}
+
 /** Adds `passenger`, or puts them at the index of `replacedId`. The hold grows if it is too small. */
 export async function putDraftPassenger(passenger: Passenger, replacedId = passenger.id): Promise<void> {
   const getUpdatedPassengers = () => {

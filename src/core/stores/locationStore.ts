@@ -31,7 +31,7 @@ export const usePositionStore = create<{ position: Position | null; hasSharingFa
   hasSharingFailed: false,
 }));
 
-function storePosition(devicePosition: Position): Position {
+export function storePosition(devicePosition: Position): Position {
   const position = { ...devicePosition, at: toServerTime(devicePosition.at) };
   usePositionStore.setState({ position });
   return position;
@@ -53,11 +53,8 @@ export function findSharedBooking(): Booking | undefined {
   );
 }
 
-/** Handles a background position update: sends a ping if one is due, or stops the updates. */
-export async function reportPosition(devicePosition: Position): Promise<void> {
-  const booking = findSharedBooking();
-  if (!booking) return backgroundTasks.stopPositionUpdates();
-  const position = storePosition(devicePosition);
+/** Sends a ping for `booking` unless one was sent within PING_INTERVAL_MS. */
+export async function sendPingIfDue(booking: Booking, position: Position): Promise<void> {
   if (Math.abs(position.at - useSharingStore.getState().lastPingAt) < PING_INTERVAL_MS - PING_TOLERANCE_MS)
     return;
 

@@ -103,3 +103,7 @@ export function applyServerSosEvents(events: readonly SosEvent[]): void {
     }
   }
 }
+
+export function hasUnsentSos({ sosByBooking } = useSosStore.getState()): boolean {
+  return Object.values(sosByBooking).some((sos) => sos.status === null);
+}

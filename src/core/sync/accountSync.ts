@@ -5,9 +5,9 @@ import { subscribeToDocument, subscribeToQuery } from '../repositories/documents
 import { switchSession } from '../stores/accountActions';
 import { useProfileStore } from '../stores/profileStore';
 import { useAuthStore, useSessionStore } from '../stores/sessionStore';
-import { combineStops, type Stop } from './worker';
+import { combineDisposers, type Disposer } from './worker';
 
-export function startAuthSync(): Stop {
+export function startAuthSync(): Disposer {
   return subscribeToAuthUser((authUserId) => {
     const isRestored = useAuthStore.getState().authUserId === undefined;
     useAuthStore.setState({ authUserId, hasUnclaimedRole: false });
@@ -40,8 +40,8 @@ function applyUser(user: User | null): void {
   void applyRole(user);
 }
 
-export function startProfileSync(userId: string): Stop {
-  return combineStops([
+export function startProfileSync(userId: string): Disposer {
+  return combineDisposers([
     subscribeToDocument('users', userId, applyUser),
     subscribeToQuery(selectSavedPassengers(userId), (passengers) => useProfileStore.update({ passengers })),
     subscribeToQuery(selectSavedVehicles(userId), (vehicles) => useProfileStore.update({ vehicles })),

@@ -19,7 +19,7 @@ import { assertOnline, useConnectivityStore } from '../stores/connectivityStore'
 import { presentNotification, scheduleReminders } from '../stores/notificationStore';
 import { usePermissionStore } from '../stores/permissionStore';
 import { useProfileStore } from '../stores/profileStore';
-import { combineStops, startWorker, type Stop } from './worker';
+import { combineDisposers, startWorker, type Disposer } from './worker';
 
 const RETRY_INTERVAL_MS = 30 * SECOND_MS;
 
@@ -50,8 +50,8 @@ async function sendUnsentMarks(userId: string): Promise<void> {
   if (isUnchanged) await useAlertStore.update({ hasUnsentReadMarks: false });
 }
 
-export function startAlertSync(userId: string): Stop {
-  return combineStops([
+export function startAlertSync(userId: string): Disposer {
+  return combineDisposers([
     subscribeToQuery(selectLatestAlerts(userId), storePersonalAlerts),
     subscribeToDocument('readMarks', userId, storeServerReadMarks),
     startWorker(() => sendUnsentMarks(userId), [useAlertStore, useConnectivityStore], RETRY_INTERVAL_MS),
@@ -59,13 +59,13 @@ export function startAlertSync(userId: string): Stop {
 }
 
 /** Receives acknowledgements of `noticeIds` that the user made on another device. */
-export function startAcknowledgementSync(userId: string, noticeIds: readonly string[]): Stop {
+export function startAcknowledgementSync(userId: string, noticeIds: readonly string[]): Disposer {
   return subscribeToQuery(selectOwnAcknowledgements(userId, noticeIds), (acknowledgements) => {
     for (const { noticeId, revision } of acknowledgements) storeAcknowledgement(noticeId, revision, true);
   });
 }
 
-export function startReminderSync(): Stop {
+export function startReminderSync(): Disposer {
   return startWorker(scheduleReminders, [
     useBookingStore,
     useProfileStore,
@@ -74,11 +74,11 @@ export function startReminderSync(): Stop {
   ]);
 }
 
-export function startPushSync(userId: string | null, role: Role): Stop | undefined {
+export function startPushSync(userId: string | null, role: Role): Disposer | undefined {
   const { pushChannel } = getEnvironment();
   if (!pushChannel) return undefined;
   const topics = userId ? [NOTICES_TOPIC, getUserTopic(userId), getRoleTopic(role)] : [NOTICES_TOPIC];
-  return combineStops([
+  return combineDisposers([
     startWorker(() => pushChannel.register(topics), [useConnectivityStore, usePermissionStore]),
     pushChannel.onMessage((payload) => {
       const notification = notificationSchema.safeParse(payload).data;

@@ -7,7 +7,7 @@ import { getNow } from '../stores/clockStore';
 import { useConnectivityStore } from '../stores/connectivityStore';
 import { loadDeclarationRecord, removeExpiredRecords } from '../stores/declarationRecordStore';
 import { checkPendingPayment } from '../stores/paymentStore';
-import { combineStops, startWorker, type Stop } from './worker';
+import { combineDisposers, startWorker, type Disposer } from './worker';
 
 const RECENT_PERIOD_MS = 3 * DAY_MS;
 const PAYMENT_POLL_INTERVAL_MS = 3 * SECOND_MS;
@@ -22,13 +22,13 @@ async function storeUpcomingDeclarations(): Promise<void> {
   await Promise.allSettled(tickets.map(loadDeclarationRecord));
 }
 
-export function startBookingSync(userId: string, today: string): Stop {
+export function startBookingSync(userId: string, today: string): Disposer {
   // A booking that is stored as entered stays in the query until its exit arrives, however old it is.
   const enteredStartTimes = listBookings()
     .filter(({ status }) => status === 'entered')
     .map(({ startsAt }) => startsAt);
   const minStartsAt = Math.min(getHistoryCutoff(today), ...enteredStartTimes);
-  return combineStops([
+  return combineDisposers([
     subscribeToQuery(selectBookingsFrom(userId, minStartsAt), applyServerBookings),
     startWorker(checkPendingPayment, [], PAYMENT_POLL_INTERVAL_MS),
     startWorker(storeUpcomingDeclarations, [useBookingStore, useConnectivityStore]),

@@ -4,11 +4,11 @@ import { reconnectFirestore } from '../repositories/documents';
 import { useConnectivityStore } from '../stores/connectivityStore';
 import { callOperation } from '../stores/operations';
 import { refreshPermissions } from '../stores/permissionStore';
-import { combineStops, startWorker, type Stop } from './worker';
+import { combineDisposers, startWorker, type Disposer } from './worker';
 
 /** Emits when the app returns to the foreground. */
 export const foregroundEvents = {
-  subscribe(listener: () => void): Stop {
+  subscribe(listener: () => void): Disposer {
     const subscription = AppState.addEventListener('change', (state) => state === 'active' && listener());
     return () => subscription.remove();
   },
@@ -27,10 +27,10 @@ async function synchronizeClock(): Promise<void> {
 }
 
 /** Tracks the network, the permissions and the offset to the server's clock. */
-export function startDeviceSync(): Stop {
+export function startDeviceSync(): Disposer {
   void getNetworkStateAsync().then(handleNetworkState);
   const networkSubscription = addNetworkStateListener(handleNetworkState);
-  return combineStops([
+  return combineDisposers([
     () => networkSubscription.remove(),
     startWorker(refreshPermissions, [foregroundEvents]),
     startWorker(synchronizeClock, [foregroundEvents, useConnectivityStore]),

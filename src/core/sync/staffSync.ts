@@ -14,7 +14,7 @@ import { sendQueuedMarks, useMarkQueue } from '../stores/gateStore';
 import { presentNotification } from '../stores/notificationStore';
 import { callOperation } from '../stores/operations';
 import { recordRosterSync, replaceRoster } from '../stores/rosterStore';
-import { combineStops, startWorker, type Stop } from './worker';
+import { combineDisposers, startWorker, type Disposer } from './worker';
 
 const MARK_RETRY_INTERVAL_MS = 5 * SECOND_MS;
 
@@ -27,7 +27,7 @@ function announceOverdueGroups(entries: readonly RosterEntry[]): void {
   void Promise.allSettled(notifications.map(presentNotification));
 }
 
-export function startGateSync(today: string): Stop {
+export function startGateSync(today: string): Disposer {
   let datedEntries: RosterEntry[] | undefined;
   let onTrailEntries: RosterEntry[] | undefined;
 
@@ -45,7 +45,7 @@ export function startGateSync(today: string): Stop {
     if (datedEntries && onTrailEntries) recordRosterSync();
   }
 
-  return combineStops([
+  return combineDisposers([
     subscribeToQuery(selectRosterForDates([today, addDays(today, 1)]), (entries) => {
       datedEntries = entries;
       applyResults();
@@ -60,8 +60,8 @@ export function startGateSync(today: string): Stop {
   ]);
 }
 
-export function startControlRoomSync(): Stop {
-  return combineStops([
+export function startControlRoomSync(): Disposer {
+  return combineDisposers([
     subscribeToQuery(selectUnresolvedSosEvents(), (unresolvedEvents) => {
       useControlRoomStore.setState({ unresolvedEvents });
       const notifications = unresolvedEvents.map((event) =>

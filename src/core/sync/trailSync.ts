@@ -8,8 +8,9 @@ import { fetchPage, subscribeToDocument, subscribeToQuery } from '../repositorie
 import { getNow } from '../stores/clockStore';
 import { useConnectivityStore } from '../stores/connectivityStore';
 import { presentNotification } from '../stores/notificationStore';
+import { sendQueuedSos } from '../stores/sosStore';
 import { useTrailStore } from '../stores/trailStore';
-import { combineStops, startWorker, type Stop } from './worker';
+import { combineDisposers, startWorker, type Disposer } from './worker';
 
 function setServerReachable(isServerReachable: boolean): void {
   if (useConnectivityStore.getState().isServerReachable !== isServerReachable)
@@ -33,6 +34,8 @@ async function storeLatestNotices(latestNotices: Notice[]): Promise<void> {
 
 /** The background task: stores and announces notices without a listener. */
 export async function checkNotices(): Promise<void> {
+  // The system runs this task only with a network, which is also a chance to send a queued SOS.
+  await Promise.allSettled([sendQueuedSos()]);
   const [current, latest] = await Promise.all([
     fetchPage(selectCurrentNotices(getNow())),
     fetchPage(selectLatestNotices()),
@@ -40,12 +43,12 @@ export async function checkNotices(): Promise<void> {
   await Promise.all([storeCurrentNotices(current.documents), storeLatestNotices(latest.documents)]);
 }
 
-export function startCurrentNoticeSync(today: string): Stop {
+export function startCurrentNoticeSync(today: string): Disposer {
   return subscribeToQuery(selectCurrentNotices(toEpochMs(today)), storeCurrentNotices);
 }
 
-export function startTrailSync(): Stop {
-  return combineStops([
+export function startTrailSync(): Disposer {
+  return combineDisposers([
     subscribeToDocument('treks', TREK_ID, storeTrek, () => setServerReachable(false)),
     subscribeToDocument('weather', TREK_ID, (weather) => useTrailStore.update({ weather })),
     subscribeToQuery(selectLatestNotices(), storeLatestNotices),

@@ -1,31 +1,52 @@
 import { backgroundTasks } from '../device/backgroundTasks';
+import type { Position } from '../models/sos';
 import { SECOND_MS } from '../models/time';
 import { useBookingStore } from '../stores/bookingStore';
 import { useConnectivityStore } from '../stores/connectivityStore';
-import { findSharedBooking, usePositionStore, useSharingStore } from '../stores/locationStore';
+import {
+  findSharedBooking,
+  sendPingIfDue,
+  storePosition,
+  usePositionStore,
+  useSharingStore,
+} from '../stores/locationStore';
 import { usePermissionStore } from '../stores/permissionStore';
 import { useProfileStore } from '../stores/profileStore';
-import { refineSosPositions, sendQueuedSos, useSosStore } from '../stores/sosStore';
+import { hasUnsentSos, refineSosPositions, sendQueuedSos, useSosStore } from '../stores/sosStore';
 import { foregroundEvents } from './deviceSync';
-import { combineStops, startWorker, type Stop } from './worker';
+import { combineDisposers, startWorker, type Disposer } from './worker';
 
 const SOS_RETRY_INTERVAL_MS = 3 * SECOND_MS;
 
 /** Retries regardless of the network flag, which can be wrong in either direction. */
-export function startSosSync(): Stop {
-  return combineStops([
+export function startSosSync(): Disposer {
+  return combineDisposers([
     startWorker(sendQueuedSos, [useSosStore, useConnectivityStore], SOS_RETRY_INTERVAL_MS),
     usePositionStore.subscribe(({ position }) => position && refineSosPositions(position)),
   ]);
 }
 
-export function startLocationSharing(): Stop {
+/** Position updates keep the app running in the background, so an unsent SOS needs them for its retries. */
+function needsPositionUpdates(): boolean {
+  return findSharedBooking() !== undefined || hasUnsentSos();
+}
+
+/** The background task for a position update. */
+export async function reportPosition(devicePosition: Position): Promise<void> {
+  if (!needsPositionUpdates()) return backgroundTasks.stopPositionUpdates();
+  const position = storePosition(devicePosition);
+  const booking = findSharedBooking();
+  refineSosPositions(position);
+  await Promise.allSettled([sendQueuedSos(), booking && sendPingIfDue(booking, position)]);
+}
+
+export function startLocationSharing(): Disposer {
   // Undefined at launch, because updates from the previous run may still be registered.
   let isSharing: boolean | undefined;
 
   async function applySharingState(): Promise<void> {
     const permission = usePermissionStore.getState().location;
-    const shouldShare = permission === 'granted' && findSharedBooking() !== undefined;
+    const shouldShare = permission === 'granted' && needsPositionUpdates();
     if (permission === null || shouldShare === isSharing) return;
     try {
       await (shouldShare ? backgroundTasks.startPositionUpdates() : backgroundTasks.stopPositionUpdates());
@@ -38,6 +59,7 @@ export function startLocationSharing(): Stop {
   return startWorker(applySharingState, [
     useBookingStore,
     useSharingStore,
+    useSosStore,
     useProfileStore,
     usePermissionStore,
     foregroundEvents,

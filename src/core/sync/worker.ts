@@ -1,11 +1,11 @@
-export type Stop = () => void;
+export type Disposer = () => void;
 
 interface Observable {
-  subscribe(listener: () => void): Stop;
+  subscribe(listener: () => void): Disposer;
 }
 
-export function combineStops(stops: readonly (Stop | undefined)[]): Stop {
-  return () => stops.forEach((stop) => stop?.());
+export function combineDisposers(disposers: readonly (Disposer | undefined)[]): Disposer {
+  return () => disposers.forEach((dispose) => dispose?.());
 }
 
 /**
@@ -16,7 +16,7 @@ export function startWorker(
   work: () => Promise<unknown>,
   triggers: readonly Observable[],
   intervalMs?: number,
-): Stop {
+): Disposer {
   let isRunning = false;
   let isRequested = false;
 
@@ -32,11 +32,11 @@ export function startWorker(
   }
 
   const timer = intervalMs ? setInterval(requestRun, intervalMs) : undefined;
-  const stopTriggers = combineStops(triggers.map((trigger) => trigger.subscribe(requestRun)));
+  const unsubscribeTriggers = combineDisposers(triggers.map((trigger) => trigger.subscribe(requestRun)));
   void requestRun();
   return () => {
     isRequested = false;
     clearInterval(timer);
-    stopTriggers();
+    unsubscribeTriggers();
   };
 }

@@ -1,6 +1,6 @@
 import type { Map as MapLibreMap } from 'maplibre-gl';
 import { useEffect, useRef, useState } from 'react';
-import { createMapStyle, MAP_PADDING, type MapCanvasProps } from './mapStyle';
+import { createMapStyle, MAP_PADDING, type MapCanvasProps, MARKER_PAINT, toMarkerFeatures } from './mapStyle';
 import { RouteSketch } from './RouteSketch';
 
 /** Creates a map in `container` once it scrolls into view. Returns a function that disposes of it. */
@@ -36,10 +36,18 @@ function createMapWhenVisible(container: HTMLElement, onCreated: (map: MapLibreM
   };
 }
 
+/** MapLibre GL JS applies only the difference between two styles, so the markers can be part of it. */
+function createStyleWithMarkers(props: MapCanvasProps) {
+  const style = createMapStyle(props);
+  style.sources.markers = { type: 'geojson', data: toMarkerFeatures(props.markers) };
+  style.layers.push({ id: 'markers', type: 'circle', source: 'markers', paint: MARKER_PAINT });
+  return style;
+}
+
 export function MapCanvas(props: MapCanvasProps) {
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<MapLibreMap>();
-  const styleJson = JSON.stringify(createMapStyle(props));
+  const styleJson = JSON.stringify(createStyleWithMarkers(props));
   const { onPress } = props;
   const [west, south, east, north] = props.bounds;
 

@@ -1,6 +1,6 @@
-import { Camera, Map as MapView } from '@maplibre/maplibre-react-native';
+import { Camera, GeoJSONSource, Layer, Map as MapView } from '@maplibre/maplibre-react-native';
 import { StyleSheet } from 'react-native';
-import { createMapStyle, MAP_PADDING, type MapCanvasProps } from './mapStyle';
+import { createMapStyle, MAP_PADDING, type MapCanvasProps, MARKER_PAINT, toMarkerFeatures } from './mapStyle';
 
 /** Panning is off, so that a drag scrolls the screen around the map. */
 export default function NativeMap(props: MapCanvasProps) {
@@ -22,6 +22,10 @@ export default function NativeMap(props: MapCanvasProps) {
       }) => props.onPress?.({ lat, lon })}
     >
       <Camera bounds={props.bounds} padding={MAP_PADDING} duration={0} />
+      {/* Not part of `mapStyle`, because each change of that prop reloads the whole map. */}
+      <GeoJSONSource id="markers" data={toMarkerFeatures(props.markers)}>
+        <Layer id="markers" type="circle" paint={MARKER_PAINT} />
+      </GeoJSONSource>
     </MapView>
   );
 }

@@ -1,5 +1,5 @@
 import { base64 } from '@scure/base';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -51,6 +51,7 @@ export function IdFileSheet({
   onClose: () => void;
 }) {
   const file = useIdFile(documentId);
+  useEffect(() => deviceFiles.deletePdfs, []);
   const title = `ID of ${ownerName}`;
   return (
     <Sheet title={title} onClose={onClose}>

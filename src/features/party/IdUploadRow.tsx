@@ -5,6 +5,7 @@ import { Column, Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { ProgressLine } from '@/components/ProgressLine';
 import { type LocalFile, pickFile } from '@/core/device/idFilePreparation';
+import { useAction } from '@/core/hooks/useAction';
 import type { IdUpload } from '@/core/hooks/useIdFiles';
 import { hasErrorCode } from '@/core/models/errors';
 import { IdCameraSheet } from './IdCameraSheet';
@@ -24,6 +25,8 @@ export function IdUploadRow({ ownerName, documentId, upload }: IdUploadRowProps)
     closeSheet();
     if (file) upload.run(file);
   }
+
+  const picking = useAction(() => pickFile(['image/*', 'application/pdf']), startUpload);
 
   if (upload.isPending) {
     return (
@@ -63,7 +66,7 @@ export function IdUploadRow({ ownerName, documentId, upload }: IdUploadRowProps)
           description="A photo, or a PDF up to 5 MB"
         />
       )}
-      <ErrorBanner error={upload.error} />
+      <ErrorBanner error={picking.error ?? upload.error} />
       <Row canWrap>
         {hasErrorCode(upload.error, 'unreachable', 'busy', 'internal') && (
           <Button label="Retry upload" icon="refresh" isCompact onPress={upload.run} />
@@ -80,7 +83,7 @@ export function IdUploadRow({ ownerName, documentId, upload }: IdUploadRowProps)
           icon="file-upload-outline"
           variant="outlined"
           isCompact
-          onPress={() => pickFile(['image/*', 'application/pdf']).then(startUpload)}
+          onPress={picking.run}
         />
       </Row>
       {openSheet === 'camera' && <IdCameraSheet onCapture={startUpload} onClose={closeSheet} />}

@@ -59,13 +59,13 @@ export async function continueToDeclarations(phone: Phone) {
   await phone.tapButton('Continue without a vehicle');
 }
 
-export async function reachDeclarations(phone: Phone, passengers = [ADULT], slot = FUTURE_SLOT) {
+export async function navigateToDeclarations(phone: Phone, passengers = [ADULT], slot = FUTURE_SLOT) {
   await selectSlot(phone, passengers.length, slot);
   for (const passenger of passengers) await addPassenger(phone, passenger);
   await continueToDeclarations(phone);
 }
 
-export async function declareHealthy(phone: Phone, { name, age }) {
+export async function declareNoConditions(phone: Phone, { name, age }) {
   const card = phone.findRole('group', name);
   if (age < 18) {
     await card.getByRole('radio', { name: ADULT.name }).click();
@@ -83,9 +83,9 @@ export async function acceptWaiverAndContinue(phone: Phone) {
   await phone.tapButton('Continue');
 }
 
-export async function reachReview(phone: Phone, passengers = [ADULT], slot = FUTURE_SLOT) {
-  await reachDeclarations(phone, passengers, slot);
-  for (const passenger of passengers) await declareHealthy(phone, passenger);
+export async function navigateToReview(phone: Phone, passengers = [ADULT], slot = FUTURE_SLOT) {
+  await navigateToDeclarations(phone, passengers, slot);
+  for (const passenger of passengers) await declareNoConditions(phone, passenger);
   await acceptWaiverAndContinue(phone);
 }
 

@@ -3,6 +3,7 @@ import { PORT_RANGE_SIZE } from '../../../dev/constants';
 import { type Actor, createActor } from '../../../dev/sample/Actor';
 import { installTrek } from '../../../dev/sample/installation';
 import { type Stack, startStack } from '../../../dev/stack/startStack';
+import { TASK_QUEUES } from '../../../functions/src/tasks/outbox';
 import { NOW } from '../../support/builders';
 import { Phone } from '../../support/Phone';
 
@@ -33,9 +34,11 @@ export const test = baseTest.extend<TestFixtures, { workerStack: Stack }>({
     workerStack.clock.setTime(NOW);
     await provide(workerStack);
     // A task that ran late would put its message in the next test's inbox.
-    await expect
-      .poll(() => workerStack.context.database.count({ collection: 'tasks' }), { timeout: 60_000 })
-      .toBe(0);
+    for (const collection of TASK_QUEUES) {
+      await expect
+        .poll(() => workerStack.context.database.count({ collection }), { timeout: 60_000 })
+        .toBe(0);
+    }
   },
 
   actors: async ({ stack }, provide) => {

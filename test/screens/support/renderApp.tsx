@@ -4,7 +4,7 @@ import { registerTaskAsync } from 'expo-background-task';
 import { useCameraPermissions } from 'expo-camera';
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import { createRuntime } from '@/app/createRuntime';
 import { razorpaySheet } from '@/core/device/razorpaySheet';
 import { toRosterEntry } from '@/core/models/roster';
@@ -89,6 +89,7 @@ export function advanceTimers(durationMs = 100) {
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: NOW });
+  AppState.currentState = 'active';
   await AsyncStorage.clear();
   Object.assign(collections, createCollections());
   jest.mocked(invokeCallable).mockImplementation(async () => ({
@@ -98,6 +99,7 @@ beforeEach(async () => {
   jest.mocked(registerTaskAsync).mockResolvedValue();
   jest.mocked(useCameraPermissions).mockReturnValue([GRANTED, jest.fn(), jest.fn()]);
   jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue(GRANTED);
+  jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValue(true);
   jest.mocked(Location.watchPositionAsync).mockResolvedValue(SUBSCRIPTION);
   jest.mocked(Notifications.getPermissionsAsync).mockResolvedValue(GRANTED);
   jest

@@ -7,7 +7,12 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@maplibre/maplibre-react-native', () => ({ Map: 'MapLibreMap', Camera: 'MapLibreCamera' }));
+jest.mock('@maplibre/maplibre-react-native', () => ({
+  Map: 'MapLibreMap',
+  Camera: 'MapLibreCamera',
+  GeoJSONSource: 'MapLibreSource',
+  Layer: 'MapLibreLayer',
+}));
 jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => ({ __esModule: true, default: 'Icon' }));
 jest.mock('react-native-razorpay', () => ({ __esModule: true, default: { open: jest.fn() } }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));

@@ -9,15 +9,13 @@ import { useRole } from '@/core/hooks/useSession';
 import { formatCount } from '@/core/models/text';
 import { deleteAccount, signOut } from '@/core/stores/accountActions';
 import { useMarkQueue } from '@/core/stores/gateStore';
-import { useSosStore } from '@/core/stores/sosStore';
+import { hasUnsentSos, useSosStore } from '@/core/stores/sosStore';
 
 function SignOutSheet({ onClose }: { onClose: () => void }) {
   const action = useAction(signOut);
   const removedData = useRole() === 'gate' ? 'The roster is' : 'Your tickets are';
   const unsentMarkCount = useMarkQueue((state) => state.marks.length);
-  const hasUnsentSos = useSosStore((state) =>
-    Object.values(state.sosByBooking).some((sos) => sos.status === null),
-  );
+  const isSosUnsent = useSosStore(hasUnsentSos);
   return (
     <ConfirmSheet
       title="Sign out?"
@@ -34,7 +32,7 @@ function SignOutSheet({ onClose }: { onClose: () => void }) {
           message={`${formatCount(unsentMarkCount, 'gate mark')} will be sent when the next checker signs in here.`}
         />
       )}
-      {hasUnsentSos && (
+      {isSosUnsent && (
         <Banner tone="danger" message="Your SOS has not been sent. Signing out stops the retries." />
       )}
     </ConfirmSheet>

@@ -4,11 +4,11 @@ import { ErrorBanner } from '@/components/Banner';
 import { Card } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { SwitchRow } from '@/components/Toggles';
-import { MUTABLE_CATEGORIES, type MutableCategory } from '@/core/models/notification';
+import { OPTIONAL_CATEGORIES, type OptionalCategory } from '@/core/models/notification';
 import { savePreferences, useProfileStore } from '@/core/stores/profileStore';
 import { NotificationPrompt } from '@/features/alerts/components/NotificationPrompt';
 
-const CATEGORY_LABELS: Record<MutableCategory, string> = {
+const CATEGORY_LABELS: Record<OptionalCategory, string> = {
   notice: 'General notices',
   wildlife: 'Wildlife advisories',
   weather: 'Weather alerts',
@@ -22,7 +22,7 @@ export function NotificationSettingsScreen() {
   const [error, setError] = useState<unknown>(null);
 
   // Saves can overlap: Firestore applies each one locally before the server confirms it.
-  function setCategoryEnabled(category: MutableCategory, isEnabled: boolean): void {
+  function setCategoryEnabled(category: OptionalCategory, isEnabled: boolean): void {
     const otherCategories = mutedCategories.filter((mutedCategory) => mutedCategory !== category);
     setError(null);
     savePreferences({ mutedCategories: isEnabled ? otherCategories : [...otherCategories, category] }).catch(
@@ -35,7 +35,7 @@ export function NotificationSettingsScreen() {
       <NotificationPrompt shouldExplainDenial />
       <ErrorBanner error={error} />
       <Card gap="none">
-        {MUTABLE_CATEGORIES.map((category) => (
+        {OPTIONAL_CATEGORIES.map((category) => (
           <SwitchRow
             key={category}
             label={CATEGORY_LABELS[category]}

@@ -7,6 +7,7 @@ import { DataView } from '@/components/DataView';
 import { EmptyState } from '@/components/EmptyState';
 import { Card } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
+import { ConfirmSheet } from '@/components/Sheet';
 import { useOperation } from '@/core/hooks/useAction';
 import { useLiveQuery } from '@/core/hooks/useServerData';
 import { formatBookingId } from '@/core/models/bookingId';
@@ -19,6 +20,8 @@ const STATUS_OPTIONS = toOptions({ failed: 'Failed', pending: 'Pending' });
 
 function RefundCard({ refund }: { refund: Refund }) {
   const retry = useOperation('retryRefund');
+  const marking = useOperation('markRefundPaid');
+  const [isMarking, setIsMarking] = useState(false);
   return (
     <Card gap="sm">
       <RefundHeading refund={refund} />
@@ -36,6 +39,20 @@ function RefundCard({ refund }: { refund: Refund }) {
         isLoading={retry.isPending}
         onPress={() => retry.run({ refundId: refund.id })}
       />
+      {refund.status === 'failed' && (
+        <Button label="Paid another way" variant="text" isCompact onPress={() => setIsMarking(true)} />
+      )}
+      {isMarking && (
+        <ConfirmSheet
+          title="Mark this refund as paid?"
+          message="Do this only after you have returned the money yourself. The trekker then sees it as refunded."
+          confirmLabel="Mark as paid"
+          cancelLabel="Leave it as failed"
+          status={marking}
+          onConfirm={() => marking.run({ refundId: refund.id })}
+          onClose={() => setIsMarking(false)}
+        />
+      )}
     </Card>
   );
 }

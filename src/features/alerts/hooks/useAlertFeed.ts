@@ -23,7 +23,7 @@ export function useAlertFeed() {
   const latestNotices = useTrailStore((state) => state.latestNotices);
   const personalAlerts = useAlertStore((state) => state.personalAlerts);
   const [pageCount, setPageCount] = useState(1);
-  // Paging restarts from the newest item, so a request needs a second page's worth to get ahead.
+  // The first request repeats the PAGE_SIZE live items, so `limit` must be larger to return older ones.
   const limit = 2 * PAGE_SIZE;
   const olderNotices = usePagedQuery(pageCount > 1 ? { ...selectLatestNotices(), limit } : null);
   const olderAlerts = usePagedQuery(

@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -8,6 +7,7 @@ import { Row } from '@/components/Layout';
 import { TONES } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
 import { useAction } from '@/core/hooks/useAction';
+import { useAnnouncement } from '@/core/hooks/useAnnouncement';
 import { useNow } from '@/core/hooks/useNow';
 import { useSlots } from '@/core/hooks/useSlots';
 import { HOLD_DURATION_MS } from '@/core/models/booking';
@@ -31,10 +31,7 @@ export function HoldCountdown({ hold }: { hold: DraftHold }) {
   const remainingMs = hold.expiresAt - useNow(SECOND_MS);
   const isEnding = remainingMs <= WARNING_THRESHOLD_MS;
   const { text, tint } = TONES[isEnding ? 'warning' : 'success'];
-
-  useEffect(() => {
-    if (isEnding) AccessibilityInfo.announceForAccessibility('Less than two minutes left to pay');
-  }, [isEnding]);
+  useAnnouncement(isEnding ? 'Less than two minutes left to pay' : null);
 
   return (
     <Row role="timer" style={[styles.countdown, { backgroundColor: tint }]}>

@@ -2,10 +2,12 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/Button';
 import { Row } from '@/components/Layout';
+import { useAnnouncement } from '@/core/hooks/useAnnouncement';
 import { MAX_PARTY_SIZE } from '@/core/models/passenger';
 import { formatPeople } from '@/core/models/text';
 
 export function PartySizeField({ value, onChange }: { value: number; onChange: (count: number) => void }) {
+  useAnnouncement(formatPeople(value));
   return (
     <Row isSpread canWrap>
       <AppText variant="strong">Party size</AppText>

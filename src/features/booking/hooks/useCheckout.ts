@@ -21,7 +21,7 @@ interface MissingItem {
   step: StepName;
 }
 
-async function orderAndPay(input: ParsedInput<'createOrder'>): Promise<void> {
+async function startCheckout(input: ParsedInput<'createOrder'>): Promise<void> {
   const { bookingId, emergencyContact } = input;
   try {
     const order = await callOperation('createOrder', input);
@@ -62,7 +62,7 @@ export function useCheckout() {
   const canPay = hold && fare && submission && missingItems.length === 0;
   const payment = useAction(async () => {
     if (!canPay) return;
-    await orderAndPay({
+    await startCheckout({
       bookingId: hold.bookingId,
       passengers,
       vehicle: vehicle.data ?? null,

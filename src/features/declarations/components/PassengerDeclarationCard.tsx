@@ -19,7 +19,7 @@ import { fromHealthStatement, getDraftStatement, toHealthStatement } from '@/cor
 import type { Question } from '@/core/models/declarationForm';
 import { isMinor, type Passenger } from '@/core/models/passenger';
 import { updateStatement, useDraftStore } from '@/core/stores/draftStore';
-import { removeDraftPassenger } from '@/core/stores/holdActions';
+import { removeDraftPassenger, voidDraftOrder } from '@/core/stores/holdActions';
 import { HealthQuestions } from './HealthQuestions';
 import { ResponsibleAdultFields } from './ResponsibleAdultFields';
 
@@ -95,6 +95,7 @@ export function PassengerDeclarationCard({
     // Keeps the card open after its last answer, so that advice can be read and a note written.
     onExpand();
     updateStatement(passenger, fromHealthStatement(questions, nextHealth));
+    voidDraftOrder();
   }
 
   function clearBlockingAnswers(): void {

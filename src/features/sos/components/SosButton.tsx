@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { useScrollLock } from '@/components/scrollLock';
 import { ConfirmSheet } from '@/components/Sheet';
 import { COLORS, TONES } from '@/constants/colors';
 import { SECOND_MS } from '@/core/models/time';
@@ -26,6 +27,8 @@ function HoldProgress({ onComplete }: { onComplete: () => void }) {
   const [elapsedMs, setElapsedMs] = useState(0);
   const completeHold = useEffectEvent(onComplete);
   const elapsedSeconds = Math.floor(elapsedMs / SECOND_MS);
+  // Otherwise a slight movement of the finger starts a scroll, which cancels the press.
+  useScrollLock();
 
   useEffect(() => {
     const startedAt = Date.now();
@@ -70,6 +73,7 @@ export function SosButton({ onTrigger }: { onTrigger: () => void }) {
         onLongPress={() => {}}
         accessibilityActions={[{ name: 'activate' }]}
         onAccessibilityAction={() => setIsConfirming(true)}
+        onAccessibilityTap={() => setIsConfirming(true)}
         style={styles.target}
       >
         <View style={styles.ring}>

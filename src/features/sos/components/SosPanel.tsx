@@ -1,5 +1,5 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -11,6 +11,7 @@ import type { StatusStyle } from '@/components/StatusChip';
 import { TONES } from '@/constants/colors';
 import { openSmsDraft } from '@/core/device/links';
 import { useAction } from '@/core/hooks/useAction';
+import { useAnnouncement } from '@/core/hooks/useAnnouncement';
 import { useIsOffline } from '@/core/hooks/useIsOffline';
 import { useNow } from '@/core/hooks/useNow';
 import { useLiveQuery } from '@/core/hooks/useServerData';
@@ -55,14 +56,38 @@ const PHASES: Record<SosStatus | 'sending' | 'unsent', StatusStyle & { message: 
   },
 };
 
-function SosProgress({ sos, controlRoomPhone }: { sos: LocalSos; controlRoomPhone: string }) {
+interface SosProgressProps {
+  sos: LocalSos;
+  controlRoomPhone: string;
+}
+
+function SmsFallback({ sos, controlRoomPhone }: SosProgressProps) {
+  const smsText = formatSosText(sos.request);
+  const smsDraft = useAction(() => openSmsDraft(controlRoomPhone, smsText));
+  // The retry timer stops when the screen locks.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return (
+    <>
+      <Button label="Send SOS by SMS" icon="message-alert-outline" isDestructive onPress={smsDraft.run} />
+      {smsDraft.error && (
+        <Banner
+          tone="danger"
+          message="This device cannot send an SMS. Send the text below from another phone."
+        />
+      )}
+      <AppText variant="caption" selectable>
+        To {formatContact(controlRoomPhone)}: {smsText}
+      </AppText>
+    </>
+  );
+}
+
+function SosProgress({ sos, controlRoomPhone }: SosProgressProps) {
   const isOffline = useIsOffline();
   const hasTimedOut = useNow(SECOND_MS) - sos.request.requestedAt >= SMS_FALLBACK_DELAY_MS;
   const phase = sos.status ?? (isOffline || hasTimedOut ? 'unsent' : 'sending');
   const { label, tone, icon, message } = PHASES[phase];
-  const smsText = formatSosText(sos.request);
-  const smsDraft = useAction(() => openSmsDraft(controlRoomPhone, smsText));
-  useEffect(() => AccessibilityInfo.announceForAccessibility(`${label}. ${message}`), [label, message]);
+  useAnnouncement(`${label}. ${message}`);
 
   return (
     <>
@@ -73,20 +98,7 @@ function SosProgress({ sos, controlRoomPhone }: { sos: LocalSos; controlRoomPhon
         </AppText>
       </Row>
       <AppText>{message}</AppText>
-      {phase === 'unsent' && (
-        <>
-          <Button label="Send SOS by SMS" icon="message-alert-outline" isDestructive onPress={smsDraft.run} />
-          {smsDraft.error && (
-            <Banner
-              tone="danger"
-              message="This device cannot send an SMS. Send the text below from another phone."
-            />
-          )}
-          <AppText variant="caption" selectable>
-            To {formatContact(controlRoomPhone)}: {smsText}
-          </AppText>
-        </>
-      )}
+      {phase === 'unsent' && <SmsFallback sos={sos} controlRoomPhone={controlRoomPhone} />}
       {phase !== 'resolved' && !sos.request.position && (
         <Banner tone="warning" message="This SOS has no position. If you can, call and say where you are." />
       )}

@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import * as Brightness from 'expo-brightness';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { useCallback } from 'react';
-import { Platform } from 'react-native';
+import { useCallback, useSyncExternalStore } from 'react';
+import { AppState, Platform } from 'react-native';
 
 const KEEP_AWAKE_TAG = 'ticket';
 
@@ -21,16 +21,22 @@ async function keepScreenAwake(): Promise<() => Promise<void>> {
   return () => deactivateKeepAwake(KEEP_AWAKE_TAG);
 }
 
+function subscribeToAppState(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
 /** Keeps the screen bright and awake while a QR code is shown, where the platform allows it. */
 export function useTicketDisplay(isQrVisible: boolean): void {
+  const isAppActive = useSyncExternalStore(subscribeToAppState, () => AppState.currentState === 'active');
   useFocusEffect(
     useCallback(() => {
-      if (!isQrVisible) return undefined;
+      if (!isQrVisible || !isAppActive) return undefined;
       const activations = [maximizeBrightness(), keepScreenAwake()].map((activation) =>
         activation.catch(() => null),
       );
       return () =>
         void Promise.allSettled(activations.map((activation) => activation.then((restore) => restore?.())));
-    }, [isQrVisible]),
+    }, [isQrVisible, isAppActive]),
   );
 }
