@@ -9,6 +9,7 @@ import { buildDevTargets } from './stack/devBuild';
 import { getStatePath } from './stack/emulators';
 import { LOOPBACK } from './stack/httpServer';
 import { assertPortsFree, assertProgramsInstalled } from './stack/prerequisites';
+import { restoreSessions } from './stack/restoreSessions';
 import { startStack } from './stack/startStack';
 
 const JOB_INTERVAL_MS = 15_000;
@@ -63,7 +64,11 @@ runCommand(async () => {
   if (existsSync(paymentsFile)) stack.fakes.processor.state = JSON.parse(readFileSync(paymentsFile, 'utf8'));
   process.once('exit', () => writeFileSync(paymentsFile, JSON.stringify(stack.fakes.processor.state)));
 
-  const [metro] = await Promise.all([startMetro(), seedSampleData(stack)]);
+  const [metro] = await Promise.all([
+    startMetro(),
+    seedSampleData(stack),
+    restoreSessions(stack.context.auth),
+  ]);
   const jobTimer = setInterval(() => stack.runJobs().catch(console.error), JOB_INTERVAL_MS);
   printSummary();
 

@@ -1,5 +1,6 @@
 import './disableCloudDetection';
-import { existsSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { DEV_PROJECT_ID, getPorts } from '../constants';
 import { startProcess } from './childProcess';
@@ -71,10 +72,14 @@ export async function startEmulators({
   if (isPersistent) cliArguments.push('--export-on-exit', dataDirectory);
   if (isPersistent && existsSync(dataDirectory)) cliArguments.push('--import', dataDirectory);
 
+  // The CLI locates its hub by a file in the temporary directory. A shared file would export another stack.
+  const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'shola-'));
+  const logFile = getStatePath(basePort, 'emulators.log');
   const cli = await startProcess('firebase', cliArguments, {
-    logFile: getStatePath(basePort, 'emulators.log'),
+    logFile,
     readyPattern: /All emulators ready/,
     environment: {
+      TMPDIR: temporaryDirectory,
       // The default of 50 starts one process per concurrent request.
       FUNCTIONS_EMULATOR_PARALLEL: '4',
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
@@ -85,6 +90,9 @@ export async function startEmulators({
   const stop = async () => {
     await cli.stop();
     rmSync(configFile, { force: true });
+    rmSync(temporaryDirectory, { recursive: true, force: true });
+    if (isPersistent && !cli.readLog().includes('Export complete'))
+      console.error(`The data was not saved. See ${logFile}.`);
   };
   // The CLI reports readiness even when the bundle failed to load.
   if (hasFunctions && !cli.readLog().includes('Loaded functions definitions')) {
