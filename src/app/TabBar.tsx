@@ -7,7 +7,6 @@ import { Touchable } from '@/components/Touchable';
 import { COLORS } from '@/constants/colors';
 import { CONTENT_COLUMN, SPACING } from '@/constants/layout';
 import { useControlRoomStore } from '@/core/stores/controlRoomStore';
-import { AccountBanners } from '@/features/account/components/AccountBanners';
 import { useUnreadCount } from '@/features/alerts/hooks/useAlertFeed';
 import { CriticalNoticeBanner } from '@/features/notices/components/CriticalNoticeBanner';
 import type { TabParamList } from './routes';
@@ -40,7 +39,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View>
       <View style={CONTENT_COLUMN}>
-        <AccountBanners />
         <CriticalNoticeBanner isInset />
       </View>
       <View style={[styles.bar, { paddingBottom: insets.bottom }]}>

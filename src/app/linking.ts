@@ -1,9 +1,11 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { URL_SCHEME } from './launch';
+import { addParentRoutes } from './parentRoutes';
 import type { StackParamList } from './routes';
 
 export const LINKING: LinkingOptions<StackParamList> = {
   prefixes: [`${URL_SCHEME}://`],
+  getStateFromPath: (path, options) => addParentRoutes(getStateFromPath(path, options)),
   config: {
     initialRouteName: 'Tabs',
     screens: {

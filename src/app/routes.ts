@@ -11,7 +11,7 @@ export type TabParamList = {
   Profile: undefined;
   Scan: undefined;
   OnTrail: undefined;
-  Slots: undefined;
+  Slots: { date: string } | undefined;
   Notices: undefined;
   Sos: undefined;
 };

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { Column } from '@/components/Layout';
-import { SPACING } from '@/constants/layout';
+import { CONTENT_COLUMN, SPACING } from '@/constants/layout';
 import { useNeedsSignIn, useSession } from '@/core/hooks/useSession';
 import { useStorageFailures } from '@/core/stores/persistence';
 import { useAuthStore } from '@/core/stores/sessionStore';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { Column } from './Layout';
 
-/** Problems with the account or the device's storage, shown on every tab. */
+/** Problems with the account or the device's storage, shown on every screen. */
 export function AccountBanners() {
   const navigation = useNavigation();
   const session = useSession();
@@ -28,7 +28,11 @@ export function AccountBanners() {
               : 'You have been given a new staff role.'
           }
         >
-          <Button label="Sign in again" isCompact onPress={() => navigation.navigate('SignIn')} />
+          <Button
+            label="Sign in again"
+            isCompact
+            onPress={() => navigation.navigate('SignIn', { shouldReturn: hasExpired })}
+          />
         </Banner>
       )}
       {hasStorageFailure && (
@@ -41,4 +45,4 @@ export function AccountBanners() {
   );
 }
 
-const styles = StyleSheet.create({ container: { margin: SPACING.sm } });
+const styles = StyleSheet.create({ container: { ...CONTENT_COLUMN, padding: SPACING.sm } });

@@ -2,7 +2,7 @@ import { type Control, type FieldPath, type FieldValues, useController } from 'r
 import { ChoiceGroup, type ChoiceGroupProps } from './Choices';
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FieldBinding<Values extends FieldValues, Output> {
+export interface FieldBinding<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 }

@@ -1,5 +1,6 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { addUnloadWarning } from '@/core/device/unloadWarning';
 import { Banner, ErrorBanner } from './Banner';
 import { Button } from './Button';
 import { Screen, type ScreenProps } from './Screen';
@@ -26,7 +27,9 @@ export function FormScreen({
 }: FormScreenProps) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(isDirty && !status.isSuccess, ({ data }) => setBlockedAction(data.action));
+  const hasUnsavedEdits = isDirty && !status.isSuccess;
+  usePreventRemove(hasUnsavedEdits, ({ data }) => setBlockedAction(data.action));
+  useEffect(() => (hasUnsavedEdits ? addUnloadWarning() : undefined), [hasUnsavedEdits]);
 
   useEffect(() => {
     if (status.isSuccess) navigation.goBack();

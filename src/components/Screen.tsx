@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS } from '@/constants/colors';
 import { CONTENT_COLUMN, HEADER_HEIGHT, MIN_TARGET_SIZE, RADII, SHADOWS, SPACING } from '@/constants/layout';
+import { AccountBanners } from './AccountBanners';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
@@ -20,6 +21,7 @@ export interface ScreenProps extends PropsWithChildren {
   /** Set when the child is a list that scrolls itself. It should use LIST_PROPS. */
   hasOwnScroll?: boolean;
   scrollRef?: Ref<ScrollView>;
+  hasAccountBanners?: boolean;
 }
 
 const SCROLL_PROPS = {
@@ -54,6 +56,7 @@ export function Screen({
   footer,
   hasOwnScroll,
   scrollRef,
+  hasAccountBanners = true,
   children,
   ...headerProps
 }: ScreenProps) {
@@ -76,6 +79,7 @@ export function Screen({
           {children}
         </ScrollView>
       )}
+      {hasAccountBanners && <AccountBanners />}
       {footer ? (
         <View style={[styles.footer, { paddingBottom: bottomInset + SPACING.md }]}>
           <Column gap="sm" style={styles.footerContent}>

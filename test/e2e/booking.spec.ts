@@ -44,10 +44,10 @@ test.describe('acceptance', { tag: '@booking' }, () => {
     const phone = await openPhone(actors.trekker);
     await selectSlot(phone, 3, TODAY_SLOT);
     await phone.tapButton('Back');
-    await expect(phone.findRole('button', '6:00 AM, 47 of 50 left')).toBeVisible();
+    await expect(phone.findRole('button', '6:00 AM, 47 of 50 left, selected')).toBeVisible();
 
     await advanceTime(stack, HOLD_DURATION_MS);
-    await expect(phone.findRole('button', '6:00 AM, 50 of 50 left')).toBeVisible();
+    await expect(phone.findRole('button', '6:00 AM, 50 of 50 left, selected')).toBeVisible();
     await phone.tapTab('Trips');
     await phone.selectOption('Past');
     await expect(phone.findText('Expired')).toBeVisible();
@@ -134,11 +134,36 @@ test.describe('booking', { tag: '@booking' }, () => {
     expect((await stack.context.database.get('slots', FUTURE_SLOT.id)).held).toBe(2);
   });
 
+  test('two passengers with one ID number get a hint', async ({ actors, openPhone }) => {
+    const phone = await openPhone(actors.trekker);
+    await selectSlot(phone, 2);
+    await addPassenger(phone, ADULT);
+    await addPassenger(phone, { ...MINOR, idNumber: ADULT.idNumber });
+    await expect(phone.findText('The IDs of Asha Nair and Meenu look the same')).toBeVisible();
+  });
+
+  test('after a reload, Back leads to the previous step', async ({ actors, openPhone }) => {
+    const phone = await openPhone(actors.trekker);
+    await navigateToReview(phone);
+    await phone.restart('/book/review');
+    await phone.tapButton('Back');
+    await expect(phone.findText('1 of 1 declared')).toBeVisible();
+  });
+
+  test('a hold can be released from a device that lacks its draft', async ({ stack, actors, openPhone }) => {
+    const { id } = await actors.trekker.createHold(FUTURE_SLOT.id);
+    const phone = await openPhone(actors.trekker);
+    await phone.openPath(`/ticket/${id}`);
+    await phone.tapButton('Release and start again');
+    await phone.findText('Party size').waitFor();
+    expect((await stack.context.database.get('slots', FUTURE_SLOT.id)).held).toBe(0);
+  });
+
   test('a failed payment returns to Review, where it can be retried', async ({ actors, openPhone }) => {
     const phone = await openPhone(actors.trekker);
     await navigateToReview(phone);
     await submitPayment(phone, 'Fail');
-    await expect(phone.findText('The payment did not go through')).toBeVisible();
+    await expect(phone.findText('No payment was received')).toBeVisible();
     await submitPayment(phone);
     await expect(phone.findRole('img', 'Ticket QR code')).toBeVisible();
   });

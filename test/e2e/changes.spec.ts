@@ -180,7 +180,7 @@ test.describe('the administrator', { tag: '@changes' }, () => {
     await expect(phone.findRole('button', '10:15 AM, 0 booked · 0 held · quota 8')).toBeVisible();
   });
 
-  test('reopens a closed date', async ({ actors, openPhone }) => {
+  test('reopens a closed date from its notice', async ({ actors, openPhone }) => {
     await actors.admin.call('closeDates', {
       requestId: 'closure',
       firstDate: FUTURE_SLOT.date,
@@ -188,7 +188,8 @@ test.describe('the administrator', { tag: '@changes' }, () => {
       reason: 'Rain',
     });
     const phone = await openPhone(actors.admin);
-    await phone.selectOption('Tuesday 15 January, Closed');
+    await phone.openPath('/admin/notices/closure');
+    await phone.tapButton('Reopen in Slots');
     await phone.findText('This date is closed').waitFor();
     await phone.tapButton('Reopen this date');
     await phone.tapButton('Reopen');

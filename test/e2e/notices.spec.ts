@@ -217,6 +217,16 @@ test.describe('reading', { tag: '@notices' }, () => {
     await expect.poll(() => titles.toSorted()).toEqual([INFO.title, CRITICAL.title]);
   });
 
+  test('a reload asks before it discards a typed notice', async ({ actors, openPhone }) => {
+    const phone = await openPhone(actors.admin);
+    await phone.openPath('/admin/notice-editor');
+    await phone.fillField('Title', 'Slippery rocks');
+    const dialogEvent = phone.page.waitForEvent('dialog');
+    await phone.page.evaluate(() => void setTimeout(() => location.reload()));
+    await (await dialogEvent).dismiss();
+    await expect(phone.findRole('textbox', 'Title')).toHaveValue('Slippery rocks');
+  });
+
   test('offline, Explore keeps its figures and draws the route', async ({ actors: _actors, openPhone }) => {
     const phone = await openPhone();
     await phone.findText('Google Maps').waitFor();

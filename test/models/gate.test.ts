@@ -46,7 +46,8 @@ describe('getVerdict', () => {
     ['already_entered', 'entry', { status: 'entered' }],
     ['already_exited', 'entry', { status: 'exited' }],
     ['exit', 'exit', { status: 'entered', date: '2030-01-09' }],
-    ['exit', 'exit', { status: 'cancelled' }],
+    ['exit_without_entry', 'exit', {}],
+    ['exit_without_entry', 'exit', { status: 'cancelled' }],
     ['wrong_date', 'exit', { date: '2030-01-17', ticketDates: ['2030-01-17'] }],
   ] as const)('returns %s in %s mode for %j', (expected, mode, overrides) => {
     expect(getVerdict(toRosterEntry(createBooking(overrides, TODAY_SLOT)), TODAY_SLOT.id, mode, TODAY)).toBe(

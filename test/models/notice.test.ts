@@ -63,3 +63,8 @@ test('merging read marks keeps what either device read', () => {
     readIds: ['a', 'b'],
   });
 });
+
+test('a closure with a reopened date lists the dates that are still closed', () => {
+  const notice = createNotice({ closedDates: ['2030-01-22', '2030-01-23', '2030-01-25'] });
+  expect(formatNoticePeriod(notice)).toBe('22 Jan to 23 Jan and Fri, 25 Jan');
+});

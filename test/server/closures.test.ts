@@ -143,10 +143,33 @@ describe('reopening a date', () => {
     expect((await reopenClosedDate(server)).endsAt).toBe(server.now);
   });
 
+  test('keeps an edited title', async ({ server }) => {
+    await server.closeDates(date, '2030-01-16');
+    await server.drainTasks();
+    const [notice] = await server.listDocuments('notices');
+    await server.admin.call('saveNotice', {
+      requestId: 'edit',
+      noticeId: notice.id,
+      baseRevision: 1,
+      content: { ...notice, title: 'Fire line work' },
+      shouldNotify: false,
+    });
+    await server.admin.call('reopenDate', { date });
+    expect((await server.getDocument('notices', notice.id)).title).toBe('Fire line work');
+  });
+
   test('keeps the notice for the rest of a range', async ({ server }) => {
     expect((await reopenClosedDate(server, '2030-01-14', '2030-01-16')).closedDates).toEqual([
       '2030-01-14',
       '2030-01-16',
     ]);
   });
+});
+
+test('the preview refuses dates that are already closed', async ({ server }) => {
+  await server.closeDates(date);
+  await expectRejection(
+    server.admin.call('previewClosure', { firstDate: date, lastDate: date }),
+    'date_already_closed',
+  );
 });

@@ -22,7 +22,7 @@ export const saveNotice: Handler<'saveNotice'> = (context, input, caller) =>
         reason: 'The end must be in the future',
       });
     }
-    recordAudit(unit, caller, 'notice_saved', content.title);
+    recordAudit(unit, caller, previous ? 'notice_edited' : 'notice_published', content.title);
 
     if (!previous) {
       if (input.baseRevision !== 0) throw new AppError('not_found', { field: 'notices' });

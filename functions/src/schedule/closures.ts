@@ -1,7 +1,7 @@
 import { getRefundableAmount } from '@/core/models/bookingChanges';
 import { AppError } from '@/core/models/errors';
 import type { Notice } from '@/core/models/notice';
-import type { Slot } from '@/core/models/slot';
+import type { Schedule, Slot } from '@/core/models/slot';
 import {
   addDays,
   countDates,
@@ -41,6 +41,10 @@ function describeClosedDates(
   };
 }
 
+function listOpenDates({ closuresByDate }: Schedule, firstDate: string, lastDate: string): string[] {
+  return listDates(firstDate, countDates(firstDate, lastDate)).filter((date) => !closuresByDate[date]);
+}
+
 async function setSlotStatus(unit: UnitOfWork, firstDate: string, lastDate: string, status: Slot['status']) {
   for (const slot of await unit.list(selectSlots(firstDate, lastDate))) {
     // Without a precondition, so that a closure is not delayed by concurrent holds on the slot.
@@ -49,6 +53,8 @@ async function setSlotStatus(unit: UnitOfWork, firstDate: string, lastDate: stri
 }
 
 export const previewClosure: Handler<'previewClosure'> = async ({ database }, { firstDate, lastDate }) => {
+  if (listOpenDates(await readSchedule(database), firstDate, lastDate).length === 0)
+    throw new AppError('date_already_closed');
   const preview = { bookingCount: 0, passengerCount: 0, onTrailCount: 0, refundAmount: 0 };
   for (const status of ['confirmed', 'entered'] as const) {
     for await (const page of database.listPages(
@@ -81,9 +87,7 @@ export const closeDates: Handler<'closeDates'> = (
     if (firstDate < today)
       throw new AppError('invalid_input', { field: 'firstDate', reason: 'That date has passed' });
 
-    const dates = listDates(firstDate, countDates(firstDate, lastDate)).filter(
-      (date) => !schedule.closuresByDate[date],
-    );
+    const dates = listOpenDates(schedule, firstDate, lastDate);
     const description = describeClosedDates(dates);
     if (!description) throw new AppError('date_already_closed');
 
@@ -124,6 +128,8 @@ export const reopenDate: Handler<'reopenDate'> = (context, { date }, caller) =>
 
     const notice = await unit.get('notices', closure.noticeId);
     const description = describeClosedDates(notice.closedDates.filter((closedDate) => closedDate !== date));
+    const hasEditedTitle = notice.title !== describeClosedDates(notice.closedDates)?.title;
+    if (description && hasEditedTitle) description.title = notice.title;
     reviseNotice(context, unit, notice, description ?? { closedDates: [], endsAt: unit.now }, false);
     recordAudit(unit, caller, 'date_reopened', formatShortDate(date));
   });

@@ -43,3 +43,6 @@ export interface BackgroundTasks {
   startPositionUpdates(): Promise<void>;
   stopPositionUpdates(): Promise<void>;
 }
+
+/** Asks before the page is reloaded or closed. Returns a function that removes the warning. */
+export type UnloadWarning = () => (() => void) | undefined;

@@ -45,6 +45,7 @@ export type Verdict =
   | 'admit_partial'
   | 'admit_unlisted'
   | 'exit'
+  | 'exit_without_entry'
   | 'wrong_date'
   | 'cancelled'
   | 'rescheduled'
@@ -58,10 +59,10 @@ export type Verdict =
 /** `signedSlotId` is the slot in the scanned QR, or the entry's own slot for a lookup by ID. */
 export function getVerdict(entry: RosterEntry, signedSlotId: string, mode: GateMode, today: string): Verdict {
   if (entry.status === 'exited') return 'already_exited';
+  if (entry.status === 'entered') return mode === 'exit' ? 'exit' : 'already_entered';
   // No gate can have admitted a ticket before its date, and an exit would invalidate it permanently.
-  const couldHaveEntered = entry.status === 'entered' || entry.ticketDates.some((date) => date <= today);
-  if (mode === 'exit') return couldHaveEntered ? 'exit' : 'wrong_date';
-  if (entry.status === 'entered') return 'already_entered';
+  if (mode === 'exit')
+    return entry.ticketDates.some((date) => date <= today) ? 'exit_without_entry' : 'wrong_date';
   if (entry.status !== 'confirmed') return 'cancelled';
   if (entry.slotId !== signedSlotId) return 'rescheduled';
   if (entry.date !== today) return 'wrong_date';

@@ -8,7 +8,16 @@ import {
   epochMsSchema,
   MAX_EPOCH_MS,
 } from './fields';
-import { DAY_MS, formatDateRange, formatDateTime, getEndOfDay, getStartOfDay, toTrailDate } from './time';
+import { formatList } from './text';
+import {
+  DAY_MS,
+  formatDateRange,
+  formatDateRuns,
+  formatDateTime,
+  getEndOfDay,
+  getStartOfDay,
+  toTrailDate,
+} from './time';
 
 /** The `endsAt` of a notice that applies until further notice. A number keeps range queries simple. */
 export const NO_END = MAX_EPOCH_MS;
@@ -162,7 +171,12 @@ export function affectsBooking(scope: NoticeScope, booking: Booking, now: number
   return isIncluded && coversTrip(scope, booking.startsAt, now);
 }
 
-export function formatNoticePeriod({ startsAt, endsAt }: NoticePeriod): string {
+export function formatNoticePeriod({
+  startsAt,
+  endsAt,
+  closedDates = [],
+}: NoticePeriod & { closedDates?: string[] }): string {
+  if (closedDates.length > 0) return formatList(formatDateRuns(closedDates));
   if (endsAt === NO_END) return `From ${formatDateTime(startsAt)} until further notice`;
   if (endsAt <= startsAt) return 'Withdrawn before it began';
   if (startsAt !== getStartOfDay(startsAt) || endsAt !== getStartOfDay(endsAt)) {

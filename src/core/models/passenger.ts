@@ -81,6 +81,13 @@ export function getPartyKey(passengers: readonly Passenger[]): string {
   return passengers.map(getIdentityKey).sort().join();
 }
 
+/** Two different Aadhaar numbers can have the same last four digits, so a match is only a hint. */
+export function listPassengersWithSharedId(passengers: readonly Passenger[]): Passenger[] {
+  return passengers.filter(({ id, idType, idNumber }) =>
+    passengers.some((other) => other.id !== id && other.idType === idType && other.idNumber === idNumber),
+  );
+}
+
 export interface PartyProblem {
   code: 'count_mismatch' | 'adult_missing' | 'duplicate_passenger' | 'id_document_missing';
   passenger?: Passenger;

@@ -70,6 +70,13 @@ export function formatShortDate(date: string): string {
   return formatDate(date, 'ccc, d LLL');
 }
 
+/** Formats sorted `dates` as one range for each run of consecutive days. */
+export function formatDateRuns(dates: readonly string[]): string[] {
+  const firstDates = dates.filter((date, index) => dates[index - 1] !== addDays(date, -1));
+  const lastDates = dates.filter((date, index) => dates[index + 1] !== addDays(date, 1));
+  return firstDates.map((firstDate, index) => formatDateRange(firstDate, lastDates[index] ?? firstDate));
+}
+
 export function formatDateRange(firstDate: string, lastDate: string): string {
   return firstDate === lastDate
     ? formatShortDate(firstDate)

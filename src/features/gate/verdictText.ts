@@ -3,9 +3,11 @@ import { countClearedPassengers } from '@/core/models/roster';
 import { formatPeople } from '@/core/models/text';
 import { formatDate, formatDateTime } from '@/core/models/time';
 
+const WARNING_VERDICTS: Verdict[] = ['admit_partial', 'admit_unlisted', 'exit_without_entry'];
+
 export function getVerdictTone(verdict: Verdict): 'success' | 'warning' | 'danger' {
   if (verdict === 'admit' || verdict === 'exit') return 'success';
-  return verdict === 'admit_partial' || verdict === 'admit_unlisted' ? 'warning' : 'danger';
+  return WARNING_VERDICTS.includes(verdict) ? 'warning' : 'danger';
 }
 
 export function describeVerdict({ verdict, ticket }: CheckResult): [title: string, detail: string] {
@@ -25,6 +27,10 @@ export function describeVerdict({ verdict, ticket }: CheckResult): [title: strin
       'The signature is good, but this phone has no names for the ticket.',
     ],
     exit: ['Ready to exit', `Count ${people}.`],
+    exit_without_entry: [
+      'No entry recorded',
+      'If this group is arriving, switch to Entry. Marking an exit ends the ticket.',
+    ],
     wrong_date: ['Wrong date', `This ticket is for ${date}.`],
     cancelled: ['Cancelled', 'This booking was cancelled. Do not admit.'],
     rescheduled: [

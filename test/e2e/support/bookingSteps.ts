@@ -4,9 +4,9 @@ import { FUTURE_SLOT } from '../../support/builders';
 import type { Phone } from '../../support/Phone';
 import { decodeQrImage } from '../../support/qrImages';
 
-export const ADULT = { name: 'Asha Nair', age: 34 };
-export const SECOND_ADULT = { name: 'Ravi Menon', age: 36 };
-export const MINOR = { name: 'Meenu', age: 12 };
+export const ADULT = { name: 'Asha Nair', age: 34, idNumber: '2341 2341 2346' };
+export const SECOND_ADULT = { name: 'Ravi Menon', age: 36, idNumber: '9999 4105 7058' };
+export const MINOR = { name: 'Meenu', age: 12, idNumber: '9999 7165 8847' };
 
 export async function tapSlot(phone: Phone, slot = FUTURE_SLOT) {
   await phone.selectOption(new RegExp(`^${formatDate(slot.date, 'cccc d LLLL')}`));

@@ -78,7 +78,7 @@ function createCollections() {
     declarations: { declaration },
     sosEvents: { 'sos-1': sosEvent },
     users: { gate: { id: 'gate', role: 'gate', email: 'gate@example.com' } },
-    auditLog: { entry: { id: 'entry', action: 'notice_saved', createdAt: NOW } },
+    auditLog: { entry: { id: 'entry', action: 'notice_published', createdAt: NOW } },
   };
 }
 

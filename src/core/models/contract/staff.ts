@@ -43,7 +43,7 @@ export const STAFF_OPERATIONS = {
     input: z.object({ slotId: idSchema, quota: quotaSchema }),
     errors: ['quota_below_usage'],
   },
-  previewClosure: { access: 'admin', input: dateRangeSchema, errors: [] },
+  previewClosure: { access: 'admin', input: dateRangeSchema, errors: ['date_already_closed'] },
   closeDates: {
     access: 'admin',
     input: dateRangeSchema.safeExtend({ requestId: idSchema, reason: closureReasonSchema }),

@@ -117,7 +117,7 @@ export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>) 
   }
 
   return (
-    <Screen title="Sign in">
+    <Screen title="Sign in" hasAccountBanners={false}>
       {request ? (
         <CodeStep request={request} onSignedIn={leaveScreen} onChangeContact={() => setRequest(null)} />
       ) : (

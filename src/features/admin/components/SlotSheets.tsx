@@ -8,6 +8,7 @@ import { useOperation } from '@/core/hooks/useAction';
 import { OPERATIONS } from '@/core/models/contract';
 import type { Slot } from '@/core/models/slot';
 import { formatDateTime, formatShortDate } from '@/core/models/time';
+import { StartTimeField } from './StartTimeField';
 
 export function QuotaSheet({ slot, onClose }: { slot: Slot; onClose: () => void }) {
   const { control, handleSubmit } = useForm({
@@ -42,7 +43,7 @@ export function AddSlotSheet({ date, onClose }: { date: string; onClose: () => v
   const saving = useOperation('addSlot', onClose);
   return (
     <Sheet title={`New slot on ${formatShortDate(date)}`} onClose={onClose}>
-      <FormTextField control={control} name="startTime" label="Start time" hint="For example, 6:30 am" />
+      <StartTimeField control={control} name="startTime" />
       <FormTextField control={control} name="quota" label="Quota" inputMode="numeric" />
       <ErrorBanner error={saving.error} />
       <Button

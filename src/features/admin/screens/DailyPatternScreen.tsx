@@ -7,12 +7,12 @@ import { FormTextField } from '@/components/FormFields';
 import { FormScreen } from '@/components/FormScreen';
 import { Card, Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
-import { FieldError } from '@/components/TextField';
 import { COLORS } from '@/constants/colors';
 import { useOperation } from '@/core/hooks/useAction';
 import { useLiveDocument } from '@/core/hooks/useServerData';
 import { dailyPatternSchema, MAX_SLOTS_PER_DATE, type SlotTemplate } from '@/core/models/slot';
 import { TREK_ID } from '@/core/models/trek';
+import { StartTimeField } from '../components/StartTimeField';
 
 const TITLE = 'Daily pattern';
 const BLANK_TEMPLATE = { startTime: '', quota: '' };
@@ -24,7 +24,6 @@ function DailyPatternForm({ pattern }: { pattern: SlotTemplate[] }) {
   });
   const { fields, append, remove } = useFieldArray({ control, name: 'pattern' });
   const saving = useOperation('saveDailyPattern');
-  const patternError = formState.errors.pattern;
 
   return (
     <FormScreen
@@ -33,7 +32,7 @@ function DailyPatternForm({ pattern }: { pattern: SlotTemplate[] }) {
       onSubmit={handleSubmit((input) => saving.run(input))}
       isDirty={formState.isDirty}
       status={saving}
-      footer={<FieldError message={patternError?.root?.message ?? patternError?.message} />}
+      hasFieldErrors={formState.errors.pattern !== undefined}
     >
       <AppText color={COLORS.textSecondary}>
         These slots are on sale every day, 30 days ahead. A change applies to open dates too, but never
@@ -52,12 +51,7 @@ function DailyPatternForm({ pattern }: { pattern: SlotTemplate[] }) {
               />
             )}
           </Row>
-          <FormTextField
-            control={control}
-            name={`pattern.${index}.startTime`}
-            label="Start time"
-            hint="For example, 6:30 am"
-          />
+          <StartTimeField control={control} name={`pattern.${index}.startTime`} />
           <FormTextField
             control={control}
             name={`pattern.${index}.quota`}

@@ -1,5 +1,7 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import type { TabParamList } from '@/app/routes';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Calendar, type DayStatus } from '@/components/Calendar';
@@ -13,6 +15,7 @@ import { useOperation } from '@/core/hooks/useAction';
 import { useNow } from '@/core/hooks/useNow';
 import { useLiveDocument } from '@/core/hooks/useServerData';
 import { useSlots } from '@/core/hooks/useSlots';
+import { dateSchema } from '@/core/models/fields';
 import type { Closure, Schedule, Slot } from '@/core/models/slot';
 import {
   BOOKING_WINDOW_DAYS,
@@ -70,17 +73,16 @@ function ClosureBanner({ date, closure }: { date: string; closure: Closure }) {
   );
 }
 
-function SlotCalendar({
-  slots,
-  schedule,
-  today,
-}: {
+interface SlotCalendarProps {
   slots: readonly Slot[];
   schedule: Schedule;
   today: string;
-}) {
+  selectedDate: string;
+  onSelectDate: (date: string) => void;
+}
+
+function SlotCalendar({ slots, schedule, today, selectedDate, onSelectDate }: SlotCalendarProps) {
   const navigation = useNavigation();
-  const [selectedDate, setSelectedDate] = useState(today);
   const [isAddingSlot, setIsAddingSlot] = useState(false);
   const closure = schedule.closuresByDate[selectedDate];
   // Extends past the booking window to the last closed date, so that every closure can be reopened.
@@ -102,7 +104,7 @@ function SlotCalendar({
       <Calendar
         dates={listDates(today, dayCount)}
         selectedDate={selectedDate}
-        onSelect={setSelectedDate}
+        onSelect={onSelectDate}
         getDayStatus={getDayStatus}
       />
       <Section title={formatDate(selectedDate, 'cccc, d LLLL')}>
@@ -129,8 +131,9 @@ function SlotCalendar({
   );
 }
 
-export function SlotsScreen() {
+export function SlotsScreen({ navigation, route }: BottomTabScreenProps<TabParamList, 'Slots'>) {
   const now = useNow();
+  const today = toTrailDate(now);
   const slots = useSlots(now);
   const schedule = useLiveDocument('schedules', TREK_ID);
   const needsSetup = schedule.data === null || schedule.data?.pattern.length === 0;
@@ -144,7 +147,13 @@ export function SlotsScreen() {
           {(scheduleData) => (
             <DataView source={slots}>
               {(slotData) => (
-                <SlotCalendar slots={slotData} schedule={scheduleData} today={toTrailDate(now)} />
+                <SlotCalendar
+                  slots={slotData}
+                  schedule={scheduleData}
+                  today={today}
+                  selectedDate={dateSchema.safeParse(route.params?.date).data ?? today}
+                  onSelectDate={(date) => navigation.setParams({ date })}
+                />
               )}
             </DataView>
           )}

@@ -32,7 +32,7 @@ export function PaymentResultBanner({ bookingId }: { bookingId: string }) {
     lastResult?.bookingId === bookingId ? lastResult.outcome : null,
   );
   if (outcome === 'unpaid')
-    return <Banner tone="danger" message="The payment did not go through. You can try again." />;
+    return <Banner tone="danger" message="No payment was received. You can try again." />;
   if (outcome === 'refunded')
     return (
       <Banner

@@ -46,19 +46,20 @@ interface SlotRowProps {
   availability: string;
   isEnabled: boolean;
   isLoading: boolean;
+  isSelected: boolean;
   onPress: () => void;
 }
 
-function SlotRow({ slot, availability, isEnabled, isLoading, onPress }: SlotRowProps) {
+function SlotRow({ slot, availability, isEnabled, isLoading, isSelected, onPress }: SlotRowProps) {
   const enabledTone = getRemainingCount(slot) <= LOW_CAPACITY_COUNT ? 'warning' : 'success';
   const tone = isEnabled ? enabledTone : 'neutral';
   return (
     <Touchable
-      label={`${formatTime(slot.startsAt)}, ${availability}`}
+      label={`${formatTime(slot.startsAt)}, ${availability}${isSelected ? ', selected' : ''}`}
       disabled={!isEnabled}
       onPress={onPress}
     >
-      <Card style={[styles.slot, !isEnabled && styles.disabledSlot]}>
+      <Card style={[styles.slot, !isEnabled && styles.disabledSlot, isSelected && styles.selectedSlot]}>
         <Row gap="md">
           <IconDisc name="clock-outline" tone={tone} />
           <Row isSpread canWrap isFlexible>
@@ -72,7 +73,7 @@ function SlotRow({ slot, availability, isEnabled, isLoading, onPress }: SlotRowP
           {isLoading ? (
             <ActivityIndicator color={COLORS.primary} aria-label="Holding places" />
           ) : (
-            isEnabled && <Icon name="chevron-right" />
+            isEnabled && <Icon name={isSelected ? 'check-circle' : 'chevron-right'} />
           )}
         </Row>
       </Card>
@@ -86,6 +87,7 @@ interface SlotPickerProps {
   onSelect: (slot: Slot) => void;
   onDateChange: () => void;
   loadingSlotId?: string;
+  selectedSlotId?: string;
   /** The slot of the booking that is being rescheduled. */
   currentSlotId?: string;
 }
@@ -96,12 +98,15 @@ export function SlotPicker({
   onSelect,
   onDateChange,
   loadingSlotId,
+  selectedSlotId,
   currentSlotId,
 }: SlotPickerProps) {
   const notices = useTrailStore((state) => state.notices);
-  const [selectedDate, setSelectedDate] = useState(
-    () => slots.find((slot) => isSelectable(slot, now))?.date ?? toTrailDate(now),
-  );
+  const [selectedDate, setSelectedDate] = useState(() => {
+    const initialSlot =
+      slots.find(({ id }) => id === selectedSlotId) ?? slots.find((slot) => isSelectable(slot, now));
+    return initialSlot?.date ?? toTrailDate(now);
+  });
   const listDateSlots = (date: string) => slots.filter((slot) => slot.date === date && slot.quota > 0);
   const listDateNotices = (date: string) =>
     listTripNotices(notices, listDateSlots(date)[0]?.startsAt ?? toEpochMs(date), now);
@@ -143,6 +148,7 @@ export function SlotPicker({
             availability={slot.id === currentSlotId ? 'Your current slot' : describeAvailability(slot, now)}
             isEnabled={slot.id !== currentSlotId && isSelectable(slot, now)}
             isLoading={slot.id === loadingSlotId}
+            isSelected={slot.id === selectedSlotId}
             onPress={() => onSelect(slot)}
           />
         ))}
@@ -153,5 +159,6 @@ export function SlotPicker({
 
 const styles = StyleSheet.create({
   slot: { paddingVertical: SPACING.md },
+  selectedSlot: { borderColor: COLORS.primary, backgroundColor: TONES.success.tint },
   disabledSlot: { backgroundColor: COLORS.surfaceMuted },
 });

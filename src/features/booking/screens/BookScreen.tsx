@@ -99,6 +99,7 @@ export function BookScreen() {
               slots={data}
               now={now}
               loadingSlotId={loadingSlotId}
+              selectedSlotId={hold?.slotId}
               onSelect={(slot) => selectSlot(slot.id, count)}
               onDateChange={handleDateChange}
             />

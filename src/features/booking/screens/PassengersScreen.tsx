@@ -1,13 +1,18 @@
 import type { StackScreenProps } from '@/app/routes';
 import { AppText } from '@/components/AppText';
-import { ErrorBanner } from '@/components/Banner';
+import { Banner, ErrorBanner } from '@/components/Banner';
 import { Button, IconButton } from '@/components/Button';
 import { Card } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { COLORS } from '@/constants/colors';
 import { useAction } from '@/core/hooks/useAction';
-import { findPartyProblems, MAX_PARTY_SIZE, type Passenger } from '@/core/models/passenger';
-import { formatCount } from '@/core/models/text';
+import {
+  findPartyProblems,
+  listPassengersWithSharedId,
+  MAX_PARTY_SIZE,
+  type Passenger,
+} from '@/core/models/passenger';
+import { formatCount, formatList } from '@/core/models/text';
 import { useDraftStore } from '@/core/stores/draftStore';
 import { putDraftPassenger, resizeHold } from '@/core/stores/holdActions';
 import { describePartyProblem } from '@/features/party/describePassenger';
@@ -26,6 +31,7 @@ export function PassengersScreen({ navigation }: StackScreenProps<'Passengers'>)
     { length: Math.max(0, missingCount) },
     (_, index) => passengers.length + index + 1,
   );
+  const sharedIdNames = listPassengersWithSharedId(passengers).map(({ name }) => name);
   const openForm = () => navigation.navigate('PassengerForm');
 
   const footer = (
@@ -61,6 +67,12 @@ export function PassengersScreen({ navigation }: StackScreenProps<'Passengers'>)
       {passengers.map((passenger) => (
         <DraftPassengerCard key={passenger.id} passenger={passenger} />
       ))}
+      {sharedIdNames.length > 0 && (
+        <Banner
+          tone="warning"
+          message={`The IDs of ${formatList(sharedIdNames)} look the same. Each person must show their own at the gate.`}
+        />
+      )}
       {emptyPositions.map((position) => (
         <Card key={position}>
           <ListRow

@@ -10,7 +10,7 @@ import { ChoiceGroup, toOptions } from '@/components/Choices';
 import { EmptyState } from '@/components/EmptyState';
 import { Row } from '@/components/Layout';
 import { useAction } from '@/core/hooks/useAction';
-import { type CheckResult, type GateMode, isAdmission } from '@/core/models/gate';
+import { type CheckResult, type GateMode, isAdmission, type Verdict } from '@/core/models/gate';
 import { countClearedPassengers } from '@/core/models/roster';
 import { checkBookingId, checkPayload, queueMark } from '@/core/stores/gateStore';
 import { StaffTabScreen } from '@/features/admin/components/StaffTabScreen';
@@ -21,6 +21,7 @@ import { VerdictPanel } from '../components/VerdictPanel';
 import { describeVerdict, getVerdictTone } from '../verdictText';
 
 const MODE_OPTIONS = toOptions<GateMode>({ entry: 'Entry', exit: 'Exit' });
+const EXIT_VERDICTS: Verdict[] = ['exit', 'exit_without_entry', 'already_entered'];
 const HAPTIC_TYPES = {
   success: NotificationFeedbackType.Success,
   warning: NotificationFeedbackType.Warning,
@@ -45,14 +46,14 @@ function ScanResult({ result, onNext }: { result: CheckResult; onNext: () => voi
         <EmptyState
           icon="check-bold"
           title={`${recordedMark} recorded`}
-          message="It is sent as soon as this phone has a connection."
+          message="It is saved on this phone and sent automatically."
         />
       </StaffTabScreen>
     );
   }
 
   const canEnter = ticket && isAdmission(verdict) && countClearedPassengers(ticket.entry) > 0;
-  const canExit = ticket && (verdict === 'exit' || verdict === 'already_entered');
+  const canExit = ticket && EXIT_VERDICTS.includes(verdict);
   const footer = (
     <Row canWrap gap="md">
       <Button label="Scan next" variant={canEnter || canExit ? 'outlined' : 'filled'} onPress={onNext} />

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import type { StackScreenProps } from '@/app/routes';
 import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { DataView } from '@/components/DataView';
 import { FormScreen } from '@/components/FormScreen';
@@ -131,7 +132,11 @@ function NoticeEditor({ publishedNotice }: { publishedNotice?: Notice }) {
         findError={(field) => issues?.find((issue) => issue.path[0] === field)?.message}
       />
       <Section title="Preview">
-        <NoticeSummary notice={{ ...content, title: content.title || 'Your title' }} now={base.openedAt} />
+        {content.endsAt > content.startsAt ? (
+          <NoticeSummary notice={{ ...content, title: content.title || 'Your title' }} now={base.openedAt} />
+        ) : (
+          <Banner tone="warning" message="Choose an end that is after the start." />
+        )}
       </Section>
       {conflictingNotice && (
         <ConfirmSheet

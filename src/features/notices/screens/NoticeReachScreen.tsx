@@ -17,7 +17,7 @@ import { useLiveQuery, useOperationQuery } from '@/core/hooks/useServerData';
 import { formatBookingId } from '@/core/models/bookingId';
 import { isUrgent, type Notice, SEVERITY_LABELS } from '@/core/models/notice';
 import { selectNoticeRevisions } from '@/core/models/queries';
-import { formatDateTime } from '@/core/models/time';
+import { formatDateTime, toTrailDate } from '@/core/models/time';
 import { NoticeDetails } from '../components/NoticeDetails';
 import { useNotice } from '../useNotice';
 
@@ -131,13 +131,14 @@ export function NoticeReachScreen({ navigation, route }: StackScreenProps<'Notic
   const source = useNotice(route.params.noticeId);
   const [isEnding, setIsEnding] = useState(false);
 
+  const closedDate = source.data?.closedDates.find((date) => date >= toTrailDate(now));
   const footer = source.data && source.data.endsAt > now && (
     <Row canWrap gap="md">
-      {source.data.closedDates.length > 0 ? (
+      {closedDate ? (
         <Button
           label="Reopen in Slots"
           variant="outlined"
-          onPress={() => navigation.popTo('Tabs', { screen: 'Slots' })}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Slots', params: { date: closedDate } })}
         />
       ) : (
         <Button label="End now" variant="outlined" isDestructive onPress={() => setIsEnding(true)} />

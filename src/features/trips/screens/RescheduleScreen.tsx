@@ -114,7 +114,7 @@ export function RescheduleScreen({ navigation, route }: StackScreenProps<'Resche
     >
       <Banner
         tone="info"
-        message={`You can move this booking once. It is now ${formatDateTime(booking.startsAt)}, for ${formatPeople(booking.count)}. The old QR code stops working.`}
+        message={`Booked for ${formatDateTime(booking.startsAt)}, ${formatPeople(booking.count)}. You can move it once. The old QR code stops working.`}
       />
       <DataView source={slots}>
         {(data) => (
@@ -122,6 +122,7 @@ export function RescheduleScreen({ navigation, route }: StackScreenProps<'Resche
             slots={data}
             now={now}
             currentSlotId={booking.slotId}
+            selectedSlotId={selectedSlot?.id}
             onSelect={setSelectedSlot}
             onDateChange={handleDateChange}
           />

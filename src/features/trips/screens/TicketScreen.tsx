@@ -27,6 +27,7 @@ import { ChangeBooking } from '../components/ChangeBooking';
 import { RefundList } from '../components/RefundList';
 import { TicketDetails } from '../components/TicketDetails';
 import { TicketPass } from '../components/TicketPass';
+import { UnpaidBookingBanner } from '../components/UnpaidBookingBanner';
 import { exportTicketPdf } from '../exportTicketPdf';
 import { useTicketDisplay } from '../hooks/useTicketDisplay';
 import { TRIP_STATUS_STYLES } from '../tripStatus';
@@ -63,9 +64,7 @@ function TicketStatus({ booking, now }: { booking: Booking; now: number }) {
           message="The hold ended before a payment was confirmed, so no ticket was issued."
         />
       )}
-      {tripStatus === 'pending_payment' && (
-        <Banner tone="info" message="Finish this booking on the device where you started it." />
-      )}
+      {tripStatus === 'pending_payment' && <UnpaidBookingBanner bookingId={booking.id} />}
     </>
   );
 }

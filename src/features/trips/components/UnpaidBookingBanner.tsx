@@ -1,0 +1,28 @@
+import { Banner, ErrorBanner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { useAction } from '@/core/hooks/useAction';
+import { releaseHold } from '@/core/stores/holdActions';
+import { useReturnToStep } from '@/features/booking/components/BookingStepScreen';
+
+/** For a held booking whose draft is on another device, or was removed by a sign-out. */
+export function UnpaidBookingBanner({ bookingId }: { bookingId: string }) {
+  const returnToStep = useReturnToStep();
+  // The release unmounts this component, which would skip an `onSuccess` callback.
+  const release = useAction(() => releaseHold(bookingId).then(() => returnToStep('Slot')));
+  return (
+    <>
+      <Banner
+        tone="info"
+        message="The details of this booking are not on this phone. Finish it where you started it, or start again."
+      >
+        <Button
+          label="Release and start again"
+          isCompact
+          isLoading={release.isPending}
+          onPress={release.run}
+        />
+      </Banner>
+      <ErrorBanner error={release.error} />
+    </>
+  );
+}
