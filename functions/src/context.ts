@@ -6,6 +6,7 @@ import { createKannelSender } from './adapters/kannel';
 import { createOpenMeteoSource } from './adapters/openMeteo';
 import { createRazorpayProcessor } from './adapters/razorpay';
 import { createSmtpSender } from './adapters/smtp';
+import { SoldOutCache } from './bookings/SoldOutCache';
 import { Database } from './database/Database';
 import type { Clock, MailSender, PaymentProcessor, SmsSender, WeatherSource } from './ports';
 import type { SettingReader } from './settings';
@@ -19,6 +20,7 @@ export interface ContextOptions {
 
 export interface ServerContext extends Omit<ContextOptions, 'app'> {
   database: Database;
+  soldOutCache: SoldOutCache;
   auth: Auth;
   mail: MailSender;
   sms: SmsSender | null;
@@ -29,11 +31,13 @@ export interface ServerContext extends Omit<ContextOptions, 'app'> {
 export function createContext({ app, getSetting, clock, push }: ContextOptions): ServerContext {
   const smsGatewayUrl = getSetting('SMS_GATEWAY_URL');
   const weatherUrl = getSetting('WEATHER_URL');
+  const database = new Database(getFirestore(app), clock);
   return {
     getSetting,
     clock,
     push,
-    database: new Database(getFirestore(app), clock),
+    database,
+    soldOutCache: new SoldOutCache(database),
     auth: getAuth(app),
     mail: createSmtpSender(getSetting),
     sms: smsGatewayUrl ? createKannelSender(smsGatewayUrl, getSetting) : null,

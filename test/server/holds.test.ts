@@ -1,4 +1,4 @@
-import { expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 import { HOLD_DURATION_MS } from '@/core/models/booking';
 import { MINUTE_MS } from '@/core/models/time';
 import { Actor } from '../../dev/sample/Actor';
@@ -106,4 +106,36 @@ test('resizing keeps the expiry', async ({ server }) => {
 test('a slot cannot be held once it has started', async ({ server }) => {
   server.now = TODAY_SLOT.startsAt;
   await expectRejection(server.trekker.createHold(TODAY_SLOT.id), 'slot_started');
+});
+
+describe('after a rush on a sold-out slot', () => {
+  const holderInput = { requestId: 'holder', slotId, count: 1 };
+  const createLatecomer = (server, index = 0) => new Actor(server, `latecomer-${index}`, '', 'trekker');
+
+  async function runRush(server) {
+    await server.admin.call('setQuota', { slotId, quota: 1 });
+    const booking = await server.trekker.call('createHold', holderInput);
+    await Promise.allSettled(
+      Array.from({ length: 20 }, (_, index) => createLatecomer(server, index).createHold(slotId)),
+    );
+    return booking;
+  }
+
+  test('a request is refused without a read', async ({ server }) => {
+    await runRush(server);
+    const getAll = vi.spyOn(server.firestore, 'getAll');
+    await expectRejection(createLatecomer(server).createHold(slotId), 'insufficient_capacity', { count: 0 });
+    expect(getAll).not.toHaveBeenCalled();
+  });
+
+  test("the holder's repeated request still returns the booking", async ({ server }) => {
+    const { id } = await runRush(server);
+    expect((await server.trekker.call('createHold', holderInput)).id).toBe(id);
+  });
+
+  test('released capacity can be held 500 ms later', async ({ server }) => {
+    await server.trekker.call('releaseHold', { bookingId: (await runRush(server)).id });
+    await server.advanceTime(500);
+    expect((await createLatecomer(server).createHold(slotId)).status).toBe('pending_payment');
+  });
 });

@@ -1,7 +1,7 @@
 import { type Booking, createPendingBooking, getTripStatus, isPaid } from '@/core/models/booking';
 import { encodeBookingId } from '@/core/models/bookingId';
 import { AppError } from '@/core/models/errors';
-import { assertSlotBookable } from '@/core/models/slot';
+import { assertSlotBookable, getRemainingCount } from '@/core/models/slot';
 import type { UnitOfWork } from '../database/UnitOfWork';
 import { computeSha256 } from '../hashing';
 import type { Handler } from '../runtime/handler';
@@ -24,6 +24,9 @@ export const createHold: Handler<'createHold'> = (context, { requestId, slotId, 
   const bookingId = encodeBookingId(Buffer.from(computeSha256(`${userId}|${requestId}`), 'hex'));
 
   return context.database.runAtomic(async (unit) => {
+    const cachedSlot = context.soldOutCache.findSlot(slotId, userId, unit.now);
+    if (cachedSlot) assertSlotBookable(cachedSlot, count, unit.now);
+
     const [existing, previousHold, storedSlot] = await Promise.all([
       unit.find('bookings', bookingId),
       unit.find('holds', userId),
@@ -35,6 +38,7 @@ export const createHold: Handler<'createHold'> = (context, { requestId, slotId, 
     if (existing) throw new AppError('busy');
 
     const slot = await reclaimCapacity(context, storedSlot, count);
+    if (getRemainingCount(slot) < count) await context.soldOutCache.recordShortage(slot, unit.now);
     // Rejects without queueing for the ledger. A hold on the same slot frees capacity, so it must queue.
     if (previousHold?.slotId !== slotId) assertSlotBookable(slot, count, unit.now);
 

@@ -14,6 +14,10 @@ export function selectExpiredHolds(now: number): ServerQuery<'holds'> {
   };
 }
 
+export function selectSlotHolds(slotId: string): ServerQuery<'holds'> {
+  return { collection: 'holds', filters: [['slotId', '==', slotId]] };
+}
+
 export function selectExpiredSlotHolds(slotId: string, now: number): ServerQuery<'holds'> {
   return {
     ...selectExpiredHolds(now),
