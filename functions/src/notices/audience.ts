@@ -32,29 +32,43 @@ async function countGroupsPossiblyOnTrail(database: Database, now: number): Prom
   return groupCount;
 }
 
-/**
- * Yields the bookings that `scope` affects, each once. Confirmed bookings are read before the states
- * that they can move to, so a booking that changes during the iteration is not missed. Groups on the
- * trail are also read first, because they need the message soonest.
- */
-export async function* listAudiencePages(database: Database, scope: NoticeScope, now: number) {
-  const specs = [
-    selectEnteredBookings(),
+/** Confirmed bookings come before the states that they can move to. */
+function listAudienceQueries(scope: NoticeScope, now: number) {
+  return [
     selectBookingsStarting('confirmed', getCoveredStartRange(scope, now)),
     selectEnteredBookings(),
     selectBookingsClosedBy(scope.id),
     selectCancelledToday(now),
   ];
-  const visitedIds = new Set<string>();
-  for (const spec of specs) {
-    for await (const page of database.listPages(spec)) {
-      const bookings = page.filter(
-        (booking) => !visitedIds.has(booking.id) && isPaid(booking) && affectsBooking(scope, booking, now),
-      );
-      for (const booking of bookings) visitedIds.add(booking.id);
-      yield bookings;
-    }
+}
+
+/** Returns a filter that accepts each booking that `scope` affects, once. */
+function createAudienceFilter(scope: NoticeScope, now: number): (booking: Booking) => boolean {
+  const acceptedIds = new Set<string>();
+  return (booking) => {
+    const isAccepted = !acceptedIds.has(booking.id) && isPaid(booking) && affectsBooking(scope, booking, now);
+    if (isAccepted) acceptedIds.add(booking.id);
+    return isAccepted;
+  };
+}
+
+/**
+ * Runs the queries in order, so that a booking that changes meanwhile is not missed. Groups on the
+ * trail are also read first, because they need the message soonest.
+ */
+export async function* listAudiencePages(database: Database, scope: NoticeScope, now: number) {
+  const isInAudience = createAudienceFilter(scope, now);
+  for (const spec of [selectEnteredBookings(), ...listAudienceQueries(scope, now)]) {
+    for await (const page of database.listPages(spec)) yield page.filter(isInAudience);
   }
+}
+
+/** Runs the queries concurrently, for a report. */
+async function listAudience(database: Database, scope: NoticeScope, now: number): Promise<Booking[]> {
+  const results = await Promise.all(
+    listAudienceQueries(scope, now).map((spec) => database.list({ ...spec, limit: undefined })),
+  );
+  return results.flat().filter(createAudienceFilter(scope, now));
 }
 
 export const previewNotice: Handler<'previewNotice'> = async ({ database, clock }, period) => {
@@ -70,15 +84,14 @@ export const getNoticeReach: Handler<'getNoticeReach'> = async ({ database, cloc
   const notice = await database.get('notices', noticeId);
   const countDeliveries = (status: NoticeDelivery['status']) =>
     database.count(selectDeliveries(noticeId, notice.notifiedRevision, status));
-  const [acknowledgements, sentCount, failedCount, pendingCount] = await Promise.all([
+  const [bookings, acknowledgements, sentCount, failedCount, pendingCount] = await Promise.all([
+    listAudience(database, notice, clock.getTime()),
     database.list(selectAcknowledgements(noticeId, notice.notifiedRevision)),
     countDeliveries('sent'),
     countDeliveries('failed'),
     countDeliveries('pending'),
   ]);
 
-  const bookings: Booking[] = [];
-  for await (const page of listAudiencePages(database, notice, clock.getTime())) bookings.push(...page);
   const acknowledgedUserIds = new Set(acknowledgements.map(({ userId }) => userId));
   const unacknowledged = bookings
     .filter((booking) => !acknowledgedUserIds.has(booking.userId))
