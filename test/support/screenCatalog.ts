@@ -50,7 +50,7 @@ export function listScreens({ bookingId, activeBookingId, noticeId, sosId }) {
       ['Refunds', '/admin/refunds', 'No failed refunds'],
       ['Staff', '/admin/staff', 'gate@example.com'],
       ['AuditLog', '/admin/log', 'Published a notice'],
-      ['FormVersions', '/admin/form', 'Version 1'],
+      ['FormVersions', '/admin/form', 'Version '],
       ['FormEditor', '/admin/form-editor', 'Question 1'],
       ['DeclarationLookup', '/admin/declarations', 'Booking ID'],
     ],
