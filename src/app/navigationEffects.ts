@@ -5,22 +5,12 @@ import { isPaid } from '@/core/models/booking';
 import { useBookingStore } from '@/core/stores/bookingStore';
 import { clearDraft, useDraftStore } from '@/core/stores/draftStore';
 import { createSubjectAction } from '@/features/alerts/createSubjectAction';
+import { createTicketState } from './parentRoutes';
 import type { StackParamList } from './routes';
 
 const BOOKING_ROUTES = ['Book', 'Passengers', 'Vehicle', 'Declarations', 'Review'];
 
 export const navigationRef = createNavigationContainerRef<StackParamList>();
-
-/** A navigation state that shows a ticket, with Trips behind it. */
-export function createTicketState(bookingId: string) {
-  return {
-    index: 1,
-    routes: [
-      { name: 'Tabs', state: { routes: [{ name: 'Trips' }] } },
-      { name: 'Ticket', params: { bookingId } },
-    ],
-  };
-}
 
 /** Navigation that follows from events outside any screen: a notification tap or a confirmed payment. */
 export function useNavigationEffects(isReady: boolean): void {

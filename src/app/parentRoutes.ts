@@ -34,10 +34,17 @@ function listRoutesTo(route: LinkRoute): LinkRoute[] {
   return [...listRoutesTo({ name: parentName, params: bookingId ? { bookingId } : undefined }), route];
 }
 
+function createStackState(route: LinkRoute): LinkState {
+  const routes = listRoutesTo(route);
+  return { index: routes.length - 1, routes };
+}
+
+export function createTicketState(bookingId: string): LinkState {
+  return createStackState({ name: 'Ticket', params: { bookingId } });
+}
+
 /** Puts a linked screen's parents beneath it, so that Back works as if the user had navigated there. */
 export function addParentRoutes(state: LinkState | undefined): LinkState | undefined {
   const route = state?.routes.at(-1);
-  if (!route || route.name === 'Tabs') return state;
-  const routes = listRoutesTo(route);
-  return { index: routes.length - 1, routes };
+  return !route || route.name === 'Tabs' ? state : createStackState(route);
 }
