@@ -13,7 +13,7 @@ import { formatContact } from '@/core/models/contact';
 import { formatRegistration, VEHICLE_TYPE_LABELS } from '@/core/models/vehicle';
 import { requestPermission } from '@/core/stores/permissionStore';
 import { savePreferences, useProfileStore } from '@/core/stores/profileStore';
-import { describePassenger } from '@/features/party/describePassenger';
+import { PassengerRow } from '@/features/party/PassengerRow';
 import { AccountActions } from '../components/AccountActions';
 
 const VEHICLE_ICONS = { 'two-wheeler': 'motorbike', car: 'car-outline', bus: 'bus' } as const;
@@ -47,11 +47,9 @@ function ProfileContent({ contact }: { contact: string }) {
       <Section title="Saved passengers">
         <Card>
           {passengers.map((passenger) => (
-            <ListRow
+            <PassengerRow
               key={passenger.id}
-              icon="account-outline"
-              title={passenger.name}
-              description={describePassenger(passenger)}
+              passenger={passenger}
               onPress={() => navigation.navigate('SavedPassenger', { passengerId: passenger.id })}
             />
           ))}

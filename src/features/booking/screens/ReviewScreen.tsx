@@ -13,7 +13,7 @@ import { formatDateTime, formatShortDate, formatTime, toTrailDate } from '@/core
 import { formatVehicle } from '@/core/models/vehicle';
 import { useDraftStore } from '@/core/stores/draftStore';
 import { TripNotices } from '@/features/notices/components/NoticeCard';
-import { describePassenger } from '@/features/party/describePassenger';
+import { PassengerRow } from '@/features/party/PassengerRow';
 import { BookingStepScreen, useReturnToStep } from '../components/BookingStepScreen';
 import { FareSummary } from '../components/FareSummary';
 import { PaymentResultBanner } from '../components/PaymentStatus';
@@ -98,12 +98,7 @@ export function ReviewScreen() {
       )}
       <Card>
         {passengers.map((passenger) => (
-          <ListRow
-            key={passenger.id}
-            icon="account-outline"
-            title={passenger.name}
-            description={describePassenger(passenger)}
-          />
+          <PassengerRow key={passenger.id} passenger={passenger} />
         ))}
         <ListRow icon="car-outline" title={formatVehicle(vehicle)} />
       </Card>

@@ -9,7 +9,7 @@ import { formatDateTime } from '@/core/models/time';
 import { formatVehicle } from '@/core/models/vehicle';
 import { FareSummary } from '@/features/booking/components/FareSummary';
 import { NotClearedChip } from '@/features/declarations/components/DeclarationRecordView';
-import { describePassenger } from '@/features/party/describePassenger';
+import { PassengerRow } from '@/features/party/PassengerRow';
 
 const TRACKER_STEPS: (Step & { status: BookingStatus })[] = [
   { status: 'pending_payment', label: 'Booked', icon: 'credit-card-outline' },
@@ -34,11 +34,7 @@ export function TicketDetails({ booking, onShowChanges }: { booking: Booking; on
         <Card>
           {booking.passengers.map((passenger) => (
             <Column key={passenger.id} gap="xs">
-              <ListRow
-                icon="account-outline"
-                title={passenger.name}
-                description={describePassenger(passenger)}
-              />
+              <PassengerRow passenger={passenger} />
               {booking.notClearedPassengerIds.includes(passenger.id) && (
                 <Row canWrap isSpread>
                   <Column>
