@@ -11,6 +11,12 @@ const UI_PACKAGES = {
   message: 'Models are shared with the functions.',
 };
 
+const SYNCHRONOUS_SPAWN = {
+  group: ['node:child_process'],
+  importNamePattern: 'Sync$',
+  message: 'A synchronous spawn blocks the test timeout. Use runProgram.',
+};
+
 function restrictImports(files, patterns) {
   return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
@@ -41,6 +47,7 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  restrictImports(['test/**'], [SYNCHRONOUS_SPAWN]),
   restrictImports(['src/**'], [FIREBASE, SERVER_PACKAGES]),
   restrictImports(['src/core/repositories/**', 'src/types/**'], [SERVER_PACKAGES]),
   restrictImports(['src/core/models/**'], [FIREBASE, SERVER_PACKAGES, UI_PACKAGES]),

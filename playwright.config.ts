@@ -8,6 +8,7 @@ export default defineConfig({
   workers: availableParallelism() >= 4 ? 2 : 1,
   fullyParallel: true,
   timeout: 240_000,
+  globalTimeout: 60 * 60_000,
   expect: { timeout: 30_000 },
   forbidOnly: Boolean(process.env.CI),
   retries: process.env.CI ? 2 : 0,

@@ -18,5 +18,6 @@ runCommand(async (args) => {
   }
   const firestore = getFirestore(initializeApp({ projectId: values.project }));
   await createAdministrator(new Database(firestore, { getTime: Date.now }), contact);
+  await firestore.terminate();
   console.log(`${contact} is an administrator of ${values.project} from the next sign-in.`);
 });

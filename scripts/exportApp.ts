@@ -7,6 +7,8 @@ export const EXPO_CLI = require.resolve('expo/bin/cli');
 // Exports and the bundler need no Expo account or version check.
 export const EXPO_ENVIRONMENT = { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' };
 
+const EXPORT_TIMEOUT_MS = 15 * 60_000;
+
 // Delayed, so that precaching does not compete with the first render.
 const SERVICE_WORKER_REGISTRATION = `<script>addEventListener('load', () => setTimeout(() => navigator.serviceWorker?.register('/sw.js').catch(console.warn), 1000));</script>`;
 
@@ -46,6 +48,8 @@ export async function exportApp(
       cwd: projectDirectory,
       env: { ...process.env, ...EXPO_ENVIRONMENT, NODE_ENV: 'production' },
       stdio: ['ignore', 'ignore', 'inherit'],
+      timeout: EXPORT_TIMEOUT_MS,
+      killSignal: 'SIGKILL',
     },
   );
   if (platform === 'web') await addServiceWorker(outputDirectory);

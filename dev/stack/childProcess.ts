@@ -9,6 +9,8 @@ interface ProcessOptions {
   environment: Record<string, string>;
   logFile: string;
   readyPattern: RegExp;
+  /** How long `stop` waits after SIGINT before it kills the process group. */
+  stopTimeoutMs: number;
 }
 
 /** Starts a long-running program in its own process group and waits for `readyPattern` in its output. */
@@ -25,11 +27,17 @@ export async function startProcess(command: string, commandArguments: string[], 
 
   // Only the leader is signalled: the Firebase CLI must export data before its children stop.
   const interruptProcess = () => child.kill('SIGINT');
+  const killProcessGroup = () => {
+    console.error(`${command} did not exit within ${options.stopTimeoutMs} ms. See ${options.logFile}.`);
+    if (child.pid) process.kill(-child.pid, 'SIGKILL');
+  };
   process.once('exit', interruptProcess);
   const stop = async () => {
     process.off('exit', interruptProcess);
     interruptProcess();
+    const killTimer = setTimeout(killProcessGroup, options.stopTimeoutMs);
     await exited;
+    clearTimeout(killTimer);
   };
 
   const deadline = Date.now() + START_TIMEOUT_MS;

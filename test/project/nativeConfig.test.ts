@@ -1,13 +1,12 @@
-import { execFileSync } from 'node:child_process';
 import { beforeAll, expect, test } from 'vitest';
+import { runProgram } from '../support/runProgram';
 
 let manifest;
 let infoPlist;
 
-beforeAll(() => {
-  const output = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
-    env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
-    encoding: 'utf8',
+beforeAll(async () => {
+  const output = await runProgram(['npx', 'expo', 'config', '--type', 'introspect', '--json'], {
+    environment: { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
   });
   const { android, ios } = JSON.parse(output)._internal.modResults;
   manifest = android.manifest.manifest;

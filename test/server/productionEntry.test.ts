@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { parseEnv } from 'node:util';
 import { getAuth } from 'firebase-admin/auth';
@@ -11,11 +10,12 @@ import { createOrderInput, createParty } from '../../dev/sample/party';
 import { SAMPLE_PATTERN, SAMPLE_TREK } from '../../dev/sample/trek';
 import { createDevSettings } from '../../dev/settings';
 import { createAuthHeaders, startFunctionsHost } from '../support/functionsHost';
+import { runProgram } from '../support/runProgram';
 
 const PROJECT_ID = 'demo-production-entry';
 
 function runNpmScript(...scriptArguments) {
-  return execFileSync('npm', ['run', '--silent', ...scriptArguments], { encoding: 'utf8' });
+  return runProgram(['npm', 'run', '--silent', ...scriptArguments]);
 }
 
 /** Signs in over HTTP and returns a function that calls operations as that user. */
@@ -31,10 +31,10 @@ async function signIn(host, inbox, contact) {
 test('the production bundle sells a ticket after the documented setup commands', async () => {
   const fakes = await startFakes({ getTime: Date.now });
   onTestFinished(() => fakes.stop());
-  const keys = parseEnv(runNpmScript('keys:generate'));
+  const keys = parseEnv(await runNpmScript('keys:generate'));
   Object.assign(process.env, createDevSettings(fakes.ports), keys, { GCLOUD_PROJECT: PROJECT_ID });
-  runNpmScript('build:functions');
-  runNpmScript('admin:create', '--', '--project', PROJECT_ID, 'Owner@Example.com');
+  await runNpmScript('build:functions');
+  await runNpmScript('admin:create', '--', '--project', PROJECT_ID, 'Owner@Example.com');
   const host = await startFunctionsHost(createRequire(import.meta.url)('../../functions/lib/index.js'));
   onTestFinished(() => host.stop());
 
