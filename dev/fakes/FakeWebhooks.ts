@@ -8,12 +8,15 @@ export interface Webhook {
 
 export class FakeWebhooks {
   /** `delay` queues webhooks until `flush` is called. */
-  mode: 'deliver' | 'duplicate' | 'delay' | 'drop' = 'deliver';
+  mode: 'deliver' | 'delay' | 'drop' = 'deliver';
+  /** How many times each webhook is sent. */
+  copyCount = 1;
   deliver: (webhook: Webhook) => Promise<unknown> = async () => {};
   readonly delayed: Webhook[] = [];
 
   reset(): void {
     this.mode = 'deliver';
+    this.copyCount = 1;
     this.delayed.length = 0;
   }
 
@@ -32,11 +35,11 @@ export class FakeWebhooks {
       body,
       signature: createHmac('sha256', PAYMENT_CREDENTIALS.webhookSecret).update(body).digest('hex'),
     };
-    if (this.mode === 'delay') this.delayed.push(webhook);
-
-    const copyCount = { deliver: 1, duplicate: 2, delay: 0, drop: 0 }[this.mode];
-    // A failed delivery is not retried, which leaves recovery to the reconciliation job.
-    for (let index = 0; index < copyCount; index++) this.deliver(webhook).catch(() => {});
+    for (let index = 0; index < this.copyCount; index++) {
+      if (this.mode === 'delay') this.delayed.push(webhook);
+      // A failed delivery is not retried, which leaves recovery to the reconciliation job.
+      if (this.mode === 'deliver') this.deliver(webhook).catch(() => {});
+    }
   }
 
   async flush({ isReversed = false } = {}): Promise<void> {

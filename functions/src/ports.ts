@@ -41,7 +41,7 @@ export interface ProcessorRefund {
   reference: string | null;
 }
 
-export type PaymentEvent = { orderId: string } | { refundReference: string } | null;
+export type PaymentEvent = { orderId: string } | { refundReference: string };
 
 export interface PaymentProcessor {
   getPublicKeyId(): string;
@@ -58,7 +58,7 @@ export interface PaymentProcessor {
   }): Promise<ProcessorRefund>;
   isReceiptAuthentic(orderId: string, paymentId: string, signature: string): boolean;
   /** Throws `signature_invalid` unless `signature` authenticates `body`. Returns null for unused events. */
-  parseWebhook(body: Buffer, signature: string): PaymentEvent;
+  parseWebhook(body: Buffer, signature: string): PaymentEvent | null;
 }
 
 export interface WeatherSource {

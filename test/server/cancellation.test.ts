@@ -13,6 +13,16 @@ async function getRefund(server) {
   return (await server.listDocuments('refunds'))[0];
 }
 
+/** Changes the first refund at the processor, and delivers its webhook. */
+async function reportRefundStatus(server, status) {
+  const { processor } = server.fakes;
+  await server.drainTasks();
+  processor.webhooks.mode = 'delay';
+  processor.setRefundStatus(processor.state.refunds[0], status);
+  await processor.webhooks.flush();
+  await server.drainTasks();
+}
+
 describe('cancelBooking', () => {
   test.for([
     [48 * HOUR_MS, 100_000],
@@ -79,15 +89,35 @@ describe('a refund', () => {
   });
 
   test('becomes done on the refund.processed webhook', async ({ server }) => {
-    const { processor } = server.fakes;
-    processor.initialRefundStatus = 'pending';
+    server.fakes.processor.initialRefundStatus = 'pending';
     await cancelNewBooking(server);
-    await server.drainTasks();
-    processor.webhooks.mode = 'delay';
-    processor.setRefundStatus(processor.state.refunds[0], 'processed');
-    await processor.webhooks.flush();
+    await reportRefundStatus(server, 'processed');
     expect((await getRefund(server)).status).toBe('done');
   });
+
+  test('that the bank returns after processing becomes failed', async ({ server }) => {
+    await cancelNewBooking(server);
+    await reportRefundStatus(server, 'failed');
+    expect((await getRefund(server)).status).toBe('failed');
+  });
+
+  test('that the bank returns after processing is reported to the trekker', async ({ server }) => {
+    await cancelNewBooking(server);
+    await reportRefundStatus(server, 'failed');
+    const titles = (await server.listDocuments('alerts')).map(({ title }) => title);
+    expect(titles).toContain('Your refund of ₹1,000 did not go through');
+  });
+
+  test.for(['markRefundPaid', 'retryRefund'])(
+    'stays done after %s when the earlier failure is reported again',
+    async (operation, { server }) => {
+      await cancelNewBooking(server);
+      await reportRefundStatus(server, 'failed');
+      await server.admin.call(operation, { refundId: (await getRefund(server)).id });
+      await reportRefundStatus(server, 'failed');
+      expect((await getRefund(server)).status).toBe('done');
+    },
+  );
 
   test('that failed can be marked as paid another way', async ({ server }) => {
     server.fakes.processor.initialRefundStatus = 'failed';

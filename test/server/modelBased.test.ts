@@ -96,7 +96,10 @@ const COMMANDS = {
   markEntry: async ({ server, user }) =>
     user.bookingId && server.markAtGate('entry', await server.getDocument('bookings', user.bookingId)),
   expireHolds: ({ server }) => server.advanceTime(16 * MINUTE_MS),
-  deliverWebhooks: ({ server }) => server.fakes.processor.webhooks.flush({ isReversed: true }),
+  async deliverWebhooks({ server }) {
+    await server.fakes.processor.webhooks.flush({ isReversed: true });
+    await server.drainTasks();
+  },
   changeFare: ({ server, count }) =>
     server.admin.call('saveTrek', { ...SAMPLE_TREK, farePerAdult: 100_000 + count * 10_100 }),
   toggleRefundRefusal: ({ server }) =>

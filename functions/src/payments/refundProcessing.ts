@@ -5,6 +5,7 @@ import { createBookingNotification } from '@/core/models/notification';
 import type { Refund } from '@/core/models/payment';
 import { HOUR_MS } from '@/core/models/time';
 import type { ServerContext } from '../context';
+import type { UnitOfWork } from '../database/UnitOfWork';
 import { notifyUser } from '../messages/messageTasks';
 import type { ProcessorRefund } from '../ports';
 import { recordAudit } from '../runtime/audit';
@@ -13,48 +14,71 @@ import { enqueueTask, type TaskHandler } from '../tasks/outbox';
 
 const STATUS_BY_PROCESSOR_STATUS = { pending: 'pending', processed: 'done', failed: 'failed' } as const;
 
-/** Looks for an existing refund first, because an earlier request may have succeeded without a response. */
-async function findOrCreateProcessorRefund(
-  { payments }: ServerContext,
-  refund: Refund,
-): Promise<ProcessorRefund> {
-  const existing = (await payments.listRefunds(refund.paymentId)).find(
+/** Ignores the failed attempts that came before the latest retry. */
+async function findProcessorRefund({ payments }: ServerContext, refund: Refund) {
+  return (await payments.listRefunds(refund.paymentId)).find(
     ({ id, reference, status }) =>
       reference === refund.id && (status !== 'failed' || id === refund.processorRefundId),
   );
-  if (existing) return existing;
-  return payments.createRefund({
-    paymentId: refund.paymentId,
-    amount: refund.amount,
-    reference: refund.id,
-    idempotencyKey: `${refund.id}-${refund.retryCount}`,
+}
+
+function applyProcessorStatus(
+  context: ServerContext,
+  unit: UnitOfWork,
+  refund: Refund,
+  processorRefund: ProcessorRefund,
+): Refund['status'] {
+  const status = STATUS_BY_PROCESSOR_STATUS[processorRefund.status];
+  unit.merge('refunds', refund.id, { status, processorRefundId: processorRefund.id });
+
+  const amount = formatRupees(refund.amount);
+  const notifyTrekker = (title: string, body: string) => {
+    const id = `refund-${refund.id}-${refund.retryCount}-${status}`;
+    const notification = createBookingNotification(refund.bookingId, {
+      id,
+      title,
+      body,
+      createdAt: unit.now,
+    });
+    notifyUser(context, unit, refund.userId, notification);
+  };
+  if (status === 'done' && refund.status !== 'done')
+    notifyTrekker(`${amount} refunded`, 'It usually reaches your account in 5 to 7 working days.');
+  if (status === 'failed' && refund.status === 'done')
+    notifyTrekker(
+      `Your refund of ${amount} did not go through`,
+      'The trail office can see this and send it again.',
+    );
+  return status;
+}
+
+/** Submits a pending refund if the processor does not have it yet. Returns the refund's status. */
+function submitRefund(context: ServerContext, refundId: string): Promise<Refund['status']> {
+  return context.database.runAtomic(async (unit) => {
+    const refund = await unit.get('refunds', refundId);
+    if (refund.status !== 'pending') return refund.status;
+    // An earlier request may have succeeded without a response.
+    const processorRefund =
+      (await findProcessorRefund(context, refund)) ??
+      (await context.payments.createRefund({
+        paymentId: refund.paymentId,
+        amount: refund.amount,
+        reference: refund.id,
+        idempotencyKey: `${refund.id}-${refund.retryCount}`,
+      }));
+    return applyProcessorStatus(context, unit, refund, processorRefund);
   });
 }
 
-/** Submits a pending refund if necessary, and stores the processor's status. Returns that status. */
-export async function synchronizeRefund(
-  context: ServerContext,
-  refundId: string,
-): Promise<Refund['status'] | null> {
-  const refund = await context.database.find('refunds', refundId);
-  if (refund?.status !== 'pending') return refund?.status ?? null;
-  const processorRefund = await findOrCreateProcessorRefund(context, refund);
-  const status = STATUS_BY_PROCESSOR_STATUS[processorRefund.status];
-
+/** Stores the processor's final status in any state: a bank can still return a processed refund. */
+export function synchronizeRefund(context: ServerContext, refundId: string): Promise<void> {
   return context.database.runAtomic(async (unit) => {
-    const current = await unit.get('refunds', refundId);
-    if (current.status !== 'pending' || current.retryCount !== refund.retryCount) return current.status;
-    unit.merge('refunds', refundId, { status, processorRefundId: processorRefund.id });
-    if (status === 'done') {
-      const notification = createBookingNotification(refund.bookingId, {
-        id: `refund-${refundId}`,
-        title: `${formatRupees(refund.amount)} refunded`,
-        body: 'It usually reaches your account in 5 to 7 working days.',
-        createdAt: unit.now,
-      });
-      notifyUser(context, unit, refund.userId, notification);
-    }
-    return status;
+    const refund = await unit.find('refunds', refundId);
+    const isPaidManually = refund?.status === 'done' && refund.processorRefundId === null;
+    if (!refund || isPaidManually) return;
+    const processorRefund = await findProcessorRefund(context, refund);
+    if (processorRefund && processorRefund.status !== 'pending')
+      applyProcessorStatus(context, unit, refund, processorRefund);
   });
 }
 
@@ -62,7 +86,7 @@ export const processRefundTask: TaskHandler<'processRefund'> = {
   // About 20 hours of retries.
   maxFailureCount: 30,
   async run(context, { refundId }) {
-    const status = await synchronizeRefund(context, refundId);
+    const status = await submitRefund(context, refundId);
     return status === 'pending' ? { repeatAfterMs: HOUR_MS } : undefined;
   },
   async recordOutcome(unit, { refundId }, isSuccess) {
@@ -97,6 +121,6 @@ export const markRefundPaid: Handler<'markRefundPaid'> = ({ database }, { refund
     const refund = await unit.get('refunds', refundId);
     if (refund.status === 'done') return;
     if (refund.status === 'pending') throw new AppError('edit_conflict');
-    unit.merge('refunds', refundId, { status: 'done' });
+    unit.merge('refunds', refundId, { status: 'done', processorRefundId: null });
     recordAudit(unit, caller, 'refund_marked_paid', describeRefund(refund));
   });

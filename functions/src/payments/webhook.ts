@@ -4,19 +4,27 @@ import { MAX_REQUEST_BYTES } from '@/core/models/contract';
 import { AppError } from '@/core/models/errors';
 import type { ServerContext } from '../context';
 import { sendErrorResponse } from '../runtime/errorMapping';
+import { enqueueTask, type TaskHandler } from '../tasks/outbox';
 import { synchronizeRefund } from './refundProcessing';
 import { settleOrder } from './settlement';
 
 /** An event only selects what to re-read from the processor, so duplicates and reordering are harmless. */
+export const processPaymentEventTask: TaskHandler<'processPaymentEvent'> = {
+  maxFailureCount: 30,
+  async run(context, event) {
+    if ('refundReference' in event) {
+      await synchronizeRefund(context, event.refundReference);
+      return;
+    }
+    const order = await context.database.find('orders', event.orderId);
+    if (order) await settleOrder(context, order);
+  },
+};
+
+/** Only queues the event: Razorpay disables a webhook that keeps missing its 5-second deadline. */
 export async function processWebhook(context: ServerContext, body: Buffer, signature: string): Promise<void> {
   const event = context.payments.parseWebhook(body, signature);
-  if (!event) return;
-  if ('refundReference' in event) {
-    await synchronizeRefund(context, event.refundReference);
-    return;
-  }
-  const order = await context.database.find('orders', event.orderId);
-  if (order) await settleOrder(context, order);
+  if (event) await context.database.runAtomic((unit) => enqueueTask(unit, 'processPaymentEvent', event));
 }
 
 export async function handleWebhookRequest(context: ServerContext, request: Request, response: Response) {

@@ -3,6 +3,7 @@ import type { AppNotification } from '@/core/models/notification';
 import type { ServerContext } from '../context';
 import type { UnitOfWork } from '../database/UnitOfWork';
 import type { Message } from '../messages/sendMessage';
+import type { PaymentEvent } from '../ports';
 
 export interface TaskPayloads {
   sendMessage: { to: string; message: Message; deliveryId: string | null };
@@ -10,6 +11,7 @@ export interface TaskPayloads {
   alertControlRoom: { settingName: 'CONTROL_ROOM_EMAIL' | 'CONTROL_ROOM_PHONE'; message: Message };
   deleteUserData: { userId: string };
   sendPush: { topic: string; notification: AppNotification };
+  processPaymentEvent: PaymentEvent;
   processRefund: { refundId: string };
   /** The audience is every booking that one of `scopes` affected at the time `audienceAt`. */
   distributeNotice: { revisionId: string; scopes: NoticeScope[]; audienceAt: number };

@@ -7,6 +7,7 @@ import { selectDueTasks } from '../database/queries';
 import { alertControlRoomTask, sendMessageTask, sendPushTask } from '../messages/messageTasks';
 import { distributeNoticeTask } from '../notices/distribution';
 import { processRefundTask } from '../payments/refundProcessing';
+import { processPaymentEventTask } from '../payments/webhook';
 import { ServiceError } from '../ports';
 import { logFailure } from '../runtime/logging';
 import { processClosureTask } from '../schedule/closureProcessing';
@@ -20,6 +21,7 @@ const TASK_HANDLERS: { [Kind in TaskKind]: TaskHandler<Kind> } = {
   alertControlRoom: alertControlRoomTask,
   deleteUserData: deleteUserDataTask,
   sendPush: sendPushTask,
+  processPaymentEvent: processPaymentEventTask,
   processRefund: processRefundTask,
   distributeNotice: distributeNoticeTask,
   processClosure: processClosureTask,
