@@ -18,8 +18,6 @@ import {
 } from '../database/queries';
 import type { Handler } from '../runtime/handler';
 
-const MAX_LISTED_BOOKINGS = 100;
-
 function selectCancelledToday(now: number) {
   return selectBookingsStarting('cancelled', { from: getStartOfDay(now), until: getEndOfDay(now) });
 }
@@ -109,7 +107,6 @@ export const getNoticeReach: Handler<'getNoticeReach'> = async ({ database, cloc
     sentCount,
     failedCount,
     pendingCount,
-    unacknowledgedCount: unacknowledged.length,
-    unacknowledged: unacknowledged.slice(0, MAX_LISTED_BOOKINGS),
+    unacknowledged,
   };
 };

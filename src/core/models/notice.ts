@@ -190,8 +190,7 @@ export interface NoticeReach {
   sentCount: number;
   failedCount: number;
   pendingCount: number;
-  unacknowledgedCount: number;
-  /** The unacknowledged bookings that start soonest. */
+  /** Soonest first. */
   unacknowledged: Pick<Booking, 'id' | 'leadName' | 'leadContact' | 'startsAt' | 'status'>[];
 }
 

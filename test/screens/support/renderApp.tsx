@@ -93,7 +93,7 @@ beforeEach(async () => {
   await AsyncStorage.clear();
   Object.assign(collections, createCollections());
   jest.mocked(invokeCallable).mockImplementation(async () => ({
-    output: { status: 'open', bookingCount: 1, unacknowledgedCount: 0, unacknowledged: [] },
+    output: { status: 'open', bookingCount: 1, unacknowledged: [] },
     serverTime: Date.now(),
   }));
   jest.mocked(registerTaskAsync).mockResolvedValue();

@@ -3,83 +3,21 @@ import { useState } from 'react';
 import type { StackScreenProps } from '@/app/routes';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { ContactButton } from '@/components/ContactButton';
 import { DataView } from '@/components/DataView';
 import { Disclosure } from '@/components/Disclosure';
-import { Facts } from '@/components/Facts';
-import { Card, Column, DashedRule, Row, Section } from '@/components/Layout';
+import { Card, Column, DashedRule, Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { ConfirmSheet } from '@/components/Sheet';
 import { Checkbox } from '@/components/Toggles';
 import { useOperation } from '@/core/hooks/useAction';
 import { useNow } from '@/core/hooks/useNow';
-import { useLiveQuery, useOperationQuery } from '@/core/hooks/useServerData';
-import { formatBookingId } from '@/core/models/bookingId';
-import { isUrgent, type Notice, SEVERITY_LABELS } from '@/core/models/notice';
+import { useLiveQuery } from '@/core/hooks/useServerData';
+import { type Notice, SEVERITY_LABELS } from '@/core/models/notice';
 import { selectNoticeRevisions } from '@/core/models/queries';
 import { formatDateTime, toTrailDate } from '@/core/models/time';
 import { NoticeDetails } from '../components/NoticeDetails';
+import { ReachSection } from '../components/ReachSection';
 import { useNotice } from '../useNotice';
-
-function ReachSection({ notice, hasEnded }: { notice: Notice; hasEnded: boolean }) {
-  const reach = useOperationQuery('getNoticeReach', { noticeId: notice.id });
-  return (
-    <Section
-      title="Reach"
-      action={
-        <Button
-          label="Refresh"
-          icon="refresh"
-          variant="text"
-          isCompact
-          isLoading={reach.isFetching}
-          onPress={reach.refetch}
-        />
-      }
-    >
-      <DataView source={reach}>
-        {({ bookingCount, sentCount, failedCount, pendingCount, unacknowledged, unacknowledgedCount }) => (
-          <Card>
-            {!hasEnded && (
-              <Facts
-                facts={[
-                  { label: 'Bookings touched', value: bookingCount },
-                  { label: 'Not acknowledged', value: unacknowledgedCount },
-                ]}
-              />
-            )}
-            {isUrgent(notice) ? (
-              <Facts
-                facts={[
-                  { label: 'Messages sent', value: sentCount },
-                  { label: 'Sending', value: pendingCount },
-                  { label: 'Failed', value: failedCount },
-                ]}
-              />
-            ) : (
-              <AppText variant="caption" isCentered>
-                Only closures and critical notices go by e-mail or SMS.
-              </AppText>
-            )}
-            {unacknowledged.map(({ id, leadName, leadContact, startsAt, status }) => (
-              <Column key={id} gap="sm">
-                <DashedRule />
-                <AppText variant="strong">{leadName} has not acknowledged</AppText>
-                <AppText variant="caption">
-                  {formatBookingId(id)} · {status === 'entered' ? 'On the trail' : formatDateTime(startsAt)}
-                </AppText>
-                <ContactButton contact={leadContact} />
-              </Column>
-            ))}
-            {unacknowledgedCount > unacknowledged.length && (
-              <AppText variant="caption">The {unacknowledged.length} that start soonest are listed.</AppText>
-            )}
-          </Card>
-        )}
-      </DataView>
-    </Section>
-  );
-}
 
 function EarlierRevisions({ notice }: { notice: Notice }) {
   const revisions = useLiveQuery(selectNoticeRevisions(notice.id));
