@@ -33,7 +33,11 @@ test.each([
   ],
 ])('gives the same result with %s', (_description, text) => expect(parseText(text)).toEqual(parseText(GPX)));
 
-test.each(['', 'plain text', '<gpx></gpx>', GPX.slice(0, -40), GPX.replace('10.0972', '100.972')])(
+test.each(['', ' \r\n'])('reports %j as an empty file', (text) => {
+  expect(() => parseText(text)).toThrow(expect.objectContaining({ details: { reason: 'It is empty.' } }));
+});
+
+test.each(['plain text', '<gpx></gpx>', GPX.slice(0, -40), GPX.replace('10.0972', '100.972')])(
   'rejects invalid file %#',
   (text) => {
     expect(() => parseText(text)).toThrow('gpx_invalid');

@@ -19,6 +19,7 @@ export interface ImportedRoute {
 }
 
 function parseFeatures(xml: string): Feature[] {
+  if (!xml.trim()) throw new AppError('gpx_invalid', { reason: 'It is empty.' });
   try {
     return gpx(new DOMParser({ onError: onErrorStopParsing }).parseFromString(xml.trim(), 'text/xml'))
       .features;
