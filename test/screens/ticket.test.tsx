@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as Brightness from 'expo-brightness';
 import { File, Paths } from 'expo-file-system';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
@@ -10,6 +10,9 @@ import { createApp } from '@/app/createApp';
 import { razorpaySheet } from '@/core/device/razorpaySheet';
 import { AppError } from '@/core/models/errors';
 import { storeBooking } from '@/core/stores/bookingStore';
+import { useDraftStore } from '@/core/stores/draftStore';
+import { createBooking, NOW } from '../support/builders';
+import { collections } from './support/fakeDocuments';
 import { ACTIVE_BOOKING, advanceTimers, BOOKING, renderApp, startRuntime } from './support/renderApp';
 
 const ORDER = {
@@ -93,5 +96,34 @@ describe('the native payment sheet', () => {
   test('reports a rejection as an unknown outcome', async () => {
     jest.mocked(RazorpayCheckout.open).mockRejectedValue({ code: 0, description: 'payment_cancelled' });
     expect(await razorpaySheet.open(ORDER, 60_000)).toBeNull();
+  });
+});
+
+describe('a held booking opened by its link', () => {
+  const HELD_BOOKING = createBooking({
+    id: 'HJKMNPQR',
+    status: 'pending_payment',
+    confirmedAt: null,
+    qrPayload: '',
+    holdExpiresAt: NOW + 60_000,
+  });
+
+  async function openHeldBooking() {
+    collections.bookings.held = HELD_BOOKING;
+    await renderApp(`/ticket/${HELD_BOOKING.id}`);
+  }
+
+  test('can be continued when its draft is on this phone', async () => {
+    await openHeldBooking();
+    const { id, slotId, startsAt, count, holdExpiresAt } = HELD_BOOKING;
+    await act(() =>
+      useDraftStore.update({ hold: { bookingId: id, slotId, startsAt, count, expiresAt: holdExpiresAt } }),
+    );
+    expect(screen.getByLabelText('Continue booking')).toBeOnTheScreen();
+  });
+
+  test('can be released when its draft is elsewhere', async () => {
+    await openHeldBooking();
+    expect(screen.getByLabelText('Release and start again')).toBeOnTheScreen();
   });
 });

@@ -1,11 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { useAction } from '@/core/hooks/useAction';
+import { useDraftStore } from '@/core/stores/draftStore';
 import { releaseHold } from '@/core/stores/holdActions';
 import { useReturnToStep } from '@/features/booking/components/BookingStepScreen';
 
 /** For a held booking whose draft is on another device, or was removed by a sign-out. */
-export function UnpaidBookingBanner({ bookingId }: { bookingId: string }) {
+function MissingDraftBanner({ bookingId }: { bookingId: string }) {
   const returnToStep = useReturnToStep();
   // The release unmounts this component, which would skip an `onSuccess` callback.
   const release = useAction(() => releaseHold(bookingId).then(() => returnToStep('Slot')));
@@ -24,5 +26,16 @@ export function UnpaidBookingBanner({ bookingId }: { bookingId: string }) {
       </Banner>
       <ErrorBanner error={release.error} />
     </>
+  );
+}
+
+export function UnpaidBookingBanner({ bookingId }: { bookingId: string }) {
+  const navigation = useNavigation();
+  const hasDraft = useDraftStore((state) => state.hold?.bookingId === bookingId);
+  if (!hasDraft) return <MissingDraftBanner bookingId={bookingId} />;
+  return (
+    <Banner tone="info" message="Your places are held. The ticket is issued once you have paid.">
+      <Button label="Continue booking" isCompact onPress={() => navigation.navigate('Passengers')} />
+    </Banner>
   );
 }
