@@ -51,6 +51,16 @@ describe('SOS', () => {
     expect(invokeCallable).toHaveBeenCalledWith('raiseSos', expect.objectContaining({ position }));
   });
 
+  test.each([
+    [999, 0],
+    [1000, 1],
+  ])('a position accurate to %i m shows %i warnings', async (accuracy, expected) => {
+    await renderApp(TREK_PATH);
+    const [, onLocation] = jest.mocked(Location.watchPositionAsync).mock.lastCall;
+    act(() => onLocation({ coords: { latitude: 10.09, longitude: 77.2, accuracy }, timestamp: NOW }));
+    expect(screen.queryAllByText('Your position is only approximate')).toHaveLength(expected);
+  });
+
   test("the SMS draft uses the platform's separator", async () => {
     await openSmsDraft('+919000000000', 'Help & water');
     expect(openURL).toHaveBeenCalledWith(

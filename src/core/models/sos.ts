@@ -4,6 +4,8 @@ import { type Coordinates, coordinatesSchema, epochMsSchema, idSchema } from './
 import { formatDateTime, MINUTE_MS } from './time';
 
 export const PING_INTERVAL_MS = 5 * MINUTE_MS;
+// With only approximate location allowed, Android reports about 2 km and iOS 1 to 20 km.
+const APPROXIMATE_ACCURACY_M = 1000;
 
 export const positionSchema = coordinatesSchema.extend({
   accuracyM: z.number().min(0).nullable(),
@@ -49,6 +51,10 @@ export interface LocationPing extends Position {
 
 export function getSosPosition({ lat, lon, accuracyM, locatedAt }: SosEvent): Position | null {
   return lat === null || lon === null || locatedAt === null ? null : { lat, lon, accuracyM, at: locatedAt };
+}
+
+export function isApproximate({ accuracyM }: Position): boolean {
+  return accuracyM !== null && accuracyM >= APPROXIMATE_ACCURACY_M;
 }
 
 export function formatCoordinates({ lat, lon }: Coordinates): string {

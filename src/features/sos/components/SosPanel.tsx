@@ -19,8 +19,9 @@ import { useAuthenticatedUserId } from '@/core/hooks/useSession';
 import type { Booking } from '@/core/models/booking';
 import { formatContact } from '@/core/models/contact';
 import { selectBookingSosEvents } from '@/core/models/queries';
-import { formatSosText, type SosStatus } from '@/core/models/sos';
+import { formatSosText, isApproximate, type SosStatus } from '@/core/models/sos';
 import { SECOND_MS } from '@/core/models/time';
+import { usePositionStore } from '@/core/stores/locationStore';
 import { usePermissionStore } from '@/core/stores/permissionStore';
 import { applyServerSosEvents, type LocalSos, raiseSos, useSosStore } from '@/core/stores/sosStore';
 import { SosButton } from './SosButton';
@@ -110,6 +111,9 @@ export function SosPanel({ booking }: { booking: Booking }) {
   const userId = useAuthenticatedUserId();
   const sos = useSosStore((state) => state.sosByBooking[booking.id]);
   const isLocationDenied = usePermissionStore((state) => state.location === 'denied');
+  const isPositionApproximate = usePositionStore(
+    ({ position }) => position !== null && isApproximate(position),
+  );
   const { data: serverEvents } = useLiveQuery(userId ? selectBookingSosEvents(userId, booking.id) : null);
   useEffect(() => applyServerSosEvents(serverEvents ?? []), [serverEvents]);
 
@@ -125,6 +129,12 @@ export function SosPanel({ booking }: { booking: Booking }) {
         <PermissionDeniedBanner
           title="Location is off"
           message="An SOS still sends, but without your position."
+        />
+      )}
+      {isPositionApproximate && !isLocationDenied && (
+        <PermissionDeniedBanner
+          title="Your position is only approximate"
+          message="It may be out by a kilometre or more. Rescuers need precise location."
         />
       )}
       <Row canWrap>
