@@ -20,7 +20,7 @@ export async function createDevRuntime(): Promise<Runtime> {
   const runtime = await createRuntime({
     functionsUrl: `http://${STACK_HOST}:${STACK_PORTS.functions}/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}`,
     ticketPublicKeys: [DEV_PUBLIC_KEY],
-    mapTiles: { url: `${FAKES_URL}/tiles`, key: 'local' },
+    mapTiles: { url: `${FAKES_URL}/tiles`, key: 'local', headers: {} },
     paymentSheet: testPaymentSheet,
     pushChannel: createHttpPushChannel(`${FAKES_URL}/push`),
   });

@@ -1,7 +1,9 @@
+import { createAppIdentityHeaders } from '@/core/device/appIdentity';
 import { razorpaySheet } from '@/core/device/razorpaySheet';
 import { FUNCTIONS_REGION } from '@/core/models/contract';
 import { AppError } from '@/core/models/errors';
 import { KEY_PATTERN } from '@/core/models/ticketSignature';
+import type { Environment } from '@/core/ports/environment';
 import { initializeFirebase } from '@/core/repositories/firebase';
 import { createRuntime, type Runtime } from './createRuntime';
 
@@ -21,18 +23,24 @@ function readTicketPublicKeys(): string[] {
   return keys;
 }
 
+function readMapTileSettings(): Environment['mapTiles'] {
+  const key = process.env.EXPO_PUBLIC_MAP_TILES_KEY?.trim();
+  if (!key) return null;
+  const headers = createAppIdentityHeaders(process.env.EXPO_PUBLIC_ANDROID_CERT_SHA1);
+  return { url: 'https://tile.googleapis.com', key, headers };
+}
+
 export function createProductionRuntime(): Promise<Runtime> {
   const projectId = requireSetting(
     'EXPO_PUBLIC_FIREBASE_PROJECT_ID',
     process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
   );
   const apiKey = requireSetting('EXPO_PUBLIC_FIREBASE_API_KEY', process.env.EXPO_PUBLIC_FIREBASE_API_KEY);
-  const mapTilesKey = process.env.EXPO_PUBLIC_MAP_TILES_KEY;
   initializeFirebase({ apiKey, projectId });
   return createRuntime({
     functionsUrl: `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net`,
     ticketPublicKeys: readTicketPublicKeys(),
-    mapTiles: mapTilesKey ? { url: 'https://tile.googleapis.com', key: mapTilesKey } : null,
+    mapTiles: readMapTileSettings(),
     paymentSheet: razorpaySheet,
     pushChannel: null,
   });

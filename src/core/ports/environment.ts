@@ -6,7 +6,7 @@ export interface Environment {
   /** The base URL of the functions, without a trailing slash. */
   functionsUrl: string;
   ticketPublicKeys: string[];
-  mapTiles: { url: string; key: string } | null;
+  mapTiles: { url: string; key: string; headers: Record<string, string> } | null;
   paymentSheet: PaymentSheet;
   pushChannel: PushChannel | null;
 }

@@ -23,14 +23,14 @@ async function fetchJson<Output>(
 export async function fetchTileSource([west, south, east, north]: Bounds): Promise<TileSource | null> {
   const { mapTiles } = getEnvironment();
   if (!mapTiles) return null;
-  const { url, key } = mapTiles;
+  const { url, key, headers } = mapTiles;
 
   const { session } = await fetchJson(
     z.object({ session: z.string() }),
     `${url}/v1/createSession?key=${key}`,
     {
       method: 'POST',
-      headers: { 'Content-Type': 'application/json' },
+      headers: { ...headers, 'Content-Type': 'application/json' },
       body: JSON.stringify(SESSION_REQUEST),
     },
   );
@@ -39,6 +39,7 @@ export async function fetchTileSource([west, south, east, north]: Bounds): Promi
   const { copyright } = await fetchJson(
     z.object({ copyright: z.string() }),
     `${url}/tile/v1/viewport?${credentials}&${viewport}`,
+    { headers },
   );
   return { urlTemplate: `${url}/v1/2dtiles/{z}/{x}/{y}?${credentials}`, copyright };
 }

@@ -1,9 +1,24 @@
-import { Camera, GeoJSONSource, Layer, Map as MapView } from '@maplibre/maplibre-react-native';
+import {
+  Camera,
+  GeoJSONSource,
+  Layer,
+  Map as MapView,
+  TransformRequestManager,
+} from '@maplibre/maplibre-react-native';
+import { useLayoutEffect } from 'react';
 import { StyleSheet } from 'react-native';
+import { getEnvironment } from '@/core/ports/environment';
 import { createMapStyle, MAP_PADDING, type MapCanvasProps, MARKER_PAINT, toMarkerFeatures } from './mapStyle';
+
+/** Tiles are the map's only requests. Adding a header again under the same `id` replaces it. */
+function addTileHeaders(): void {
+  for (const [name, value] of Object.entries(getEnvironment().mapTiles?.headers ?? {}))
+    TransformRequestManager.addHeader({ id: name, name, value });
+}
 
 /** Panning is off, so that a drag scrolls the screen around the map. */
 export default function NativeMap(props: MapCanvasProps) {
+  useLayoutEffect(addTileHeaders, []);
   return (
     <MapView
       style={StyleSheet.absoluteFill}

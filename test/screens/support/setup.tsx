@@ -12,6 +12,7 @@ jest.mock('@maplibre/maplibre-react-native', () => ({
   Camera: 'MapLibreCamera',
   GeoJSONSource: 'MapLibreSource',
   Layer: 'MapLibreLayer',
+  TransformRequestManager: { addHeader: jest.fn() },
 }));
 jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => ({ __esModule: true, default: 'Icon' }));
 jest.mock('react-native-razorpay', () => ({ __esModule: true, default: { open: jest.fn() } }));
