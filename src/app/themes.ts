@@ -1,5 +1,6 @@
 import { DefaultTheme } from '@react-navigation/native';
-import { MD3LightTheme } from 'react-native-paper';
+// Paper's Babel plugin has no mapping for the name MD3LightTheme, and would bundle the whole library.
+import { DefaultTheme as MD3LightTheme } from 'react-native-paper';
 import { COLORS } from '@/constants/colors';
 
 export const PAPER_THEME = {
