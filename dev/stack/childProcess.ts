@@ -4,17 +4,19 @@ import { openSync, readFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const START_TIMEOUT_MS = 180_000;
+const STOP_TIMEOUT_MS = 120_000;
 
 interface ProcessOptions {
   environment: Record<string, string>;
   logFile: string;
   readyPattern: RegExp;
   /** How long `stop` waits after SIGINT before it kills the process group. */
-  stopTimeoutMs: number;
+  stopTimeoutMs?: number;
 }
 
 /** Starts a long-running program in its own process group and waits for `readyPattern` in its output. */
 export async function startProcess(command: string, commandArguments: string[], options: ProcessOptions) {
+  const { stopTimeoutMs = STOP_TIMEOUT_MS } = options;
   const logDescriptor = openSync(options.logFile, 'w');
   const child = spawn(command, commandArguments, {
     env: { ...process.env, ...options.environment },
@@ -28,14 +30,14 @@ export async function startProcess(command: string, commandArguments: string[], 
   // Only the leader is signalled: the Firebase CLI must export data before its children stop.
   const interruptProcess = () => child.kill('SIGINT');
   const killProcessGroup = () => {
-    console.error(`${command} did not exit within ${options.stopTimeoutMs} ms. See ${options.logFile}.`);
+    console.error(`${command} did not exit within ${stopTimeoutMs} ms. See ${options.logFile}.`);
     if (child.pid) process.kill(-child.pid, 'SIGKILL');
   };
   process.once('exit', interruptProcess);
   const stop = async () => {
     process.off('exit', interruptProcess);
     interruptProcess();
-    const killTimer = setTimeout(killProcessGroup, options.stopTimeoutMs);
+    const killTimer = setTimeout(killProcessGroup, stopTimeoutMs);
     await exited;
     clearTimeout(killTimer);
   };

@@ -78,7 +78,6 @@ export async function startEmulators({
   const cli = await startProcess('firebase', cliArguments, {
     logFile,
     readyPattern: /All emulators ready/,
-    stopTimeoutMs: 120_000,
     environment: {
       TMPDIR: temporaryDirectory,
       // The default of 50 starts one process per concurrent request.
