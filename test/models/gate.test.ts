@@ -39,6 +39,7 @@ describe('verifyTicket', () => {
 describe('getVerdict', () => {
   test.each([
     ['admit', 'entry', {}],
+    ['not_cleared', 'entry', { notClearedPassengerIds: ['passenger-0', 'passenger-1'] }],
     ['admit_partial', 'entry', { notClearedPassengerIds: ['passenger-0'] }],
     ['wrong_date', 'entry', { date: '2030-01-11' }],
     ['cancelled', 'entry', { status: 'cancelled' }],

@@ -134,6 +134,28 @@ describe('updateHealthAnswers', () => {
     expect((await updateAnswers(server, booking, {})).notClearedPassengerIds).toEqual([]);
   });
 
+  test.for([
+    ['no other adult', [30, 15], ['passenger-0', 'passenger-1']],
+    ['another adult', [30, 15, 18], ['passenger-0']],
+  ])("decides a minor's clearance when a blocked adult leaves %s", async ([, ages, expected], { server }) => {
+    const booking = await server.trekker.bookSlot(
+      slotId,
+      ages.map((age, index) => createPassenger(index, { age })),
+    );
+    expect((await updateAnswers(server, booking, { recentSurgery: true })).notClearedPassengerIds).toEqual(
+      expected,
+    );
+  });
+
+  test('clears a minor again together with the adult', async ({ server }) => {
+    const booking = await server.trekker.bookSlot(slotId, [
+      createPassenger(0),
+      createPassenger(1, { age: 15 }),
+    ]);
+    await updateAnswers(server, booking, { recentSurgery: true });
+    expect((await updateAnswers(server, booking, {})).notClearedPassengerIds).toEqual([]);
+  });
+
   test('adds one revision when the request is repeated', async ({ server }) => {
     const booking = await server.trekker.bookSlot(slotId);
     await updateAnswers(server, booking, { asthma: true });

@@ -7,7 +7,7 @@ import {
   findAnswerProblem,
   findDeclarationProblems,
   findStatement,
-  hasBlockingAnswer,
+  listNotClearedPassengers,
   listRevisions,
 } from '@/core/models/declaration';
 import type { DeclarationForm } from '@/core/models/declarationForm';
@@ -85,18 +85,14 @@ export const updateHealthAnswers: Handler<'updateHealthAnswers'> = ({ database }
     if (problem) throw new AppError('declarations_invalid', { reason: problem });
     if (isDeepStrictEqual(latest.answers, answers) && latest.rescuerNote === rescuerNote) return booking;
 
-    const declarationId = insertDeclaration(unit, {
-      ...latest,
-      answers,
-      rescuerNote,
-      revision: latest.revision + 1,
-    });
-    const otherIds = booking.notClearedPassengerIds.filter((id) => id !== passengerId);
+    const updated = { ...latest, answers, rescuerNote, revision: latest.revision + 1 };
+    const notCleared = listNotClearedPassengers(form.questions, booking.passengers, [
+      ...declarations,
+      updated,
+    ]);
     return updateBooking(unit, booking, {
-      declarationIds: [...booking.declarationIds, declarationId],
-      notClearedPassengerIds: hasBlockingAnswer(form.questions, answers)
-        ? [...otherIds, passengerId]
-        : otherIds,
+      declarationIds: [...booking.declarationIds, insertDeclaration(unit, updated)],
+      notClearedPassengerIds: notCleared.map(({ id }) => id),
     });
   });
 

@@ -147,3 +147,16 @@ export function listLatestRevisions(declarations: readonly Declaration[]): Decla
   const passengerIds = new Set(declarations.map((declaration) => declaration.passengerId));
   return [...passengerIds].flatMap((passengerId) => listRevisions(declarations, passengerId).slice(0, 1));
 }
+
+/** Returns the passengers with a blocking answer, or everyone if that leaves no adult to go with the minors. */
+export function listNotClearedPassengers(
+  questions: readonly Question[],
+  passengers: readonly Passenger[],
+  declarations: readonly Declaration[],
+): Passenger[] {
+  const blockedPassengers = passengers.filter(({ id }) =>
+    hasBlockingAnswer(questions, listRevisions(declarations, id)[0]?.answers ?? {}),
+  );
+  const hasClearedAdult = listAdults(passengers).some((adult) => !blockedPassengers.includes(adult));
+  return hasClearedAdult ? blockedPassengers : [...passengers];
+}

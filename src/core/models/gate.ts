@@ -46,6 +46,7 @@ export type Verdict =
   | 'admit_unlisted'
   | 'exit'
   | 'exit_without_entry'
+  | 'not_cleared'
   | 'wrong_date'
   | 'cancelled'
   | 'rescheduled'
@@ -67,6 +68,7 @@ export function getVerdict(entry: RosterEntry, signedSlotId: string, mode: GateM
   if (entry.slotId !== signedSlotId) return 'rescheduled';
   if (entry.date !== today) return 'wrong_date';
   if (isUnlisted(entry)) return 'admit_unlisted';
+  if (countClearedPassengers(entry) === 0) return 'not_cleared';
   return countClearedPassengers(entry) < entry.count ? 'admit_partial' : 'admit';
 }
 

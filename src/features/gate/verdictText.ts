@@ -31,6 +31,7 @@ export function describeVerdict({ verdict, ticket }: CheckResult): [title: strin
       'No entry recorded',
       'If this group is arriving, switch to Entry. Marking an exit ends the ticket.',
     ],
+    not_cleared: ['No adult is cleared', 'Do not admit anyone on this ticket.'],
     wrong_date: ['Wrong date', `This ticket is for ${date}.`],
     cancelled: ['Cancelled', 'This booking was cancelled. Do not admit.'],
     rescheduled: [

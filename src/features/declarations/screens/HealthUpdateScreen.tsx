@@ -6,8 +6,15 @@ import { DataView } from '@/components/DataView';
 import { FormScreen } from '@/components/FormScreen';
 import { Card } from '@/components/Layout';
 import { useOperation } from '@/core/hooks/useAction';
-import { hasBlockingAnswer, type HealthStatement, listRevisions } from '@/core/models/declaration';
+import { useBooking } from '@/core/hooks/useBookings';
+import {
+  hasBlockingAnswer,
+  type HealthStatement,
+  listNotClearedPassengers,
+  listRevisions,
+} from '@/core/models/declaration';
 import { omitHiddenNote } from '@/core/models/declarationDraft';
+import { isMinor } from '@/core/models/passenger';
 import { storeBooking } from '@/core/stores/bookingStore';
 import { HealthQuestions } from '../components/HealthQuestions';
 import { useDeclarationRecord } from '../hooks/useDeclarationRecord';
@@ -19,9 +26,18 @@ export function HealthUpdateScreen({ route }: StackScreenProps<'HealthUpdate'>) 
   const update = useOperation('updateHealthAnswers', storeBooking);
 
   const questions = record.data?.form.questions ?? [];
-  const [latest] = listRevisions(record.data?.declarations ?? [], passengerId);
+  const declarations = record.data?.declarations ?? [];
+  const [latest] = listRevisions(declarations, passengerId);
   const statement = editedStatement ?? latest;
   const isBlocked = statement !== undefined && hasBlockingAnswer(questions, statement.answers);
+  const passengers = useBooking(bookingId).data?.passengers ?? [];
+  const notCleared = listNotClearedPassengers(
+    questions,
+    passengers,
+    declarations.map((declaration) => (declaration === latest ? { ...latest, ...statement } : declaration)),
+  );
+  const leavesMinorsAlone = passengers.some(isMinor) && notCleared.length === passengers.length;
+  const minorsText = leavesMinorsAlone ? ' With no adult cleared, the children cannot go either.' : '';
 
   return (
     <FormScreen
@@ -36,7 +52,7 @@ export function HealthUpdateScreen({ route }: StackScreenProps<'HealthUpdate'>) 
         isBlocked && (
           <Banner
             tone="warning"
-            message={`${latest?.passengerName} will show as “Not cleared” on the ticket and at the gate. The reason stays private.`}
+            message={`${latest?.passengerName} will show as “Not cleared” on the ticket and at the gate. The reason stays private.${minorsText}`}
           />
         )
       }

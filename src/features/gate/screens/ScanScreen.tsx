@@ -11,7 +11,6 @@ import { EmptyState } from '@/components/EmptyState';
 import { Row } from '@/components/Layout';
 import { useAction } from '@/core/hooks/useAction';
 import { type CheckResult, type GateMode, isAdmission, type Verdict } from '@/core/models/gate';
-import { countClearedPassengers } from '@/core/models/roster';
 import { checkBookingId, checkPayload, queueMark } from '@/core/stores/gateStore';
 import { StaffTabScreen } from '@/features/admin/components/StaffTabScreen';
 import { ExitButton } from '../components/ExitButton';
@@ -52,7 +51,7 @@ function ScanResult({ result, onNext }: { result: CheckResult; onNext: () => voi
     );
   }
 
-  const canEnter = ticket && isAdmission(verdict) && countClearedPassengers(ticket.entry) > 0;
+  const canEnter = ticket && isAdmission(verdict);
   const canExit = ticket && EXIT_VERDICTS.includes(verdict);
   const footer = (
     <Row canWrap gap="md">

@@ -58,6 +58,9 @@ function TicketStatus({ booking, now }: { booking: Booking; now: number }) {
           message="The trail was closed on this date, so your fare is refunded in full."
         />
       )}
+      {tripStatus === 'confirmed' && booking.notClearedPassengerIds.length === booking.count && (
+        <Banner tone="danger" message="No adult on this ticket is cleared, so nobody will be admitted." />
+      )}
       {tripStatus === 'expired' && (
         <Banner
           tone="neutral"
