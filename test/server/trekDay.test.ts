@@ -1,5 +1,6 @@
 import { describe, expect } from 'vitest';
 import { HOUR_MS, MINUTE_MS } from '@/core/models/time';
+import { createParty, NEGATIVE_ANSWERS } from '../../dev/sample/party';
 import { createMark, FUTURE_SLOT, NOW, TODAY, TODAY_SLOT } from '../support/builders';
 import { expectRejection, test } from '../support/serverFixture';
 
@@ -71,6 +72,27 @@ describe('overdue groups', () => {
     expect(pushes.map(({ topic }) => topic).toSorted()).toEqual(['role-admin', 'role-gate']);
   });
 });
+
+test.for([
+  ['an SOS', raiseSos],
+  ['an overdue', (server) => server.advanceTime(8 * HOUR_MS)],
+])(
+  '%s alert separates the people on the trail from those not cleared',
+  async ([, causeAlert], { server }) => {
+    const booking = await server.trekker.bookSlot(TODAY_SLOT.id, createParty(2));
+    await server.trekker.call('updateHealthAnswers', {
+      bookingId: booking.id,
+      passengerId: 'passenger-0',
+      answers: { ...NEGATIVE_ANSWERS, recentSurgery: true },
+      rescuerNote: '',
+    });
+    await server.markAtGate('entry', booking);
+    await causeAlert(server, booking);
+    const [{ text }] = await listControlRoomMail(server);
+    expect(text).toContain('1 person');
+    expect(text).toContain('Group: Ravi Menon (31). Booked, but not cleared to enter: Asha Nair (30)');
+  },
+);
 
 describe('SOS', () => {
   test('a repeated request alerts the control room once, with the position', async ({ server }) => {

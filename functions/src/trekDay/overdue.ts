@@ -1,6 +1,12 @@
 import { formatBookingId } from '@/core/models/bookingId';
 import { createStaffNotification, getRoleTopic } from '@/core/models/notification';
-import { isOverdue, OVERDUE_AFTER_MS } from '@/core/models/roster';
+import {
+  countPassengersOnTrail,
+  describePassengersOnTrail,
+  isOverdue,
+  OVERDUE_AFTER_MS,
+  toRosterEntry,
+} from '@/core/models/roster';
 import { formatPeople } from '@/core/models/text';
 import { formatDateTime } from '@/core/models/time';
 import { updateBooking } from '../bookings/bookingStore';
@@ -17,16 +23,18 @@ export function flagOverdueBookings(context: ServerContext): Promise<void> {
       if (booking.overdueAt !== null || booking.enteredAt === null || !isOverdue(booking, unit.now)) return;
       updateBooking(unit, booking, { overdueAt: unit.now });
 
+      const entry = toRosterEntry(booking);
+      const count = countPassengersOnTrail(entry);
       const notification = createStaffNotification(
         { kind: 'overdue', id },
-        { bookingId: id, count: booking.count },
+        { bookingId: id, count },
         unit.now,
       );
       for (const role of ['gate', 'admin']) enqueuePush(context, unit, getRoleTopic(role), notification);
 
       const values = {
         bookingId: formatBookingId(id),
-        people: formatPeople(booking.count),
+        people: formatPeople(count),
         enteredAt: formatDateTime(booking.enteredAt),
         contact: booking.leadContact,
       };
@@ -34,6 +42,7 @@ export function flagOverdueBookings(context: ServerContext): Promise<void> {
         subject: `Overdue group: booking ${values.bookingId}`,
         paragraphs: [
           `${values.people} entered on ${values.enteredAt} IST, and no exit has been recorded.`,
+          `Group: ${describePassengersOnTrail(entry)}`,
           `Lead: ${booking.leadName}, ${values.contact}`,
         ],
         sms: { template: 'overdue', values },

@@ -1,7 +1,8 @@
-import { isPaid } from '@/core/models/booking';
+import { type Booking, isPaid } from '@/core/models/booking';
 import { formatBookingId } from '@/core/models/bookingId';
 import { AppError } from '@/core/models/errors';
 import { createStaffNotification, getRoleTopic } from '@/core/models/notification';
+import { countPassengersOnTrail, describePassengersOnTrail, toRosterEntry } from '@/core/models/roster';
 import {
   formatCoordinates,
   formatPosition,
@@ -33,7 +34,12 @@ function toPositionFields(position: Position | null) {
 }
 
 /** Saves `event`, alerts the control room and schedules the next alert while the event is open. */
-function saveEventWithAlert(context: ServerContext, unit: UnitOfWork, event: SosEvent): void {
+function saveEventWithAlert(
+  context: ServerContext,
+  unit: UnitOfWork,
+  booking: Booking,
+  event: SosEvent,
+): void {
   const nextAlertAt = event.status === 'open' ? unit.now + REPEAT_INTERVAL_MS : null;
   unit.set('sosEvents', event.id, { ...event, nextAlertAt });
 
@@ -52,6 +58,7 @@ function saveEventWithAlert(context: ServerContext, unit: UnitOfWork, event: Sos
       position
         ? `Position: ${formatPosition(position)}, taken ${formatDateTime(position.at)}`
         : 'Position: unknown',
+      `Group: ${describePassengersOnTrail(toRosterEntry(booking))}`,
       `Lead: ${event.leadName}, ${event.leadContact}`,
       'This alert repeats every 5 minutes until it is acknowledged in Shola Pass.',
     ],
@@ -76,15 +83,16 @@ export const raiseSos: Handler<'raiseSos'> = (
       if (position && position.at > (existing.locatedAt ?? 0) && existing.status !== 'resolved') {
         const event = { ...existing, ...toPositionFields(position) };
         const wasPositionStale = (existing.locatedAt ?? 0) < existing.requestedAt - MINUTE_MS;
-        if (wasPositionStale) saveEventWithAlert(context, unit, event);
+        if (wasPositionStale) saveEventWithAlert(context, unit, booking, event);
         else unit.set('sosEvents', sosId, event);
       }
       return { status: existing.status };
     }
 
     await consumeRateLimit(context.database, unit, RATE_LIMITS.sosEvents, userId);
-    const { leadName, leadContact, count } = booking;
-    saveEventWithAlert(context, unit, {
+    const { leadName, leadContact } = booking;
+    const count = countPassengersOnTrail(toRosterEntry(booking));
+    saveEventWithAlert(context, unit, booking, {
       ...toPositionFields(position),
       id: sosId,
       bookingId,
@@ -117,7 +125,7 @@ export function repeatSosAlerts(context: ServerContext): Promise<void> {
     database.runAtomic(async (unit) => {
       const event = await unit.get('sosEvents', id);
       if (event.nextAlertAt !== null && event.nextAlertAt <= unit.now)
-        saveEventWithAlert(context, unit, event);
+        saveEventWithAlert(context, unit, await unit.get('bookings', event.bookingId), event);
     }),
   );
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Booking } from './booking';
 import { ID_TYPES } from './idNumber';
+import { formatList } from './text';
 import type { TicketClaims } from './ticketSignature';
 import { HOUR_MS } from './time';
 import { vehicleSchema } from './vehicle';
@@ -96,4 +97,14 @@ export function listOnTrail(entries: readonly RosterEntry[]): RosterEntry[] {
 /** If nobody is cleared, the group was admitted from an outdated roster, so all of them are out. */
 export function countPassengersOnTrail(entry: RosterEntry): number {
   return countClearedPassengers(entry) || entry.count;
+}
+
+/** Names the passengers that `countPassengersOnTrail` counts, and then the others. */
+export function describePassengersOnTrail(entry: RosterEntry): string {
+  const formatNames = (passengers: RosterEntry['passengers']) =>
+    formatList(passengers.map(({ name, age }) => `${name} (${age})`));
+  if (countPassengersOnTrail(entry) === entry.count) return formatNames(entry.passengers);
+  const cleared = entry.passengers.filter(({ isCleared }) => isCleared);
+  const notCleared = entry.passengers.filter(({ isCleared }) => !isCleared);
+  return `${formatNames(cleared)}. Booked, but not cleared to enter: ${formatNames(notCleared)}`;
 }

@@ -5,7 +5,7 @@ import {
   selectRosterOnTrail,
   selectUnresolvedSosEvents,
 } from '../models/queries';
-import type { RosterEntry } from '../models/roster';
+import { countPassengersOnTrail, type RosterEntry } from '../models/roster';
 import { addDays, MINUTE_MS, SECOND_MS } from '../models/time';
 import { subscribeToQuery } from '../repositories/documents';
 import { assertOnline, useConnectivityStore } from '../stores/connectivityStore';
@@ -19,11 +19,11 @@ import { combineDisposers, startWorker, type Disposer } from './worker';
 const MARK_RETRY_INTERVAL_MS = 5 * SECOND_MS;
 
 function announceOverdueGroups(entries: readonly RosterEntry[]): void {
-  const notifications = entries.flatMap(({ id, count, overdueAt }) =>
-    overdueAt === null
-      ? []
-      : createStaffNotification({ kind: 'overdue', id }, { bookingId: id, count }, overdueAt),
-  );
+  const notifications = entries.flatMap((entry) => {
+    const { id, overdueAt } = entry;
+    const group = { bookingId: id, count: countPassengersOnTrail(entry) };
+    return overdueAt === null ? [] : createStaffNotification({ kind: 'overdue', id }, group, overdueAt);
+  });
   void Promise.allSettled(notifications.map(presentNotification));
 }
 

@@ -5,7 +5,13 @@ import { ContactButton } from '@/components/ContactButton';
 import { Card, Row } from '@/components/Layout';
 import { StatusChip } from '@/components/StatusChip';
 import { formatBookingId } from '@/core/models/bookingId';
-import { countPassengersOnTrail, isOverdue, type RosterEntry } from '@/core/models/roster';
+import {
+  countPassengersOnTrail,
+  describePassengersOnTrail,
+  isOverdue,
+  isUnlisted,
+  type RosterEntry,
+} from '@/core/models/roster';
 import { formatPeople } from '@/core/models/text';
 import { formatDateTime, formatDuration } from '@/core/models/time';
 
@@ -29,6 +35,7 @@ export function OnTrailCard({
       <AppText>
         {formatPeople(countPassengersOnTrail(entry))} · {formatBookingId(entry.id)}
       </AppText>
+      {!isUnlisted(entry) && <AppText variant="caption">{describePassengersOnTrail(entry)}</AppText>}
       <AppText variant="caption">
         Entered {formatDateTime(enteredAt)} · out for {formatDuration(now - enteredAt)}
       </AppText>

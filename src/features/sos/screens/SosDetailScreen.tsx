@@ -14,6 +14,7 @@ import { useNow } from '@/core/hooks/useNow';
 import { useLiveDocument, useLiveQuery } from '@/core/hooks/useServerData';
 import { listLatestRevisions } from '@/core/models/declaration';
 import { selectLatestPings } from '@/core/models/queries';
+import { describePassengersOnTrail } from '@/core/models/roster';
 import { formatPosition, type SosEvent } from '@/core/models/sos';
 import { formatTime } from '@/core/models/time';
 import { HealthSummary } from '@/features/declarations/components/DeclarationRecordView';
@@ -56,6 +57,7 @@ function RescueNotes({ bookingId }: { bookingId: string }) {
 function SosDetail({ event }: { event: SosEvent }) {
   const now = useNow();
   const { data: pings = [] } = useLiveQuery(selectLatestPings(event.bookingId));
+  const { data: rosterEntry } = useLiveDocument('roster', event.bookingId);
   const markers = [
     ...pings.map((ping) => ({ ...ping, name: 'Shared positions', color: TONES.info.text })),
     ...listSosMarkers(event),
@@ -68,6 +70,7 @@ function SosDetail({ event }: { event: SosEvent }) {
       </Card>
       {markers.length > 0 && <RouteMap markers={markers} />}
       <Section title="For rescuers">
+        {rosterEntry && <AppText>{describePassengersOnTrail(rosterEntry)}</AppText>}
         <RescueNotes bookingId={event.bookingId} />
       </Section>
       <Section title="Latest shared positions">
