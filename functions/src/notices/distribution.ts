@@ -40,9 +40,10 @@ function createNoticeMessage(notice: Notice, booking: Booking, now: number): Mes
 
 /** The delivery document commits with its message, so a resumed distribution skips this booking. */
 async function enqueueDelivery(unit: UnitOfWork, notice: Notice, booking: Booking): Promise<void> {
-  const id = `${booking.id}.${notice.id}.${notice.revision}`;
+  const revision = notice.notifiedRevision;
+  const id = `${booking.id}.${notice.id}.${revision}`;
   if (await unit.find('noticeDeliveries', id)) return;
-  unit.set('noticeDeliveries', id, { id, noticeId: notice.id, revision: notice.revision, status: 'pending' });
+  unit.set('noticeDeliveries', id, { id, noticeId: notice.id, revision, status: 'pending' });
   const message = createNoticeMessage(notice, booking, unit.now);
   enqueueTask(unit, 'sendMessage', { to: booking.leadContact, message, deliveryId: id });
 }

@@ -1,4 +1,5 @@
 import {
+  isPeriodExtended,
   isUrgent,
   listChangedFields,
   type Notice,
@@ -24,12 +25,20 @@ function saveRevision(
   const revisionId = `${notice.id}.${notice.revision}`;
   unit.set('notices', notice.id, notice);
   unit.set('noticeRevisions', revisionId, notice);
-  if (notice.notifiedRevision !== notice.revision) return notice;
 
-  enqueuePush(context, unit, NOTICES_TOPIC, createNoticeNotification(notice));
-  // The audience of the previous revision is included, so it learns of a shorter period or an all-clear.
-  const scopes = (previous ? [notice, previous] : [notice]).filter(isUrgent).map(toScope);
-  if (scopes.length > 0) enqueueTask(unit, 'distributeNotice', { revisionId, scopes, audienceAt: unit.now });
+  const distributeTo = (revisions: Notice[]) => {
+    const scopes = revisions.filter(isUrgent).map(toScope);
+    if (scopes.length > 0)
+      enqueueTask(unit, 'distributeNotice', { revisionId, scopes, audienceAt: unit.now });
+  };
+  if (notice.notifiedRevision === notice.revision) {
+    enqueuePush(context, unit, NOTICES_TOPIC, createNoticeNotification(notice));
+    // The audience of the previous revision is included, so it learns of a shorter period or an all-clear.
+    distributeTo(previous ? [notice, previous] : [notice]);
+  } else if (previous && isPeriodExtended(previous, notice)) {
+    // Reaches only the bookings that have no delivery for `notifiedRevision` yet.
+    distributeTo([notice]);
+  }
   return notice;
 }
 

@@ -100,6 +100,10 @@ export function isEscalation(previous: NoticeContent, next: NoticeContent): bool
   return isSeverityRaised || (next.type === 'closure' && previous.type !== 'closure');
 }
 
+export function isPeriodExtended(previous: NoticePeriod, next: NoticePeriod): boolean {
+  return next.startsAt < previous.startsAt || next.endsAt > previous.endsAt;
+}
+
 /** An urgent notice cannot be muted, and is also sent by e-mail or SMS. */
 export function isUrgent(notice: Pick<Notice, 'type' | 'severity'>): boolean {
   return notice.type === 'closure' || notice.severity === 'critical';

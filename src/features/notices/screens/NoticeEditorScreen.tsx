@@ -15,6 +15,7 @@ import { useOperationQuery } from '@/core/hooks/useServerData';
 import { hasErrorCode } from '@/core/models/errors';
 import {
   isEscalation,
+  isPeriodExtended,
   isUrgent,
   type Notice,
   type NoticeContent,
@@ -28,16 +29,27 @@ import { NoticeFields } from '../components/NoticeFields';
 import { createNoticeDraft, NOTICE_TEMPLATES } from '../noticeTemplates';
 import { useNotice } from '../useNotice';
 
-function ReachPreview({ content }: { content: NoticeContent }) {
+function describeMessages(
+  content: NoticeContent,
+  published: Notice | undefined,
+  shouldNotify: boolean,
+): string {
+  if (!isUrgent(content)) return '';
+  if (!published || shouldNotify || isEscalation(published, content)) return 'Also sent by e-mail or SMS.';
+  return isPeriodExtended(published, content)
+    ? 'Those not told yet get an e-mail or SMS.'
+    : 'No message is sent.';
+}
+
+function ReachPreview({ content, messagesText }: { content: NoticeContent; messagesText: string }) {
   const { data, error } = useOperationQuery('previewNotice', {
     startsAt: content.startsAt,
     endsAt: content.endsAt,
   });
   const pendingText = error ? 'The bookings could not be counted.' : 'Counting bookings…';
-  const channelText = isUrgent(content) ? ' Also sent by e-mail or SMS.' : '';
   return (
     <AppText variant="caption" isCentered isScaleLimited>
-      {data ? `Touches ${formatCount(data.bookingCount, 'booking')}.${channelText}` : pendingText}
+      {data ? `Touches ${formatCount(data.bookingCount, 'booking')}. ${messagesText}` : pendingText}
     </AppText>
   );
 }
@@ -98,7 +110,10 @@ function NoticeEditor({ publishedNotice }: { publishedNotice?: Notice }) {
       footer={
         <>
           {notifyChoice}
-          <ReachPreview content={content} />
+          <ReachPreview
+            content={content}
+            messagesText={describeMessages(content, publishedNotice, shouldNotify)}
+          />
         </>
       }
     >
