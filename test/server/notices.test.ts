@@ -168,3 +168,17 @@ test('an SMS shortens a long title to the 30 characters of a DLT variable', asyn
     ': Wildfire between base camp a... 10 Jan to 17 Jan.',
   );
 });
+
+test.for(['ravi@example.com', '+919847012345'])(
+  'a wildlife message to %s names the sighting whatever its title',
+  async (contact, { server }) => {
+    await (await server.createUser(contact)).bookSlot(FUTURE_SLOT.id);
+    await server.drainTasks();
+    const sighting = { species: 'elephant', locationName: 'Rhodo Valley', seenAt: NOW, coordinates: null };
+    await publishNotice(server.admin, { ...CRITICAL, type: 'wildlife', title: 'Danger', sighting });
+    await server.drainTasks();
+    expect(server.fakes.inbox.messages.at(-1).text).toContain(
+      'Sighting: Elephants, Rhodo Valley, 10 Jan, 5:00 AM.',
+    );
+  },
+);

@@ -8,6 +8,7 @@ const DEFAULT_TEXTS = {
     'Shola Pass: booking {bookingId} is confirmed for {people} on {startsAt}. Your ticket is in the app.',
   refund: 'Shola Pass: a refund of {amount} for booking {bookingId} has been started.',
   notice: 'Shola Pass: {title}. {period}. Open the app to see what to do.',
+  sighting: 'Shola Pass: {title}. Sighting: {species}, {location}, {seenAt}. Open the app to see what to do.',
   turnBack: 'Shola Pass: {title}. If you are already on the trail, turn back now.',
   allClear: 'Shola Pass: all clear. {title} no longer applies.',
   sos: 'Shola Pass SOS: booking {bookingId}, {people}, contact {contact}, position {position} as of {locatedAt}.',

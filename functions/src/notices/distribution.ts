@@ -1,11 +1,28 @@
 import type { Booking } from '@/core/models/booking';
 import { formatBookingId } from '@/core/models/bookingId';
-import { appliesToday, formatNoticePeriod, NO_END, type Notice } from '@/core/models/notice';
-import { formatDateRange, formatShortDate, toTrailDate } from '@/core/models/time';
+import { FIELD_GUIDE } from '@/core/models/fieldGuide';
+import { appliesToday, formatNoticePeriod, formatSighting, NO_END, type Notice } from '@/core/models/notice';
+import { formatDateRange, formatDateTime, formatShortDate, toTrailDate } from '@/core/models/time';
 import type { UnitOfWork } from '../database/UnitOfWork';
 import type { Message } from '../messages/sendMessage';
+import type { SmsContent } from '../messages/smsTemplates';
 import { enqueueTask, type TaskHandler } from '../tasks/outbox';
 import { listAudiencePages } from './audience';
+
+function createNoticeSms(notice: Notice, mustTurnBack: boolean): SmsContent {
+  const { title, sighting } = notice;
+  if (sighting) {
+    const species = FIELD_GUIDE[sighting.species].name;
+    const seenAt = formatDateTime(sighting.seenAt);
+    return { template: 'sighting', values: { title, species, location: sighting.locationName, seenAt } };
+  }
+  const firstDate = toTrailDate(notice.startsAt);
+  const period =
+    notice.endsAt === NO_END
+      ? `From ${formatShortDate(firstDate)}`
+      : formatDateRange(firstDate, toTrailDate(notice.endsAt - 1));
+  return { template: mustTurnBack ? 'turnBack' : 'notice', values: { title, period } };
+}
 
 function createNoticeMessage(notice: Notice, booking: Booking, now: number): Message {
   const { title } = notice;
@@ -20,21 +37,17 @@ function createNoticeMessage(notice: Notice, booking: Booking, now: number): Mes
   // An offline gate may not have reported an entry, so every booking for today is told to turn back.
   const mayBeOnTrail = booking.status === 'entered' || booking.date === toTrailDate(now);
   const mustTurnBack = notice.type === 'closure' && appliesToday(notice, now) && mayBeOnTrail;
-  const firstDate = toTrailDate(notice.startsAt);
-  const period =
-    notice.endsAt === NO_END
-      ? `From ${formatShortDate(firstDate)}`
-      : formatDateRange(firstDate, toTrailDate(notice.endsAt - 1));
   return {
     subject: title,
     paragraphs: [
       mustTurnBack ? 'If you are already on the trail, turn back now.' : '',
+      notice.sighting ? formatSighting(notice.sighting) : '',
       formatNoticePeriod(notice),
       notice.body,
       notice.advice && `What to do:\n${notice.advice}`,
       reference,
     ],
-    sms: { template: mustTurnBack ? 'turnBack' : 'notice', values: { title, period } },
+    sms: createNoticeSms(notice, mustTurnBack),
   };
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Booking } from './booking';
-import { SPECIES } from './fieldGuide';
+import { FIELD_GUIDE, SPECIES } from './fieldGuide';
 import {
   coordinatesSchema,
   createLineSchema,
@@ -187,6 +187,10 @@ export function formatNoticePeriod({
     return `${formatDateTime(startsAt)} to ${formatDateTime(endsAt)}`;
   }
   return formatDateRange(toTrailDate(startsAt), toTrailDate(endsAt - 1));
+}
+
+export function formatSighting({ species, locationName, seenAt }: Sighting): string {
+  return `Sighting: ${FIELD_GUIDE[species].name}, ${locationName}, ${formatDateTime(seenAt)}.`;
 }
 
 export interface NoticeReach {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { formatBookingId } from './bookingId';
-import { isUrgent, type Notice, SEVERITIES } from './notice';
+import { formatSighting, isUrgent, type Notice, SEVERITIES } from './notice';
 import { formatPeople } from './text';
 
 export const OPTIONAL_CATEGORIES = [
@@ -70,6 +70,11 @@ export function mergeNotifications(notifications: readonly AppNotification[]): A
   return [...notificationsById.values()].sort((first, second) => second.createdAt - first.createdAt);
 }
 
+function summarizeNotice({ isAllClear, sighting, body, advice }: Notice): string {
+  if (isAllClear) return 'This notice no longer applies.';
+  return sighting ? `${formatSighting(sighting)} ${body || advice}` : body || advice;
+}
+
 export function createNoticeNotification(notice: Notice): AppNotification {
   return {
     id: `notice-${notice.id}-${notice.notifiedRevision}`,
@@ -77,7 +82,7 @@ export function createNoticeNotification(notice: Notice): AppNotification {
     severity: notice.isAllClear ? 'info' : notice.severity,
     canBeMuted: !isUrgent(notice),
     title: notice.isAllClear ? `All clear: ${notice.title}` : notice.title,
-    body: notice.isAllClear ? 'This notice no longer applies.' : notice.body || notice.advice,
+    body: summarizeNotice(notice),
     subject: { kind: 'notice', id: notice.id },
     createdAt: notice.notifiedAt,
   };
