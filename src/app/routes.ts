@@ -12,7 +12,7 @@ export type TabParamList = {
   Scan: undefined;
   OnTrail: undefined;
   Slots: { date: string } | undefined;
-  Notices: undefined;
+  Notices: { phase: string } | undefined;
   Sos: undefined;
 };
 

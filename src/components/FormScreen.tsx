@@ -1,5 +1,5 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { addUnloadWarning } from '@/core/device/unloadWarning';
 import { Banner, ErrorBanner } from './Banner';
 import { Button } from './Button';
@@ -9,6 +9,8 @@ import { ConfirmSheet } from './Sheet';
 interface FormScreenProps extends ScreenProps {
   submitLabel: string;
   onSubmit: () => void;
+  /** Replaces the default of going back after a successful save. */
+  onSaved?: () => void;
   isDirty: boolean;
   hasFieldErrors?: boolean;
   status: { isPending: boolean; isSuccess: boolean; error: unknown };
@@ -18,6 +20,7 @@ interface FormScreenProps extends ScreenProps {
 export function FormScreen({
   submitLabel,
   onSubmit,
+  onSaved,
   isDirty,
   hasFieldErrors,
   status,
@@ -31,9 +34,10 @@ export function FormScreen({
   usePreventRemove(hasUnsavedEdits, ({ data }) => setBlockedAction(data.action));
   useEffect(() => (hasUnsavedEdits ? addUnloadWarning() : undefined), [hasUnsavedEdits]);
 
+  const closeScreen = useEffectEvent(onSaved ?? navigation.goBack);
   useEffect(() => {
-    if (status.isSuccess) navigation.goBack();
-  }, [status.isSuccess, navigation]);
+    if (status.isSuccess) closeScreen();
+  }, [status.isSuccess]);
 
   const formFooter = (
     <>

@@ -2,6 +2,7 @@ import type { Option } from '@/components/Choices';
 import { FIELD_GUIDE, getGuideAdvice, type Species } from '@/core/models/fieldGuide';
 import { NO_END, type NoticeContent, type Sighting } from '@/core/models/notice';
 import { DAY_MS, getEndOfDay, HOUR_MS } from '@/core/models/time';
+import type { Landmark } from '@/core/models/trek';
 
 type Template = Partial<NoticeContent> & { species?: Species };
 
@@ -52,6 +53,23 @@ export function applySighting(content: NoticeContent, sighting: Sighting | null)
   };
 }
 
+/** Sets a typed location name. A pin that came from a landmark follows the name; a tapped pin stays. */
+export function applyLocationName(
+  sighting: Sighting,
+  locationName: string,
+  landmarks: readonly Landmark[],
+): Sighting {
+  const pin = sighting.coordinates;
+  const isPinTapped = pin !== null && !landmarks.some(({ lat, lon }) => lat === pin.lat && lon === pin.lon);
+  if (isPinTapped) return { ...sighting, locationName };
+  const landmark = landmarks.find(({ name }) => name.toLowerCase() === locationName.trim().toLowerCase());
+  return {
+    ...sighting,
+    locationName,
+    coordinates: landmark ? { lat: landmark.lat, lon: landmark.lon } : null,
+  };
+}
+
 export function createSighting(species: Species, now: number): Sighting {
   return { species, seenAt: now, locationName: '', coordinates: null };
 }
@@ -78,19 +96,27 @@ export function listStartPresets(now: number): Option<number>[] {
   ];
 }
 
-export function listEndPresets(startsAt: number): Option<number>[] {
+/** The presets count from `now` once the notice has started. */
+export function listEndPresets(startsAt: number, now: number): Option<number>[] {
+  const baseTime = Math.max(startsAt, now);
   return [
-    { label: 'At midnight', value: getEndOfDay(startsAt) - 1 },
-    { label: 'After 24 hours', value: startsAt + DAY_MS },
-    { label: 'After 7 days', value: startsAt + 7 * DAY_MS },
+    { label: 'At midnight', value: getEndOfDay(baseTime) - 1 },
+    { label: 'After 24 hours', value: baseTime + DAY_MS },
+    { label: 'After 7 days', value: baseTime + 7 * DAY_MS },
     { label: 'Until further notice', value: NO_END },
   ];
 }
 
 /** Sets the start. An end that was chosen from the presets moves with it. */
-export function applyStart(content: NoticeContent, startsAt: number): NoticeContent {
-  const presetIndex = listEndPresets(content.startsAt).findIndex(({ value }) => value === content.endsAt);
-  return { ...content, startsAt, endsAt: listEndPresets(startsAt)[presetIndex]?.value ?? content.endsAt };
+export function applyStart(content: NoticeContent, startsAt: number, now: number): NoticeContent {
+  const presetIndex = listEndPresets(content.startsAt, now).findIndex(
+    ({ value }) => value === content.endsAt,
+  );
+  return {
+    ...content,
+    startsAt,
+    endsAt: listEndPresets(startsAt, now)[presetIndex]?.value ?? content.endsAt,
+  };
 }
 
 export function listSeenPresets(now: number): Option<number>[] {

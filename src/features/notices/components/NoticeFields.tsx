@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ChoiceGroup, toOptions } from '@/components/Choices';
@@ -33,14 +34,13 @@ interface NoticeFieldsProps {
 export function NoticeFields({ value, onChange, openedAt, isPeriodFixed, findError }: NoticeFieldsProps) {
   const navigation = useNavigation();
   const today = toTrailDate(openedAt);
+  // Restored if the type changes back to wildlife.
+  const [lastSighting, setLastSighting] = useState(() => createSighting('elephant', openedAt));
 
   function selectType(type: NoticeType): void {
-    onChange(
-      applySighting(
-        { ...value, type },
-        type === 'wildlife' ? (value.sighting ?? createSighting('elephant', openedAt)) : null,
-      ),
-    );
+    const sighting = value.sighting ?? lastSighting;
+    setLastSighting(sighting);
+    onChange(applySighting({ ...value, type }, type === 'wildlife' ? sighting : null));
   }
 
   return (
@@ -106,12 +106,12 @@ export function NoticeFields({ value, onChange, openedAt, isPeriodFixed, findErr
             presets={listStartPresets(openedAt)}
             defaultValue={openedAt}
             value={value.startsAt}
-            onChange={(startsAt) => onChange(applyStart(value, startsAt))}
+            onChange={(startsAt) => onChange(applyStart(value, startsAt, openedAt))}
           />
           <DateTimeField
             label="Ends"
             minDate={today}
-            presets={listEndPresets(value.startsAt)}
+            presets={listEndPresets(value.startsAt, openedAt)}
             defaultValue={Math.max(value.startsAt, openedAt)}
             value={value.endsAt}
             onChange={(endsAt) => onChange({ ...value, endsAt })}

@@ -10,7 +10,7 @@ import { addDays, toTrailDate } from '@/core/models/time';
 import type { Landmark } from '@/core/models/trek';
 import { useTrailStore } from '@/core/stores/trailStore';
 import { RouteMap } from '@/features/map/RouteMap';
-import { listSeenPresets } from '../noticeTemplates';
+import { applyLocationName, listSeenPresets } from '../noticeTemplates';
 import { listSightingMarkers } from './NoticeDetails';
 
 const SPECIES_OPTIONS = SPECIES.map((species) => ({ value: species, label: FIELD_GUIDE[species].name }));
@@ -52,7 +52,7 @@ export function SightingFields({ value, onChange, now, locationError }: Sighting
         label="Place name"
         hint="Type a place, or tap the route."
         value={value.locationName}
-        onChangeText={(locationName) => onChange({ ...value, locationName })}
+        onChangeText={(locationName) => onChange(applyLocationName(value, locationName, landmarks))}
         errorMessage={locationError}
       />
       <RouteMap markers={listSightingMarkers(value)} onPress={selectRoutePoint} />

@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import type { StackScreenProps } from '@/app/routes';
@@ -14,6 +15,7 @@ import { useOperation } from '@/core/hooks/useAction';
 import { useOperationQuery } from '@/core/hooks/useServerData';
 import { hasErrorCode } from '@/core/models/errors';
 import {
+  getNoticePhase,
   isEscalation,
   isPeriodExtended,
   isUrgent,
@@ -55,6 +57,7 @@ function ReachPreview({ content, messagesText }: { content: NoticeContent; messa
 }
 
 function NoticeEditor({ publishedNotice }: { publishedNotice?: Notice }) {
+  const navigation = useNavigation();
   const [base] = useState(() => ({
     openedAt: getNow(),
     noticeId: publishedNotice?.id ?? randomUUID(),
@@ -89,6 +92,11 @@ function NoticeEditor({ publishedNotice }: { publishedNotice?: Notice }) {
       });
   }
 
+  function showInList(): void {
+    const phase = getNoticePhase(content, getNow());
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Notices', params: { phase } }));
+  }
+
   const notifyChoice =
     publishedNotice &&
     (isEscalation(publishedNotice, content) ? (
@@ -104,6 +112,7 @@ function NoticeEditor({ publishedNotice }: { publishedNotice?: Notice }) {
       title={publishedNotice ? 'Edit notice' : 'New notice'}
       submitLabel={publishedNotice ? 'Save changes' : 'Publish'}
       onSubmit={() => submitNotice(base.revision)}
+      onSaved={publishedNotice ? undefined : showInList}
       isDirty={edit.isDirty}
       hasFieldErrors={issues !== undefined}
       status={saving}

@@ -1,5 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, type RouteProp, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import type { TabParamList } from '@/app/routes';
 import { Button } from '@/components/Button';
 import { ChoiceGroup, toOptions } from '@/components/Choices';
 import { DataView, LoadMoreButton } from '@/components/DataView';
@@ -16,15 +17,21 @@ import { NoticeCard } from '../components/NoticeCard';
 
 const PHASE_OPTIONS = toOptions<NoticePhase>({ active: 'Active', coming: 'Coming', ended: 'Ended' });
 
-export function NoticeListScreen() {
+export function NoticeListScreen({ route }: { route: RouteProp<TabParamList, 'Notices'> }) {
   const navigation = useNavigation();
   const now = useNow();
-  const [{ phase, selectedAt }, setSelection] = useState({ phase: 'active' as NoticePhase, selectedAt: now });
+  const phase = PHASE_OPTIONS.find(({ value }) => value === route.params?.phase)?.value ?? 'active';
+  const [selectedAt, setSelectedAt] = useState(now);
   const { notices, updatedAt } = useTrailStore();
   const endedNotices = usePagedQuery(phase === 'ended' ? selectEndedNotices(selectedAt) : null);
   const currentNotices = notices
     .filter((notice) => getNoticePhase(notice, now) === phase)
     .sort((first, second) => second.notifiedAt - first.notifiedAt);
+
+  function selectPhase(nextPhase: NoticePhase): void {
+    setSelectedAt(getNow());
+    navigation.dispatch(CommonActions.setParams({ phase: nextPhase }));
+  }
 
   return (
     <StaffTabScreen
@@ -35,7 +42,7 @@ export function NoticeListScreen() {
           isLabelHidden
           options={PHASE_OPTIONS}
           value={phase}
-          onChange={(nextPhase) => setSelection({ phase: nextPhase, selectedAt: getNow() })}
+          onChange={selectPhase}
         />
       }
       footer={<Button label="New notice" icon="plus" onPress={() => navigation.navigate('NoticeEditor')} />}

@@ -1,0 +1,58 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { DAY_MS, getEndOfDay } from '@/core/models/time';
+import { invokeCallable } from '@/core/repositories/callables';
+import { SAMPLE_TREK } from '../../dev/sample/trek';
+import { NOW } from '../support/builders';
+import { collections } from './support/fakeDocuments';
+import { advanceTimers, NOTICE, renderApp } from './support/renderApp';
+
+function openEditor(overrides = {}) {
+  collections.notices = { [NOTICE.id]: { ...NOTICE, ...overrides } };
+  return renderApp(`/admin/notice-editor?noticeId=${NOTICE.id}`, 'admin');
+}
+
+function pressControl(label) {
+  fireEvent.press(screen.getByLabelText(label));
+}
+
+/** Returns the content that the editor sent to the server. */
+async function saveChanges() {
+  pressControl('Save changes');
+  await advanceTimers();
+  return jest.mocked(invokeCallable).mock.calls.find(([name]) => name === 'saveNotice')[1].content;
+}
+
+test("typing another location removes a landmark's pin", async () => {
+  await openEditor();
+  pressControl(SAMPLE_TREK.landmarks[0].name);
+  fireEvent.changeText(screen.getByLabelText('Place name'), 'The old bridge');
+  expect((await saveChanges()).sighting.coordinates).toBeNull();
+});
+
+test('typing a location keeps a pin that was tapped on the route', async () => {
+  await openEditor();
+  fireEvent.changeText(screen.getByLabelText('Place name'), 'The old bridge');
+  expect((await saveChanges()).sighting.coordinates).toEqual(NOTICE.sighting.coordinates);
+});
+
+test('changing the type and back restores the sighting', async () => {
+  await openEditor();
+  pressControl('Safety');
+  pressControl('Wildlife');
+  expect((await saveChanges()).sighting).toEqual(NOTICE.sighting);
+});
+
+test('"At midnight" means tonight for a notice that started yesterday', async () => {
+  await openEditor({ startsAt: NOW - DAY_MS });
+  pressControl('At midnight');
+  expect((await saveChanges()).endsAt).toBe(getEndOfDay(NOW) - 1);
+});
+
+test('publishing a notice that starts tomorrow opens the Coming list', async () => {
+  await renderApp('/admin/notice-editor', 'admin');
+  pressControl('Lightning');
+  pressControl('Tomorrow');
+  pressControl('Publish');
+  await advanceTimers();
+  expect(screen.getByLabelText('Coming')).toBeChecked();
+});
