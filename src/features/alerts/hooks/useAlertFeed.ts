@@ -53,6 +53,7 @@ export function useAlertFeed() {
   const hasNextPage = isFetching || error !== null || loadedItems.length >= pageCount * PAGE_SIZE;
   return {
     items: loadedItems.slice(0, pageCount * PAGE_SIZE),
+    noticesById,
     pager: { hasNextPage, isFetching, error, fetchNextPage },
   };
 }

@@ -16,7 +16,7 @@ import { COLORS, TONES } from '@/constants/colors';
 import { useIsOffline } from '@/core/hooks/useIsOffline';
 import { useNow } from '@/core/hooks/useNow';
 import { type AppNotification, isUnread } from '@/core/models/notification';
-import { formatAge, MINUTE_MS } from '@/core/models/time';
+import { formatAge } from '@/core/models/time';
 import { addReadMarks, useAlertStore } from '@/core/stores/alertStore';
 import { useTrailStore } from '@/core/stores/trailStore';
 import { CATEGORY_STYLES, SEVERITY_STYLES } from '@/features/notices/noticeStyles';
@@ -27,22 +27,22 @@ import { useAlertFeed, useUnreadCount } from '../hooks/useAlertFeed';
 const FILTER_OPTIONS = toOptions({ all: 'All', unread: 'Unread', notice: 'Notices', booking: 'My trips' });
 type AlertFilter = (typeof FILTER_OPTIONS)[number]['value'];
 
-function AlertRow({
-  item,
-  isItemUnread,
-  now,
-}: {
+const ENDED_STYLE = { label: 'Ended', tone: 'neutral' } as const;
+
+interface AlertRowProps {
   item: AppNotification;
   isItemUnread: boolean;
+  hasEnded: boolean;
   now: number;
-}) {
+}
+
+function AlertRow({ item, isItemUnread, hasEnded, now }: AlertRowProps) {
   const navigation = useNavigation();
   const category = CATEGORY_STYLES[item.category];
   const severity = item.subject.kind === 'notice' ? SEVERITY_STYLES[item.severity] : null;
-  const tone = severity?.tone ?? 'success';
-  const heading = [severity?.label, category.label, formatAge(item.createdAt, now)]
-    .filter(Boolean)
-    .join(' · ');
+  const status = hasEnded ? ENDED_STYLE : severity;
+  const tone = status?.tone ?? 'success';
+  const heading = [status?.label, category.label, formatAge(item.createdAt, now)].filter(Boolean).join(' · ');
 
   function openItem(): void {
     addReadMarks({ readIds: [item.id] });
@@ -77,9 +77,9 @@ function AlertRow({
 }
 
 export function AlertsScreen() {
-  const now = useNow(MINUTE_MS);
+  const now = useNow();
   const [filter, setFilter] = useState<AlertFilter>('all');
-  const { items, pager } = useAlertFeed();
+  const { items, noticesById, pager } = useAlertFeed();
   const unreadCount = useUnreadCount();
   const readMarks = useAlertStore((state) => state.readMarks);
   const isOffline = useIsOffline();
@@ -117,7 +117,14 @@ export function AlertsScreen() {
       <FlatList
         {...LIST_PROPS}
         data={visibleItems}
-        renderItem={({ item }) => <AlertRow item={item} isItemUnread={isUnread(item, readMarks)} now={now} />}
+        renderItem={({ item }) => (
+          <AlertRow
+            item={item}
+            isItemUnread={isUnread(item, readMarks)}
+            hasEnded={(noticesById.get(item.subject.id)?.endsAt ?? Infinity) <= now}
+            now={now}
+          />
+        )}
         ListHeaderComponent={isOffline ? <OfflineBanner /> : <NotificationPrompt />}
         ListEmptyComponent={
           isLoading ? (
