@@ -4,6 +4,7 @@ import { parseContact } from '@/core/models/contact';
 import { signInCodeSchema } from '@/core/models/contract/trekker';
 import { searchCountries } from '@/core/models/countries';
 import { createIntegerSchema } from '@/core/models/fields';
+import { splitListItems } from '@/core/models/text';
 import { parseTime } from '@/core/models/time';
 import { formatRegistration, vehicleSchema } from '@/core/models/vehicle';
 
@@ -93,3 +94,14 @@ test.each([
   [' GERM', 'DE'],
   ['usa', 'US'],
 ])('searchCountries(%j) lists %s first', (text, expected) => expect(searchCountries(text)[0]).toBe(expected));
+
+describe('splitListItems', () => {
+  test.each(['- Wait', '* Wait', '• Wait', '•Wait', '2. Wait', '10) Wait'])(
+    'removes the marker of %j',
+    (line) => expect(splitListItems(line)).toEqual(['Wait']),
+  );
+
+  test.each(['-2 °C at dawn', '2.5 km is closed'])('keeps the number in %j', (line) =>
+    expect(splitListItems(line)).toEqual([line]),
+  );
+});

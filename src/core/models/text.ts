@@ -35,3 +35,8 @@ export function formatList(items: readonly string[]): string {
 export function splitLines(text: string): string[] {
   return text.split('\n').filter(Boolean);
 }
+
+/** Returns one item per line, without the bullet or number that the author typed before it. */
+export function splitListItems(text: string): string[] {
+  return splitLines(text).map((line) => line.replace(/^(?:• ?|(?:[-–*]|\d{1,2}[.)]) )/, ''));
+}

@@ -4,14 +4,14 @@ import { BulletList } from '@/components/BulletList';
 import { Disclosure } from '@/components/Disclosure';
 import { Card, DashedRule, Section } from '@/components/Layout';
 import type { FormContent } from '@/core/models/declarationForm';
-import { splitLines } from '@/core/models/text';
+import { splitLines, splitListItems } from '@/core/models/text';
 
 /** Each paragraph is its own text element, so that a screen reader can move between them. */
 export function WaiverPanel({ form, children }: PropsWithChildren<{ form: FormContent }>) {
   return (
     <Section title="Waiver">
       <Card>
-        <BulletList items={splitLines(form.waiverKeyPoints)} />
+        <BulletList items={splitListItems(form.waiverKeyPoints)} />
         <Disclosure title="Read the full waiver" icon="file-document-outline">
           {splitLines(form.waiverText).map((paragraph, index) => (
             <AppText key={index}>{paragraph}</AppText>

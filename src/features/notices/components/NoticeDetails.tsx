@@ -7,7 +7,7 @@ import { StatusChip } from '@/components/StatusChip';
 import { COLORS } from '@/constants/colors';
 import { FIELD_GUIDE } from '@/core/models/fieldGuide';
 import { formatNoticePeriod, type Notice, type Sighting } from '@/core/models/notice';
-import { formatList, splitLines } from '@/core/models/text';
+import { formatList, splitListItems } from '@/core/models/text';
 import { formatAge, formatDateTime } from '@/core/models/time';
 import type { MapMarker } from '@/features/map/mapStyle';
 import { RouteMap } from '@/features/map/RouteMap';
@@ -62,7 +62,7 @@ export function NoticeDetails({ notice, now }: { notice: Notice; now: number }) 
           <AppText variant="subheading" role="heading">
             What to do
           </AppText>
-          <BulletList items={splitLines(notice.advice)} />
+          <BulletList items={splitListItems(notice.advice)} />
         </Card>
       ) : null}
       {sighting && (
