@@ -175,6 +175,15 @@ describe('publishForm', () => {
     expect((await server.getDocument('declarationForms', '1')).waiverText).toBe(INITIAL_FORM.waiverText);
   });
 
+  test('refuses a question that repeats the words of another', async ({ server }) => {
+    const questions = [...INITIAL_FORM.questions, { ...INITIAL_FORM.questions[0], id: 'repeat' }];
+    await expectRejection(
+      server.admin.call('publishForm', { baseVersion: 1, content: { ...INITIAL_FORM, questions } }),
+      'invalid_input',
+      { reason: 'This question is already asked' },
+    );
+  });
+
   test('refuses an edit of an outdated version', async ({ server }) => {
     await publishNewWaiver(server);
     await expectRejection(publishNewWaiver(server, 'A competing edit.'), 'edit_conflict');

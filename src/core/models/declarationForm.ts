@@ -21,6 +21,14 @@ function hasMandatoryQuestions(questions: readonly Question[]): boolean {
   );
 }
 
+function reportRepeatedQuestions(questions: readonly Question[], context: z.RefinementCtx): void {
+  const texts = questions.map(({ text }) => text.toLowerCase());
+  texts.forEach((text, index) => {
+    if (texts.indexOf(text) < index)
+      context.addIssue({ code: 'custom', path: [index, 'text'], message: 'This question is already asked' });
+  });
+}
+
 export const formContentSchema = z.object({
   /** One key point per line. */
   waiverKeyPoints: createParagraphSchema(1500, 'Enter at least one key point'),
@@ -29,6 +37,7 @@ export const formContentSchema = z.object({
     .array(questionSchema)
     .max(MAX_QUESTION_COUNT, `Use at most ${MAX_QUESTION_COUNT} questions`)
     .refine((questions) => hasUniqueValues(questions.map(({ id }) => id)), 'A question appears twice')
+    .superRefine(reportRepeatedQuestions)
     .refine(hasMandatoryQuestions, 'The heart, surgery and pregnancy questions must stay, and must block'),
 });
 export type FormContent = z.infer<typeof formContentSchema>;
