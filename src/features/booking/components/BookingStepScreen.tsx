@@ -43,6 +43,7 @@ export function BookingStepScreen({
   scrollRef,
   children,
 }: BookingStepScreenProps) {
+  const navigation = useNavigation();
   const returnToStep = useReturnToStep();
   const now = useNow(SECOND_MS);
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -57,10 +58,15 @@ export function BookingStepScreen({
       <Screen title={title}>
         <EmptyState
           icon="calendar-plus"
-          title="No places are held"
-          message="Choose a date and a slot to start a booking."
+          title="No booking in progress"
+          message="Any pass that you have paid for is in Trips."
         >
           <Button label="Choose a slot" onPress={() => returnToStep('Slot')} />
+          <Button
+            label="See my trips"
+            variant="text"
+            onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Trips' }))}
+          />
         </EmptyState>
       </Screen>
     );

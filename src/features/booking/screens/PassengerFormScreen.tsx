@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
 import type { StackScreenProps } from '@/app/routes';
+import { Banner } from '@/components/Banner';
 import { Checkbox } from '@/components/Toggles';
 import { useAction } from '@/core/hooks/useAction';
 import { useIsOffline } from '@/core/hooks/useIsOffline';
-import type { Passenger, PassengerInput } from '@/core/models/passenger';
+import { getIdentityKey, type Passenger, type PassengerInput } from '@/core/models/passenger';
 import { useDraftStore } from '@/core/stores/draftStore';
 import { putDraftPassenger } from '@/core/stores/holdActions';
 import { savePassenger, useProfileStore } from '@/core/stores/profileStore';
@@ -30,8 +31,10 @@ function clearUnsavedPassenger(): void {
 
 export function PassengerFormScreen({ route }: StackScreenProps<'PassengerForm'>) {
   const { passengerId, replacedId } = route.params ?? {};
-  const { hold, passengers, unsavedPassenger } = useDraftStore();
+  const { hold, passengers, unsavedPassenger, declarations } = useDraftStore();
   const passenger = passengers.find(({ id }) => id === passengerId);
+  const hasHealthAnswers =
+    passenger !== undefined && getIdentityKey(passenger) in declarations.statementsByIdentity;
   const isSaved = useProfileStore((state) => state.passengers.some(({ id }) => id === passengerId));
   const isOffline = useIsOffline();
   const [shouldSave, setShouldSave] = useState(false);
@@ -51,7 +54,17 @@ export function PassengerFormScreen({ route }: StackScreenProps<'PassengerForm'>
       submission={submission}
       onValuesChange={passenger ? undefined : storeUnsavedPassenger}
       pinnedContent={hold && <HoldCountdown hold={hold} />}
-      leadingContent={replacedId ? <SavedPassengerPicker selection={submission} /> : null}
+      leadingContent={
+        <>
+          {replacedId ? <SavedPassengerPicker selection={submission} /> : null}
+          {hasHealthAnswers && (
+            <Banner
+              tone="info"
+              message="If you change these details, you will answer this person's health questions again."
+            />
+          )}
+        </>
+      }
     >
       {!isOffline && (
         <Checkbox

@@ -16,6 +16,7 @@ import { formatCount, formatList } from '@/core/models/text';
 import { useDraftStore } from '@/core/stores/draftStore';
 import { putDraftPassenger, resizeHold } from '@/core/stores/holdActions';
 import { describePartyProblem } from '@/features/party/describePassenger';
+import { AlreadyBookedBanners } from '../components/AlreadyBookedBanners';
 import { BookingStepScreen } from '../components/BookingStepScreen';
 import { DraftPassengerCard } from '../components/DraftPassengerCard';
 import { SavedPassengerPicker } from '../components/SavedPassengerPicker';
@@ -67,6 +68,7 @@ export function PassengersScreen({ navigation }: StackScreenProps<'Passengers'>)
       {passengers.map((passenger) => (
         <DraftPassengerCard key={passenger.id} passenger={passenger} />
       ))}
+      <AlreadyBookedBanners />
       {sharedIdNames.length > 0 && (
         <Banner
           tone="warning"

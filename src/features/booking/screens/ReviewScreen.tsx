@@ -12,8 +12,10 @@ import { formatPeople } from '@/core/models/text';
 import { formatDateTime, formatShortDate, formatTime, toTrailDate } from '@/core/models/time';
 import { formatVehicle } from '@/core/models/vehicle';
 import { useDraftStore } from '@/core/stores/draftStore';
+import { OutdatedAcceptanceBanner } from '@/features/declarations/components/OutdatedAcceptanceBanner';
 import { TripNotices } from '@/features/notices/components/NoticeCard';
 import { PassengerRow } from '@/features/party/PassengerRow';
+import { AlreadyBookedBanners } from '../components/AlreadyBookedBanners';
 import { BookingStepScreen, useReturnToStep } from '../components/BookingStepScreen';
 import { FareSummary } from '../components/FareSummary';
 import { PaymentResultBanner } from '../components/PaymentStatus';
@@ -65,9 +67,11 @@ export function ReviewScreen() {
 
   return (
     <BookingStepScreen step="Review" title="Review and pay" footer={footer}>
+      <AlreadyBookedBanners />
       {missingItems.length > 0 && (
         <Card>
           <AppText variant="subheading">Before you can pay</AppText>
+          <OutdatedAcceptanceBanner />
           {missingItems.map(({ message, step }, index) => (
             <ListRow
               key={index}

@@ -6,6 +6,7 @@ import type { DeclarationForm } from '@/core/models/declarationForm';
 import { listAdults } from '@/core/models/passenger';
 import { formatList } from '@/core/models/text';
 import { updateDeclarations, useDraftStore } from '@/core/stores/draftStore';
+import { OutdatedAcceptanceBanner } from './OutdatedAcceptanceBanner';
 
 export function WaiverAcceptance({ form }: { form: DeclarationForm }) {
   const { passengers, declarations } = useDraftStore();
@@ -27,12 +28,7 @@ export function WaiverAcceptance({ form }: { form: DeclarationForm }) {
           onChange={(signerId) => updateDeclarations({ signerId, acceptanceKey: null })}
         />
       )}
-      {declarations.acceptanceKey !== null && !isAccepted && (
-        <Banner
-          tone="warning"
-          message="The form or your group has changed since you accepted. Please read it and accept again."
-        />
-      )}
+      <OutdatedAcceptanceBanner />
       <Checkbox
         label={`I, ${signer.name}, have read the waiver and accept it for ${formatList(['myself', ...otherNames])}.`}
         value={isAccepted}

@@ -1,0 +1,32 @@
+import { act, screen } from '@testing-library/react-native';
+import { updateDeclarations, updateStatement, useDraftStore } from '@/core/stores/draftStore';
+import { FUTURE_SLOT, NOW, OTHER_SLOT } from '../support/builders';
+import { BOOKING, renderApp } from './support/renderApp';
+
+const [PASSENGER] = BOOKING.passengers;
+
+async function openWithDraft(urlPath, { id: slotId, startsAt } = OTHER_SLOT) {
+  await renderApp(urlPath);
+  const hold = { bookingId: 'HJKMNPQR', slotId, startsAt, count: 1, expiresAt: NOW + 600_000 };
+  await act(() => useDraftStore.update({ hold, passengers: [PASSENGER] }));
+}
+
+test.each([
+  ['the same date', FUTURE_SLOT, 1],
+  ['another date', OTHER_SLOT, 0],
+])('Review counts the tickets that a passenger already has when booking %s', async (_, slot, expected) => {
+  await openWithDraft('/book/review', slot);
+  expect(screen.queryAllByText(/K7M4-9XRT, includes Asha Nair/)).toHaveLength(expected);
+});
+
+test('Review says why an earlier acceptance no longer counts', async () => {
+  await openWithDraft('/book/review');
+  await act(async () => updateDeclarations({ acceptanceKey: 'outdated' }));
+  expect(screen.getByText(/has changed since you accepted/)).toBeOnTheScreen();
+});
+
+test('the passenger form warns that an edit voids the health answers', async () => {
+  await openWithDraft(`/book/passenger?passengerId=${PASSENGER.id}`);
+  await act(async () => updateStatement(PASSENGER, { rescuerNote: 'Inhaler in the lid' }));
+  expect(screen.getByText(/health questions again/)).toBeOnTheScreen();
+});
