@@ -43,6 +43,11 @@ export class Reader {
     return docs.map((snapshot) => this.readSnapshot(snapshot) as ServerCollections[Name]);
   }
 
+  /** Returns every match of `spec` in one request, ignoring `spec.limit`. */
+  listAll<Name extends CollectionName>(spec: ServerQuery<Name>): Promise<ServerCollections[Name][]> {
+    return this.list<Name>({ ...spec, limit: undefined });
+  }
+
   /** Iterates over every match of `spec` in pages of `spec.limit` documents. */
   async *listPages<Name extends CollectionName>(
     spec: ServerQuery<Name>,

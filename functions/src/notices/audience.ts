@@ -23,11 +23,11 @@ function selectCancelledToday(now: number) {
 }
 
 async function countGroupsPossiblyOnTrail(database: Database, now: number): Promise<number> {
-  let groupCount = await database.count(selectEnteredBookings());
-  for await (const page of database.listPages(selectCancelledToday(now))) {
-    groupCount += page.filter((booking) => mayBeOnTrail(booking, now)).length;
-  }
-  return groupCount;
+  const [enteredCount, cancelledBookings] = await Promise.all([
+    database.count(selectEnteredBookings()),
+    database.listAll(selectCancelledToday(now)),
+  ]);
+  return enteredCount + cancelledBookings.filter((booking) => mayBeOnTrail(booking, now)).length;
 }
 
 /** Confirmed bookings come before the states that they can move to. */
@@ -63,9 +63,7 @@ export async function* listAudiencePages(database: Database, scope: NoticeScope,
 
 /** Runs the queries concurrently, for a report. */
 async function listAudience(database: Database, scope: NoticeScope, now: number): Promise<Booking[]> {
-  const results = await Promise.all(
-    listAudienceQueries(scope, now).map((spec) => database.list({ ...spec, limit: undefined })),
-  );
+  const results = await Promise.all(listAudienceQueries(scope, now).map((spec) => database.listAll(spec)));
   return results.flat().filter(createAudienceFilter(scope, now));
 }
 

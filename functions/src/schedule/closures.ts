@@ -1,3 +1,4 @@
+import type { Booking } from '@/core/models/booking';
 import { getRefundableAmount } from '@/core/models/bookingChanges';
 import { AppError } from '@/core/models/errors';
 import type { Notice } from '@/core/models/notice';
@@ -52,23 +53,25 @@ async function setSlotStatus(unit: UnitOfWork, firstDate: string, lastDate: stri
   }
 }
 
+function countPassengers(bookings: readonly Booking[]): number {
+  return bookings.reduce((total, { count }) => total + count, 0);
+}
+
 export const previewClosure: Handler<'previewClosure'> = async ({ database }, { firstDate, lastDate }) => {
   if (listOpenDates(await readSchedule(database), firstDate, lastDate).length === 0)
     throw new AppError('date_already_closed');
-  const preview = { bookingCount: 0, passengerCount: 0, onTrailCount: 0, refundAmount: 0 };
-  for (const status of ['confirmed', 'entered'] as const) {
-    for await (const page of database.listPages(
-      selectBookingsStarting(status, toStartRange(firstDate, lastDate)),
-    )) {
-      for (const booking of page) {
-        preview.bookingCount += 1;
-        preview.passengerCount += booking.count;
-        preview.onTrailCount += status === 'entered' ? booking.count : 0;
-        preview.refundAmount += getRefundableAmount(booking.payments);
-      }
-    }
-  }
-  return preview;
+  const range = toStartRange(firstDate, lastDate);
+  const [confirmed, entered] = await Promise.all([
+    database.listAll(selectBookingsStarting('confirmed', range)),
+    database.listAll(selectBookingsStarting('entered', range)),
+  ]);
+  const bookings = [...confirmed, ...entered];
+  return {
+    bookingCount: bookings.length,
+    passengerCount: countPassengers(bookings),
+    onTrailCount: countPassengers(entered),
+    refundAmount: getRefundableAmount(bookings.flatMap(({ payments }) => payments)),
+  };
 };
 
 /** Stops sales and publishes the notice in one commit. The `processClosure` tasks then refund. */
