@@ -6,14 +6,16 @@ import * as Location from 'expo-location';
 import { isTaskRegisteredAsync } from 'expo-task-manager';
 import { Platform } from 'react-native';
 import { openSmsDraft } from '@/core/device/links';
-import { MINUTE_MS } from '@/core/models/time';
+import { toRosterEntry } from '@/core/models/roster';
+import { getEndOfDay, MINUTE_MS } from '@/core/models/time';
 import { invokeCallable } from '@/core/repositories/callables';
 import { signOut } from '@/core/stores/accountActions';
 import { storeBooking } from '@/core/stores/bookingStore';
 import { useMarkQueue } from '@/core/stores/gateStore';
+import { upsertRosterEntries } from '@/core/stores/rosterStore';
 import { raiseSos } from '@/core/stores/sosStore';
-import { createMark, NOW } from '../support/builders';
-import { writeDocument } from './support/fakeDocuments';
+import { createBooking, createMark, NOW, TODAY_SLOT } from '../support/builders';
+import { collections, writeDocument } from './support/fakeDocuments';
 import { ACTIVE_BOOKING, advanceTimers, renderApp, startRuntime } from './support/renderApp';
 
 const TREK_PATH = `/ticket/${ACTIVE_BOOKING.id}/trek`;
@@ -152,5 +154,31 @@ describe('the gate', () => {
     await signOut();
     await renderApp('/gate/scan', 'gate');
     expect(invokeCallable).toHaveBeenCalledWith('syncGateMarks', { marks });
+  });
+});
+
+describe('an open verdict', () => {
+  const ENTRY = toRosterEntry(createBooking({}, TODAY_SLOT));
+
+  async function lookUpValidTicket() {
+    collections.roster = { entry: ENTRY };
+    await renderApp('/gate/scan', 'gate');
+    fireEvent.changeText(screen.getByLabelText('Booking ID'), ENTRY.id);
+    fireEvent.press(screen.getByLabelText('Look up'));
+    await advanceTimers();
+    expect(screen.getByText('Valid ticket')).toBeOnTheScreen();
+  }
+
+  test('follows a cancellation', async () => {
+    await lookUpValidTicket();
+    await act(() => upsertRosterEntries([{ ...ENTRY, status: 'cancelled', version: ENTRY.version + 1 }]));
+    expect(screen.getByText('Cancelled')).toBeOnTheScreen();
+  });
+
+  test('expires at midnight', async () => {
+    await lookUpValidTicket();
+    jest.setSystemTime(getEndOfDay(NOW));
+    await advanceTimers(1000);
+    expect(screen.getByText('Wrong date')).toBeOnTheScreen();
   });
 });

@@ -17,6 +17,7 @@ import { ExitButton } from '../components/ExitButton';
 import { GateSyncStatus } from '../components/GateSyncStatus';
 import { QrScanner } from '../components/QrScanner';
 import { VerdictPanel } from '../components/VerdictPanel';
+import { useLiveVerdict } from '../useLiveVerdict';
 import { describeVerdict, getVerdictTone } from '../verdictText';
 
 const MODE_OPTIONS = toOptions<GateMode>({ entry: 'Entry', exit: 'Exit' });
@@ -33,7 +34,14 @@ function announceResult(result: CheckResult): void {
   AccessibilityInfo.announceForAccessibility(describeVerdict(result).join('. '));
 }
 
-function ScanResult({ result, onNext }: { result: CheckResult; onNext: () => void }) {
+interface ScanResultProps {
+  scanResult: CheckResult;
+  mode: GateMode;
+  onNext: () => void;
+}
+
+function ScanResult({ scanResult, mode, onNext }: ScanResultProps) {
+  const result = useLiveVerdict(scanResult, mode);
   const { verdict, ticket } = result;
   const [recordedMark, setRecordedMark] = useState<'Entry' | 'Exit' | null>(null);
   const entryMarking = useAction(queueMark, () => setRecordedMark('Entry'));
@@ -78,7 +86,7 @@ export function ScanScreen() {
   const [mode, setMode] = useState<GateMode>('entry');
   const [isTorchOn, setIsTorchOn] = useState(false);
   const check = useAction((runCheck: () => Promise<CheckResult>) => runCheck(), announceResult);
-  if (check.result) return <ScanResult result={check.result} onNext={check.reset} />;
+  if (check.result) return <ScanResult scanResult={check.result} mode={mode} onNext={check.reset} />;
 
   return (
     <StaffTabScreen title="Scan">

@@ -1,0 +1,19 @@
+import { useState } from 'react';
+import { useNow } from '@/core/hooks/useNow';
+import { type CheckResult, evaluateTicket, type GateMode } from '@/core/models/gate';
+import { SECOND_MS, toTrailDate } from '@/core/models/time';
+import { useMarkQueue } from '@/core/stores/gateStore';
+import { useRosterStore } from '@/core/stores/rosterStore';
+
+/** Evaluates a scanned ticket again when its roster entry or the date changes. */
+export function useLiveVerdict(scanResult: CheckResult, mode: GateMode): CheckResult {
+  const { ticket } = scanResult;
+  const today = toTrailDate(useNow(SECOND_MS));
+  const storedEntry = useRosterStore(({ entriesById }) => ticket && entriesById.get(ticket.entry.id));
+  // Read once, so that the mark made from this verdict does not turn it into "Already entered".
+  const [earlierMarks] = useState(() => useMarkQueue.getState().marks);
+  if (!ticket) return scanResult;
+
+  const entry = storedEntry && storedEntry.version > ticket.entry.version ? storedEntry : ticket.entry;
+  return evaluateTicket({ claims: ticket.claims, entry }, earlierMarks, mode, today);
+}
