@@ -9,6 +9,7 @@ import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
 import { useIsScrollLocked } from './scrollLock';
+import { UnsentSosBanner } from './UnsentSosBanner';
 
 export interface ScreenProps extends PropsWithChildren {
   title: string;
@@ -79,6 +80,7 @@ export function Screen({
           {children}
         </ScrollView>
       )}
+      <UnsentSosBanner />
       {hasAccountBanners && <AccountBanners />}
       {footer ? (
         <View style={[styles.footer, { paddingBottom: bottomInset + SPACING.md }]}>

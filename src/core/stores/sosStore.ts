@@ -104,6 +104,10 @@ export function applyServerSosEvents(events: readonly SosEvent[]): void {
   }
 }
 
-export function hasUnsentSos({ sosByBooking } = useSosStore.getState()): boolean {
-  return Object.values(sosByBooking).some((sos) => sos.status === null);
+export function findUnsentSos({ sosByBooking } = useSosStore.getState()): LocalSos | undefined {
+  return Object.values(sosByBooking).find((sos) => sos.status === null);
+}
+
+export function hasUnsentSos(state = useSosStore.getState()): boolean {
+  return findUnsentSos(state) !== undefined;
 }
