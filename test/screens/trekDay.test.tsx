@@ -6,6 +6,7 @@ import * as Location from 'expo-location';
 import { isTaskRegisteredAsync } from 'expo-task-manager';
 import { Platform } from 'react-native';
 import { openSmsDraft } from '@/core/device/links';
+import { AppError } from '@/core/models/errors';
 import { toRosterEntry } from '@/core/models/roster';
 import { getEndOfDay, MINUTE_MS } from '@/core/models/time';
 import { invokeCallable } from '@/core/repositories/callables';
@@ -61,6 +62,29 @@ describe('SOS', () => {
     const [, onLocation] = jest.mocked(Location.watchPositionAsync).mock.lastCall;
     act(() => onLocation({ coords: { latitude: 10.09, longitude: 77.2, accuracy }, timestamp: NOW }));
     expect(screen.queryAllByText('Your position is only approximate')).toHaveLength(expected);
+  });
+
+  test('is shown to the gate on the On trail list', async () => {
+    collections.roster = { entry: toRosterEntry({ ...ACTIVE_BOOKING, hasSos: true }) };
+    await renderApp('/gate/on-trail', 'gate');
+    expect(screen.getByText('This group has sent an SOS.')).toBeOnTheScreen();
+  });
+
+  test("shows the administrator the group's exit", async () => {
+    collections.roster[ACTIVE_BOOKING.id] = toRosterEntry({
+      ...ACTIVE_BOOKING,
+      status: 'exited',
+      exitedAt: NOW,
+    });
+    await renderApp('/admin/sos/sos-1', 'admin');
+    expect(screen.getByText('The gate marked their exit on 10 Jan, 5:00 AM.')).toBeOnTheScreen();
+  });
+
+  test('that is unsent is shown on the Ticket', async () => {
+    jest.mocked(invokeCallable).mockRejectedValue(new AppError('unreachable'));
+    await renderApp(`/ticket/${ACTIVE_BOOKING.id}`);
+    await act(() => raiseSos(ACTIVE_BOOKING.id));
+    expect(screen.getByText('Your SOS has not reached the control room.')).toBeOnTheScreen();
   });
 
   test("the SMS draft uses the platform's separator", async () => {

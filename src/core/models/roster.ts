@@ -36,6 +36,7 @@ export const rosterEntrySchema = z.object({
   exitedAt: z.number().nullable(),
   cancelledAt: z.number().nullable(),
   overdueAt: z.number().nullable(),
+  hasSos: z.boolean(),
   entryConflict: z.enum(['duplicate_entry', 'invalid_ticket']).nullable(),
 });
 export type RosterEntry = z.infer<typeof rosterEntrySchema>;
@@ -72,6 +73,7 @@ export function createUnlistedEntry(claims: TicketClaims): RosterEntry {
     exitedAt: null,
     cancelledAt: null,
     overdueAt: null,
+    hasSos: false,
     entryConflict: null,
   };
 }

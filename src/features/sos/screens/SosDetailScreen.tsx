@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { StackScreenProps } from '@/app/routes';
 import { AppText } from '@/components/AppText';
-import { ErrorBanner } from '@/components/Banner';
+import { Banner, ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ContactButton } from '@/components/ContactButton';
 import { DataView } from '@/components/DataView';
@@ -16,7 +16,7 @@ import { listLatestRevisions } from '@/core/models/declaration';
 import { selectLatestPings } from '@/core/models/queries';
 import { describePassengersOnTrail } from '@/core/models/roster';
 import { formatPosition, type SosEvent } from '@/core/models/sos';
-import { formatTime } from '@/core/models/time';
+import { formatDateTime, formatTime } from '@/core/models/time';
 import { HealthSummary } from '@/features/declarations/components/DeclarationRecordView';
 import { RouteMap } from '@/features/map/RouteMap';
 import { listSosMarkers, SosEventSummary } from '../components/SosEventSummary';
@@ -58,6 +58,7 @@ function SosDetail({ event }: { event: SosEvent }) {
   const now = useNow();
   const { data: pings = [] } = useLiveQuery(selectLatestPings(event.bookingId));
   const { data: rosterEntry } = useLiveDocument('roster', event.bookingId);
+  const exitedAt = rosterEntry?.status === 'exited' ? rosterEntry.exitedAt : null;
   const markers = [
     ...pings.map((ping) => ({ ...ping, name: 'Shared positions', color: TONES.info.text })),
     ...listSosMarkers(event),
@@ -68,6 +69,9 @@ function SosDetail({ event }: { event: SosEvent }) {
         <SosEventSummary event={event} now={now} />
         <ContactButton contact={event.leadContact} />
       </Card>
+      {exitedAt !== null && (
+        <Banner tone="success" message={`The gate marked their exit on ${formatDateTime(exitedAt)}.`} />
+      )}
       {markers.length > 0 && <RouteMap markers={markers} />}
       <Section title="For rescuers">
         {rosterEntry && <AppText>{describePassengersOnTrail(rosterEntry)}</AppText>}
