@@ -1,5 +1,6 @@
 import { AppError } from '@/core/models/errors';
 import {
+  applyPattern,
   assertSlotBookable,
   createSlot,
   MAX_SLOTS_PER_DATE,
@@ -30,14 +31,15 @@ function listWindowSlots(unit: UnitOfWork): Promise<Slot[]> {
   return unit.list(selectSlots(today, addDays(today, BOOKING_WINDOW_DAYS - 1)));
 }
 
-function insertMissingSlots(unit: UnitOfWork, schedule: Schedule, existingSlots: readonly Slot[]): void {
+function createMissingSlots(schedule: Schedule, existingSlots: readonly Slot[], now: number): Slot[] {
   const existingIds = new Set(existingSlots.map((slot) => slot.id));
-  for (const date of listBookingDates(unit.now)) {
-    for (const template of schedule.pattern) {
-      const slot = createSlot(date, template, schedule.closuresByDate[date] ? 'closed' : 'open');
-      if (!existingIds.has(slot.id) && slot.startsAt > unit.now) unit.set('slots', slot.id, slot);
-    }
-  }
+  return listBookingDates(now)
+    .flatMap((date) =>
+      schedule.pattern.map((template) =>
+        createSlot(date, template, schedule.closuresByDate[date] ? 'closed' : 'open'),
+      ),
+    )
+    .filter((slot) => !existingIds.has(slot.id) && slot.startsAt > now);
 }
 
 /** Opens the dates that have entered the booking window, and drops the closures of past dates. */
@@ -45,7 +47,8 @@ export function extendBookingWindow({ database }: ServerContext): Promise<void> 
   return database.runAtomic(async (unit) => {
     const schedule = await readSchedule(unit);
     if (schedule.pattern.length === 0) return;
-    insertMissingSlots(unit, schedule, await listWindowSlots(unit));
+    for (const slot of createMissingSlots(schedule, await listWindowSlots(unit), unit.now))
+      unit.set('slots', slot.id, slot);
     const closures = Object.entries(schedule.closuresByDate).filter(
       ([date, closure]) => date >= toTrailDate(unit.now) || !closure.isProcessed,
     );
@@ -63,14 +66,17 @@ export const saveDailyPattern: Handler<'saveDailyPattern'> = ({ database }, { pa
   database.runAtomic(async (unit) => {
     const [schedule] = await Promise.all([readSchedule(unit), assertTrekExists(unit)]);
     const slots = await listWindowSlots(unit);
-    for (const slot of slots.filter(({ isCustom, startsAt }) => !isCustom && startsAt > unit.now)) {
-      const template = pattern.find(({ startTime }) => startTime === slot.startTime);
-      const quota = Math.max(template?.quota ?? 0, slot.booked + slot.held);
-      const isRetired = template === undefined;
-      if (quota !== slot.quota || isRetired !== slot.isRetired)
-        unit.merge('slots', slot.id, { quota, isRetired });
+    // New slots come first, so that they absorb the bookings of the slots that they replace.
+    const allSlots = [...createMissingSlots({ ...schedule, pattern }, slots, unit.now), ...slots];
+    const updatedSlots = listBookingDates(unit.now).flatMap((date) => {
+      const dateSlots = allSlots.filter((slot) => slot.date === date);
+      return applyPattern(dateSlots, pattern, unit.now);
+    });
+    for (const slot of updatedSlots) {
+      const stored = slots.find(({ id }) => id === slot.id);
+      if (stored?.quota !== slot.quota || stored.isRetired !== slot.isRetired)
+        unit.set('slots', slot.id, slot);
     }
-    insertMissingSlots(unit, { ...schedule, pattern }, slots);
     updateSchedule(unit, schedule, { pattern });
     recordAudit(
       unit,

@@ -77,6 +77,29 @@ export function createSlot(date: string, template: SlotTemplate, status: Slot['s
   };
 }
 
+/**
+ * Returns the future, non-custom `slots` of one date with the quotas of `pattern`. Capacity that is
+ * taken beyond a slot's quota is deducted from the others, in order, so the date keeps the pattern's total.
+ */
+export function applyPattern(slots: readonly Slot[], pattern: readonly SlotTemplate[], now: number): Slot[] {
+  const usages = slots
+    .filter(({ isCustom }) => !isCustom)
+    .map((slot) => {
+      const template = pattern.find(({ startTime }) => startTime === slot.startTime);
+      const takenCount = slot.booked + slot.held;
+      return { slot, isRetired: !template, takenCount, freeCount: (template?.quota ?? 0) - takenCount };
+    });
+  let excessCount = usages.reduce((total, { freeCount }) => total + Math.max(0, -freeCount), 0);
+
+  const updatedSlots: Slot[] = [];
+  for (const { slot, isRetired, takenCount, freeCount } of usages) {
+    if (slot.startsAt <= now) continue;
+    updatedSlots.push({ ...slot, isRetired, quota: takenCount + Math.max(0, freeCount - excessCount) });
+    if (freeCount > 0) excessCount = Math.max(0, excessCount - freeCount);
+  }
+  return updatedSlots;
+}
+
 export function getRemainingCount(slot: Slot): number {
   return slot.isRetired ? 0 : slot.quota - slot.booked - slot.held;
 }

@@ -36,7 +36,8 @@ function DailyPatternForm({ pattern }: { pattern: SlotTemplate[] }) {
     >
       <AppText color={COLORS.textSecondary}>
         These slots are on sale every day, 30 days ahead. A change applies to open dates too, but never
-        removes a booking or a quota that you set for one date.
+        removes a booking or a quota that you set for one date. Places sold in a slot that you move, shrink or
+        remove still count towards that day’s total.
       </AppText>
       {fields.map(({ id }, index) => (
         <Card key={id} role="group" aria-label={`Slot ${index + 1}`}>

@@ -38,7 +38,7 @@ function SlotCard({ slot }: { slot: Slot }) {
       <ListRow
         icon="clock-outline"
         title={formatTime(slot.startsAt)}
-        description={`${slot.booked} booked · ${slot.held} held · quota ${slot.quota}`}
+        description={`${slot.booked} booked · ${slot.held} held · ${slot.isRetired ? 'off sale' : `quota ${slot.quota}`}`}
         onPress={() => setIsEditing(true)}
       />
       <ProgressLine label="Places taken" fraction={(slot.booked + slot.held) / Math.max(1, slot.quota)} />
