@@ -136,6 +136,7 @@ export function SlotsScreen({ navigation, route }: BottomTabScreenProps<TabParam
   const today = toTrailDate(now);
   const slots = useSlots(now);
   const schedule = useLiveDocument('schedules', TREK_ID);
+  const requestedDate = dateSchema.safeParse(route.params?.date).data ?? today;
   const needsSetup = schedule.data === null || schedule.data?.pattern.length === 0;
   return (
     <StaffTabScreen title="Slots">
@@ -151,7 +152,7 @@ export function SlotsScreen({ navigation, route }: BottomTabScreenProps<TabParam
                   slots={slotData}
                   schedule={scheduleData}
                   today={today}
-                  selectedDate={dateSchema.safeParse(route.params?.date).data ?? today}
+                  selectedDate={requestedDate < today ? today : requestedDate}
                   onSelectDate={(date) => navigation.setParams({ date })}
                 />
               )}
