@@ -62,6 +62,14 @@ describe('roles', () => {
     );
   });
 
+  test('an administrator cannot remove their own role', async ({ server }) => {
+    await server.admin.call('setRole', { contact: 'mistyped@example.com', role: 'admin' });
+    await expectRejection(
+      server.admin.call('setRole', { contact: server.admin.contact, role: 'trekker' }),
+      'own_role',
+    );
+  });
+
   test('two administrators who demote each other leave one', async ({ server }) => {
     await server.admin.call('setRole', { contact: 'second@example.com', role: 'admin' });
     const second = await server.createUser('second@example.com');

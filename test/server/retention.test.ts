@@ -79,6 +79,11 @@ describe('deleteAccount', () => {
     await expectRejection(server.trekker.call('deleteAccount', {}), 'account_in_use', { reason: 'refund' });
   });
 
+  test('waits for a hold', async ({ server }) => {
+    await server.trekker.createHold(FUTURE_SLOT.id);
+    await expectRejection(server.trekker.call('deleteAccount', {}), 'account_in_use', { reason: 'hold' });
+  });
+
   test('is refused for the last administrator', async ({ server }) => {
     await expectRejection(server.admin.call('deleteAccount', {}), 'last_administrator');
   });

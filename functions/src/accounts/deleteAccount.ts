@@ -1,4 +1,4 @@
-import { isUpcoming } from '@/core/models/booking';
+import { isPaid, isUpcoming } from '@/core/models/booking';
 import { AppError } from '@/core/models/errors';
 import { getUserContact } from '@/core/models/user';
 import type { ServerContext } from '../context';
@@ -13,13 +13,14 @@ import type { UnitOfWork } from '../database/UnitOfWork';
 import { deleteIdFile } from '../idFiles/idFileStorage';
 import type { Handler } from '../runtime/handler';
 import { enqueueTask, type TaskHandler } from '../tasks/outbox';
-import { assertNotLastAdministrator } from './roles';
+import { assertRoleRemovable } from './roles';
 import { getContactId } from './users';
 
 async function assertNothingOutstanding(unit: UnitOfWork, userId: string): Promise<void> {
   const bookings = await unit.list(selectUserBookings(userId, ['pending_payment', 'confirmed', 'entered']));
-  if (bookings.some((booking) => isUpcoming(booking, unit.now))) {
-    throw new AppError('account_in_use', { reason: 'booking' });
+  const upcomingBookings = bookings.filter((booking) => isUpcoming(booking, unit.now));
+  if (upcomingBookings.length > 0) {
+    throw new AppError('account_in_use', { reason: upcomingBookings.some(isPaid) ? 'booking' : 'hold' });
   }
   const refunds = await unit.list(selectUnfinishedRefund(userId));
   if (refunds.length > 0) throw new AppError('account_in_use', { reason: 'refund' });
@@ -49,7 +50,7 @@ export const deleteAccount: Handler<'deleteAccount'> = ({ database }, _input, { 
     const user = await unit.find('users', userId);
     if (!user) return;
     await assertNothingOutstanding(unit, userId);
-    await assertNotLastAdministrator(unit, user);
+    await assertRoleRemovable(unit, user, userId);
     unit.delete('accounts', getContactId(getUserContact(user)));
     unit.delete('users', userId);
     unit.delete('readMarks', userId);

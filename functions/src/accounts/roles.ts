@@ -8,20 +8,22 @@ import { recordAudit } from '../runtime/audit';
 import type { Handler } from '../runtime/handler';
 import { findOrCreateUser } from './users';
 
-/** Throws if removing `user`'s role would leave no administrator. */
-export async function assertNotLastAdministrator(unit: UnitOfWork, user: User): Promise<void> {
+/** Throws unless an administrator who has signed in remains after `callerId` removes `user`'s role. */
+export async function assertRoleRemovable(unit: UnitOfWork, user: User, callerId: string): Promise<void> {
   if (user.role !== 'admin') return;
   // Serializes demotions, so that two administrators cannot demote each other concurrently.
   await unit.find('locks', 'administrators');
   unit.set('locks', 'administrators', { acquiredAt: unit.now });
   if ((await unit.count(selectAdministrators())) <= 1) throw new AppError('last_administrator');
+  // The other administrator's contact may be mistyped. Only the caller's is known to work.
+  if (user.id === callerId) throw new AppError('own_role');
 }
 
 export const setRole: Handler<'setRole'> = ({ database }, { contact, role }, caller) =>
   database.runAtomic(async (unit) => {
     const user = await findOrCreateUser(unit, contact);
     if (user.role === role) return;
-    await assertNotLastAdministrator(unit, user);
+    await assertRoleRemovable(unit, user, caller.userId);
     unit.set('users', user.id, { ...user, role });
     recordAudit(unit, caller, 'role_set', `${contact}: ${ROLE_LABELS[role]}`);
   });

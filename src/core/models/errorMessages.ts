@@ -57,10 +57,13 @@ const MESSAGES: Record<ErrorCode, string | ((details: ErrorDetails) => string)> 
   closure_in_progress: 'Bookings on this date are still being refunded. Try again in a minute.',
   trek_missing: 'Add the trek details first.',
   last_administrator: 'The last administrator cannot be removed. Add another one first.',
-  account_in_use: ({ reason }) =>
-    reason === 'refund'
-      ? 'A refund to you is still on its way. You can delete your account once it is done.'
-      : 'You have an upcoming booking. You can delete your account after the trek, or once it is cancelled.',
+  own_role: 'Ask another administrator to take your role away.',
+  account_in_use: ({ reason }) => {
+    if (reason === 'refund')
+      return 'A refund to you is still on its way. You can delete your account once it is done.';
+    if (reason === 'hold') return 'You have an unfinished booking. Discard it, or wait until its hold ends.';
+    return 'You have an upcoming booking. You can delete your account after the trek, or once it is cancelled.';
+  },
   file_too_large: 'That file is larger than 5 MB. Choose a smaller file, or take a photo of the ID.',
   file_type_unsupported:
     'That file is not a JPEG photo or a PDF. Choose another file, or take a photo of the ID.',

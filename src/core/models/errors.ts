@@ -42,6 +42,7 @@ export type ErrorCode =
   | 'closure_in_progress'
   | 'trek_missing'
   | 'last_administrator'
+  | 'own_role'
   | 'account_in_use'
   | 'file_too_large'
   | 'file_type_unsupported'

@@ -55,7 +55,7 @@ export const STAFF_OPERATIONS = {
   setRole: {
     access: 'admin',
     input: z.object({ contact: contactSchema, role: roleSchema }),
-    errors: ['last_administrator'],
+    errors: ['last_administrator', 'own_role'],
   },
   publishForm: {
     access: 'admin',

@@ -32,7 +32,11 @@ export const TREKKER_OPERATIONS = {
     input: z.object({ contact: contactSchema, code: signInCodeSchema, requestId: idSchema.optional() }),
     errors: ['code_rejected', 'rate_limited'],
   },
-  deleteAccount: { access: 'user', input: z.object({}), errors: ['account_in_use', 'last_administrator'] },
+  deleteAccount: {
+    access: 'user',
+    input: z.object({}),
+    errors: ['account_in_use', 'last_administrator', 'own_role'],
+  },
   createHold: {
     access: 'user',
     input: z.object({ requestId: idSchema, slotId: idSchema, count: partySizeSchema }),

@@ -62,6 +62,16 @@ export function StaffScreen() {
     defaultValues: { contact: '', role: 'gate' as const },
   });
   const granting = useOperation('setRole', () => reset());
+  const [unconfirmedContact, setUnconfirmedContact] = useState<string | null>(null);
+  const submitForm = handleSubmit((input) =>
+    input.role === 'admin' ? setUnconfirmedContact(input.contact) : granting.run(input),
+  );
+
+  function confirmAdministrator(contact: string): void {
+    setUnconfirmedContact(null);
+    granting.run({ contact, role: 'admin' });
+  }
+
   return (
     <Screen title="Staff">
       <DataView source={staff}>
@@ -86,12 +96,18 @@ export function StaffScreen() {
         {granting.isSuccess && (
           <Banner tone="success" message="Done. The role starts the next time they sign in." />
         )}
-        <Button
-          label="Give role"
-          isLoading={granting.isPending}
-          onPress={handleSubmit((input) => granting.run(input))}
-        />
+        <Button label="Give role" isLoading={granting.isPending} onPress={submitForm} />
       </Section>
+      {unconfirmedContact !== null && (
+        <ConfirmSheet
+          title="Make an administrator?"
+          message={`Check the contact. Whoever has ${formatContact(unconfirmedContact)} can then run the trail, and read IDs and health answers.`}
+          confirmLabel="Make administrator"
+          cancelLabel="Go back"
+          onConfirm={() => confirmAdministrator(unconfirmedContact)}
+          onClose={() => setUnconfirmedContact(null)}
+        />
+      )}
     </Screen>
   );
 }
