@@ -21,6 +21,7 @@ import {
   type PassengerInput,
   requiresIdDocument,
 } from '@/core/models/passenger';
+import { normalizeCode } from '@/core/models/text';
 import { IdUploadRow } from './IdUploadRow';
 import { NationalityField } from './NationalityField';
 
@@ -63,10 +64,15 @@ export function PassengerForm({
     resolver: zodResolver(createPassengerFormSchema(defaultValues.idNumber)),
     defaultValues,
   });
-  const [id, name, nationality, idType, idNumber, idDocumentId] = useWatch({
+  const [id, name, nationality, idType, idNumber, uploadedDocumentId] = useWatch({
     control,
     name: ['id', 'name', 'nationality', 'idType', 'idNumber', 'idDocumentId'],
   });
+  // The file that the form opened with shows the ID number that it opened with.
+  const hasNewIdNumber =
+    Boolean(defaultValues.idNumber) && normalizeCode(idNumber) !== defaultValues.idNumber;
+  const idDocumentId =
+    hasNewIdNumber && uploadedDocumentId === defaultValues.idDocumentId ? null : uploadedDocumentId;
   const upload = useIdUpload(id, (documentId) => setValue('idDocumentId', documentId, { shouldDirty: true }));
 
   useEffect(
@@ -89,7 +95,7 @@ export function PassengerForm({
   return (
     <FormScreen
       {...screenProps}
-      onSubmit={handleSubmit((passenger) => submission.run(passenger))}
+      onSubmit={handleSubmit((passenger) => submission.run({ ...passenger, idDocumentId }))}
       isDirty={formState.isDirty}
       status={{ ...submission, isPending: submission.isPending || upload.isPending }}
     >
