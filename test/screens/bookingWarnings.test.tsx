@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { updateDeclarations, updateStatement, useDraftStore } from '@/core/stores/draftStore';
 import { FUTURE_SLOT, NOW, OTHER_SLOT } from '../support/builders';
+import { collections } from './support/fakeDocuments';
 import { BOOKING, renderApp } from './support/renderApp';
 
 const [PASSENGER] = BOOKING.passengers;
@@ -29,4 +30,23 @@ test('the passenger form warns that an edit voids the health answers', async () 
   await openWithDraft(`/book/passenger?passengerId=${PASSENGER.id}`);
   await act(async () => updateStatement(PASSENGER, { rescuerNote: 'Inhaler in the lid' }));
   expect(screen.getByText(/health questions again/)).toBeOnTheScreen();
+});
+
+test('a hold that a closure voided offers other slots at once', async () => {
+  collections.bookings.voided = {
+    ...BOOKING,
+    id: 'HJKMNPQR',
+    status: 'expired',
+    confirmedAt: null,
+    closureNoticeId: 'notice-1',
+  };
+  await openWithDraft('/book/review');
+  expect(screen.getByText('Nearest slots for 1 person')).toBeOnTheScreen();
+});
+
+test("a slot that the user's own hold fills is not called full", async () => {
+  collections.slots.future = { ...FUTURE_SLOT, booked: 49, held: 1 };
+  await openWithDraft('/book', FUTURE_SLOT);
+  fireEvent.press(screen.getByLabelText(/^Tuesday 15 January/));
+  expect(screen.getByText('Held for you')).toBeOnTheScreen();
 });

@@ -15,6 +15,7 @@ import { hasErrorCode } from '@/core/models/errors';
 import { findNearestSlots } from '@/core/models/slot';
 import { formatCount, formatPeople } from '@/core/models/text';
 import { formatCountdown, formatDateTime, MINUTE_MS, SECOND_MS } from '@/core/models/time';
+import { useBookingStore } from '@/core/stores/bookingStore';
 import type { DraftHold } from '@/core/stores/draftStore';
 import { holdSlot } from '@/core/stores/holdActions';
 import { PaymentResultBanner } from './PaymentStatus';
@@ -67,6 +68,9 @@ function NearestSlots({ hold, onSelect }: { hold: DraftHold; onSelect: (slotId: 
 
 export function HoldRenewal({ hold }: { hold: DraftHold }) {
   const renewal = useAction((slotId: string) => holdSlot(slotId, hold.count));
+  const isDateClosed = useBookingStore(({ bookingsById }) =>
+    Boolean(bookingsById[hold.bookingId]?.closureNoticeId),
+  );
   const isSlotUnavailable = hasErrorCode(
     renewal.error,
     'insufficient_capacity',
@@ -82,16 +86,18 @@ export function HoldRenewal({ hold }: { hold: DraftHold }) {
         <Banner
           tone="warning"
           icon="timer-off-outline"
-          title="Your hold has expired"
+          title={isDateClosed ? 'This date was closed' : 'Your hold has expired'}
           message="Everything you entered is saved."
         />
       )}
-      {isSlotUnavailable && <NearestSlots hold={hold} onSelect={renewal.run} />}
-      <Button
-        label="Hold the places again"
-        isLoading={renewal.isPending}
-        onPress={() => renewal.run(hold.slotId)}
-      />
+      {(isDateClosed || isSlotUnavailable) && <NearestSlots hold={hold} onSelect={renewal.run} />}
+      {!isDateClosed && (
+        <Button
+          label="Hold the places again"
+          isLoading={renewal.isPending}
+          onPress={() => renewal.run(hold.slotId)}
+        />
+      )}
     </>
   );
 }

@@ -25,10 +25,11 @@ function isSelectable(slot: Slot, now: number): boolean {
   );
 }
 
-function describeAvailability(slot: Slot, now: number): string {
+function describeAvailability(slot: Slot, now: number, isHeld: boolean): string {
   if (slot.status === 'closed') return 'Closed';
   if (slot.startsAt <= now) return 'Already started';
-  return getRemainingCount(slot) > 0 ? `${getRemainingCount(slot)} of ${slot.quota} left` : 'Full';
+  if (getRemainingCount(slot) > 0) return `${getRemainingCount(slot)} of ${slot.quota} left`;
+  return isHeld ? 'Held for you' : 'Full';
 }
 
 function summarizeDate(slots: readonly Slot[], now: number): DayStatus {
@@ -88,6 +89,8 @@ interface SlotPickerProps {
   onDateChange: () => void;
   loadingSlotId?: string;
   selectedSlotId?: string;
+  /** The slot of the user's live hold. */
+  heldSlotId?: string;
   /** The slot of the booking that is being rescheduled. */
   currentSlotId?: string;
 }
@@ -99,6 +102,7 @@ export function SlotPicker({
   onDateChange,
   loadingSlotId,
   selectedSlotId,
+  heldSlotId,
   currentSlotId,
 }: SlotPickerProps) {
   const notices = useTrailStore((state) => state.notices);
@@ -145,7 +149,11 @@ export function SlotPicker({
           <SlotRow
             key={slot.id}
             slot={slot}
-            availability={slot.id === currentSlotId ? 'Your current slot' : describeAvailability(slot, now)}
+            availability={
+              slot.id === currentSlotId
+                ? 'Your current slot'
+                : describeAvailability(slot, now, slot.id === heldSlotId)
+            }
             isEnabled={slot.id !== currentSlotId && isSelectable(slot, now)}
             isLoading={slot.id === loadingSlotId}
             isSelected={slot.id === selectedSlotId}

@@ -100,6 +100,7 @@ export function BookScreen() {
               now={now}
               loadingSlotId={loadingSlotId}
               selectedSlotId={hold?.slotId}
+              heldSlotId={hold && hold.expiresAt > now ? hold.slotId : undefined}
               onSelect={(slot) => selectSlot(slot.id, count)}
               onDateChange={handleDateChange}
             />
