@@ -19,6 +19,10 @@ test('takes the highest point as the summit', () => {
   expect(parseText(GPX).summit).toEqual({ lat: 10.08756, lon: 77.20443 });
 });
 
+test('has no summit without elevations', () => {
+  expect(parseText(GPX.replace(/<ele>.*?<\/ele>/g, '')).summit).toBeNull();
+});
+
 test('reads waypoints as landmarks', () => {
   expect(parseText(GPX).landmarks.map(({ name }) => name)).toEqual(['Rhodo Valley', 'മീശപ്പുലിമല']);
 });

@@ -14,8 +14,8 @@ const SIMPLIFY_TOLERANCE_DEGREES = 0.00003;
 export interface ImportedRoute {
   routePolyline: string;
   landmarks: Landmark[];
-  /** The highest point, or the last point if the file has no elevations. */
-  summit: Coordinates;
+  /** The highest point, or null if the file has no elevations. */
+  summit: Coordinates | null;
 }
 
 function parseFeatures(xml: string): Feature[] {
@@ -70,5 +70,5 @@ export function parseGpx(bytes: Uint8Array): ImportedRoute {
   const summit = positions.reduce((highest, position) =>
     (position[2] ?? 0) >= (highest[2] ?? 0) ? position : highest,
   );
-  return { routePolyline, landmarks, summit: toCoordinates(summit) };
+  return { routePolyline, landmarks, summit: summit[2] ? toCoordinates(summit) : null };
 }

@@ -70,6 +70,7 @@ function TrekForm({ trek }: { trek: Trek | null }) {
     if (!route) return;
     setValue('routePolyline', route.routePolyline, { shouldDirty: true });
     setValue('landmarks', route.landmarks);
+    if (!route.summit) return;
     setValue('lat', route.summit.lat, { shouldValidate: true });
     setValue('lon', route.summit.lon, { shouldValidate: true });
   }
