@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { applyPattern, createSlot, getRemainingCount } from '@/core/models/slot';
 import { FUTURE_SLOT, NOW, PROPERTY_OPTIONS } from '../support/builders';
