@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { applyPattern, createSlot, getRemainingCount } from '@/core/models/slot';
+import { applyPattern, createSlot, dailyPatternSchema, getRemainingCount } from '@/core/models/slot';
 import { FUTURE_SLOT, NOW, PROPERTY_OPTIONS } from '../support/builders';
 
 const START_TIMES = ['06:00', '07:00', '08:30', '09:00'];
@@ -33,4 +33,11 @@ test("a date's remaining capacity is the pattern's total less its bookings", () 
     expect(sumNumbers(remainingCounts)).toBe(Math.max(0, expected));
   });
   fc.assert(property, PROPERTY_OPTIONS);
+});
+
+test('a repeated start time is reported on the later slot', () => {
+  const pattern = ['6:00 am', '08:30', '06:00'].map((startTime) => ({ startTime, quota: 50 }));
+  expect(dailyPatternSchema.safeParse({ pattern }).error.issues).toMatchObject([
+    { path: ['pattern', 2, 'startTime'], message: 'Another slot starts at this time' },
+  ]);
 });

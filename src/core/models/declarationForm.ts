@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { createLineSchema, createParagraphSchema, hasUniqueValues, idSchema } from './fields';
+import {
+  createDuplicateCheck,
+  createLineSchema,
+  createParagraphSchema,
+  hasUniqueValues,
+  idSchema,
+} from './fields';
 
 /** The document that duplicates the latest version. Every version is also stored under its number. */
 export const CURRENT_FORM_ID = 'current';
@@ -21,14 +27,6 @@ function hasMandatoryQuestions(questions: readonly Question[]): boolean {
   );
 }
 
-function reportRepeatedQuestions(questions: readonly Question[], context: z.RefinementCtx): void {
-  const texts = questions.map(({ text }) => text.toLowerCase());
-  texts.forEach((text, index) => {
-    if (texts.indexOf(text) < index)
-      context.addIssue({ code: 'custom', path: [index, 'text'], message: 'This question is already asked' });
-  });
-}
-
 export const formContentSchema = z.object({
   /** One key point per line. */
   waiverKeyPoints: createParagraphSchema(1500, 'Enter at least one key point'),
@@ -37,7 +35,13 @@ export const formContentSchema = z.object({
     .array(questionSchema)
     .max(MAX_QUESTION_COUNT, `Use at most ${MAX_QUESTION_COUNT} questions`)
     .refine((questions) => hasUniqueValues(questions.map(({ id }) => id)), 'A question appears twice')
-    .superRefine(reportRepeatedQuestions)
+    .superRefine(
+      createDuplicateCheck<Question>(
+        'text',
+        ({ text }) => text.toLowerCase(),
+        'This question is already asked',
+      ),
+    )
     .refine(hasMandatoryQuestions, 'The heart, surgery and pregnancy questions must stay, and must block'),
 });
 export type FormContent = z.infer<typeof formContentSchema>;

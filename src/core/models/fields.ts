@@ -69,3 +69,17 @@ export const timeSchema = createParsedSchema(parseTime, 'Enter a time such as 6:
 export function hasUniqueValues(values: readonly string[]): boolean {
   return new Set(values).size === values.length;
 }
+
+/** Returns an array refinement that reports `message` on `field` of each item whose key repeats an earlier one. */
+export function createDuplicateCheck<Item>(
+  field: keyof Item & string,
+  getKey: (item: Item) => string,
+  message: string,
+) {
+  return (items: readonly Item[], context: z.RefinementCtx): void => {
+    const keys = items.map(getKey);
+    keys.forEach((key, index) => {
+      if (keys.indexOf(key) < index) context.addIssue({ code: 'custom', path: [index, field], message });
+    });
+  };
+}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { AppError } from './errors';
-import { createIntegerSchema, timeSchema } from './fields';
+import { createDuplicateCheck, createIntegerSchema, timeSchema } from './fields';
 import { BOOKING_WINDOW_DAYS, DAY_MS, getStartOfDay, toEpochMs } from './time';
 import { TREK_ID } from './trek';
 
@@ -34,16 +34,13 @@ export const dailyPatternSchema = z.object({
     .array(slotTemplateSchema)
     .min(1, 'Add at least one slot')
     .max(MAX_SLOTS_PER_DATE)
-    .superRefine((templates, context) => {
-      templates.forEach(({ startTime }, index) => {
-        if (templates.findIndex((other) => other.startTime === startTime) === index) return;
-        context.addIssue({
-          code: 'custom',
-          path: [index, 'startTime'],
-          message: 'Another slot starts at this time',
-        });
-      });
-    }),
+    .superRefine(
+      createDuplicateCheck<SlotTemplate>(
+        'startTime',
+        ({ startTime }) => startTime,
+        'Another slot starts at this time',
+      ),
+    ),
 });
 
 export interface Closure {
