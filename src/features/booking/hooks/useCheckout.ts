@@ -71,5 +71,13 @@ export function useCheckout() {
       expectedAmount: fare.amount,
     });
   });
-  return { fare, vehicle: vehicle.data ?? null, missingItems, canPay: Boolean(canPay), payment };
+  const needsAcceptance = submission?.waiverAccepted === false;
+  return {
+    fare,
+    vehicle: vehicle.data ?? null,
+    missingItems,
+    needsAcceptance,
+    canPay: Boolean(canPay),
+    payment,
+  };
 }

@@ -46,7 +46,7 @@ export function ReviewScreen() {
   const returnToStep = useReturnToStep();
   const isOffline = useIsOffline();
   const { hold, passengers } = useDraftStore();
-  const { fare, vehicle, missingItems, canPay, payment } = useCheckout();
+  const { fare, vehicle, missingItems, needsAcceptance, canPay, payment } = useCheckout();
 
   const footer = hold && (
     <>
@@ -71,7 +71,7 @@ export function ReviewScreen() {
       {missingItems.length > 0 && (
         <Card>
           <AppText variant="subheading">Before you can pay</AppText>
-          <OutdatedAcceptanceBanner />
+          {needsAcceptance && <OutdatedAcceptanceBanner />}
           {missingItems.map(({ message, step }, index) => (
             <ListRow
               key={index}

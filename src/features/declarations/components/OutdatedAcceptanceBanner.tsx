@@ -1,11 +1,10 @@
 import { Banner } from '@/components/Banner';
 import { useDraftStore } from '@/core/stores/draftStore';
-import { useDeclarationDraft } from '../hooks/useDeclarationDraft';
 
+/** Rendered while the waiver is not accepted. Shows nothing unless it had been accepted before. */
 export function OutdatedAcceptanceBanner() {
   const wasAccepted = useDraftStore((state) => state.declarations.acceptanceKey !== null);
-  const { submission } = useDeclarationDraft();
-  if (!wasAccepted || !submission || submission.waiverAccepted) return null;
+  if (!wasAccepted) return null;
   return (
     <Banner
       tone="warning"

@@ -28,7 +28,7 @@ export function WaiverAcceptance({ form }: { form: DeclarationForm }) {
           onChange={(signerId) => updateDeclarations({ signerId, acceptanceKey: null })}
         />
       )}
-      <OutdatedAcceptanceBanner />
+      {!isAccepted && <OutdatedAcceptanceBanner />}
       <Checkbox
         label={`I, ${signer.name}, have read the waiver and accept it for ${formatList(['myself', ...otherNames])}.`}
         value={isAccepted}
