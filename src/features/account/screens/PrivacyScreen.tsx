@@ -18,6 +18,7 @@ const SECTIONS = {
   'Who sees it': [
     "Gate staff see names, ages, the last four characters of each ID, the vehicle and the lead's contact, and ID files on the trek date. They see whether someone is cleared, never why.",
     'Administrators can read declarations and ID files. Each such read is logged.',
+    "If you send an SOS or are overdue, the control room is sent your group's names and ages, who was not cleared, and the lead's contact.",
     'Razorpay handles your payment. We never see your card or UPI details.',
     "Google stores the data and serves the map. Google's terms and privacy policy, linked below, apply to the map.",
   ],
