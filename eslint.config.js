@@ -22,7 +22,7 @@ function restrictImports(files, patterns) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist', '**/lib', '**/.expo', '.local', 'test-results']),
+  globalIgnores(['**/dist', '**/functions/lib', '**/.expo', '.local', 'test-results']),
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: true } },
