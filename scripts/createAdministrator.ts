@@ -1,8 +1,8 @@
 import { parseArgs } from 'node:util';
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
-import { parseContact } from '@/core/models/contact';
-import { createAdministrator } from '../functions/src/accounts/roles';
+import { parseContact } from '@/domain/common/contact';
+import { createAdministrator } from '../functions/src/account/roles';
 import { Database } from '../functions/src/database/Database';
 import { runCommand } from './runCommand';
 

@@ -8,10 +8,10 @@ import { DataView } from '@/components/DataView';
 import { Card, Row, Section } from '@/components/Layout';
 import { Sheet } from '@/components/Sheet';
 import { COLORS } from '@/constants/colors';
-import { useAction } from '@/core/hooks/useAction';
-import { useNow } from '@/core/hooks/useNow';
-import { DAY_MS, formatDateTime, HOUR_MS, MINUTE_MS } from '@/core/models/time';
-import { callOperation } from '@/core/stores/operations';
+import { useAction } from '@/lib/hooks/useAction';
+import { useNow } from '@/lib/hooks/useNow';
+import { DAY_MS, formatDateTime, HOUR_MS, MINUTE_MS } from '@/domain/common/time';
+import { callOperation } from '@/core/server/operations';
 import type { ReceivedMessage } from '../fakes/FakeInbox';
 import { callControlApi } from './stackAddress';
 

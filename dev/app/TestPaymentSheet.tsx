@@ -3,9 +3,9 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { DetailRow } from '@/components/Layout';
 import { Sheet } from '@/components/Sheet';
-import { formatRupees } from '@/core/models/money';
-import type { PaymentOrder, PaymentReceipt } from '@/core/models/payment';
-import type { PaymentSheet } from '@/core/ports/PaymentSheet';
+import { formatRupees } from '@/domain/common/money';
+import type { PaymentOrder, PaymentReceipt } from '@/domain/payment/payment';
+import type { PaymentSheet } from '@/domain/payment/PaymentSheet';
 import { callControlApi } from './stackAddress';
 
 interface SheetRequest {

@@ -1,6 +1,6 @@
 import { Router } from 'express';
-import { listDates, toTrailDate } from '@/core/models/time';
-import type { Clock } from '../../functions/src/ports';
+import { listDates, toTrailDate } from '@/domain/common/time';
+import type { Clock } from '../../functions/src/adapters/ports';
 
 /** Serves fixed readings in Open-Meteo's forecast format. */
 export class FakeWeather {

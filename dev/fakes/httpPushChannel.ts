@@ -1,5 +1,5 @@
-import type { AppNotification } from '@/core/models/notification';
-import type { PushChannel } from '@/core/ports/PushChannel';
+import type { AppNotification } from '@/domain/alert/notification';
+import type { PushChannel } from '@/domain/alert/PushChannel';
 
 const POLL_INTERVAL_MS = 1000;
 

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { Booking } from '@/core/models/booking';
-import type { OperationInput, OperationName, OperationOutput } from '@/core/models/contract';
-import type { Passenger } from '@/core/models/passenger';
-import type { Role } from '@/core/models/user';
-import { findOrCreateUser } from '../../functions/src/accounts/users';
-import type { ServerContext } from '../../functions/src/context';
-import { runOperation } from '../../functions/src/runtime/runOperation';
+import type { Booking } from '@/domain/booking/booking';
+import type { OperationInput, OperationName, OperationOutput } from '@/domain/contract/operations';
+import type { Passenger } from '@/domain/party/passenger';
+import type { Role } from '@/domain/account/user';
+import { findOrCreateUser } from '../../functions/src/account/users';
+import type { ServerContext } from '../../functions/src/runtime/context';
+import { runOperation } from '../../functions/src/api/runOperation';
 import type { FakeProcessor } from '../fakes/FakeProcessor';
 import { createOrderInput, createParty } from './party';
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import type { Notice, NoticeContent } from '@/core/models/notice';
-import { MAX_PARTY_SIZE } from '@/core/models/passenger';
-import { createSlot } from '@/core/models/slot';
-import { DAY_MS } from '@/core/models/time';
-import { createAdministrator } from '../../functions/src/accounts/roles';
+import type { Notice, NoticeContent } from '@/domain/notice/notice';
+import { MAX_PARTY_SIZE } from '@/domain/party/passenger';
+import { createSlot } from '@/domain/trail/slot';
+import { DAY_MS } from '@/domain/common/time';
+import { createAdministrator } from '../../functions/src/account/roles';
 import { SAMPLE_CONTACTS } from '../constants';
 import { type Actor, type Backend, createActor } from './Actor';
 import { createParty } from './party';

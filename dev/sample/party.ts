@@ -1,7 +1,7 @@
-import type { DeclarationSubmission } from '@/core/models/declaration';
-import { calculateFare } from '@/core/models/fare';
-import { getIdentityKey, isMinor, listAdults, type Passenger } from '@/core/models/passenger';
-import { INITIAL_FORM } from '../../functions/src/declarations/initialForm';
+import type { DeclarationSubmission } from '@/domain/declaration/declaration';
+import { calculateFare } from '@/domain/booking/fare';
+import { getIdentityKey, isMinor, listAdults, type Passenger } from '@/domain/party/passenger';
+import { INITIAL_FORM } from '../../functions/src/declaration/initialForm';
 import { SAMPLE_TREK } from './trek';
 
 const NAMES = [

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { getGuideAdvice } from '@/core/models/fieldGuide';
-import { addDays, DAY_MS, getStartOfDay, HOUR_MS, toTrailDate } from '@/core/models/time';
-import { TREK_ID } from '@/core/models/trek';
+import { getGuideAdvice } from '@/domain/trail/fieldGuide';
+import { addDays, DAY_MS, getStartOfDay, HOUR_MS, toTrailDate } from '@/domain/common/time';
+import { TREK_ID } from '@/domain/trail/trek';
 import { selectUserBookings } from '../../functions/src/database/queries';
-import { extendBookingWindow } from '../../functions/src/schedule/slots';
+import { extendBookingWindow } from '../../functions/src/trail/slots';
 import { SAMPLE_CONTACTS } from '../constants';
 import { createDevContext } from '../stack/createDevContext';
 import type { Stack } from '../stack/startStack';

@@ -1,5 +1,5 @@
-import type { SlotTemplate } from '@/core/models/slot';
-import type { Trek } from '@/core/models/trek';
+import type { SlotTemplate } from '@/domain/trail/slot';
+import type { Trek } from '@/domain/trail/trek';
 
 // The geography is from public sources. Fares, quotas, slot times and the operator are samples.
 export const SAMPLE_TREK: Trek = {

@@ -1,6 +1,6 @@
 import './disableCloudDetection';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
-import { FUNCTIONS_REGION } from '@/core/models/contract';
+import { FUNCTIONS_REGION } from '@/domain/contract/operations';
 import { runDailyJobs, runMinuteJobs } from '../../functions/src/jobs';
 import { DEV_PROJECT_ID, getPorts } from '../constants';
 import { startFakes } from '../fakes/startFakes';

@@ -1,12 +1,12 @@
 import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onCall, onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
-import { FUNCTIONS_REGION, type OperationName } from '@/core/models/contract';
-import type { ServerContext } from './context';
-import { handleIdFileRequest } from './idFiles/idFileEndpoint';
+import { FUNCTIONS_REGION, type OperationName } from '@/domain/contract/operations';
+import type { ServerContext } from './runtime/context';
+import { handleIdFileRequest } from './party/idFileEndpoint';
 import { runDailyJobs, runMinuteJobs } from './jobs';
-import { handleWebhookRequest } from './payments/webhook';
-import { handleCallable } from './runtime/callables';
+import { handleWebhookRequest } from './checkout/webhook';
+import { handleCallable } from './api/callables';
 import { runTask } from './tasks/runTasks';
 
 /** Defines the deployed functions. `secrets` names the settings that Secret Manager supplies. */

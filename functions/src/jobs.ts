@@ -1,14 +1,14 @@
-import { expireHolds } from './bookings/holdExpiry';
-import { sendDueReminders } from './bookings/reminders';
-import type { ServerContext } from './context';
+import { expireHolds } from './booking/holdExpiry';
+import { sendDueReminders } from './booking/reminders';
+import type { ServerContext } from './runtime/context';
 import { awaitAll } from './database/batchProcessing';
-import { reconcileOrders } from './payments/reconciliation';
+import { reconcileOrders } from './checkout/reconciliation';
 import { purgeExpiredData } from './retention/purge';
 import { logFailure } from './runtime/logging';
-import { extendBookingWindow } from './schedule/slots';
+import { extendBookingWindow } from './trail/slots';
 import { runDueTasks } from './tasks/runTasks';
-import { flagOverdueBookings } from './trekDay/overdue';
-import { repeatSosAlerts } from './trekDay/sos';
+import { flagOverdueBookings } from './gate/overdue';
+import { repeatSosAlerts } from './sos/sos';
 
 type Job = (context: ServerContext) => Promise<void>;
 

@@ -3,8 +3,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { COLORS } from '@/constants/colors';
 import { CONTENT_COLUMN, HEADER_HEIGHT, SPACING } from '@/constants/layout';
-import type { Booking } from '@/core/models/booking';
-import { AppError } from '@/core/models/errors';
+import type { Booking } from '@/domain/booking/booking';
+import { AppError } from '@/domain/common/errors';
 import { TicketPass } from '@/features/trips/components/TicketPass';
 
 function describeStartFailure(error: Error): string {

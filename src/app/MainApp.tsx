@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider } from 'react-native-paper';
 import { enableScreens } from 'react-native-screens';
-import { queryClient } from '@/core/stores/queryClient';
+import { queryClient } from '@/core/server/queryClient';
 import { BootScreen } from './BootScreen';
 import type { Launch } from './launch';
 import { LINKING } from './linking';

@@ -4,9 +4,9 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
-import { useBookings } from '@/core/hooks/useBookings';
-import { useNow } from '@/core/hooks/useNow';
-import { hasUsableTicket, isSosAvailable, isUpcoming } from '@/core/models/booking';
+import { useBookings } from '@/core/booking/useBookings';
+import { useNow } from '@/lib/hooks/useNow';
+import { hasUsableTicket, isSosAvailable, isUpcoming } from '@/domain/booking/booking';
 import { SosPanel } from '@/features/sos/components/SosPanel';
 import { TicketPass } from '@/features/trips/components/TicketPass';
 

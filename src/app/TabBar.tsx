@@ -6,9 +6,9 @@ import { Icon, type IconName } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { COLORS } from '@/constants/colors';
 import { CONTENT_COLUMN, SPACING } from '@/constants/layout';
-import { useControlRoomStore } from '@/core/stores/controlRoomStore';
-import { useUnreadCount } from '@/features/alerts/hooks/useAlertFeed';
-import { CriticalNoticeBanner } from '@/features/notices/components/CriticalNoticeBanner';
+import { useControlRoomStore } from '@/core/sos/controlRoomStore';
+import { useUnreadCount } from '@/features/alert/hooks/useAlertFeed';
+import { CriticalNoticeBanner } from '@/features/notice/components/CriticalNoticeBanner';
 import type { TabParamList } from './routes';
 
 type TabName = keyof TabParamList;

@@ -1,13 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useRole } from '@/core/hooks/useSession';
+import { useRole } from '@/core/account/useSession';
 import { ProfileScreen } from '@/features/account/screens/ProfileScreen';
-import { SlotsScreen } from '@/features/admin/screens/SlotsScreen';
-import { AlertsScreen } from '@/features/alerts/screens/AlertsScreen';
+import { SlotsScreen } from '@/features/trail/screens/SlotsScreen';
+import { AlertsScreen } from '@/features/alert/screens/AlertsScreen';
 import { BookScreen } from '@/features/booking/screens/BookScreen';
-import { ExploreScreen } from '@/features/explore/screens/ExploreScreen';
+import { ExploreScreen } from '@/features/explore/ExploreScreen';
 import { OnTrailScreen } from '@/features/gate/screens/OnTrailScreen';
 import { ScanScreen } from '@/features/gate/screens/ScanScreen';
-import { NoticeListScreen } from '@/features/notices/screens/NoticeListScreen';
+import { NoticeListScreen } from '@/features/notice/screens/NoticeListScreen';
 import { SosListScreen } from '@/features/sos/screens/SosListScreen';
 import { TripsScreen } from '@/features/trips/screens/TripsScreen';
 import type { TabParamList } from './routes';

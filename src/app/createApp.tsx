@@ -1,6 +1,6 @@
 import { type ComponentType, useEffect, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { backgroundTasks } from '@/core/device/backgroundTasks';
+import { backgroundTasks } from '@/lib/device/backgroundTasks';
 import { BootScreen } from './BootScreen';
 import type { Runtime } from './createRuntime';
 import { type Launch, readLaunch } from './launch';

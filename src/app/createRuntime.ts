@@ -1,9 +1,9 @@
 import type { ComponentType } from 'react';
-import type { BackgroundHandlers } from '@/core/device/contracts';
-import { type Environment, setEnvironment } from '@/core/ports/environment';
-import { hydrateStores } from '@/core/stores/accountActions';
-import { checkNotices } from '@/core/sync/trailSync';
-import { reportPosition } from '@/core/sync/trekDaySync';
+import type { BackgroundHandlers } from '@/lib/device/contracts';
+import { type Environment, setEnvironment } from '@/core/server/environment';
+import { hydrateStores } from '@/core/flows/accountActions';
+import { checkNotices } from '@/core/trail/trailSync';
+import { reportPosition } from '@/core/sos/sosSync';
 import type { Launch } from './launch';
 import { MainApp } from './MainApp';
 

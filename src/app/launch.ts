@@ -1,9 +1,9 @@
 import { Linking } from 'react-native';
-import { type Booking, findTrekDayTicket, hasUsableTicket } from '@/core/models/booking';
-import { listBookings } from '@/core/stores/bookingStore';
-import { hydrateBootState } from '@/core/stores/bootState';
-import { getNow } from '@/core/stores/clockStore';
-import { useSessionStore } from '@/core/stores/sessionStore';
+import { useSessionStore } from '@/core/account/sessionStore';
+import { listBookings } from '@/core/booking/bookingStore';
+import { type Booking, findTrekDayTicket, hasUsableTicket } from '@/domain/booking/booking';
+import { getNow } from '@/lib/device/clockStore';
+import { hydrateBootState } from './bootState';
 
 export const URL_SCHEME = 'sholapass';
 

@@ -1,10 +1,10 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { deviceNotifications } from '@/core/device/notifications';
-import { isPaid } from '@/core/models/booking';
-import { useBookingStore } from '@/core/stores/bookingStore';
-import { clearDraft, useDraftStore } from '@/core/stores/draftStore';
-import { createSubjectAction } from '@/features/alerts/createSubjectAction';
+import { deviceNotifications } from '@/core/alert/deviceNotifications';
+import { isPaid } from '@/domain/booking/booking';
+import { useBookingStore } from '@/core/booking/bookingStore';
+import { clearDraft, useDraftStore } from '@/core/booking/draftStore';
+import { createSubjectAction } from '@/features/alert/createSubjectAction';
 import { createTicketState } from './parentRoutes';
 import type { StackParamList } from './routes';
 

@@ -1,10 +1,10 @@
-import { createAppIdentityHeaders } from '@/core/device/appIdentity';
-import { razorpaySheet } from '@/core/device/razorpaySheet';
-import { FUNCTIONS_REGION } from '@/core/models/contract';
-import { AppError } from '@/core/models/errors';
-import { KEY_PATTERN } from '@/core/models/ticketSignature';
-import type { Environment } from '@/core/ports/environment';
-import { initializeFirebase } from '@/core/repositories/firebase';
+import { createAppIdentityHeaders } from '@/lib/device/appIdentity';
+import { razorpaySheet } from '@/core/payment/razorpaySheet';
+import { FUNCTIONS_REGION } from '@/domain/contract/operations';
+import { AppError } from '@/domain/common/errors';
+import { KEY_PATTERN } from '@/domain/booking/ticketSignature';
+import type { Environment } from '@/core/server/environment';
+import { initializeFirebase } from '@/lib/firebase/firebase';
 import { createRuntime, type Runtime } from './createRuntime';
 
 // Expo inlines only literal `process.env.NAME` expressions, so the name and the value are passed separately.

@@ -1,22 +1,22 @@
 import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { useNow } from '@/core/hooks/useNow';
-import { useAuthenticatedUserId, useRole } from '@/core/hooks/useSession';
-import { MINUTE_MS, toTrailDate } from '@/core/models/time';
-import { useTrailStore } from '@/core/stores/trailStore';
-import { startAuthSync, startProfileSync } from '@/core/sync/accountSync';
+import { useNow } from '@/lib/hooks/useNow';
+import { useAuthenticatedUserId, useRole } from '@/core/account/useSession';
+import { MINUTE_MS, toTrailDate } from '@/domain/common/time';
+import { useTrailStore } from '@/core/trail/trailStore';
+import { startAuthSync, startProfileSync } from '@/core/account/accountSync';
 import {
   startAcknowledgementSync,
   startAlertSync,
   startPushSync,
   startReminderSync,
-} from '@/core/sync/alertSync';
-import { startBookingSync } from '@/core/sync/bookingSync';
-import { startDeviceSync } from '@/core/sync/deviceSync';
-import { startControlRoomSync, startGateSync } from '@/core/sync/staffSync';
-import { startCurrentNoticeSync, startTrailSync } from '@/core/sync/trailSync';
-import { startLocationSharing, startSosSync } from '@/core/sync/trekDaySync';
-import { combineDisposers } from '@/core/sync/worker';
+} from '@/core/alert/alertSync';
+import { startBookingSync } from '@/core/booking/bookingSync';
+import { startDeviceSync } from '@/core/server/deviceSync';
+import { startControlRoomSync, startGateSync } from '@/core/gate/gateSync';
+import { startCurrentNoticeSync, startTrailSync } from '@/core/trail/trailSync';
+import { startLocationSharing, startSosSync } from '@/core/sos/sosSync';
+import { combineDisposers } from '@/lib/worker';
 
 /** Owns the lifetime of every long-running listener and worker. */
 export function useAppSync(): void {

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { bookingIdSchema } from '@/core/models/contract/operation';
+import { bookingIdSchema } from '@/domain/common/operation';
 import { Button } from './Button';
 import { FormTextField } from './FormFields';
 import { Column } from './Layout';

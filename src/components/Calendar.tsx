@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, TONES } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
-import { formatDate, getWeekdayIndex } from '@/core/models/time';
+import { formatDate, getWeekdayIndex } from '@/domain/common/time';
 import { AppText } from './AppText';
 import { Card, Row } from './Layout';
 import { Touchable } from './Touchable';

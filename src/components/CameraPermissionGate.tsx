@@ -1,6 +1,6 @@
 import { useCameraPermissions } from 'expo-camera';
 import { type PropsWithChildren, useEffect } from 'react';
-import { foregroundEvents } from '@/core/sync/deviceSync';
+import { foregroundEvents } from '@/core/server/deviceSync';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { PermissionDeniedBanner } from './PermissionDeniedBanner';

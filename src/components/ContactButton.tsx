@@ -1,6 +1,6 @@
-import { openContact } from '@/core/device/links';
-import { useAction } from '@/core/hooks/useAction';
-import { formatContact, isEmail } from '@/core/models/contact';
+import { openContact } from '@/lib/device/links';
+import { useAction } from '@/lib/hooks/useAction';
+import { formatContact, isEmail } from '@/domain/common/contact';
 import { Button, type ButtonProps } from './Button';
 import { FieldError } from './TextField';
 

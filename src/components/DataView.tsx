@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useIsOffline } from '@/core/hooks/useIsOffline';
-import type { ServerData } from '@/core/hooks/useServerData';
-import { getErrorMessage } from '@/core/models/errorMessages';
+import { useIsOffline } from '@/lib/hooks/useIsOffline';
+import type { ServerData } from '@/core/server/useServerData';
+import { getErrorMessage } from '@/domain/common/errorMessages';
 import { ErrorBanner } from './Banner';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';

@@ -9,7 +9,7 @@ import {
   parseTime,
   toEpochMs,
   toTrailDate,
-} from '@/core/models/time';
+} from '@/domain/common/time';
 import { AppText } from './AppText';
 import { Button, IconButton } from './Button';
 import { Calendar } from './Calendar';

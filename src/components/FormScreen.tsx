@@ -1,6 +1,6 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { addUnloadWarning } from '@/core/device/unloadWarning';
+import { addUnloadWarning } from '@/lib/device/unloadWarning';
 import { Banner, ErrorBanner } from './Banner';
 import { Button } from './Button';
 import { Screen, type ScreenProps } from './Screen';

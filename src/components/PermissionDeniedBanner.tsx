@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { CAN_OPEN_SETTINGS, openAppSettings } from '@/core/device/links';
+import { CAN_OPEN_SETTINGS, openAppSettings } from '@/lib/device/links';
 import { Banner } from './Banner';
 import { Button } from './Button';
 

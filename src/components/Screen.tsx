@@ -4,12 +4,12 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS } from '@/constants/colors';
 import { CONTENT_COLUMN, HEADER_HEIGHT, MIN_TARGET_SIZE, RADII, SHADOWS, SPACING } from '@/constants/layout';
-import { AccountBanners } from './AccountBanners';
+import { AccountBanners } from '@/features/shell/AccountBanners';
+import { UnsentSosBanner } from '@/features/sos/components/UnsentSosBanner';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
 import { useIsScrollLocked } from './scrollLock';
-import { UnsentSosBanner } from './UnsentSosBanner';
 
 export interface ScreenProps extends PropsWithChildren {
   title: string;

@@ -3,7 +3,7 @@ import { StyleSheet, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { COLORS } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
-import { useAnnouncement } from '@/core/hooks/useAnnouncement';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Column } from './Layout';
 

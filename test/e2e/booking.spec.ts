@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
-import { HOLD_DURATION_MS } from '@/core/models/booking';
-import { verifyTicket } from '@/core/models/ticketSignature';
+import { HOLD_DURATION_MS } from '@/domain/booking/booking';
+import { verifyTicket } from '@/domain/booking/ticketSignature';
 import { DEV_PUBLIC_KEY } from '../../dev/constants';
 import { fillSlot } from '../../dev/sample/installation';
 import { FUTURE_SLOT, TODAY_SLOT } from '../support/builders';

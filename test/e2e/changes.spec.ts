@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
-import { HOUR_MS, toEpochMs } from '@/core/models/time';
+import { HOUR_MS, toEpochMs } from '@/domain/common/time';
 import { createParty } from '../../dev/sample/party';
 import { SAMPLE_TREK } from '../../dev/sample/trek';
-import { createAdministrator } from '../../functions/src/accounts/roles';
+import { createAdministrator } from '../../functions/src/account/roles';
 import { FUTURE_SLOT, NOW, OTHER_SLOT, TODAY_SLOT } from '../support/builders';
 import {
   ADULT,

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
-import { HOLD_DURATION_MS } from '@/core/models/booking';
-import { MINUTE_MS } from '@/core/models/time';
+import { HOLD_DURATION_MS } from '@/domain/booking/booking';
+import { MINUTE_MS } from '@/domain/common/time';
 import { createPdfBytes, FUTURE_SLOT, OTHER_SLOT } from '../support/builders';
 import {
   acceptWaiverAndContinue,

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { toBuffer as renderQrCode } from 'qrcode';
-import { HOUR_MS } from '@/core/models/time';
+import { HOUR_MS } from '@/domain/common/time';
 import { createParty, NEGATIVE_ANSWERS } from '../../dev/sample/party';
 import { createMark, FUTURE_SLOT, NOW, OTHER_SLOT, TODAY_SLOT } from '../support/builders';
 import { captureQrCode, openTicket } from './support/bookingSteps';

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { MINUTE_MS, SECOND_MS } from '@/core/models/time';
+import { MINUTE_MS, SECOND_MS } from '@/domain/common/time';
 import { createNoticeContent, publishNotice } from '../../dev/sample/installation';
 import { FUTURE_SLOT, NOW, TODAY_SLOT } from '../support/builders';
 import { openTicket, navigateToReview } from './support/bookingSteps';

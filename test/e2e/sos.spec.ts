@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { formatBookingId } from '@/core/models/bookingId';
+import { formatBookingId } from '@/domain/common/bookingId';
 import { TODAY } from '../support/builders';
 import { test } from './support/fixtures';
 import { enterTrail, holdSosButton, LOCATION_OPTIONS } from './support/sosSteps';

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { MINUTE_MS } from '@/core/models/time';
+import { MINUTE_MS } from '@/domain/common/time';
 import { createPassenger } from '../../dev/sample/party';
 import { FUTURE_SLOT, TODAY_SLOT } from '../support/builders';
 import { decodeQrImage } from '../support/qrImages';

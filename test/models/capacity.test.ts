@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { applyCapacityChange, listCapacityChanges } from '@/core/models/capacity';
-import { findNearestSlots } from '@/core/models/slot';
+import { applyCapacityChange, listCapacityChanges } from '@/domain/booking/capacity';
+import { findNearestSlots } from '@/domain/trail/slot';
 import {
   createBooking,
   FUTURE_SLOT,

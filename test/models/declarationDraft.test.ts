@@ -1,13 +1,13 @@
 import { expect, test } from 'vitest';
-import { findDeclarationProblems } from '@/core/models/declaration';
+import { findDeclarationProblems } from '@/domain/declaration/declaration';
 import {
   buildSubmission,
   EMPTY_DECLARATION_DRAFT,
   fromHealthStatement,
   getAcceptanceKey,
   getDraftStatement,
-} from '@/core/models/declarationDraft';
-import { getIdentityKey } from '@/core/models/passenger';
+} from '@/domain/declaration/declarationDraft';
+import { getIdentityKey } from '@/domain/party/passenger';
 import { createPassenger, NEGATIVE_ANSWERS } from '../../dev/sample/party';
 import { FORM } from '../support/builders';
 

@@ -1,11 +1,11 @@
 import { generateKeyPairSync } from 'node:crypto';
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { applyGateMark, getVerdict } from '@/core/models/gate';
-import { createUnlistedEntry, toRosterEntry } from '@/core/models/roster';
-import { verifyTicket } from '@/core/models/ticketSignature';
+import { applyGateMark, getVerdict } from '@/domain/gate/gate';
+import { createUnlistedEntry, toRosterEntry } from '@/domain/gate/roster';
+import { verifyTicket } from '@/domain/booking/ticketSignature';
 import { DEV_PUBLIC_KEY, DEV_SIGNING_KEY } from '../../dev/constants';
-import { signTicket } from '../../functions/src/bookings/tickets';
+import { signTicket } from '../../functions/src/booking/tickets';
 import { createBooking, createMark, NOW, PROPERTY_OPTIONS, TODAY, TODAY_SLOT } from '../support/builders';
 
 const CLAIMS = { bookingId: 'K7M49XRT', date: TODAY, slotId: TODAY_SLOT.id, count: 2 };

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { MAX_GPX_BYTES, parseGpx } from '@/core/models/gpx';
-import { decodeRoute } from '@/core/models/route';
+import { MAX_GPX_BYTES, parseGpx } from '@/domain/trail/gpx';
+import { decodeRoute } from '@/domain/trail/route';
 
 const GPX = readFileSync('test/support/route.gpx', 'utf8');
 

@@ -1,12 +1,12 @@
 import { describe, expect, test } from 'vitest';
-import { parseBookingId } from '@/core/models/bookingId';
-import { parseContact } from '@/core/models/contact';
-import { signInCodeSchema } from '@/core/models/contract/trekker';
-import { searchCountries } from '@/core/models/countries';
-import { createIntegerSchema } from '@/core/models/fields';
-import { splitListItems } from '@/core/models/text';
-import { parseTime } from '@/core/models/time';
-import { formatRegistration, vehicleSchema } from '@/core/models/vehicle';
+import { parseBookingId } from '@/domain/common/bookingId';
+import { parseContact } from '@/domain/common/contact';
+import { signInCodeSchema } from '@/domain/contract/trekker';
+import { searchCountries } from '@/domain/party/countries';
+import { createIntegerSchema } from '@/domain/common/fields';
+import { splitListItems } from '@/domain/common/text';
+import { parseTime } from '@/domain/common/time';
+import { formatRegistration, vehicleSchema } from '@/domain/party/vehicle';
 
 describe('parseContact', () => {
   test.each([

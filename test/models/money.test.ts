@@ -6,10 +6,10 @@ import {
   findRescheduleRestriction,
   getRefundPercent,
   quoteReschedule,
-} from '@/core/models/bookingChanges';
-import { calculateFare } from '@/core/models/fare';
-import { formatRupees, sumAmounts } from '@/core/models/money';
-import { HOUR_MS } from '@/core/models/time';
+} from '@/domain/booking/bookingChanges';
+import { calculateFare } from '@/domain/booking/fare';
+import { formatRupees, sumAmounts } from '@/domain/common/money';
+import { HOUR_MS } from '@/domain/common/time';
 import { SAMPLE_TREK } from '../../dev/sample/trek';
 import { createBooking, NOW, PROPERTY_OPTIONS } from '../support/builders';
 

@@ -1,11 +1,11 @@
 import { describe, expect, test } from 'vitest';
-import { hasAadhaarChecksumError } from '@/core/models/idNumber';
+import { hasAadhaarChecksumError } from '@/domain/party/idNumber';
 import {
   createPassengerFormSchema,
   findPartyProblems,
   passengerSchema,
   requiresIdDocument,
-} from '@/core/models/passenger';
+} from '@/domain/party/passenger';
 import { createPassenger } from '../../dev/sample/party';
 
 function parsePassenger(overrides) {

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { findTrekDayTicket, getTripStatus, isSosAvailable } from '@/core/models/booking';
-import { listReminders } from '@/core/models/reminders';
+import { findTrekDayTicket, getTripStatus, isSosAvailable } from '@/domain/booking/booking';
+import { listReminders } from '@/domain/booking/reminders';
 import {
   DAY_MS,
   formatAge,
@@ -10,7 +10,7 @@ import {
   HOUR_MS,
   listBookingDates,
   toTrailDate,
-} from '@/core/models/time';
+} from '@/domain/common/time';
 import { createBooking, FUTURE_SLOT, NOW, PROPERTY_OPTIONS, TODAY_SLOT } from '../support/builders';
 
 const instants = fc.integer({ min: Date.UTC(2025, 0), max: Date.UTC(2040, 0) });

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { setLogLevel } from 'firebase/firestore';
-import { DEFAULT_PREFERENCES } from '@/core/models/user';
+import { DEFAULT_PREFERENCES } from '@/domain/account/user';
 import { createPassenger } from '../../dev/sample/party';
 
 const CALLERS = {

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { updateDeclarations, updateStatement, useDraftStore } from '@/core/stores/draftStore';
+import { updateDeclarations, updateStatement, useDraftStore } from '@/core/booking/draftStore';
 import { FUTURE_SLOT, NOW, OTHER_SLOT } from '../support/builders';
 import { collections } from './support/fakeDocuments';
 import { BOOKING, renderApp } from './support/renderApp';

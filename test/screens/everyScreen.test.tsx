@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { LINKING } from '@/app/linking';
-import { HOLD_DURATION_MS } from '@/core/models/booking';
-import { useDraftStore } from '@/core/stores/draftStore';
+import { HOLD_DURATION_MS } from '@/domain/booking/booking';
+import { useDraftStore } from '@/core/booking/draftStore';
 import { FUTURE_SLOT, NOW } from '../support/builders';
 import { listScreens } from '../support/screenCatalog';
 import { ACTIVE_BOOKING, BOOKING, NOTICE, renderApp } from './support/renderApp';

@@ -1,9 +1,9 @@
 import { TransformRequestManager } from '@maplibre/maplibre-react-native';
 import { render } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { createAppIdentityHeaders } from '@/core/device/appIdentity';
-import { setEnvironment } from '@/core/ports/environment';
-import { fetchTileSource } from '@/core/repositories/mapTiles';
+import { createAppIdentityHeaders } from '@/lib/device/appIdentity';
+import { setEnvironment } from '@/core/server/environment';
+import { fetchTileSource } from '@/core/trail/mapTiles';
 import NativeMap from '@/features/map/NativeMap';
 
 jest.mock('expo-application', () => ({ applicationId: 'app.sholapass' }));

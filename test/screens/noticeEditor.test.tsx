@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { DAY_MS, getEndOfDay } from '@/core/models/time';
-import { invokeCallable } from '@/core/repositories/callables';
+import { DAY_MS, getEndOfDay } from '@/domain/common/time';
+import { invokeCallable } from '@/lib/firebase/callables';
 import { SAMPLE_TREK } from '../../dev/sample/trek';
 import { NOW } from '../support/builders';
 import { collections } from './support/fakeDocuments';

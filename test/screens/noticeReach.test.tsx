@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { PAGE_SIZE } from '@/core/models/queries';
-import { invokeCallable } from '@/core/repositories/callables';
+import { PAGE_SIZE } from '@/domain/contract/queries';
+import { invokeCallable } from '@/lib/firebase/callables';
 import { BOOKING, NOTICE, renderApp } from './support/renderApp';
 
 test('Show more lists the unacknowledged bookings after the first page', async () => {

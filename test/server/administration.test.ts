@@ -1,5 +1,5 @@
 import { describe, expect } from 'vitest';
-import { DAY_MS, MINUTE_MS } from '@/core/models/time';
+import { DAY_MS, MINUTE_MS } from '@/domain/common/time';
 import { createParty } from '../../dev/sample/party';
 import { runDailyJobs } from '../../functions/src/jobs';
 import { FUTURE_SLOT, NOW } from '../support/builders';

@@ -1,5 +1,5 @@
 import { describe, expect } from 'vitest';
-import { HOUR_MS, MINUTE_MS } from '@/core/models/time';
+import { HOUR_MS, MINUTE_MS } from '@/domain/common/time';
 import { FUTURE_SLOT } from '../support/builders';
 import { expectRejection, test } from '../support/serverFixture';
 

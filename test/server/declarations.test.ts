@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
 import { createOrderInput, createPassenger, NEGATIVE_ANSWERS } from '../../dev/sample/party';
-import { INITIAL_FORM } from '../../functions/src/declarations/initialForm';
+import { INITIAL_FORM } from '../../functions/src/declaration/initialForm';
 import { FUTURE_SLOT } from '../support/builders';
 import { expectRejection, test } from '../support/serverFixture';
 

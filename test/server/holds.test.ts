@@ -1,6 +1,6 @@
 import { describe, expect, vi } from 'vitest';
-import { HOLD_DURATION_MS } from '@/core/models/booking';
-import { MINUTE_MS } from '@/core/models/time';
+import { HOLD_DURATION_MS } from '@/domain/booking/booking';
+import { MINUTE_MS } from '@/domain/common/time';
 import { Actor } from '../../dev/sample/Actor';
 import { FUTURE_SLOT, OTHER_SLOT, TODAY_SLOT } from '../support/builders';
 import { expectRejection, test } from '../support/serverFixture';

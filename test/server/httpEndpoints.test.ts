@@ -1,5 +1,5 @@
 import { describe, expect } from 'vitest';
-import { MAX_ID_FILE_BYTES } from '@/core/models/idDocument';
+import { MAX_ID_FILE_BYTES } from '@/domain/party/idDocument';
 import { createPassenger } from '../../dev/sample/party';
 import { buildFunctions } from '../../functions/src/buildFunctions';
 import { createPdfBytes, FUTURE_SLOT, TODAY_SLOT } from '../support/builders';

@@ -1,13 +1,13 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { quoteReschedule } from '@/core/models/bookingChanges';
-import { OPERATIONS } from '@/core/models/contract';
-import { calculateFare } from '@/core/models/fare';
-import { DAY_MS, MINUTE_MS } from '@/core/models/time';
+import { quoteReschedule } from '@/domain/booking/bookingChanges';
+import { OPERATIONS } from '@/domain/contract/operations';
+import { calculateFare } from '@/domain/booking/fare';
+import { DAY_MS, MINUTE_MS } from '@/domain/common/time';
 import { createActor } from '../../dev/sample/Actor';
 import { createOrderInput, createParty } from '../../dev/sample/party';
 import { SAMPLE_TREK } from '../../dev/sample/trek';
-import { processClosureTask } from '../../functions/src/schedule/closureProcessing';
+import { processClosureTask } from '../../functions/src/closure/closureProcessing';
 import { PROPERTY_OPTIONS } from '../support/builders';
 import { TestServer } from '../support/TestServer';
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
-import { NO_END } from '@/core/models/notice';
-import { HOUR_MS } from '@/core/models/time';
+import { NO_END } from '@/domain/notice/notice';
+import { HOUR_MS } from '@/domain/common/time';
 import { createNoticeContent, publishNotice } from '../../dev/sample/installation';
-import { distributeNoticeTask } from '../../functions/src/notices/distribution';
+import { distributeNoticeTask } from '../../functions/src/notice/distribution';
 import { FUTURE_SLOT, NOW, OTHER_SLOT, TODAY_SLOT } from '../support/builders';
 import { expectRejection, test } from '../support/serverFixture';
 

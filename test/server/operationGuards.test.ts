@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { write as writeLog } from 'firebase-functions/logger';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
-import { OPERATIONS } from '@/core/models/contract';
+import { OPERATIONS } from '@/domain/contract/operations';
 import { createOrderInput, createParty, NEGATIVE_ANSWERS } from '../../dev/sample/party';
 import { FUTURE_SLOT, NOW, OTHER_SLOT, PROPERTY_OPTIONS } from '../support/builders';
 import { expectRejection } from '../support/serverFixture';

@@ -1,10 +1,10 @@
 import { describe, expect, vi } from 'vitest';
-import { HOLD_DURATION_MS } from '@/core/models/booking';
-import { verifyTicket } from '@/core/models/ticketSignature';
-import { DAY_MS, MINUTE_MS } from '@/core/models/time';
+import { HOLD_DURATION_MS } from '@/domain/booking/booking';
+import { verifyTicket } from '@/domain/booking/ticketSignature';
+import { DAY_MS, MINUTE_MS } from '@/domain/common/time';
 import { DEV_PUBLIC_KEY } from '../../dev/constants';
 import { createOrderInput, createParty, createPassenger } from '../../dev/sample/party';
-import { processWebhook } from '../../functions/src/payments/webhook';
+import { processWebhook } from '../../functions/src/checkout/webhook';
 import { FUTURE_SLOT, OTHER_SLOT, TODAY_SLOT } from '../support/builders';
 import { expectRejection, test } from '../support/serverFixture';
 

@@ -1,5 +1,5 @@
 import { describe, expect } from 'vitest';
-import { HOUR_MS, toEpochMs } from '@/core/models/time';
+import { HOUR_MS, toEpochMs } from '@/domain/common/time';
 import { SAMPLE_TREK } from '../../dev/sample/trek';
 import { FUTURE_SLOT, OTHER_SLOT } from '../support/builders';
 import { expectRejection, test } from '../support/serverFixture';

@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { MINUTE_MS, SECOND_MS } from '@/core/models/time';
+import { MINUTE_MS, SECOND_MS } from '@/domain/common/time';
 import { expectRejection, test } from '../support/serverFixture';
 
 const EMAIL = 'new@example.com';

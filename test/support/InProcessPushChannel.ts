@@ -1,4 +1,4 @@
-import type { PushChannel } from '@/core/ports/PushChannel';
+import type { PushChannel } from '@/domain/alert/PushChannel';
 
 export class InProcessPushChannel implements PushChannel {
   readonly sentMessages = [];

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { createPendingBooking } from '@/core/models/booking';
-import { calculateFare } from '@/core/models/fare';
-import { createSlot } from '@/core/models/slot';
-import { DAY_MS, toEpochMs } from '@/core/models/time';
+import { createPendingBooking } from '@/domain/booking/booking';
+import { calculateFare } from '@/domain/booking/fare';
+import { createSlot } from '@/domain/trail/slot';
+import { DAY_MS, toEpochMs } from '@/domain/common/time';
 import { createParty } from '../../dev/sample/party';
 import { SAMPLE_TREK } from '../../dev/sample/trek';
-import { INITIAL_FORM } from '../../functions/src/declarations/initialForm';
+import { INITIAL_FORM } from '../../functions/src/declaration/initialForm';
 
 export const TODAY = '2030-01-10';
 export const NOW = toEpochMs(TODAY, '05:00');

@@ -1,4 +1,4 @@
-import * as appQueries from '@/core/models/queries';
+import * as appQueries from '@/domain/contract/queries';
 import * as serverQueries from '../../functions/src/database/queries';
 
 const RANGE_OPERATORS = ['<', '<=', '>', '>='];

@@ -1,5 +1,5 @@
-import { ServiceError, type SmsSender } from '../ports';
-import type { SettingReader } from '../settings';
+import { ServiceError, type SmsSender } from './ports';
+import type { SettingReader } from '../runtime/settings';
 import { sendRequest } from './http';
 
 const GSM_CODING = '0';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import type { WeatherCondition } from '@/core/models/weather';
-import type { WeatherSource } from '../ports';
-import type { SettingReader } from '../settings';
+import type { WeatherCondition } from '@/domain/trail/weather';
+import type { WeatherSource } from './ports';
+import type { SettingReader } from '../runtime/settings';
 import { parseJsonResponse, sendRequest } from './http';
 
 const FORECAST_DAYS = 3;

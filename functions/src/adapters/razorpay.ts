@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { AppError } from '@/core/models/errors';
-import { idSchema } from '@/core/models/fields';
-import { computeHmac, isEqualInConstantTime } from '../hashing';
-import type { PaymentProcessor } from '../ports';
-import type { SettingReader } from '../settings';
+import { AppError } from '@/domain/common/errors';
+import { idSchema } from '@/domain/common/fields';
+import { computeHmac, isEqualInConstantTime } from '../runtime/hashing';
+import type { PaymentProcessor } from './ports';
+import type { SettingReader } from '../runtime/settings';
 import { parseJsonResponse, sendRequest } from './http';
 
 const MAX_PAGE_SIZE = 100;

@@ -1,6 +1,6 @@
 import { createTransport } from 'nodemailer';
-import { type MailSender, ServiceError } from '../ports';
-import type { SettingReader } from '../settings';
+import { type MailSender, ServiceError } from './ports';
+import type { SettingReader } from '../runtime/settings';
 
 const SMTP_TIMEOUT_MS = 8000;
 

@@ -1,5 +1,5 @@
-import { applyCapacityChange } from '@/core/models/capacity';
-import type { Slot } from '@/core/models/slot';
+import { applyCapacityChange } from '@/domain/booking/capacity';
+import type { Slot } from '@/domain/trail/slot';
 import type { SnapshotSource } from './Reader';
 import { UnitOfWork } from './UnitOfWork';
 import { commitWrites, WriteConflictError } from './writes';

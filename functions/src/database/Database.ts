@@ -1,7 +1,7 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import retry from 'p-retry';
-import { AppError } from '@/core/models/errors';
-import type { Clock } from '../ports';
+import { AppError } from '@/domain/common/errors';
+import type { Clock } from '../adapters/ports';
 import { CapacityLedger } from './CapacityLedger';
 import { createSnapshotSource, Reader } from './Reader';
 import { UnitOfWork } from './UnitOfWork';

@@ -1,7 +1,7 @@
 import DataLoader from 'dataloader';
 import type { DocumentData, DocumentSnapshot, Firestore, Query } from 'firebase-admin/firestore';
-import type { QuerySpec } from '@/core/models/collections';
-import { AppError } from '@/core/models/errors';
+import type { QuerySpec } from '@/domain/contract/collections';
+import { AppError } from '@/domain/common/errors';
 import type { CollectionName, ServerCollections, ServerQuery } from './collections';
 
 export interface SnapshotSource {

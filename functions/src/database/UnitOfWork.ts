@@ -1,5 +1,5 @@
 import type { DocumentData, DocumentSnapshot, Timestamp, WithFieldValue } from 'firebase-admin/firestore';
-import type { CapacityChange } from '@/core/models/capacity';
+import type { CapacityChange } from '@/domain/booking/capacity';
 import type { CollectionName, ServerCollections } from './collections';
 import { Reader, type SnapshotSource } from './Reader';
 import type { PendingWrite } from './writes';

@@ -1,8 +1,8 @@
-import type { Hold } from '@/core/models/booking';
-import type { AppCollections, QuerySpec } from '@/core/models/collections';
-import type { Fare } from '@/core/models/fare';
-import type { GateMark } from '@/core/models/gate';
-import type { IdDocument } from '@/core/models/idDocument';
+import type { Hold } from '@/domain/booking/booking';
+import type { AppCollections, QuerySpec } from '@/domain/contract/collections';
+import type { Fare } from '@/domain/booking/fare';
+import type { GateMark } from '@/domain/gate/gate';
+import type { IdDocument } from '@/domain/party/idDocument';
 import type { Task } from '../tasks/outbox';
 
 export interface Order {

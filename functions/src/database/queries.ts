@@ -1,5 +1,5 @@
-import type { BookingStatus } from '@/core/models/booking';
-import type { QuerySpec } from '@/core/models/collections';
+import type { BookingStatus } from '@/domain/booking/booking';
+import type { QuerySpec } from '@/domain/contract/collections';
 import type { TaskQueue } from '../tasks/outbox';
 import type { NoticeDelivery, ServerQuery } from './collections';
 
@@ -198,4 +198,4 @@ export function selectDeliveries(
   };
 }
 
-export { selectSlots } from '@/core/models/queries';
+export { selectSlots } from '@/domain/contract/queries';

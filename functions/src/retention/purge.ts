@@ -1,9 +1,9 @@
-import { type Booking, isPaid } from '@/core/models/booking';
-import type { IdDocument } from '@/core/models/idDocument';
-import { getFileExpiry, getHealthExpiry } from '@/core/models/retention';
-import { DAY_MS } from '@/core/models/time';
-import { updateBooking } from '../bookings/bookingStore';
-import type { ServerContext } from '../context';
+import { type Booking, isPaid } from '@/domain/booking/booking';
+import type { IdDocument } from '@/domain/party/idDocument';
+import { getFileExpiry, getHealthExpiry } from '@/domain/common/retention';
+import { DAY_MS } from '@/domain/common/time';
+import { updateBooking } from '../booking/bookingStore';
+import type { ServerContext } from '../runtime/context';
 import { awaitAll, deleteMatches, processEach } from '../database/batchProcessing';
 import type { Database } from '../database/Database';
 import {
@@ -15,7 +15,7 @@ import {
   selectPassengerWithIdDocument,
 } from '../database/queries';
 import type { UnitOfWork } from '../database/UnitOfWork';
-import { deleteIdFile } from '../idFiles/idFileStorage';
+import { deleteIdFile } from '../party/idFileStorage';
 
 function purgeDeclarations(unit: UnitOfWork, booking: Booking): Partial<Booking> {
   if (!isPaid(booking)) {

@@ -1,8 +1,8 @@
 import type { Response } from 'express';
 import { type FunctionsErrorCode, HttpsError } from 'firebase-functions/https';
 import type { z } from 'zod';
-import { AppError, type ErrorCode } from '@/core/models/errors';
-import { ServiceError } from '../ports';
+import { AppError, type ErrorCode } from '@/domain/common/errors';
+import { ServiceError } from '../adapters/ports';
 import { logFailure } from './logging';
 
 const STATUS_BY_CODE: Partial<Record<ErrorCode, FunctionsErrorCode>> = {

@@ -1,6 +1,6 @@
-import type { OperationName, OperationOutput, ParsedInput } from '@/core/models/contract';
-import type { Role } from '@/core/models/user';
-import type { ServerContext } from '../context';
+import type { OperationName, OperationOutput, ParsedInput } from '@/domain/contract/operations';
+import type { Role } from '@/domain/account/user';
+import type { ServerContext } from './context';
 
 export interface Caller {
   /** Empty for a guest. */

@@ -1,6 +1,6 @@
 import * as logger from 'firebase-functions/logger';
-import { AppError } from '@/core/models/errors';
-import { ServiceError } from '../ports';
+import { AppError } from '@/domain/common/errors';
+import { ServiceError } from '../adapters/ports';
 
 type LogFields = Record<string, string | number>;
 

@@ -1,9 +1,9 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { AppError } from '@/core/models/errors';
-import { DAY_MS, getStartOfDay, HOUR_MS } from '@/core/models/time';
+import { AppError } from '@/domain/common/errors';
+import { DAY_MS, getStartOfDay, HOUR_MS } from '@/domain/common/time';
 import type { Database } from '../database/Database';
 import type { UnitOfWork } from '../database/UnitOfWork';
-import { computeSha256 } from '../hashing';
+import { computeSha256 } from './hashing';
 
 export interface RateLimit {
   name: string;

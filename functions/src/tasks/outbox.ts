@@ -1,9 +1,9 @@
-import type { NoticeScope } from '@/core/models/notice';
-import type { AppNotification } from '@/core/models/notification';
-import type { ServerContext } from '../context';
+import type { NoticeScope } from '@/domain/notice/notice';
+import type { AppNotification } from '@/domain/alert/notification';
+import type { ServerContext } from '../runtime/context';
 import type { UnitOfWork } from '../database/UnitOfWork';
-import type { Message } from '../messages/sendMessage';
-import type { PaymentEvent } from '../ports';
+import type { Message } from '../alert/sendMessage';
+import type { PaymentEvent } from '../adapters/ports';
 
 export interface TaskPayloads {
   sendMessage: { to: string; message: Message; deliveryId: string | null };

@@ -1,16 +1,16 @@
 import createLimiter from 'p-limit';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/core/models/time';
-import { deleteUserDataTask } from '../accounts/deleteAccount';
-import type { ServerContext } from '../context';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/common/time';
+import { deleteUserDataTask } from '../retention/deleteAccount';
+import type { ServerContext } from '../runtime/context';
 import { awaitAll, processEach } from '../database/batchProcessing';
 import { selectDueTasks } from '../database/queries';
-import { alertControlRoomTask, sendMessageTask, sendPushTask } from '../messages/messageTasks';
-import { distributeNoticeTask } from '../notices/distribution';
-import { processRefundTask } from '../payments/refundProcessing';
-import { processPaymentEventTask } from '../payments/webhook';
-import { ServiceError } from '../ports';
+import { alertControlRoomTask, sendMessageTask, sendPushTask } from '../alert/messageTasks';
+import { distributeNoticeTask } from '../notice/distribution';
+import { processRefundTask } from '../payment/refundProcessing';
+import { processPaymentEventTask } from '../checkout/webhook';
+import { ServiceError } from '../adapters/ports';
 import { logFailure } from '../runtime/logging';
-import { processClosureTask } from '../schedule/closureProcessing';
+import { processClosureTask } from '../closure/closureProcessing';
 import { type Task, TASK_QUEUES, type TaskHandler, type TaskKind, type TaskQueue } from './outbox';
 
 const LEASE_MS = 2 * MINUTE_MS;

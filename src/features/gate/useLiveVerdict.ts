@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useNow } from '@/core/hooks/useNow';
-import { type CheckResult, evaluateTicket, type GateMode } from '@/core/models/gate';
-import { SECOND_MS, toTrailDate } from '@/core/models/time';
-import { useMarkQueue } from '@/core/stores/gateStore';
-import { useRosterStore } from '@/core/stores/rosterStore';
+import { useNow } from '@/lib/hooks/useNow';
+import { type CheckResult, evaluateTicket, type GateMode } from '@/domain/gate/gate';
+import { SECOND_MS, toTrailDate } from '@/domain/common/time';
+import { useMarkQueue } from '@/core/gate/gateStore';
+import { useRosterStore } from '@/core/gate/rosterStore';
 
 /** Evaluates a scanned ticket again when its roster entry or the date changes. */
 export function useLiveVerdict(scanResult: CheckResult, mode: GateMode): CheckResult {

@@ -1,7 +1,7 @@
-import type { CheckResult, Verdict } from '@/core/models/gate';
-import { countClearedPassengers } from '@/core/models/roster';
-import { formatPeople } from '@/core/models/text';
-import { formatDate, formatDateTime } from '@/core/models/time';
+import type { CheckResult, Verdict } from '@/domain/gate/gate';
+import { countClearedPassengers } from '@/domain/gate/roster';
+import { formatPeople } from '@/domain/common/text';
+import { formatDate, formatDateTime } from '@/domain/common/time';
 
 const WARNING_VERDICTS: Verdict[] = ['admit_partial', 'admit_unlisted', 'exit_without_entry'];
 

@@ -1,6 +1,6 @@
 import Svg, { Circle, Polyline } from 'react-native-svg';
 import { COLORS } from '@/constants/colors';
-import type { Coordinates } from '@/core/models/fields';
+import type { Coordinates } from '@/domain/common/fields';
 import type { MapContent } from './mapStyle';
 
 const VIEW_HEIGHT = 200;

@@ -1,8 +1,8 @@
 import type { CircleLayerSpecification, StyleSpecification } from '@maplibre/maplibre-react-native';
 import type { FeatureCollection } from 'geojson';
 import { COLORS, TONES } from '@/constants/colors';
-import type { Coordinates } from '@/core/models/fields';
-import type { Bounds } from '@/core/models/route';
+import type { Coordinates } from '@/domain/common/fields';
+import type { Bounds } from '@/domain/trail/route';
 
 export const MAP_PADDING = { top: 20, right: 20, bottom: 20, left: 20 };
 

@@ -8,8 +8,8 @@ import { CameraPermissionGate } from '@/components/CameraPermissionGate';
 import { Sheet } from '@/components/Sheet';
 import { COLORS } from '@/constants/colors';
 import { RADII } from '@/constants/layout';
-import type { LocalFile } from '@/core/device/idFilePreparation';
-import { useAction } from '@/core/hooks/useAction';
+import type { LocalFile } from '@/core/party/idFilePreparation';
+import { useAction } from '@/lib/hooks/useAction';
 
 export function IdCameraSheet({
   onCapture,

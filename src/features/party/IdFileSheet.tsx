@@ -5,9 +5,9 @@ import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { DataView } from '@/components/DataView';
 import { Sheet } from '@/components/Sheet';
-import { deviceFiles } from '@/core/device/files';
-import { useAction } from '@/core/hooks/useAction';
-import { useIdFile } from '@/core/hooks/useIdFiles';
+import { deviceFiles } from '@/lib/device/files';
+import { useAction } from '@/lib/hooks/useAction';
+import { useIdFile } from '@/core/party/useIdFiles';
 
 function FilePreview({
   bytes,

@@ -4,10 +4,10 @@ import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { ProgressLine } from '@/components/ProgressLine';
-import { type LocalFile, pickFile } from '@/core/device/idFilePreparation';
-import { useAction } from '@/core/hooks/useAction';
-import type { IdUpload } from '@/core/hooks/useIdFiles';
-import { hasErrorCode } from '@/core/models/errors';
+import { type LocalFile, pickFile } from '@/core/party/idFilePreparation';
+import { useAction } from '@/lib/hooks/useAction';
+import type { IdUpload } from '@/core/party/useIdFiles';
+import { hasErrorCode } from '@/domain/common/errors';
 import { IdCameraSheet } from './IdCameraSheet';
 import { IdFileSheet } from './IdFileSheet';
 

@@ -8,7 +8,7 @@ import { TextField } from '@/components/TextField';
 import { Touchable } from '@/components/Touchable';
 import { COLORS } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
-import { getCountryName, searchCountries } from '@/core/models/countries';
+import { getCountryName, searchCountries } from '@/domain/party/countries';
 
 const MAX_RESULT_COUNT = 30;
 

@@ -8,10 +8,10 @@ import { FormChoiceGroup, FormTextField } from '@/components/FormFields';
 import { FormScreen } from '@/components/FormScreen';
 import { Card } from '@/components/Layout';
 import { CODE_INPUT_PROPS, NAME_INPUT_PROPS } from '@/components/TextField';
-import type { Action } from '@/core/hooks/useAction';
-import { useIdUpload } from '@/core/hooks/useIdFiles';
-import { INDIA } from '@/core/models/countries';
-import { hasAadhaarChecksumError, ID_TYPE_LABELS, type IdType } from '@/core/models/idNumber';
+import type { Action } from '@/lib/hooks/useAction';
+import { useIdUpload } from '@/core/party/useIdFiles';
+import { INDIA } from '@/domain/party/countries';
+import { hasAadhaarChecksumError, ID_TYPE_LABELS, type IdType } from '@/domain/party/idNumber';
 import {
   createPassengerFormSchema,
   GENDER_LABELS,
@@ -20,8 +20,8 @@ import {
   type Passenger,
   type PassengerInput,
   requiresIdDocument,
-} from '@/core/models/passenger';
-import { normalizeCode } from '@/core/models/text';
+} from '@/domain/party/passenger';
+import { normalizeCode } from '@/domain/common/text';
 import { IdUploadRow } from './IdUploadRow';
 import { NationalityField } from './NationalityField';
 

@@ -1,6 +1,6 @@
-import { getCountryName } from '@/core/models/countries';
-import { formatIdSummary } from '@/core/models/idNumber';
-import type { PartyProblem, Passenger } from '@/core/models/passenger';
+import { getCountryName } from '@/domain/party/countries';
+import { formatIdSummary } from '@/domain/party/idNumber';
+import type { PartyProblem, Passenger } from '@/domain/party/passenger';
 
 export function describePassenger({ age, nationality, idType, idNumber }: Passenger): string {
   return `${age} · ${getCountryName(nationality)} · ${formatIdSummary(idType, idNumber)}`;

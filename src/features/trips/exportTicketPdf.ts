@@ -1,13 +1,13 @@
 import { toString as renderQrCode } from 'qrcode';
-import { deviceFiles } from '@/core/device/files';
-import type { Booking } from '@/core/models/booking';
-import { formatBookingId } from '@/core/models/bookingId';
-import { describeFareLine } from '@/core/models/fare';
-import { formatRupees } from '@/core/models/money';
-import { renderDocument, renderTable, renderText } from '@/core/models/printDocument';
-import { formatPeople } from '@/core/models/text';
-import { formatFullDateTime } from '@/core/models/time';
-import { formatVehicle } from '@/core/models/vehicle';
+import { deviceFiles } from '@/lib/device/files';
+import type { Booking } from '@/domain/booking/booking';
+import { formatBookingId } from '@/domain/common/bookingId';
+import { describeFareLine } from '@/domain/booking/fare';
+import { formatRupees } from '@/domain/common/money';
+import { renderDocument, renderTable, renderText } from '@/domain/common/printDocument';
+import { formatPeople } from '@/domain/common/text';
+import { formatFullDateTime } from '@/domain/common/time';
+import { formatVehicle } from '@/domain/party/vehicle';
 import { describePassenger } from '@/features/party/describePassenger';
 
 export async function exportTicketPdf(booking: Booking): Promise<void> {

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { formatDate, formatTime } from '@/core/models/time';
+import { formatDate, formatTime } from '@/domain/common/time';
 import { FUTURE_SLOT } from '../../support/builders';
 import type { Phone } from '../../support/Phone';
 import { decodeQrImage } from '../../support/qrImages';

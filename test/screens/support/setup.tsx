@@ -49,9 +49,9 @@ jest.mock('expo-print');
 jest.mock('expo-sharing');
 jest.mock('expo-task-manager');
 
-jest.mock('@/core/repositories/documents', () => jest.requireActual('./fakeDocuments'));
-jest.mock('@/core/repositories/callables', () => ({ invokeCallable: jest.fn() }));
-jest.mock('@/core/repositories/auth', () => ({
+jest.mock('@/lib/firebase/documents', () => jest.requireActual('./fakeDocuments'));
+jest.mock('@/lib/firebase/callables', () => ({ invokeCallable: jest.fn() }));
+jest.mock('@/lib/firebase/auth', () => ({
   subscribeToAuthUser: jest.fn(),
   clearCredentials: jest.fn(),
 }));

@@ -4,12 +4,12 @@ import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { ConfirmSheet } from '@/components/Sheet';
-import { useAction } from '@/core/hooks/useAction';
-import { useRole } from '@/core/hooks/useSession';
-import { formatCount } from '@/core/models/text';
-import { deleteAccount, signOut } from '@/core/stores/accountActions';
-import { useMarkQueue } from '@/core/stores/gateStore';
-import { hasUnsentSos, useSosStore } from '@/core/stores/sosStore';
+import { useAction } from '@/lib/hooks/useAction';
+import { useRole } from '@/core/account/useSession';
+import { formatCount } from '@/domain/common/text';
+import { deleteAccount, signOut } from '@/core/flows/accountActions';
+import { useMarkQueue } from '@/core/gate/gateStore';
+import { hasUnsentSos, useSosStore } from '@/core/sos/sosStore';
 
 function SignOutSheet({ onClose }: { onClose: () => void }) {
   const action = useAction(signOut);

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/Sheet';
-import type { Action } from '@/core/hooks/useAction';
+import type { Action } from '@/lib/hooks/useAction';
 
 export function DeleteSavedItemButton({ itemName, deletion }: { itemName: string; deletion: Action<[]> }) {
   const [isConfirming, setIsConfirming] = useState(false);

@@ -3,10 +3,10 @@ import { AppText } from '@/components/AppText';
 import { FormScreen } from '@/components/FormScreen';
 import { Section } from '@/components/Layout';
 import { NAME_INPUT_PROPS, TextField } from '@/components/TextField';
-import { useAction } from '@/core/hooks/useAction';
-import { type EmergencyContact, parseEmergencyContact } from '@/core/models/contact';
-import { preferencesSchema } from '@/core/models/user';
-import { savePreferences, useProfileStore } from '@/core/stores/profileStore';
+import { useAction } from '@/lib/hooks/useAction';
+import { type EmergencyContact, parseEmergencyContact } from '@/domain/common/contact';
+import { preferencesSchema } from '@/domain/account/user';
+import { savePreferences, useProfileStore } from '@/core/account/profileStore';
 import { BLANK_EMERGENCY_CONTACT, EmergencyContactFields } from '@/features/party/EmergencyContactFields';
 
 export function ProfileDetailsScreen() {

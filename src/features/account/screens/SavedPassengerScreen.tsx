@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { StackScreenProps } from '@/app/routes';
-import { useAction } from '@/core/hooks/useAction';
-import { deleteSavedItem, savePassenger, useProfileStore } from '@/core/stores/profileStore';
+import { useAction } from '@/lib/hooks/useAction';
+import { deleteSavedItem, savePassenger, useProfileStore } from '@/core/account/profileStore';
 import { PassengerForm } from '@/features/party/PassengerForm';
 import { DeleteSavedItemButton } from '../components/DeleteSavedItemButton';
 

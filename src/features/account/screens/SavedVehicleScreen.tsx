@@ -2,9 +2,9 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import type { StackScreenProps } from '@/app/routes';
 import { FormScreen } from '@/components/FormScreen';
-import { useAction } from '@/core/hooks/useAction';
-import { formatRegistration, type Vehicle, vehicleSchema } from '@/core/models/vehicle';
-import { deleteSavedItem, saveVehicle, useProfileStore } from '@/core/stores/profileStore';
+import { useAction } from '@/lib/hooks/useAction';
+import { formatRegistration, type Vehicle, vehicleSchema } from '@/domain/party/vehicle';
+import { deleteSavedItem, saveVehicle, useProfileStore } from '@/core/account/profileStore';
 import { VehicleFields } from '@/features/party/VehicleFields';
 import { DeleteSavedItemButton } from '../components/DeleteSavedItemButton';
 

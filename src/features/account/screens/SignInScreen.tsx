@@ -14,13 +14,13 @@ import { Screen } from '@/components/Screen';
 import { CONTACT_INPUT_PROPS } from '@/components/TextField';
 import { COLORS } from '@/constants/colors';
 import { RADII } from '@/constants/layout';
-import { useAction, useOperation } from '@/core/hooks/useAction';
-import { useNow } from '@/core/hooks/useNow';
-import { formatContact } from '@/core/models/contact';
-import { OPERATIONS } from '@/core/models/contract';
-import { formatCountdown, SECOND_MS } from '@/core/models/time';
-import { signIn } from '@/core/stores/accountActions';
-import { callOperation } from '@/core/stores/operations';
+import { useAction, useOperation } from '@/lib/hooks/useAction';
+import { useNow } from '@/lib/hooks/useNow';
+import { formatContact } from '@/domain/common/contact';
+import { OPERATIONS } from '@/domain/contract/operations';
+import { formatCountdown, SECOND_MS } from '@/domain/common/time';
+import { signIn } from '@/core/flows/accountActions';
+import { callOperation } from '@/core/server/operations';
 
 interface CodeRequest {
   contact: string;

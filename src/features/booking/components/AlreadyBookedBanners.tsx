@@ -1,11 +1,11 @@
 import { Banner } from '@/components/Banner';
-import { useBookings } from '@/core/hooks/useBookings';
-import { hasUsableTicket } from '@/core/models/booking';
-import { formatBookingId } from '@/core/models/bookingId';
-import { getIdentityKey } from '@/core/models/passenger';
-import { formatList } from '@/core/models/text';
-import { formatTime, toTrailDate } from '@/core/models/time';
-import { useDraftStore } from '@/core/stores/draftStore';
+import { useBookings } from '@/core/booking/useBookings';
+import { hasUsableTicket } from '@/domain/booking/booking';
+import { formatBookingId } from '@/domain/common/bookingId';
+import { getIdentityKey } from '@/domain/party/passenger';
+import { formatList } from '@/domain/common/text';
+import { formatTime, toTrailDate } from '@/domain/common/time';
+import { useDraftStore } from '@/core/booking/draftStore';
 
 /** Warns about each of the account's tickets that has a draft passenger on the held date. */
 export function AlreadyBookedBanners() {

@@ -1,16 +1,16 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { OfflineBanner } from '@/components/OfflineBanner';
 import { Screen, type ScreenProps } from '@/components/Screen';
 import { Stepper } from '@/components/Stepper';
-import { useIsKeyboardVisible } from '@/core/hooks/useIsKeyboardVisible';
-import { useNow } from '@/core/hooks/useNow';
-import { SECOND_MS } from '@/core/models/time';
-import { useBookingStore } from '@/core/stores/bookingStore';
-import { useDraftStore } from '@/core/stores/draftStore';
+import { useBookingStore } from '@/core/booking/bookingStore';
+import { useDraftStore } from '@/core/booking/draftStore';
+import { SECOND_MS } from '@/domain/common/time';
+import { CheckingPayment, useIsCheckingPayment } from '@/features/payment/PaymentStatus';
+import { OfflineBanner } from '@/features/shell/OfflineBanner';
+import { useIsKeyboardVisible } from '@/lib/hooks/useIsKeyboardVisible';
+import { useNow } from '@/lib/hooks/useNow';
 import { HoldCountdown, HoldRenewal } from './HoldStatus';
-import { CheckingPayment, useIsCheckingPayment } from './PaymentStatus';
 
 export const BOOKING_STEPS = [
   { label: 'Slot', icon: 'calendar' },

@@ -5,11 +5,11 @@ import { Card, DashedRule } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { ConfirmSheet } from '@/components/Sheet';
 import { COLORS } from '@/constants/colors';
-import { useAction } from '@/core/hooks/useAction';
-import { useIdUpload } from '@/core/hooks/useIdFiles';
-import { type Passenger, requiresIdDocument } from '@/core/models/passenger';
-import { useDraftStore } from '@/core/stores/draftStore';
-import { removeDraftPassenger, setDraftIdDocument } from '@/core/stores/holdActions';
+import { useAction } from '@/lib/hooks/useAction';
+import { useIdUpload } from '@/core/party/useIdFiles';
+import { type Passenger, requiresIdDocument } from '@/domain/party/passenger';
+import { useDraftStore } from '@/core/booking/draftStore';
+import { removeDraftPassenger, setDraftIdDocument } from '@/core/booking/holdActions';
 import { describePassenger } from '@/features/party/describePassenger';
 import { IdUploadRow } from '@/features/party/IdUploadRow';
 

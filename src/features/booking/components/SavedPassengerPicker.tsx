@@ -1,10 +1,10 @@
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/Layout';
-import type { Action } from '@/core/hooks/useAction';
-import type { Passenger } from '@/core/models/passenger';
-import { useDraftStore } from '@/core/stores/draftStore';
-import { useProfileStore } from '@/core/stores/profileStore';
+import type { Action } from '@/lib/hooks/useAction';
+import type { Passenger } from '@/domain/party/passenger';
+import { useDraftStore } from '@/core/booking/draftStore';
+import { useProfileStore } from '@/core/account/profileStore';
 
 export function SavedPassengerPicker({ selection }: { selection: Action<[Passenger]> }) {
   const draftPassengers = useDraftStore((state) => state.passengers);

@@ -8,11 +8,11 @@ import { Card, Column, Row, Section } from '@/components/Layout';
 import { Touchable } from '@/components/Touchable';
 import { COLORS, TONES } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
-import { listTripNotices } from '@/core/models/notice';
-import { findSlotRestriction, getRemainingCount, type Slot } from '@/core/models/slot';
-import { formatDate, formatTime, listBookingDates, toEpochMs, toTrailDate } from '@/core/models/time';
-import { useTrailStore } from '@/core/stores/trailStore';
-import { NoticeLinks } from '@/features/notices/components/NoticeCard';
+import { listTripNotices } from '@/domain/notice/notice';
+import { findSlotRestriction, getRemainingCount, type Slot } from '@/domain/trail/slot';
+import { formatDate, formatTime, listBookingDates, toEpochMs, toTrailDate } from '@/domain/common/time';
+import { useTrailStore } from '@/core/trail/trailStore';
+import { NoticeLinks } from '@/features/notice/components/NoticeCard';
 
 const LOW_CAPACITY_COUNT = 5;
 

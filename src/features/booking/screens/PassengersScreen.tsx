@@ -5,16 +5,16 @@ import { Button, IconButton } from '@/components/Button';
 import { Card } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { COLORS } from '@/constants/colors';
-import { useAction } from '@/core/hooks/useAction';
+import { useAction } from '@/lib/hooks/useAction';
 import {
   findPartyProblems,
   listPassengersWithSharedId,
   MAX_PARTY_SIZE,
   type Passenger,
-} from '@/core/models/passenger';
-import { formatCount, formatList } from '@/core/models/text';
-import { useDraftStore } from '@/core/stores/draftStore';
-import { putDraftPassenger, resizeHold } from '@/core/stores/holdActions';
+} from '@/domain/party/passenger';
+import { formatCount, formatList } from '@/domain/common/text';
+import { useDraftStore } from '@/core/booking/draftStore';
+import { putDraftPassenger, resizeHold } from '@/core/booking/holdActions';
 import { describePartyProblem } from '@/features/party/describePassenger';
 import { AlreadyBookedBanners } from '../components/AlreadyBookedBanners';
 import { BookingStepScreen } from '../components/BookingStepScreen';

@@ -7,11 +7,11 @@ import { Button } from '@/components/Button';
 import { ChoiceGroup } from '@/components/Choices';
 import { Checkbox } from '@/components/Toggles';
 import { COLORS } from '@/constants/colors';
-import { useAction } from '@/core/hooks/useAction';
-import { normalizeCode } from '@/core/models/text';
-import { formatRegistration, parseOptionalVehicle, type Vehicle } from '@/core/models/vehicle';
-import { type Draft, useDraftStore } from '@/core/stores/draftStore';
-import { saveVehicle, useProfileStore } from '@/core/stores/profileStore';
+import { useAction } from '@/lib/hooks/useAction';
+import { normalizeCode } from '@/domain/common/text';
+import { formatRegistration, parseOptionalVehicle, type Vehicle } from '@/domain/party/vehicle';
+import { type Draft, useDraftStore } from '@/core/booking/draftStore';
+import { saveVehicle, useProfileStore } from '@/core/account/profileStore';
 import { VehicleFields } from '@/features/party/VehicleFields';
 import { BookingStepScreen } from '../components/BookingStepScreen';
 

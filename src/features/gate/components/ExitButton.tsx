@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { AppText } from '@/components/AppText';
 import { Button, type ButtonProps } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
-import { useAction } from '@/core/hooks/useAction';
-import type { CheckedTicket } from '@/core/models/gate';
-import { countPassengersOnTrail } from '@/core/models/roster';
-import { queueMark } from '@/core/stores/gateStore';
+import { useAction } from '@/lib/hooks/useAction';
+import type { CheckedTicket } from '@/domain/gate/gate';
+import { countPassengersOnTrail } from '@/domain/gate/roster';
+import { queueMark } from '@/core/gate/gateStore';
 
 interface ExitButtonProps extends Pick<ButtonProps, 'variant' | 'isCompact'> {
   ticket: CheckedTicket;

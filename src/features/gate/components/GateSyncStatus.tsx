@@ -1,11 +1,11 @@
 import { Row } from '@/components/Layout';
 import { StatusChip } from '@/components/StatusChip';
-import { useIsOffline } from '@/core/hooks/useIsOffline';
-import { useNow } from '@/core/hooks/useNow';
-import { formatCount } from '@/core/models/text';
-import { formatAge, MINUTE_MS } from '@/core/models/time';
-import { useMarkQueue } from '@/core/stores/gateStore';
-import { useRosterStore } from '@/core/stores/rosterStore';
+import { useIsOffline } from '@/lib/hooks/useIsOffline';
+import { useNow } from '@/lib/hooks/useNow';
+import { formatCount } from '@/domain/common/text';
+import { formatAge, MINUTE_MS } from '@/domain/common/time';
+import { useMarkQueue } from '@/core/gate/gateStore';
+import { useRosterStore } from '@/core/gate/rosterStore';
 
 const STALE_AFTER_MS = 10 * MINUTE_MS;
 

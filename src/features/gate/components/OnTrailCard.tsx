@@ -4,16 +4,16 @@ import { Banner } from '@/components/Banner';
 import { ContactButton } from '@/components/ContactButton';
 import { Card, Row } from '@/components/Layout';
 import { StatusChip } from '@/components/StatusChip';
-import { formatBookingId } from '@/core/models/bookingId';
+import { formatBookingId } from '@/domain/common/bookingId';
 import {
   countPassengersOnTrail,
   describePassengersOnTrail,
   isOverdue,
   isUnlisted,
   type RosterEntry,
-} from '@/core/models/roster';
-import { formatPeople } from '@/core/models/text';
-import { formatDateTime, formatDuration } from '@/core/models/time';
+} from '@/domain/gate/roster';
+import { formatPeople } from '@/domain/common/text';
+import { formatDateTime, formatDuration } from '@/domain/common/time';
 
 const CONFLICT_MESSAGES = {
   duplicate_entry: 'This ticket was admitted twice. Two groups may be out.',

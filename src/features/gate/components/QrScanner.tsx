@@ -5,7 +5,7 @@ import { Banner } from '@/components/Banner';
 import { IconButton } from '@/components/Button';
 import { COLORS } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
-import { prepareBarcodeDecoder } from '@/core/device/barcodeDecoder';
+import { prepareBarcodeDecoder } from '@/lib/device/barcodeDecoder';
 
 interface QrScannerProps {
   onScan: (payload: string) => void;

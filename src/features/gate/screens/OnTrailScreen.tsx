@@ -4,19 +4,19 @@ import { AppText } from '@/components/AppText';
 import { EmptyState } from '@/components/EmptyState';
 import { Column } from '@/components/Layout';
 import { LIST_PROPS } from '@/components/Screen';
-import { useNow } from '@/core/hooks/useNow';
-import { applyQueuedMarks, type GateMark, toCheckedTicket } from '@/core/models/gate';
+import { useNow } from '@/lib/hooks/useNow';
+import { applyQueuedMarks, type GateMark, toCheckedTicket } from '@/domain/gate/gate';
 import {
   countPassengersOnTrail,
   createUnlistedEntry,
   listOnTrail,
   type RosterEntry,
-} from '@/core/models/roster';
-import { formatCount, formatPeople } from '@/core/models/text';
-import { useMarkQueue } from '@/core/stores/gateStore';
-import { useRosterStore } from '@/core/stores/rosterStore';
-import { StaffTabScreen } from '@/features/admin/components/StaffTabScreen';
-import { NotificationPrompt } from '@/features/alerts/components/NotificationPrompt';
+} from '@/domain/gate/roster';
+import { formatCount, formatPeople } from '@/domain/common/text';
+import { useMarkQueue } from '@/core/gate/gateStore';
+import { useRosterStore } from '@/core/gate/rosterStore';
+import { StaffTabScreen } from '@/features/shell/StaffTabScreen';
+import { NotificationPrompt } from '@/features/alert/components/NotificationPrompt';
 import { ExitButton } from '../components/ExitButton';
 import { GateSyncStatus } from '../components/GateSyncStatus';
 import { OnTrailCard } from '../components/OnTrailCard';

@@ -7,7 +7,7 @@ import { Button } from '@/components/Button';
 import { useScrollLock } from '@/components/scrollLock';
 import { ConfirmSheet } from '@/components/Sheet';
 import { COLORS, TONES } from '@/constants/colors';
-import { SECOND_MS } from '@/core/models/time';
+import { SECOND_MS } from '@/domain/common/time';
 
 const HOLD_DURATION_MS = 3 * SECOND_MS;
 const FRAME_INTERVAL_MS = 40;

@@ -3,10 +3,10 @@ import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Layout';
 import { StatusChip, type StatusStyle } from '@/components/StatusChip';
 import { COLORS } from '@/constants/colors';
-import { formatBookingId } from '@/core/models/bookingId';
-import { formatPosition, getSosPosition, type SosEvent, type SosStatus } from '@/core/models/sos';
-import { formatPeople } from '@/core/models/text';
-import { formatAge } from '@/core/models/time';
+import { formatBookingId } from '@/domain/common/bookingId';
+import { formatPosition, getSosPosition, type SosEvent, type SosStatus } from '@/domain/sos/sos';
+import { formatPeople } from '@/domain/common/text';
+import { formatAge } from '@/domain/common/time';
 import type { MapMarker } from '@/features/map/mapStyle';
 
 const STATUS_STYLES: Record<SosStatus, StatusStyle> = {

@@ -9,15 +9,15 @@ import { Card, Column, DashedRule, DetailRow, Row, Section } from '@/components/
 import { Screen } from '@/components/Screen';
 import { ConfirmSheet } from '@/components/Sheet';
 import { TONES } from '@/constants/colors';
-import { useOperation } from '@/core/hooks/useAction';
-import { useNow } from '@/core/hooks/useNow';
-import { useLiveDocument, useLiveQuery } from '@/core/hooks/useServerData';
-import { listLatestRevisions } from '@/core/models/declaration';
-import { selectLatestPings } from '@/core/models/queries';
-import { describePassengersOnTrail } from '@/core/models/roster';
-import { formatPosition, type SosEvent } from '@/core/models/sos';
-import { formatDateTime, formatTime } from '@/core/models/time';
-import { HealthSummary } from '@/features/declarations/components/DeclarationRecordView';
+import { useOperation } from '@/lib/hooks/useAction';
+import { useNow } from '@/lib/hooks/useNow';
+import { useLiveDocument, useLiveQuery } from '@/core/server/useServerData';
+import { listLatestRevisions } from '@/domain/declaration/declaration';
+import { selectLatestPings } from '@/domain/contract/queries';
+import { describePassengersOnTrail } from '@/domain/gate/roster';
+import { formatPosition, type SosEvent } from '@/domain/sos/sos';
+import { formatDateTime, formatTime } from '@/domain/common/time';
+import { HealthSummary } from '@/features/declaration/components/DeclarationRecordView';
 import { RouteMap } from '@/features/map/RouteMap';
 import { listSosMarkers, SosEventSummary } from '../components/SosEventSummary';
 

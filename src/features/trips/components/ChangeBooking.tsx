@@ -4,18 +4,18 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card, DetailRow, Row, Section } from '@/components/Layout';
 import { ConfirmSheet } from '@/components/Sheet';
-import { useOperation } from '@/core/hooks/useAction';
-import { useIsOffline } from '@/core/hooks/useIsOffline';
-import type { Booking } from '@/core/models/booking';
+import { useOperation } from '@/lib/hooks/useAction';
+import { useIsOffline } from '@/lib/hooks/useIsOffline';
+import type { Booking } from '@/domain/booking/booking';
 import {
   calculateRefund,
   findCancelRestriction,
   findRescheduleRestriction,
   getRefundPercent,
-} from '@/core/models/bookingChanges';
-import { RESTRICTION_MESSAGES } from '@/core/models/errorMessages';
-import { formatRupees } from '@/core/models/money';
-import { storeBooking } from '@/core/stores/bookingStore';
+} from '@/domain/booking/bookingChanges';
+import { RESTRICTION_MESSAGES } from '@/domain/common/errorMessages';
+import { formatRupees } from '@/domain/common/money';
+import { storeBooking } from '@/core/booking/bookingStore';
 
 function CancelSheet({ booking, now, onClose }: { booking: Booking; now: number; onClose: () => void }) {
   const cancellation = useOperation('cancelBooking', storeBooking);

@@ -4,11 +4,11 @@ import { Button } from '@/components/Button';
 import { Card, Column, DashedRule, Row, Section } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { type Step, Stepper } from '@/components/Stepper';
-import type { Booking, BookingStatus } from '@/core/models/booking';
-import { formatDateTime } from '@/core/models/time';
-import { formatVehicle } from '@/core/models/vehicle';
-import { FareSummary } from '@/features/booking/components/FareSummary';
-import { NotClearedChip } from '@/features/declarations/components/DeclarationRecordView';
+import type { Booking, BookingStatus } from '@/domain/booking/booking';
+import { formatDateTime } from '@/domain/common/time';
+import { formatVehicle } from '@/domain/party/vehicle';
+import { FareSummary } from '@/features/payment/FareSummary';
+import { NotClearedChip } from '@/features/declaration/components/DeclarationRecordView';
 import { PassengerRow } from '@/features/party/PassengerRow';
 
 const TRACKER_STEPS: (Step & { status: BookingStatus })[] = [

@@ -5,10 +5,10 @@ import { AppText } from '@/components/AppText';
 import { COLORS } from '@/constants/colors';
 import { RADII, SHADOWS, SPACING } from '@/constants/layout';
 import { PALETTE } from '@/constants/palette';
-import { type Booking, hasUsableTicket } from '@/core/models/booking';
-import { formatBookingId } from '@/core/models/bookingId';
-import { formatPeople } from '@/core/models/text';
-import { formatDate, formatTime } from '@/core/models/time';
+import { type Booking, hasUsableTicket } from '@/domain/booking/booking';
+import { formatBookingId } from '@/domain/common/bookingId';
+import { formatPeople } from '@/domain/common/text';
+import { formatDate, formatTime } from '@/domain/common/time';
 
 const MAX_QR_SIZE = 320;
 // The QR standard requires a margin of four modules. A ticket's code is at least 41 modules wide.

@@ -4,11 +4,11 @@ import { Card, DashedRule, Row } from '@/components/Layout';
 import { StatusChip } from '@/components/StatusChip';
 import { Touchable } from '@/components/Touchable';
 import { COLORS } from '@/constants/colors';
-import { type Booking, getTripStatus, hasUsableTicket, isPaid } from '@/core/models/booking';
-import { formatBookingId } from '@/core/models/bookingId';
-import { formatRupees } from '@/core/models/money';
-import { formatPeople } from '@/core/models/text';
-import { formatDate, formatTime } from '@/core/models/time';
+import { type Booking, getTripStatus, hasUsableTicket, isPaid } from '@/domain/booking/booking';
+import { formatBookingId } from '@/domain/common/bookingId';
+import { formatRupees } from '@/domain/common/money';
+import { formatPeople } from '@/domain/common/text';
+import { formatDate, formatTime } from '@/domain/common/time';
 import { TRIP_STATUS_STYLES } from '../tripStatus';
 
 export function TripCard({ booking, now, onPress }: { booking: Booking; now: number; onPress: () => void }) {

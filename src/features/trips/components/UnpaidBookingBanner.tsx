@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { useAction } from '@/core/hooks/useAction';
-import { useDraftStore } from '@/core/stores/draftStore';
-import { releaseHold } from '@/core/stores/holdActions';
+import { useAction } from '@/lib/hooks/useAction';
+import { useDraftStore } from '@/core/booking/draftStore';
+import { releaseHold } from '@/core/booking/holdActions';
 import { useReturnToStep } from '@/features/booking/components/BookingStepScreen';
 
 /** For a held booking whose draft is on another device, or was removed by a sign-out. */

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
-import { useBookings } from '@/core/hooks/useBookings';
-import { usePagedQuery } from '@/core/hooks/useServerData';
-import { useAuthenticatedUserId } from '@/core/hooks/useSession';
-import { isUpcoming } from '@/core/models/booking';
-import { selectBookingsBefore } from '@/core/models/queries';
-import { toTrailDate } from '@/core/models/time';
-import { storeBooking, useBookingStore } from '@/core/stores/bookingStore';
-import { getHistoryCutoff } from '@/core/sync/bookingSync';
+import { useBookings } from '@/core/booking/useBookings';
+import { usePagedQuery } from '@/core/server/useServerData';
+import { useAuthenticatedUserId } from '@/core/account/useSession';
+import { isUpcoming } from '@/domain/booking/booking';
+import { selectBookingsBefore } from '@/domain/contract/queries';
+import { toTrailDate } from '@/domain/common/time';
+import { storeBooking, useBookingStore } from '@/core/booking/bookingStore';
+import { getHistoryCutoff } from '@/core/booking/bookingSync';
 
 export type TripFilter = 'upcoming' | 'past';
 

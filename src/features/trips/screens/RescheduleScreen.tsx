@@ -5,29 +5,29 @@ import { Banner, ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { DataView } from '@/components/DataView';
 import { Screen } from '@/components/Screen';
-import { useAction } from '@/core/hooks/useAction';
-import { useBooking } from '@/core/hooks/useBookings';
-import { useIsOffline } from '@/core/hooks/useIsOffline';
-import { useNow } from '@/core/hooks/useNow';
-import { useScrollToEnd } from '@/core/hooks/useScrollToEnd';
-import { useSlots } from '@/core/hooks/useSlots';
-import type { Booking } from '@/core/models/booking';
-import { findRescheduleRestriction, getRefundPercent, quoteReschedule } from '@/core/models/bookingChanges';
-import { RESTRICTION_MESSAGES } from '@/core/models/errorMessages';
-import { formatRupees } from '@/core/models/money';
-import type { Slot } from '@/core/models/slot';
-import { formatPeople } from '@/core/models/text';
-import { formatDateTime, formatFullDateTime } from '@/core/models/time';
-import { storeBooking } from '@/core/stores/bookingStore';
-import { callOperation } from '@/core/stores/operations';
-import { payOrder } from '@/core/stores/paymentStore';
-import { useTrailStore } from '@/core/stores/trailStore';
-import { ConnectToBook } from '@/features/booking/components/ConnectToBook';
+import { useAction } from '@/lib/hooks/useAction';
+import { useBooking } from '@/core/booking/useBookings';
+import { useIsOffline } from '@/lib/hooks/useIsOffline';
+import { useNow } from '@/lib/hooks/useNow';
+import { useScrollToEnd } from '@/lib/hooks/useScrollToEnd';
+import { useSlots } from '@/core/trail/useSlots';
+import type { Booking } from '@/domain/booking/booking';
 import {
-  CheckingPayment,
-  PaymentResultBanner,
-  useIsCheckingPayment,
-} from '@/features/booking/components/PaymentStatus';
+  findRescheduleRestriction,
+  getRefundPercent,
+  quoteReschedule,
+} from '@/domain/booking/bookingChanges';
+import { RESTRICTION_MESSAGES } from '@/domain/common/errorMessages';
+import { formatRupees } from '@/domain/common/money';
+import type { Slot } from '@/domain/trail/slot';
+import { formatPeople } from '@/domain/common/text';
+import { formatDateTime, formatFullDateTime } from '@/domain/common/time';
+import { storeBooking } from '@/core/booking/bookingStore';
+import { callOperation } from '@/core/server/operations';
+import { payOrder } from '@/core/payment/paymentStore';
+import { useTrailStore } from '@/core/trail/trailStore';
+import { ConnectToBook } from '@/features/booking/components/ConnectToBook';
+import { CheckingPayment, PaymentResultBanner, useIsCheckingPayment } from '@/features/payment/PaymentStatus';
 import { SlotPicker } from '@/features/booking/components/SlotPicker';
 
 const TITLE = 'Reschedule';

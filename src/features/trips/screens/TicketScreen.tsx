@@ -5,11 +5,9 @@ import { DataView } from '@/components/DataView';
 import { Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { StatusChip } from '@/components/StatusChip';
-import { useAction } from '@/core/hooks/useAction';
-import { useBooking } from '@/core/hooks/useBookings';
-import { useNow } from '@/core/hooks/useNow';
-import { useScrollToEnd } from '@/core/hooks/useScrollToEnd';
-import { useNeedsSignIn } from '@/core/hooks/useSession';
+import { useNeedsSignIn } from '@/core/account/useSession';
+import { storeBooking, useBookingStore } from '@/core/booking/bookingStore';
+import { useBooking } from '@/core/booking/useBookings';
 import {
   type Booking,
   getTripStatus,
@@ -17,14 +15,16 @@ import {
   isPaid,
   isSosAvailable,
   isUpcoming,
-} from '@/core/models/booking';
-import { findCancelRestriction } from '@/core/models/bookingChanges';
-import { storeBooking, useBookingStore } from '@/core/stores/bookingStore';
-import { NotificationPrompt } from '@/features/alerts/components/NotificationPrompt';
-import { CriticalNoticeBanner } from '@/features/notices/components/CriticalNoticeBanner';
-import { TripNotices } from '@/features/notices/components/NoticeCard';
+} from '@/domain/booking/booking';
+import { findCancelRestriction } from '@/domain/booking/bookingChanges';
+import { NotificationPrompt } from '@/features/alert/components/NotificationPrompt';
+import { CriticalNoticeBanner } from '@/features/notice/components/CriticalNoticeBanner';
+import { TripNotices } from '@/features/notice/components/NoticeCard';
+import { RefundList } from '@/features/payment/RefundList';
+import { useAction } from '@/lib/hooks/useAction';
+import { useNow } from '@/lib/hooks/useNow';
+import { useScrollToEnd } from '@/lib/hooks/useScrollToEnd';
 import { ChangeBooking } from '../components/ChangeBooking';
-import { RefundList } from '../components/RefundList';
 import { TicketDetails } from '../components/TicketDetails';
 import { TicketPass } from '../components/TicketPass';
 import { UnpaidBookingBanner } from '../components/UnpaidBookingBanner';

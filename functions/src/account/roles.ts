@@ -1,0 +1,40 @@
+import { AppError } from '@/domain/common/errors';
+import { ROLE_LABELS, type User } from '@/domain/account/user';
+import type { Database } from '../database/Database';
+import { selectAdministrators } from '../database/queries';
+import type { UnitOfWork } from '../database/UnitOfWork';
+import { createInitialForm } from '../declaration/forms';
+import { recordAudit } from './audit';
+import type { Handler } from '../runtime/handler';
+import { findOrCreateUser } from './users';
+
+/** Throws unless an administrator who has signed in remains after `callerId` removes `user`'s role. */
+export async function assertRoleRemovable(unit: UnitOfWork, user: User, callerId: string): Promise<void> {
+  if (user.role !== 'admin') return;
+  // Serializes demotions, so that two administrators cannot demote each other concurrently.
+  await unit.find('locks', 'administrators');
+  unit.set('locks', 'administrators', { acquiredAt: unit.now });
+  if ((await unit.count(selectAdministrators())) <= 1) throw new AppError('last_administrator');
+  // The other administrator's contact may be mistyped. Only the caller's is known to work.
+  if (user.id === callerId) throw new AppError('own_role');
+}
+
+export const setRole: Handler<'setRole'> = ({ database }, { contact, role }, caller) =>
+  database.runAtomic(async (unit) => {
+    const user = await findOrCreateUser(unit, contact);
+    if (user.role === role) return;
+    await assertRoleRemovable(unit, user, caller.userId);
+    unit.set('users', user.id, { ...user, role });
+    recordAudit(unit, caller, 'role_set', `${contact}: ${ROLE_LABELS[role]}`);
+  });
+
+/** The operator's command. On an empty database it also publishes the initial declaration form. */
+export function createAdministrator(database: Database, contact: string): Promise<User> {
+  return database.runAtomic(async (unit) => {
+    const user: User = { ...(await findOrCreateUser(unit, contact)), role: 'admin' };
+    unit.set('users', user.id, user);
+    await createInitialForm(unit);
+    recordAudit(unit, { userId: '', contact: 'Operator' }, 'role_set', `${contact}: ${ROLE_LABELS.admin}`);
+    return user;
+  });
+}

@@ -1,0 +1,35 @@
+import escapeHtml from 'escape-html';
+import { toBuffer } from 'qrcode';
+import { isEmail } from '@/domain/common/contact';
+import type { ServerContext } from '../runtime/context';
+import { type Mail, ServiceError } from '../adapters/ports';
+import { renderSms, type SmsContent } from './smsTemplates';
+
+const QR_CONTENT_ID = 'ticket-qr';
+
+/** Plain-text content for both channels. The form of the recipient's contact selects the channel. */
+export interface Message {
+  subject: string;
+  paragraphs: string[];
+  qrPayload?: string;
+  sms: SmsContent;
+}
+
+async function renderMail(to: string, { subject, paragraphs, qrPayload }: Message): Promise<Mail> {
+  const lines = paragraphs.filter(Boolean);
+  const html = [
+    `<h2>${escapeHtml(subject)}</h2>`,
+    qrPayload ? `<img src="cid:${QR_CONTENT_ID}" width="280" height="280" alt="Ticket QR code">` : '',
+    ...lines.map((line) => `<p style="white-space:pre-line">${escapeHtml(line)}</p>`),
+  ].join('\n');
+  const attachments = qrPayload
+    ? [{ filename: 'ticket.png', cid: QR_CONTENT_ID, content: await toBuffer(qrPayload, { scale: 8 }) }]
+    : [];
+  return { to, subject, text: lines.join('\n\n'), html, attachments };
+}
+
+export async function sendMessage(context: ServerContext, to: string, message: Message): Promise<void> {
+  if (isEmail(to)) return context.mail.send(await renderMail(to, message));
+  if (!context.sms) throw new ServiceError('sms', 'SMS_GATEWAY_URL is not set', true);
+  return context.sms.send(renderSms(context.getSetting, to, message.sms));
+}

@@ -1,0 +1,42 @@
+import type { CallableRequest } from 'firebase-functions/https';
+import { z } from 'zod';
+import {
+  MAX_REQUEST_BYTES,
+  type OperationName,
+  type OperationResponse,
+  OPERATIONS,
+} from '@/domain/contract/operations';
+import { AppError } from '@/domain/common/errors';
+import type { ServerContext } from '../runtime/context';
+import { parseInput, toHttpsError } from '../runtime/errorMapping';
+import { runOperation } from './runOperation';
+
+const envelopeSchema = z.object({
+  operation: z.enum(Object.keys(OPERATIONS) as OperationName[], 'Unknown operation'),
+  input: z.unknown(),
+});
+
+/** Google's front end appends the peer address to X-Forwarded-For. Earlier entries are client input. */
+function getIpAddress({ rawRequest }: CallableRequest): string {
+  return rawRequest.get('x-forwarded-for')?.split(',').at(-1)?.trim() ?? rawRequest.ip ?? '';
+}
+
+export async function handleCallable(
+  context: ServerContext,
+  request: CallableRequest,
+  envelope: unknown,
+): Promise<OperationResponse<OperationName>> {
+  try {
+    if (request.rawRequest.rawBody.length > MAX_REQUEST_BYTES) {
+      throw new AppError('invalid_input', {
+        reason: `The request is larger than ${MAX_REQUEST_BYTES} bytes`,
+      });
+    }
+    const { operation, input } = parseInput(envelopeSchema, envelope);
+    const credentials = { token: request.auth?.token ?? null, ipAddress: getIpAddress(request) };
+    const output = await runOperation(context, operation, input, credentials);
+    return { output, serverTime: context.clock.getTime() };
+  } catch (error) {
+    throw error instanceof AppError ? toHttpsError(error) : error;
+  }
+}

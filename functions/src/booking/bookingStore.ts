@@ -1,0 +1,59 @@
+import { type Booking, isPaid, STATUS_TRANSITIONS } from '@/domain/booking/booking';
+import { listCapacityChanges } from '@/domain/booking/capacity';
+import { AppError } from '@/domain/common/errors';
+import { getNextReminderTime } from '@/domain/booking/reminders';
+import { getFileExpiry } from '@/domain/common/retention';
+import { toRosterEntry } from '@/domain/gate/roster';
+import type { Reader } from '../database/Reader';
+import type { UnitOfWork } from '../database/UnitOfWork';
+
+/** Another user's booking is reported as `not_found`, so that its existence is not revealed. */
+export async function getOwnBooking(reader: Reader, bookingId: string, userId: string): Promise<Booking> {
+  const booking = await reader.get('bookings', bookingId);
+  if (booking.userId !== userId) throw new AppError('not_found', { field: 'bookings' });
+  return booking;
+}
+
+// The hold's document ID is the user ID, which limits an account to one hold.
+function saveHold(unit: UnitOfWork, previous: Booking | null, booking: Booking): void {
+  const { userId, slotId, count } = booking;
+  if (booking.status === 'pending_payment') {
+    unit.set('holds', userId, {
+      id: userId,
+      userId,
+      slotId,
+      count,
+      bookingId: booking.id,
+      expiresAt: booking.holdExpiresAt,
+    });
+  } else if (previous?.status === 'pending_payment') {
+    unit.delete('holds', userId);
+  }
+}
+
+/** Writes `next` together with everything derived from it: hold, slot counters, roster entry and timers. */
+function saveBooking(unit: UnitOfWork, previous: Booking | null, next: Booking): Booking {
+  const booking = { ...next, version: next.version + 1 };
+  if (previous?.status !== booking.status || previous.slotId !== booking.slotId) {
+    booking.nextReminderAt = getNextReminderTime(booking, unit.now);
+    booking.purgeAt = getFileExpiry(booking.startsAt);
+  }
+  unit.set('bookings', booking.id, booking);
+  unit.capacityChanges.push(...listCapacityChanges(previous, booking));
+  saveHold(unit, previous, booking);
+  if (isPaid(booking)) unit.set('roster', booking.id, toRosterEntry(booking));
+  return booking;
+}
+
+export function insertBooking(unit: UnitOfWork, booking: Booking): Booking {
+  return saveBooking(unit, null, booking);
+}
+
+/** The only way to change a booking. `booking` must have been read through `unit`. */
+export function updateBooking(unit: UnitOfWork, booking: Booking, changes: Partial<Booking>): Booking {
+  const { status = booking.status } = changes;
+  if (status !== booking.status && !STATUS_TRANSITIONS[booking.status].includes(status)) {
+    throw new Error(`Invalid status transition for booking ${booking.id}: ${booking.status} -> ${status}`);
+  }
+  return saveBooking(unit, booking, { ...booking, ...changes });
+}

@@ -1,0 +1,76 @@
+import { type Booking, createPendingBooking, getTripStatus, isPaid } from '@/domain/booking/booking';
+import { encodeBookingId } from '@/domain/common/bookingId';
+import { AppError } from '@/domain/common/errors';
+import { assertSlotBookable, getRemainingCount } from '@/domain/trail/slot';
+import type { UnitOfWork } from '../database/UnitOfWork';
+import { computeSha256 } from '../runtime/hashing';
+import type { Handler } from '../runtime/handler';
+import { consumeRateLimit, RATE_LIMITS } from '../runtime/rateLimit';
+import { getOwnBooking, insertBooking, updateBooking } from './bookingStore';
+import { reclaimCapacity } from './holdExpiry';
+
+export function assertHoldActive(booking: Booking, now: number): void {
+  if (isPaid(booking)) throw new AppError('already_paid');
+  if (booking.status !== 'pending_payment' || booking.holdExpiresAt <= now)
+    throw new AppError('hold_expired');
+}
+
+function discardBooking(unit: UnitOfWork, booking: Booking): Booking {
+  return updateBooking(unit, booking, { status: 'expired', isDiscarded: true, openOrderId: null });
+}
+
+export const createHold: Handler<'createHold'> = (context, { requestId, slotId, count }, { userId }) => {
+  // Deriving the ID from the request makes a repeated request return the same booking.
+  const bookingId = encodeBookingId(Buffer.from(computeSha256(`${userId}|${requestId}`), 'hex'));
+
+  return context.database.runAtomic(async (unit) => {
+    const cachedSlot = context.soldOutCache.findSlot(slotId, userId, unit.now);
+    if (cachedSlot) assertSlotBookable(cachedSlot, count, unit.now);
+
+    const [existing, previousHold, storedSlot] = await Promise.all([
+      unit.find('bookings', bookingId),
+      unit.find('holds', userId),
+      unit.get('slots', slotId),
+      consumeRateLimit(context.database, unit, RATE_LIMITS.holds, userId),
+    ]);
+    if (existing?.userId === userId) return existing;
+    // An ID collision. The client's next attempt has a new requestId.
+    if (existing) throw new AppError('busy');
+
+    const slot = await reclaimCapacity(context, storedSlot, count);
+    if (getRemainingCount(slot) < count) await context.soldOutCache.recordShortage(slot, unit.now);
+    // Rejects without queueing for the ledger. A hold on the same slot frees capacity, so it must queue.
+    if (previousHold?.slotId !== slotId) assertSlotBookable(slot, count, unit.now);
+
+    const previousBooking = previousHold && (await unit.get('bookings', previousHold.bookingId));
+    if (previousBooking?.status === 'pending_payment') discardBooking(unit, previousBooking);
+    return insertBooking(unit, createPendingBooking(bookingId, userId, slot, count, unit.now));
+  });
+};
+
+export const updateHold: Handler<'updateHold'> = (
+  context,
+  { bookingId, count, outdatedOrderId },
+  { userId },
+) =>
+  context.database.runAtomic(async (unit) => {
+    const booking = await getOwnBooking(unit, bookingId, userId);
+    const isOrderOutdated = outdatedOrderId !== null && outdatedOrderId === booking.openOrderId;
+    // An expired booking's order is voided too, or a late payment would confirm the previous party.
+    if (isOrderOutdated && getTripStatus(booking, unit.now) === 'expired')
+      return updateBooking(unit, booking, { openOrderId: null });
+    assertHoldActive(booking, unit.now);
+    if (count === booking.count && !isOrderOutdated) return booking;
+
+    if (count > booking.count) {
+      await reclaimCapacity(context, await unit.get('slots', booking.slotId), count - booking.count);
+    }
+    return updateBooking(unit, booking, { count, openOrderId: null });
+  });
+
+export const releaseHold: Handler<'releaseHold'> = ({ database }, { bookingId }, { userId }) =>
+  database.runAtomic(async (unit) => {
+    const booking = await getOwnBooking(unit, bookingId, userId);
+    if (isPaid(booking)) throw new AppError('already_paid');
+    return booking.isDiscarded ? booking : discardBooking(unit, booking);
+  });

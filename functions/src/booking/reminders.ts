@@ -1,0 +1,20 @@
+import { getNextReminderTime, listReminders } from '@/domain/booking/reminders';
+import type { ServerContext } from '../runtime/context';
+import { processEach } from '../database/batchProcessing';
+import { selectDueReminders } from '../database/queries';
+import { notifyUser } from '../alert/messageTasks';
+import { updateBooking } from './bookingStore';
+
+export function sendDueReminders(context: ServerContext): Promise<void> {
+  const { database, clock } = context;
+  return processEach(database, selectDueReminders(clock.getTime()), ({ id }) =>
+    database.runAtomic(async (unit) => {
+      const booking = await unit.get('bookings', id);
+      if (booking.nextReminderAt === null || booking.nextReminderAt > unit.now) return;
+      // After an outage only the latest due reminder is sent, and none once the slot has started.
+      const reminder = listReminders(booking).findLast(({ createdAt }) => createdAt <= unit.now);
+      if (reminder && unit.now < booking.startsAt) notifyUser(context, unit, booking.userId, reminder);
+      updateBooking(unit, booking, { nextReminderAt: getNextReminderTime(booking, unit.now) });
+    }),
+  );
+}

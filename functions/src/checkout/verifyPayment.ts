@@ -1,0 +1,21 @@
+import { AppError } from '@/domain/common/errors';
+import type { Handler } from '../runtime/handler';
+import { consumeRateLimit, RATE_LIMITS } from '../runtime/rateLimit';
+import { settleOrder } from './settlement';
+
+export const verifyPayment: Handler<'verifyPayment'> = async (context, { orderId, receipt }, { userId }) => {
+  const { database, payments } = context;
+  const order = await database.runAtomic(async (unit) => {
+    const [storedOrder] = await Promise.all([
+      unit.get('orders', orderId),
+      consumeRateLimit(database, unit, RATE_LIMITS.paymentChecks, userId),
+    ]);
+    if (storedOrder.userId !== userId) throw new AppError('not_found', { field: 'orders' });
+    if (receipt && !payments.isReceiptAuthentic(storedOrder.id, receipt.paymentId, receipt.signature)) {
+      throw new AppError('signature_invalid');
+    }
+    return storedOrder;
+  });
+  const outcome = await settleOrder(context, order);
+  return { outcome, booking: await database.get('bookings', order.bookingId) };
+};

@@ -1,0 +1,57 @@
+import type { BookingStatus } from '@/domain/booking/booking';
+import type { Closure } from '@/domain/trail/slot';
+import { updateBooking } from '../booking/bookingStore';
+import { refundForClosure } from '../change/cancellation';
+import type { ServerContext } from '../runtime/context';
+import { processEach } from '../database/batchProcessing';
+import { selectBookingsStarting } from '../database/queries';
+import type { Reader } from '../database/Reader';
+import type { TaskHandler } from '../tasks/outbox';
+import { toStartRange } from './closures';
+import { readSchedule, updateSchedule } from '../trail/scheduleStore';
+
+// In lifecycle order, so that a booking that advances during processing is found by a later query.
+const AFFECTED_STATUSES: BookingStatus[] = ['pending_payment', 'confirmed', 'entered', 'exited'];
+
+async function findUnprocessedClosure(reader: Reader, date: string): Promise<Closure | null> {
+  const closure = (await readSchedule(reader)).closuresByDate[date];
+  return closure && !closure.isProcessed ? closure : null;
+}
+
+function closeBooking(context: ServerContext, bookingId: string, date: string): Promise<void> {
+  return context.database.runAtomic(async (unit) => {
+    // The closure is read again, because a slow duplicate of this task can outlast a reopening.
+    const [booking, closure] = await Promise.all([
+      unit.get('bookings', bookingId),
+      findUnprocessedClosure(unit, date),
+    ]);
+    if (!closure || booking.closureNoticeId !== null || !AFFECTED_STATUSES.includes(booking.status)) return;
+    if (booking.status === 'exited' && (booking.exitedAt ?? 0) < closure.closedAt) return;
+
+    if (booking.status === 'pending_payment') {
+      updateBooking(unit, booking, { status: 'expired', closureNoticeId: closure.noticeId });
+    } else {
+      refundForClosure(context, unit, booking, closure.noticeId);
+    }
+  });
+}
+
+export const processClosureTask: TaskHandler<'processClosure'> = {
+  maxFailureCount: Infinity,
+  async run(context, { date }) {
+    const { database } = context;
+    const closure = await findUnprocessedClosure(database, date);
+    if (!closure) return;
+
+    for (const status of AFFECTED_STATUSES) {
+      const spec = selectBookingsStarting(status, toStartRange(date, date));
+      await processEach(database, spec, (booking) => closeBooking(context, booking.id, date));
+    }
+    await database.runAtomic(async (unit) => {
+      const schedule = await readSchedule(unit);
+      if (schedule.closuresByDate[date]?.noticeId !== closure.noticeId) return;
+      const closuresByDate = { ...schedule.closuresByDate, [date]: { ...closure, isProcessed: true } };
+      updateSchedule(unit, schedule, { closuresByDate });
+    });
+  },
+};

@@ -1,0 +1,86 @@
+import { fileTypeFromBuffer } from 'file-type';
+import { AppError } from '@/domain/common/errors';
+import {
+  getIdFileUrl,
+  ID_FILE_MIME_TYPES,
+  type IdDocument,
+  MAX_ID_FILE_BYTES,
+} from '@/domain/party/idDocument';
+import { getFileExpiry } from '@/domain/common/retention';
+import type { Database } from '../database/Database';
+import type { UnitOfWork } from '../database/UnitOfWork';
+import { computeSha256 } from '../runtime/hashing';
+import { consumeRateLimit, RATE_LIMITS } from '../runtime/rateLimit';
+
+// A Firestore document holds at most 1 MiB.
+const CHUNK_BYTES = 900_000;
+// JPEG and PDF are identified by their first bytes. Passing no more keeps other formats unparsed.
+const SIGNATURE_BYTES = 16;
+
+function listChunkIds({ id, chunkCount }: IdDocument): string[] {
+  return Array.from({ length: chunkCount }, (_, index) => `${id}.${index}`);
+}
+
+async function detectMimeType(bytes: Buffer): Promise<string> {
+  const fileType = await fileTypeFromBuffer(bytes.subarray(0, SIGNATURE_BYTES)).catch(() => undefined);
+  if (!fileType || !ID_FILE_MIME_TYPES.includes(fileType.mime)) throw new AppError('file_type_unsupported');
+  return fileType.mime;
+}
+
+/** Stores an immutable file. Repeating the call with the same ID and content resumes or does nothing. */
+export async function storeIdFile(
+  database: Database,
+  identity: Pick<IdDocument, 'id' | 'userId' | 'passengerId'>,
+  bytes: Buffer,
+): Promise<IdDocument> {
+  if (bytes.length > MAX_ID_FILE_BYTES) throw new AppError('file_too_large');
+  const mime = await detectMimeType(bytes);
+  const contentHash = computeSha256(bytes);
+
+  // The metadata is written first, so that the retention job finds the chunks of an interrupted upload.
+  const document = await database.runAtomic(async (unit) => {
+    const existing = await unit.find('idDocuments', identity.id);
+    if (existing?.userId === identity.userId && existing.contentHash === contentHash) return existing;
+    if (existing) throw new AppError('forbidden');
+    await consumeRateLimit(database, unit, RATE_LIMITS.uploads, identity.userId);
+    const created: IdDocument = {
+      ...identity,
+      mime,
+      contentHash,
+      fileUrl: getIdFileUrl(identity.id),
+      chunkCount: Math.ceil(bytes.length / CHUNK_BYTES),
+      uploadedAt: null,
+      purgeAt: getFileExpiry(unit.now),
+    };
+    unit.set('idDocuments', created.id, created);
+    return created;
+  });
+  if (document.uploadedAt !== null) return document;
+
+  await Promise.all(
+    listChunkIds(document).map((chunkId, index) =>
+      database.runAtomic((unit) => {
+        unit.set('idFileChunks', chunkId, {
+          bytes: bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES),
+        });
+      }),
+    ),
+  );
+  return database.runAtomic((unit) => {
+    const completed = { ...document, uploadedAt: unit.now };
+    unit.set('idDocuments', document.id, completed);
+    return completed;
+  });
+}
+
+export async function readIdFile(database: Database, document: IdDocument): Promise<Buffer> {
+  const chunks: Buffer[] = [];
+  for (const chunkId of listChunkIds(document))
+    chunks.push((await database.get('idFileChunks', chunkId)).bytes);
+  return Buffer.concat(chunks);
+}
+
+export function deleteIdFile(unit: UnitOfWork, document: IdDocument): void {
+  for (const chunkId of listChunkIds(document)) unit.delete('idFileChunks', chunkId);
+  unit.delete('idDocuments', document.id);
+}

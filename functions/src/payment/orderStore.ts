@@ -1,0 +1,55 @@
+import { type Booking, HOLD_DURATION_MS } from '@/domain/booking/booking';
+import { formatBookingId } from '@/domain/common/bookingId';
+import type { PaymentOrder } from '@/domain/payment/payment';
+import { MINUTE_MS } from '@/domain/common/time';
+import type { Trek } from '@/domain/trail/trek';
+import type { ServerContext } from '../runtime/context';
+import type { Order } from '../database/collections';
+import type { UnitOfWork } from '../database/UnitOfWork';
+import { consumeRateLimit, RATE_LIMITS } from '../runtime/rateLimit';
+
+export async function findOpenOrder(unit: UnitOfWork, booking: Booking): Promise<Order | null> {
+  return booking.openOrderId ? unit.find('orders', booking.openOrderId) : null;
+}
+
+/** If `unit` fails to commit, the processor's order is never disclosed, so it cannot be paid. */
+export async function insertOrder(
+  context: ServerContext,
+  unit: UnitOfWork,
+  booking: Booking,
+  amount: number,
+  reschedule: Order['reschedule'],
+): Promise<Order> {
+  // Fails before any money moves if the ticket could not be signed, or its SOS could not be delivered.
+  context.getSetting('CONTROL_ROOM_EMAIL');
+  context.getSetting('TICKET_SIGNING_KEY');
+  await consumeRateLimit(context.database, unit, RATE_LIMITS.orders, booking.userId);
+  const order: Order = {
+    id: await context.payments.createOrder(amount, booking.id),
+    bookingId: booking.id,
+    userId: booking.userId,
+    amount,
+    reschedule,
+    nextCheckAt: unit.now + MINUTE_MS,
+    createdAt: unit.now,
+  };
+  unit.set('orders', order.id, order);
+  return order;
+}
+
+export function toPaymentOrder(
+  context: ServerContext,
+  order: Order,
+  booking: Booking,
+  trek: Trek,
+): PaymentOrder {
+  return {
+    orderId: order.id,
+    keyId: context.payments.getPublicKeyId(),
+    amount: order.amount,
+    merchantName: trek.operatorName,
+    description: `${trek.name} pass ${formatBookingId(booking.id)}`,
+    contact: booking.leadContact,
+    expiresAt: order.reschedule ? order.createdAt + HOLD_DURATION_MS : booking.holdExpiresAt,
+  };
+}

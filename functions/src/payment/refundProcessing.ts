@@ -1,0 +1,126 @@
+import { formatBookingId } from '@/domain/common/bookingId';
+import { AppError } from '@/domain/common/errors';
+import { formatRupees } from '@/domain/common/money';
+import { createBookingNotification } from '@/domain/alert/notification';
+import type { Refund } from '@/domain/payment/payment';
+import { HOUR_MS } from '@/domain/common/time';
+import type { ServerContext } from '../runtime/context';
+import type { UnitOfWork } from '../database/UnitOfWork';
+import { notifyUser } from '../alert/messageTasks';
+import type { ProcessorRefund } from '../adapters/ports';
+import { recordAudit } from '../account/audit';
+import type { Handler } from '../runtime/handler';
+import { enqueueTask, type TaskHandler } from '../tasks/outbox';
+
+const STATUS_BY_PROCESSOR_STATUS = { pending: 'pending', processed: 'done', failed: 'failed' } as const;
+
+/** Ignores the failed attempts that came before the latest retry. */
+async function findProcessorRefund({ payments }: ServerContext, refund: Refund) {
+  return (await payments.listRefunds(refund.paymentId)).find(
+    ({ id, reference, status }) =>
+      reference === refund.id && (status !== 'failed' || id === refund.processorRefundId),
+  );
+}
+
+function applyProcessorStatus(
+  context: ServerContext,
+  unit: UnitOfWork,
+  refund: Refund,
+  processorRefund: ProcessorRefund,
+): Refund['status'] {
+  const status = STATUS_BY_PROCESSOR_STATUS[processorRefund.status];
+  unit.merge('refunds', refund.id, { status, processorRefundId: processorRefund.id });
+
+  const amount = formatRupees(refund.amount);
+  const notifyTrekker = (title: string, body: string) => {
+    const id = `refund-${refund.id}-${refund.retryCount}-${status}`;
+    const notification = createBookingNotification(refund.bookingId, {
+      id,
+      title,
+      body,
+      createdAt: unit.now,
+    });
+    notifyUser(context, unit, refund.userId, notification);
+  };
+  if (status === 'done' && refund.status !== 'done')
+    notifyTrekker(`${amount} refunded`, 'It usually reaches your account in 5 to 7 working days.');
+  if (status === 'failed' && refund.status === 'done')
+    notifyTrekker(
+      `Your refund of ${amount} did not go through`,
+      'The trail office can see this and send it again.',
+    );
+  return status;
+}
+
+/** Submits a pending refund if the processor does not have it yet. Returns the refund's status. */
+function submitRefund(context: ServerContext, refundId: string): Promise<Refund['status']> {
+  return context.database.runAtomic(async (unit) => {
+    const refund = await unit.get('refunds', refundId);
+    if (refund.status !== 'pending') return refund.status;
+    // An earlier request may have succeeded without a response.
+    const processorRefund =
+      (await findProcessorRefund(context, refund)) ??
+      (await context.payments.createRefund({
+        paymentId: refund.paymentId,
+        amount: refund.amount,
+        reference: refund.id,
+        idempotencyKey: `${refund.id}-${refund.retryCount}`,
+      }));
+    return applyProcessorStatus(context, unit, refund, processorRefund);
+  });
+}
+
+/** Stores the processor's final status in any state: a bank can still return a processed refund. */
+export function synchronizeRefund(context: ServerContext, refundId: string): Promise<void> {
+  return context.database.runAtomic(async (unit) => {
+    const refund = await unit.find('refunds', refundId);
+    const isPaidManually = refund?.status === 'done' && refund.processorRefundId === null;
+    if (!refund || isPaidManually) return;
+    const processorRefund = await findProcessorRefund(context, refund);
+    if (processorRefund && processorRefund.status !== 'pending')
+      applyProcessorStatus(context, unit, refund, processorRefund);
+  });
+}
+
+export const processRefundTask: TaskHandler<'processRefund'> = {
+  // About 20 hours of retries.
+  maxFailureCount: 30,
+  async run(context, { refundId }) {
+    const status = await submitRefund(context, refundId);
+    return status === 'pending' ? { repeatAfterMs: HOUR_MS } : undefined;
+  },
+  async recordOutcome(unit, { refundId }, isSuccess) {
+    if (isSuccess) return;
+    const refund = await unit.get('refunds', refundId);
+    if (refund.status === 'pending') unit.merge('refunds', refundId, { status: 'failed' });
+  },
+};
+
+function describeRefund(refund: Refund): string {
+  return `${formatBookingId(refund.bookingId)}: ${formatRupees(refund.amount)}`;
+}
+
+export const retryRefund: Handler<'retryRefund'> = ({ database }, { refundId }, caller) =>
+  database.runAtomic(async (unit) => {
+    const refund = await unit.get('refunds', refundId);
+    if (refund.status === 'done') return;
+    if (refund.status === 'failed') {
+      unit.merge('refunds', refundId, {
+        status: 'pending',
+        processorRefundId: null,
+        retryCount: refund.retryCount + 1,
+      });
+    }
+    enqueueTask(unit, 'processRefund', { refundId });
+    recordAudit(unit, caller, 'refund_retried', describeRefund(refund));
+  });
+
+/** Records that a failed refund was paid outside this system. */
+export const markRefundPaid: Handler<'markRefundPaid'> = ({ database }, { refundId }, caller) =>
+  database.runAtomic(async (unit) => {
+    const refund = await unit.get('refunds', refundId);
+    if (refund.status === 'done') return;
+    if (refund.status === 'pending') throw new AppError('edit_conflict');
+    unit.merge('refunds', refundId, { status: 'done', processorRefundId: null });
+    recordAudit(unit, caller, 'refund_marked_paid', describeRefund(refund));
+  });

@@ -1,0 +1,47 @@
+import type { App } from 'firebase-admin/app';
+import { type Auth, getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import type { PushChannel } from '@/domain/alert/PushChannel';
+import { createKannelSender } from '../adapters/kannel';
+import { createOpenMeteoSource } from '../adapters/openMeteo';
+import { createRazorpayProcessor } from '../adapters/razorpay';
+import { createSmtpSender } from '../adapters/smtp';
+import { SoldOutCache } from '../booking/SoldOutCache';
+import { Database } from '../database/Database';
+import type { Clock, MailSender, PaymentProcessor, SmsSender, WeatherSource } from '../adapters/ports';
+import type { SettingReader } from './settings';
+
+export interface ContextOptions {
+  app: App;
+  getSetting: SettingReader;
+  clock: Clock;
+  push: PushChannel | null;
+}
+
+export interface ServerContext extends Omit<ContextOptions, 'app'> {
+  database: Database;
+  soldOutCache: SoldOutCache;
+  auth: Auth;
+  mail: MailSender;
+  sms: SmsSender | null;
+  payments: PaymentProcessor;
+  weather: WeatherSource | null;
+}
+
+export function createContext({ app, getSetting, clock, push }: ContextOptions): ServerContext {
+  const smsGatewayUrl = getSetting('SMS_GATEWAY_URL');
+  const weatherUrl = getSetting('WEATHER_URL');
+  const database = new Database(getFirestore(app), clock);
+  return {
+    getSetting,
+    clock,
+    push,
+    database,
+    soldOutCache: new SoldOutCache(database),
+    auth: getAuth(app),
+    mail: createSmtpSender(getSetting),
+    sms: smsGatewayUrl ? createKannelSender(smsGatewayUrl, getSetting) : null,
+    payments: createRazorpayProcessor(getSetting),
+    weather: weatherUrl ? createOpenMeteoSource(weatherUrl, getSetting) : null,
+  };
+}

@@ -1,0 +1,27 @@
+import { useEffect } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { useAuthenticatedUserId, useNeedsSignIn } from '@/core/account/useSession';
+import { type ServerData, useLiveDocument } from '@/core/server/useServerData';
+import type { Booking } from '@/domain/booking/booking';
+import { AppError, hasErrorCode } from '@/domain/common/errors';
+import { storeBooking, useBookingStore } from './bookingStore';
+
+export function useBookings(): Booking[] {
+  return useBookingStore(useShallow((state) => Object.values(state.bookingsById)));
+}
+
+/** Returns the stored booking immediately. One that is not stored is requested from the server. */
+export function useBooking(bookingId: string): ServerData<Booking> {
+  const storedBooking = useBookingStore((state) => state.bookingsById[bookingId]);
+  const userId = useAuthenticatedUserId();
+  const needsSignIn = useNeedsSignIn();
+  const { data, error } = useLiveDocument('bookings', userId && !storedBooking ? bookingId : null);
+
+  useEffect(() => {
+    if (data) void storeBooking(data);
+  }, [data]);
+
+  if (storedBooking) return { data: storedBooking, error: null };
+  if (needsSignIn) return { data: undefined, error: new AppError('unauthenticated') };
+  return { data: undefined, error: hasErrorCode(error, 'forbidden') ? new AppError('not_found') : error };
+}

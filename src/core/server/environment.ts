@@ -1,0 +1,23 @@
+import type { PushChannel } from '@/domain/alert/PushChannel';
+import type { PaymentSheet } from '@/domain/payment/PaymentSheet';
+
+/** The settings and implementations that an entry point supplies. */
+export interface Environment {
+  /** The base URL of the functions, without a trailing slash. */
+  functionsUrl: string;
+  ticketPublicKeys: string[];
+  mapTiles: { url: string; key: string; headers: Record<string, string> } | null;
+  paymentSheet: PaymentSheet;
+  pushChannel: PushChannel | null;
+}
+
+let currentEnvironment: Environment | undefined;
+
+export function setEnvironment(environment: Environment): void {
+  currentEnvironment = environment;
+}
+
+export function getEnvironment(): Environment {
+  if (!currentEnvironment) throw new Error('getEnvironment was called before setEnvironment');
+  return currentEnvironment;
+}

@@ -1,0 +1,195 @@
+import type { EmergencyContact } from '@/domain/common/contact';
+import { getEndOfDay, getStartOfDay, HOUR_MS, MINUTE_MS } from '@/domain/common/time';
+import type { Passenger } from '@/domain/party/passenger';
+import type { Vehicle } from '@/domain/party/vehicle';
+import type { Slot } from '@/domain/trail/slot';
+import type { Fare } from './fare';
+
+export const HOLD_DURATION_MS = 15 * MINUTE_MS;
+export const SOS_WINDOW_MS = 48 * HOUR_MS;
+
+export type BookingStatus = 'pending_payment' | 'confirmed' | 'entered' | 'exited' | 'cancelled' | 'expired';
+
+/**
+ * Every permitted status change. Transitions out of `cancelled` and `exited`, and confirmed → exited,
+ * record marks from offline gates, which arrive late and in any order.
+ */
+export const STATUS_TRANSITIONS: Record<BookingStatus, readonly BookingStatus[]> = {
+  pending_payment: ['confirmed', 'expired'],
+  expired: ['confirmed'],
+  confirmed: ['entered', 'exited', 'cancelled'],
+  entered: ['exited'],
+  exited: ['entered'],
+  cancelled: ['entered', 'exited'],
+};
+
+export interface BookingPayment {
+  id: string;
+  amount: number;
+  refundedAmount: number;
+}
+
+export interface GateState {
+  status: BookingStatus;
+  slotId: string;
+  enteredAt: number | null;
+  lastEnteredAt: number | null;
+  exitedAt: number | null;
+  cancelledAt: number | null;
+  entryConflict: 'duplicate_entry' | 'invalid_ticket' | null;
+}
+
+export interface Booking extends Fare, GateState {
+  id: string;
+  /** Incremented on every write, so that a client can discard an older copy. */
+  version: number;
+  userId: string;
+  trekName: string;
+  date: string;
+  startsAt: number;
+  count: number;
+  holdExpiresAt: number;
+  /** True for an unpaid booking that the user replaced or released. Trips omits it. */
+  isDiscarded: boolean;
+  passengerIds: string[];
+  passengers: Passenger[];
+  idDocumentIds: string[];
+  vehicleId: string | null;
+  vehicle: Vehicle | null;
+  leadName: string;
+  leadContact: string;
+  emergencyContact: EmergencyContact | null;
+  controlRoomPhone: string;
+  formVersion: number;
+  declarationIds: string[];
+  notClearedPassengerIds: string[];
+  /** The only order whose payment is applied. A payment for any other order is refunded. */
+  openOrderId: string | null;
+  paymentRef: string | null;
+  payments: BookingPayment[];
+  qrPayload: string;
+  /** Every date for which a ticket was ever signed. */
+  ticketDates: string[];
+  rescheduleCount: number;
+  closureNoticeId: string | null;
+  hasSos: boolean;
+  nextReminderAt: number | null;
+  overdueAt: number | null;
+  purgeAt: number | null;
+  confirmedAt: number | null;
+  createdAt: number;
+}
+
+export interface Hold {
+  id: string;
+  slotId: string;
+  userId: string;
+  bookingId: string;
+  count: number;
+  expiresAt: number;
+}
+
+export function createPendingBooking(
+  id: string,
+  userId: string,
+  slot: Slot,
+  count: number,
+  now: number,
+): Booking {
+  return {
+    id,
+    version: 0,
+    userId,
+    status: 'pending_payment',
+    trekName: '',
+    slotId: slot.id,
+    date: slot.date,
+    startsAt: slot.startsAt,
+    count,
+    holdExpiresAt: now + HOLD_DURATION_MS,
+    isDiscarded: false,
+    passengerIds: [],
+    passengers: [],
+    idDocumentIds: [],
+    vehicleId: null,
+    vehicle: null,
+    leadName: '',
+    leadContact: '',
+    emergencyContact: null,
+    controlRoomPhone: '',
+    formVersion: 0,
+    declarationIds: [],
+    notClearedPassengerIds: [],
+    fareLines: [],
+    amount: 0,
+    openOrderId: null,
+    paymentRef: null,
+    payments: [],
+    qrPayload: '',
+    ticketDates: [],
+    rescheduleCount: 0,
+    closureNoticeId: null,
+    hasSos: false,
+    nextReminderAt: null,
+    overdueAt: null,
+    purgeAt: null,
+    confirmedAt: null,
+    enteredAt: null,
+    lastEnteredAt: null,
+    exitedAt: null,
+    cancelledAt: null,
+    entryConflict: null,
+    createdAt: now,
+  };
+}
+
+export function isPaid(booking: Booking): boolean {
+  return booking.confirmedAt !== null;
+}
+
+export type TripStatus = BookingStatus | 'not_used';
+
+/** Returns the status to display, including the two that follow from time alone. */
+export function getTripStatus(booking: Booking, now: number): TripStatus {
+  if (booking.status === 'pending_payment' && booking.holdExpiresAt <= now) return 'expired';
+  if (booking.status === 'confirmed' && getEndOfDay(booking.startsAt) <= now) return 'not_used';
+  return booking.status;
+}
+
+const IS_UPCOMING: Record<TripStatus, boolean> = {
+  pending_payment: true,
+  confirmed: true,
+  entered: true,
+  exited: false,
+  cancelled: false,
+  expired: false,
+  not_used: false,
+};
+
+export function isUpcoming(booking: Booking, now: number): boolean {
+  return IS_UPCOMING[getTripStatus(booking, now)];
+}
+
+/** Returns the ticket that the app opens on: a group on the trail, or else today's earliest pass. */
+export function findTrekDayTicket(bookings: readonly Booking[], now: number): Booking | undefined {
+  return (
+    bookings.find((booking) => booking.status === 'entered' && now < booking.startsAt + SOS_WINDOW_MS) ??
+    bookings
+      .filter(
+        (booking) => getTripStatus(booking, now) === 'confirmed' && getStartOfDay(booking.startsAt) <= now,
+      )
+      .sort((first, second) => first.startsAt - second.startsAt)[0]
+  );
+}
+
+/** An offline gate cannot report an entry, so SOS does not require the status `entered`. */
+export function isSosAvailable(booking: Booking, now: number): boolean {
+  if (!isPaid(booking) || booking.status === 'exited') return false;
+  if (booking.status === 'entered') return true;
+  return getStartOfDay(booking.startsAt) <= now && now < booking.startsAt + SOS_WINDOW_MS;
+}
+
+/** Ignores the date, so that a wrong device clock can never hide a QR code. The gate checks the date. */
+export function hasUsableTicket(booking: Booking): boolean {
+  return booking.status === 'confirmed' || booking.status === 'entered';
+}

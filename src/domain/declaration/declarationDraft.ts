@@ -1,0 +1,125 @@
+import { z } from 'zod';
+import { getIdentityKey, getPartyKey, isMinor, listAdults, type Passenger } from '@/domain/party/passenger';
+import {
+  type Answers,
+  type DeclarationSubmission,
+  type HealthStatement,
+  listAffirmedQuestions,
+  type PassengerStatement,
+  relationshipSchema,
+} from './declaration';
+import type { DeclarationForm, Question } from './declarationForm';
+
+const draftStatementSchema = z.object({
+  /** Keyed by `getQuestionKey`, so that a changed question has no answer. */
+  answersByQuestionKey: z.record(z.string(), z.boolean()),
+  rescuerNote: z.string(),
+  adultIdentityKey: z.string().nullable(),
+  relationship: relationshipSchema.nullable(),
+  hasParentalConsent: z.boolean(),
+});
+export type DraftStatement = z.infer<typeof draftStatementSchema>;
+
+export const declarationDraftSchema = z.object({
+  /** Keyed by `getIdentityKey`, so that a changed passenger has no statement. */
+  statementsByIdentity: z.record(z.string(), draftStatementSchema),
+  signerId: z.string().nullable(),
+  /** The value of `getAcceptanceKey` when the waiver was accepted. */
+  acceptanceKey: z.string().nullable(),
+});
+export type DeclarationDraft = z.infer<typeof declarationDraftSchema>;
+
+export const EMPTY_DECLARATION_DRAFT: DeclarationDraft = {
+  statementsByIdentity: {},
+  signerId: null,
+  acceptanceKey: null,
+};
+
+const EMPTY_STATEMENT: DraftStatement = {
+  answersByQuestionKey: {},
+  rescuerNote: '',
+  adultIdentityKey: null,
+  relationship: null,
+  hasParentalConsent: false,
+};
+
+function getQuestionKey(question: Question): string {
+  return JSON.stringify([question.id, question.text, question.isBlocking]);
+}
+
+export function getDraftStatement(draft: DeclarationDraft, passenger: Passenger): DraftStatement {
+  return draft.statementsByIdentity[getIdentityKey(passenger)] ?? EMPTY_STATEMENT;
+}
+
+export function toHealthStatement(
+  questions: readonly Question[],
+  statement: DraftStatement,
+): HealthStatement {
+  const answers: Answers = {};
+  for (const question of questions) {
+    const answer = statement.answersByQuestionKey[getQuestionKey(question)];
+    if (answer !== undefined) answers[question.id] = answer;
+  }
+  return { answers, rescuerNote: statement.rescuerNote };
+}
+
+export function fromHealthStatement(
+  questions: readonly Question[],
+  { answers, rescuerNote }: HealthStatement,
+) {
+  const answersByQuestionKey: Record<string, boolean> = {};
+  for (const question of questions) {
+    const answer = answers[question.id];
+    if (answer !== undefined) answersByQuestionKey[getQuestionKey(question)] = answer;
+  }
+  return { answersByQuestionKey, rescuerNote };
+}
+
+/** The note field is hidden while no answer is yes, so its text is then not submitted. */
+export function omitHiddenNote(questions: readonly Question[], statement: HealthStatement): HealthStatement {
+  const hasAffirmedQuestion = listAffirmedQuestions(questions, statement.answers).length > 0;
+  return { answers: statement.answers, rescuerNote: hasAffirmedQuestion ? statement.rescuerNote : '' };
+}
+
+export function findResponsibleAdult(statement: DraftStatement, passengers: readonly Passenger[]) {
+  return listAdults(passengers).find((adult) => getIdentityKey(adult) === statement.adultIdentityKey);
+}
+
+export function findSigner(draft: DeclarationDraft, passengers: readonly Passenger[]): Passenger | undefined {
+  const adults = listAdults(passengers);
+  return adults.find((adult) => adult.id === draft.signerId) ?? adults[0];
+}
+
+/** Identifies what an acceptance covers: the form version, the signer and the party. */
+export function getAcceptanceKey(
+  form: DeclarationForm,
+  passengers: readonly Passenger[],
+  draft: DeclarationDraft,
+) {
+  return JSON.stringify([form.version, findSigner(draft, passengers)?.id, getPartyKey(passengers)]);
+}
+
+export function buildSubmission(
+  form: DeclarationForm,
+  passengers: readonly Passenger[],
+  draft: DeclarationDraft,
+): DeclarationSubmission {
+  const statements = passengers.map((passenger): PassengerStatement => {
+    const statement = getDraftStatement(draft, passenger);
+    const adult = isMinor(passenger) ? findResponsibleAdult(statement, passengers) : undefined;
+    const { relationship, hasParentalConsent } = statement;
+    return {
+      ...omitHiddenNote(form.questions, toHealthStatement(form.questions, statement)),
+      passengerId: passenger.id,
+      identityKey: getIdentityKey(passenger),
+      responsibleAdult:
+        adult && relationship ? { passengerId: adult.id, relationship, hasParentalConsent } : null,
+    };
+  });
+  return {
+    formVersion: form.version,
+    signerId: findSigner(draft, passengers)?.id ?? null,
+    waiverAccepted: draft.acceptanceKey === getAcceptanceKey(form, passengers, draft),
+    statements,
+  };
+}

@@ -1,0 +1,210 @@
+import { z } from 'zod';
+import type { Booking } from '@/domain/booking/booking';
+import {
+  coordinatesSchema,
+  createLineSchema,
+  createParagraphSchema,
+  epochMsSchema,
+  MAX_EPOCH_MS,
+} from '@/domain/common/fields';
+import { formatList } from '@/domain/common/text';
+import {
+  DAY_MS,
+  formatDateRange,
+  formatDateRuns,
+  formatDateTime,
+  getEndOfDay,
+  getStartOfDay,
+  toTrailDate,
+} from '@/domain/common/time';
+import { FIELD_GUIDE, SPECIES } from '@/domain/trail/fieldGuide';
+
+/** The `endsAt` of a notice that applies until further notice. A number keeps range queries simple. */
+export const NO_END = MAX_EPOCH_MS;
+
+export const NOTICE_TYPE_LABELS = {
+  notice: 'Notice',
+  wildlife: 'Wildlife',
+  weather: 'Weather',
+  closure: 'Closure',
+  safety: 'Safety',
+} as const;
+export type NoticeType = keyof typeof NOTICE_TYPE_LABELS;
+
+export const SEVERITIES = ['info', 'warning', 'critical'] as const;
+export type Severity = (typeof SEVERITIES)[number];
+export const SEVERITY_LABELS: Record<Severity, string> = {
+  info: 'Info',
+  warning: 'Warning',
+  critical: 'Critical',
+};
+
+const sightingSchema = z.object({
+  species: z.enum(SPECIES),
+  seenAt: epochMsSchema,
+  locationName: createLineSchema(60, 'Choose a place, tap the route or type where it was'),
+  coordinates: coordinatesSchema.nullable(),
+});
+export type Sighting = z.infer<typeof sightingSchema>;
+
+const noticeFieldsSchema = z.object({
+  type: z.enum(['notice', 'wildlife', 'weather', 'closure', 'safety']),
+  severity: z.enum(SEVERITIES),
+  title: createLineSchema(90, 'Enter a title'),
+  body: createParagraphSchema(2000),
+  advice: createParagraphSchema(1000),
+  startsAt: epochMsSchema,
+  endsAt: epochMsSchema,
+  sighting: sightingSchema.nullable(),
+});
+
+export const noticeContentSchema = noticeFieldsSchema
+  .refine((content) => content.endsAt > content.startsAt, {
+    path: ['endsAt'],
+    error: 'The end must be after the start',
+  })
+  .refine((content) => (content.type === 'wildlife') === (content.sighting !== null), {
+    path: ['type'],
+    error: 'A wildlife advisory, and no other type, has a sighting',
+  });
+export type NoticeContent = z.infer<typeof noticeContentSchema>;
+
+export const noticeSchema = noticeFieldsSchema.extend({
+  id: z.string(),
+  revision: z.int(),
+  /** The latest revision for which notifications were sent. */
+  notifiedRevision: z.int(),
+  notifiedAt: z.number(),
+  changedFields: z.array(noticeFieldsSchema.keyof()),
+  /** The dates whose sales this notice's closure stopped. Empty for a notice written in the editor. */
+  closedDates: z.array(z.string()),
+  isAllClear: z.boolean(),
+  lastRequestId: z.string(),
+  publishedAt: z.number(),
+  updatedAt: z.number(),
+});
+export type Notice = z.infer<typeof noticeSchema>;
+
+export type NoticePeriod = Pick<Notice, 'startsAt' | 'endsAt'>;
+export type NoticeScope = NoticePeriod & Pick<Notice, 'id' | 'closedDates'>;
+export type NoticePhase = 'active' | 'coming' | 'ended';
+
+export function getNoticePhase({ startsAt, endsAt }: NoticePeriod, now: number): NoticePhase {
+  if (endsAt <= now) return 'ended';
+  return startsAt <= now ? 'active' : 'coming';
+}
+
+/** An escalation, which always notifies again, is a rise in severity or a change to a closure. */
+export function isEscalation(previous: NoticeContent, next: NoticeContent): boolean {
+  const isSeverityRaised = SEVERITIES.indexOf(next.severity) > SEVERITIES.indexOf(previous.severity);
+  return isSeverityRaised || (next.type === 'closure' && previous.type !== 'closure');
+}
+
+export function isPeriodExtended(previous: NoticePeriod, next: NoticePeriod): boolean {
+  return next.startsAt < previous.startsAt || next.endsAt > previous.endsAt;
+}
+
+/** An urgent notice cannot be muted, and is also sent by e-mail or SMS. */
+export function isUrgent(notice: Pick<Notice, 'type' | 'severity'>): boolean {
+  return notice.type === 'closure' || notice.severity === 'critical';
+}
+
+export function listChangedFields(previous: NoticeContent, next: NoticeContent): Notice['changedFields'] {
+  // Parsing gives both objects the same key order, so their JSON is comparable.
+  const previousFields = noticeFieldsSchema.parse(previous);
+  const nextFields = noticeFieldsSchema.parse(next);
+  return noticeFieldsSchema
+    .keyof()
+    .options.filter((field) => JSON.stringify(previousFields[field]) !== JSON.stringify(nextFields[field]));
+}
+
+/** Orders notices for Explore: active closures, other active notices newest first, coming closures. */
+export function listExploreNotices(notices: readonly Notice[], now: number): Notice[] {
+  const active = notices
+    .filter((notice) => getNoticePhase(notice, now) === 'active')
+    .sort((first, second) => second.notifiedAt - first.notifiedAt);
+  const comingClosures = notices
+    .filter((notice) => notice.type === 'closure' && getNoticePhase(notice, now) === 'coming')
+    .sort((first, second) => first.startsAt - second.startsAt);
+  return [
+    ...active.filter((notice) => notice.type === 'closure'),
+    ...active.filter((notice) => notice.type !== 'closure'),
+    ...comingClosures,
+  ];
+}
+
+/** Returns the half-open range of trip start times that `period` covers. A trip lasts until midnight. */
+export function getCoveredStartRange(period: NoticePeriod, now: number): { from: number; until: number } {
+  return { from: getStartOfDay(Math.max(period.startsAt, now)), until: period.endsAt };
+}
+
+/** An empty `closedDates` does not restrict the dates. */
+function includesDate(closedDates: readonly string[], epochMs: number): boolean {
+  return closedDates.length === 0 || closedDates.includes(toTrailDate(epochMs));
+}
+
+function coversTrip(scope: NoticeScope, tripStartsAt: number, now: number): boolean {
+  const { from, until } = getCoveredStartRange(scope, now);
+  return from <= tripStartsAt && tripStartsAt < until && includesDate(scope.closedDates, tripStartsAt);
+}
+
+export function listTripNotices(notices: readonly Notice[], tripStartsAt: number, now: number): Notice[] {
+  return notices.filter((notice) => notice.endsAt > now && coversTrip(notice, tripStartsAt, now));
+}
+
+/** True if the notice applies at some time between `now` and midnight. */
+export function appliesToday(
+  { startsAt, endsAt, closedDates = [] }: NoticePeriod & Partial<NoticeScope>,
+  now: number,
+): boolean {
+  return endsAt > now && startsAt < getEndOfDay(now) && includesDate(closedDates, now);
+}
+
+/** An offline gate may have admitted a group without knowing that a closure cancelled its booking. */
+export function mayBeOnTrail(booking: Booking, now: number): boolean {
+  if (booking.status !== 'cancelled') return booking.status === 'entered';
+  const isClosedSinceYesterday =
+    booking.closureNoticeId !== null && (booking.cancelledAt ?? 0) >= getStartOfDay(now) - DAY_MS;
+  return isClosedSinceYesterday && booking.date === toTrailDate(now);
+}
+
+export function affectsBooking(scope: NoticeScope, booking: Booking, now: number): boolean {
+  if (scope.endsAt <= now) return false;
+  if (mayBeOnTrail(booking, now) && appliesToday(scope, now)) return true;
+  const isIncluded = booking.status === 'confirmed' || booking.closureNoticeId === scope.id;
+  return isIncluded && coversTrip(scope, booking.startsAt, now);
+}
+
+export function formatNoticePeriod({
+  startsAt,
+  endsAt,
+  closedDates = [],
+}: NoticePeriod & { closedDates?: string[] }): string {
+  if (closedDates.length > 0) return formatList(formatDateRuns(closedDates));
+  if (endsAt === NO_END) return `From ${formatDateTime(startsAt)} until further notice`;
+  if (endsAt <= startsAt) return 'Withdrawn before it began';
+  if (startsAt !== getStartOfDay(startsAt) || endsAt !== getStartOfDay(endsAt)) {
+    return `${formatDateTime(startsAt)} to ${formatDateTime(endsAt)}`;
+  }
+  return formatDateRange(toTrailDate(startsAt), toTrailDate(endsAt - 1));
+}
+
+export function formatSighting({ species, locationName, seenAt }: Sighting): string {
+  return `Sighting: ${FIELD_GUIDE[species].name}, ${locationName}, ${formatDateTime(seenAt)}.`;
+}
+
+export interface NoticeReach {
+  bookingCount: number;
+  sentCount: number;
+  failedCount: number;
+  pendingCount: number;
+  /** Soonest first. */
+  unacknowledged: Pick<Booking, 'id' | 'leadName' | 'leadContact' | 'startsAt' | 'status'>[];
+}
+
+export interface Acknowledgement {
+  id: string;
+  userId: string;
+  noticeId: string;
+  revision: number;
+}

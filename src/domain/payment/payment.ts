@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { idSchema } from '@/domain/common/fields';
+
+/** The parameters of the processor's payment sheet. */
+export interface PaymentOrder {
+  orderId: string;
+  keyId: string;
+  amount: number;
+  merchantName: string;
+  description: string;
+  contact: string;
+  expiresAt: number;
+}
+
+export const paymentReceiptSchema = z.object({ paymentId: idSchema, signature: z.string().max(200) });
+export type PaymentReceipt = z.infer<typeof paymentReceiptSchema>;
+
+/** `pending`: the bank has not answered. `unpaid`: no attempt was made, or every attempt failed. */
+export type PaymentOutcome = 'applied' | 'refunded' | 'pending' | 'unpaid';
+
+export const REFUND_REASON_LABELS = {
+  cancellation: 'Booking cancelled',
+  closure: 'Trail closed',
+  slot_unavailable: 'The places were no longer available when the payment arrived',
+  order_outdated: 'The booking had changed or was already paid',
+  amount_mismatch: 'The amount paid did not match the fare',
+} as const;
+export type RefundReason = keyof typeof REFUND_REASON_LABELS;
+
+export interface Refund {
+  id: string;
+  bookingId: string;
+  userId: string;
+  paymentId: string;
+  amount: number;
+  reason: RefundReason;
+  status: 'pending' | 'done' | 'failed';
+  processorRefundId: string | null;
+  /** Number of manual retries. Part of the idempotency key sent to the processor. */
+  retryCount: number;
+  createdAt: number;
+}

@@ -1,0 +1,19 @@
+import { CommonActions, StackActions } from '@react-navigation/native';
+import type { NotificationSubject } from '@/domain/alert/notification';
+import { useSessionStore } from '@/core/account/sessionStore';
+
+/** Returns the navigation action that opens what a notification is about. */
+export function createSubjectAction({ kind, id }: NotificationSubject) {
+  switch (kind) {
+    case 'notice':
+      return CommonActions.navigate('Notice', { noticeId: id });
+    case 'booking':
+      return CommonActions.navigate('Ticket', { bookingId: id });
+    case 'sos':
+      return CommonActions.navigate('SosDetail', { sosId: id });
+    case 'overdue':
+      return StackActions.popTo('Tabs', {
+        screen: useSessionStore.getState().session?.role === 'gate' ? 'OnTrail' : 'Sos',
+      });
+  }
+}

@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import type { StackScreenProps } from '@/app/routes';
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { DataView } from '@/components/DataView';
+import { Section } from '@/components/Layout';
+import { SPACING } from '@/constants/layout';
+import { useDraftStore } from '@/core/booking/draftStore';
+import { parseEmergencyContact } from '@/domain/common/contact';
+import { findPartyProblems } from '@/domain/party/passenger';
+import { DeclarationCardList } from '@/features/declaration/components/DeclarationCardList';
+import { WaiverAcceptance } from '@/features/declaration/components/WaiverAcceptance';
+import { WaiverPanel } from '@/features/declaration/components/WaiverPanel';
+import { describeDeclarationProblem } from '@/features/declaration/describeDeclaration';
+import { useDeclarationDraft } from '@/features/declaration/hooks/useDeclarationDraft';
+import { describePartyProblem } from '@/features/party/describePassenger';
+import { EmergencyContactFields } from '@/features/party/EmergencyContactFields';
+import { useScrollToEnd } from '@/lib/hooks/useScrollToEnd';
+import { BookingStepScreen, useReturnToStep } from '../components/BookingStepScreen';
+
+export function DeclarationsScreen({ navigation }: StackScreenProps<'Declarations'>) {
+  const returnToStep = useReturnToStep();
+  const { passengers, hold } = useDraftStore();
+  const { formSource, problems, emergencyContactFields } = useDeclarationDraft();
+  const { scrollRef, scrollToEnd } = useScrollToEnd();
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [partyProblem] = findPartyProblems(passengers, hold?.count ?? 0);
+
+  function submitStep(): void {
+    setIsSubmitted(true);
+    if (parseEmergencyContact(emergencyContactFields).success) navigation.navigate('Review');
+    else scrollToEnd();
+  }
+
+  function scrollToCard(offsetY: number): void {
+    scrollRef.current?.scrollTo({ y: offsetY - SPACING.xs });
+  }
+
+  const footer = (
+    <>
+      {problems[0] && (
+        <AppText variant="caption" isCentered isScaleLimited>
+          {describeDeclarationProblem(problems[0])}
+        </AppText>
+      )}
+      <Button label="Continue" variant={problems.length > 0 ? 'outlined' : 'filled'} onPress={submitStep} />
+    </>
+  );
+
+  return (
+    <BookingStepScreen step="Declarations" footer={footer} scrollRef={scrollRef}>
+      {partyProblem && (
+        <Banner tone="warning" message={describePartyProblem(partyProblem)}>
+          <Button
+            label="Go to Passengers"
+            variant="outlined"
+            isCompact
+            onPress={() => returnToStep('Passengers')}
+          />
+        </Banner>
+      )}
+      <DataView source={formSource}>
+        {(form) => (
+          <>
+            <DeclarationCardList form={form} problems={problems} onCardOpened={scrollToCard} />
+            <WaiverPanel form={form}>
+              <WaiverAcceptance form={form} />
+            </WaiverPanel>
+          </>
+        )}
+      </DataView>
+      <Section title="Emergency contact (optional)">
+        <AppText variant="caption">Someone who is not on the trek. We remember them in your profile.</AppText>
+        <EmergencyContactFields
+          value={emergencyContactFields}
+          onChange={(emergencyContact) => useDraftStore.update({ emergencyContact })}
+          shouldShowErrors={isSubmitted}
+        />
+      </Section>
+      <Banner
+        tone="neutral"
+        icon="shield-lock-outline"
+        message="Only you and the trail's administrators can see health answers, and each of their reads is logged. The gate sees only whether someone is cleared. Answers are erased a year after the trek, unless there was an SOS."
+      />
+    </BookingStepScreen>
+  );
+}

@@ -1,0 +1,42 @@
+import {
+  type Declaration,
+  type DeclarationProblem,
+  RELATIONSHIP_LABELS,
+  requiresParentalConsent,
+} from '@/domain/declaration/declaration';
+import { formatList } from '@/domain/common/text';
+import { formatFullDateTime } from '@/domain/common/time';
+
+export function describeDeclarationProblem({ code, passenger }: DeclarationProblem): string {
+  const name = passenger?.name;
+  return {
+    unanswered: `Answer the health questions for ${name}`,
+    unknown_question: `Answer the health questions for ${name} again`,
+    blocked: `${name} cannot join this trek`,
+    responsible_adult_missing: `Name the responsible adult for ${name}`,
+    consent_missing: `Confirm a parent's consent for ${name}`,
+    signer_invalid: 'An adult must accept the waiver',
+    waiver_not_accepted: 'Accept the waiver',
+  }[code];
+}
+
+export function describeResponsibleAdult({ responsibleAdult: adult }: Declaration): string | null {
+  if (!adult) return null;
+  const consent = requiresParentalConsent(adult.relationship)
+    ? ", with a parent's or guardian's consent"
+    : '';
+  return `Responsible adult: ${adult.name} (${RELATIONSHIP_LABELS[adult.relationship].toLowerCase()}${consent})`;
+}
+
+export function describeRevision({ revision, acceptedAt }: Declaration): string {
+  return `${revision === 1 ? 'Declared' : `Revision ${revision},`} ${formatFullDateTime(acceptedAt)}`;
+}
+
+/** States who accepted the waiver, for whom and when. */
+export function describeAcceptance(declarations: readonly Declaration[]): string {
+  const originals = declarations.filter(({ revision }) => revision === 1);
+  const [first] = originals;
+  if (!first) return '';
+  const names = formatList(originals.map(({ passengerName }) => passengerName));
+  return `Accepted by ${first.signer.name} for ${names} on ${formatFullDateTime(first.acceptedAt)} IST.`;
+}

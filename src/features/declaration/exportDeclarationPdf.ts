@@ -1,0 +1,41 @@
+import { deviceFiles } from '@/lib/device/files';
+import { formatBookingId } from '@/domain/common/bookingId';
+import { type Declaration, listAffirmedQuestions } from '@/domain/declaration/declaration';
+import type { Question } from '@/domain/declaration/declarationForm';
+import { renderDocument, renderTable, renderText } from '@/domain/common/printDocument';
+import type { DeclarationRecord } from '@/core/declaration/declarationRecordStore';
+import { describeAcceptance, describeResponsibleAdult, describeRevision } from './describeDeclaration';
+
+function renderDeclaration(questions: readonly Question[], declaration: Declaration): string[] {
+  const { answers, rescuerNote, erasedAt } = declaration;
+  const paragraphs = [
+    ...listAffirmedQuestions(questions, answers).map(({ text, advice }) => `${text} ${advice}`),
+    rescuerNote && `Note for rescuers: ${rescuerNote}`,
+    describeResponsibleAdult(declaration) ?? '',
+  ];
+  return [
+    renderText('h3', declaration.passengerName),
+    renderText('p', describeRevision(declaration)),
+    erasedAt === null
+      ? renderTable(questions.map(({ id, text }) => [text, answers[id] ? 'Yes' : 'No']))
+      : renderText('p', 'The health answers have been erased.'),
+    ...paragraphs.filter(Boolean).map((paragraph) => renderText('p', paragraph)),
+  ];
+}
+
+export function exportDeclarationPdf(
+  bookingId: string,
+  { form, declarations }: DeclarationRecord,
+): Promise<void> {
+  const title = `Declarations ${formatBookingId(bookingId)}`;
+  const html = renderDocument(title, [
+    renderText('h1', title),
+    ...declarations.flatMap((declaration) => renderDeclaration(form.questions, declaration)),
+    renderText('h2', 'Waiver'),
+    renderText('p', form.waiverKeyPoints),
+    renderText('p', form.waiverText),
+    renderText('h3', describeAcceptance(declarations)),
+    renderText('p', `Form version ${form.version}. SHA-256 of its text: ${form.hash}`),
+  ]);
+  return deviceFiles.exportPdf(title, html);
+}

@@ -1,0 +1,43 @@
+import type { StackScreenProps } from '@/app/routes';
+import { ErrorBanner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { DataView } from '@/components/DataView';
+import { Screen } from '@/components/Screen';
+import { useAction } from '@/lib/hooks/useAction';
+import { useNow } from '@/lib/hooks/useNow';
+import { getTripStatus } from '@/domain/booking/booking';
+import { DeclarationRecordView } from '../components/DeclarationRecordView';
+import { exportDeclarationPdf } from '../exportDeclarationPdf';
+import { useDeclarationRecord } from '../hooks/useDeclarationRecord';
+
+export function DeclarationRecordScreen({ navigation, route }: StackScreenProps<'DeclarationRecord'>) {
+  const { bookingId } = route.params;
+  const now = useNow();
+  const { booking, record } = useDeclarationRecord(bookingId);
+  const pdfExport = useAction(async () => record.data && exportDeclarationPdf(bookingId, record.data));
+  const canUpdate = booking !== undefined && getTripStatus(booking, now) === 'confirmed';
+  const openHealthUpdate = (passengerId: string) =>
+    navigation.navigate('HealthUpdate', { bookingId, passengerId });
+
+  const footer = record.data && (
+    <>
+      <ErrorBanner error={pdfExport.error} />
+      <Button
+        label="Save as PDF"
+        icon="file-pdf-box"
+        variant="outlined"
+        isLoading={pdfExport.isPending}
+        onPress={pdfExport.run}
+      />
+    </>
+  );
+  return (
+    <Screen title="Your declarations" footer={footer}>
+      <DataView source={record}>
+        {(data) => (
+          <DeclarationRecordView record={data} onUpdate={canUpdate ? openHealthUpdate : undefined} />
+        )}
+      </DataView>
+    </Screen>
+  );
+}

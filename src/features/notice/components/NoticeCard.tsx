@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { Column, Row } from '@/components/Layout';
+import { Touchable } from '@/components/Touchable';
+import { TONES } from '@/constants/colors';
+import { RADII, SPACING } from '@/constants/layout';
+import { useNow } from '@/lib/hooks/useNow';
+import {
+  formatNoticePeriod,
+  getNoticePhase,
+  listTripNotices,
+  type Notice,
+  type NoticeContent,
+} from '@/domain/notice/notice';
+import { formatAge } from '@/domain/common/time';
+import { useTrailStore } from '@/core/trail/trailStore';
+import { CATEGORY_STYLES, SEVERITY_STYLES } from '../noticeStyles';
+
+function describeNoticeKind({ severity, type }: NoticeContent): string {
+  return `${SEVERITY_STYLES[severity].label} · ${CATEGORY_STYLES[type].label}`;
+}
+
+function getNoticeCaption(notice: NoticeContent & Partial<Notice>, now: number): string {
+  // The title of a notice that closed dates already names them.
+  if (notice.closedDates?.length) return notice.body;
+  if (notice.sighting && getNoticePhase(notice, now) === 'active')
+    return `Seen ${formatAge(notice.sighting.seenAt, now)}`;
+  return formatNoticePeriod(notice);
+}
+
+export function NoticeSummary({
+  notice,
+  now,
+  hasChevron,
+}: {
+  notice: NoticeContent;
+  now: number;
+  hasChevron?: boolean;
+}) {
+  const { tone, icon } = SEVERITY_STYLES[notice.severity];
+  const { text, tint } = TONES[tone];
+  return (
+    <Row gap="md" style={[styles.card, { backgroundColor: tint }]}>
+      <Icon name={icon} size={26} color={text} />
+      <Column gap="none" isFlexible>
+        <AppText variant="chip" color={text}>
+          {describeNoticeKind(notice)}
+        </AppText>
+        <AppText variant="strong">{notice.title}</AppText>
+        <AppText variant="caption" numberOfLines={2}>
+          {getNoticeCaption(notice, now)}
+        </AppText>
+      </Column>
+      {hasChevron && <Icon name="chevron-right" color={text} />}
+    </Row>
+  );
+}
+
+export function NoticeCard({ notice, now, onPress }: { notice: Notice; now: number; onPress: () => void }) {
+  return (
+    <Touchable label={`${describeNoticeKind(notice)}: ${notice.title}`} onPress={onPress}>
+      <NoticeSummary notice={notice} now={now} hasChevron />
+    </Touchable>
+  );
+}
+
+export function NoticeLinks({ notices }: { notices: readonly Notice[] }) {
+  const navigation = useNavigation();
+  const now = useNow();
+  if (notices.length === 0) return null;
+  return (
+    <Column gap="sm">
+      {notices.map((notice) => (
+        <NoticeCard
+          key={notice.id}
+          notice={notice}
+          now={now}
+          onPress={() => navigation.navigate('Notice', { noticeId: notice.id })}
+        />
+      ))}
+    </Column>
+  );
+}
+
+export function TripNotices({ startsAt }: { startsAt: number }) {
+  const notices = useTrailStore((state) => state.notices);
+  return <NoticeLinks notices={listTripNotices(notices, startsAt, useNow())} />;
+}
+
+const styles = StyleSheet.create({ card: { padding: SPACING.md, borderRadius: RADII.card } });

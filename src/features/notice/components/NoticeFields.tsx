@@ -1,0 +1,124 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { ChoiceGroup, toOptions } from '@/components/Choices';
+import { DateTimeField } from '@/components/DateFields';
+import { TextField } from '@/components/TextField';
+import {
+  NOTICE_TYPE_LABELS,
+  type NoticeContent,
+  type NoticeType,
+  SEVERITY_LABELS,
+} from '@/domain/notice/notice';
+import { toTrailDate } from '@/domain/common/time';
+import {
+  applySighting,
+  applyStart,
+  createSighting,
+  listEndPresets,
+  listStartPresets,
+} from '../noticeTemplates';
+import { SightingFields } from './SightingFields';
+
+interface NoticeFieldsProps {
+  value: NoticeContent;
+  onChange: (content: NoticeContent) => void;
+  /** The time that the presets are relative to. It is constant, so that a selected preset stays selected. */
+  openedAt: number;
+  /** A notice that closed dates takes its type and period from them. */
+  isPeriodFixed: boolean;
+  findError: (field: keyof NoticeContent) => string | undefined;
+}
+
+export function NoticeFields({ value, onChange, openedAt, isPeriodFixed, findError }: NoticeFieldsProps) {
+  const navigation = useNavigation();
+  const today = toTrailDate(openedAt);
+  // Restored if the type changes back to wildlife.
+  const [lastSighting, setLastSighting] = useState(() => createSighting('elephant', openedAt));
+
+  function selectType(type: NoticeType): void {
+    const sighting = value.sighting ?? lastSighting;
+    setLastSighting(sighting);
+    onChange(applySighting({ ...value, type }, type === 'wildlife' ? sighting : null));
+  }
+
+  return (
+    <>
+      {!isPeriodFixed && (
+        <ChoiceGroup
+          label="Type"
+          options={toOptions(NOTICE_TYPE_LABELS)}
+          value={value.type}
+          onChange={selectType}
+        />
+      )}
+      {!isPeriodFixed && value.type === 'closure' && (
+        <Banner
+          tone="warning"
+          title="A closure notice alone stops no sales"
+          message="To stop sales and refund everyone, close the dates. That publishes its own notice."
+        >
+          <Button label="Close dates" isCompact onPress={() => navigation.navigate('CloseDates')} />
+        </Banner>
+      )}
+      <ChoiceGroup
+        label="Severity"
+        options={toOptions(SEVERITY_LABELS)}
+        value={value.severity}
+        onChange={(severity) => onChange({ ...value, severity })}
+      />
+      {value.sighting && (
+        <SightingFields
+          value={value.sighting}
+          onChange={(sighting) => onChange(applySighting(value, sighting))}
+          now={openedAt}
+          locationError={findError('sighting')}
+        />
+      )}
+      <TextField
+        label="Title"
+        value={value.title}
+        onChangeText={(title) => onChange({ ...value, title })}
+        errorMessage={findError('title')}
+      />
+      <TextField
+        label="Details (optional)"
+        multiline
+        value={value.body}
+        onChangeText={(body) => onChange({ ...value, body })}
+        errorMessage={findError('body')}
+      />
+      <TextField
+        label="What to do"
+        hint="One step on each line."
+        multiline
+        numberOfLines={5}
+        value={value.advice}
+        onChangeText={(advice) => onChange({ ...value, advice })}
+        errorMessage={findError('advice')}
+      />
+      {!isPeriodFixed && (
+        <>
+          <DateTimeField
+            label="Starts"
+            minDate={today}
+            presets={listStartPresets(openedAt)}
+            defaultValue={openedAt}
+            value={value.startsAt}
+            onChange={(startsAt) => onChange(applyStart(value, startsAt, openedAt))}
+          />
+          <DateTimeField
+            label="Ends"
+            minDate={today}
+            presets={listEndPresets(value.startsAt, openedAt)}
+            defaultValue={Math.max(value.startsAt, openedAt)}
+            value={value.endsAt}
+            onChange={(endsAt) => onChange({ ...value, endsAt })}
+            errorMessage={findError('endsAt')}
+          />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,111 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import type { StackScreenProps } from '@/app/routes';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { DataView } from '@/components/DataView';
+import { Disclosure } from '@/components/Disclosure';
+import { Card, Column, DashedRule, Row } from '@/components/Layout';
+import { Screen } from '@/components/Screen';
+import { ConfirmSheet } from '@/components/Sheet';
+import { Checkbox } from '@/components/Toggles';
+import { useOperation } from '@/lib/hooks/useAction';
+import { useNow } from '@/lib/hooks/useNow';
+import { useLiveQuery } from '@/core/server/useServerData';
+import { type Notice, SEVERITY_LABELS } from '@/domain/notice/notice';
+import { selectNoticeRevisions } from '@/domain/contract/queries';
+import { formatDateTime, toTrailDate } from '@/domain/common/time';
+import { NoticeDetails } from '../components/NoticeDetails';
+import { ReachSection } from '../components/ReachSection';
+import { useNotice } from '../useNotice';
+
+function EarlierRevisions({ notice }: { notice: Notice }) {
+  const revisions = useLiveQuery(selectNoticeRevisions(notice.id));
+  return (
+    <DataView source={revisions}>
+      {(data) =>
+        data
+          .filter(({ revision }) => revision < notice.revision)
+          .sort((first, second) => second.revision - first.revision)
+          .map(({ revision, updatedAt, severity, title, body, advice }) => (
+            <Column key={revision} gap="xs">
+              <DashedRule />
+              <AppText variant="caption">
+                Revision {revision} · {formatDateTime(updatedAt)} · {SEVERITY_LABELS[severity]}
+              </AppText>
+              <AppText>{[title, body, advice].filter(Boolean).join('\n')}</AppText>
+            </Column>
+          ))
+      }
+    </DataView>
+  );
+}
+
+function EndNoticeSheet({ notice, onClose }: { notice: Notice; onClose: () => void }) {
+  const [request] = useState(() => ({
+    requestId: randomUUID(),
+    noticeId: notice.id,
+    baseRevision: notice.revision,
+  }));
+  const [shouldSendAllClear, setShouldSendAllClear] = useState(notice.severity !== 'info');
+  const ending = useOperation('endNotice', onClose);
+  return (
+    <ConfirmSheet
+      title="End this notice now?"
+      message="It disappears from Explore and from tickets."
+      confirmLabel="End notice"
+      cancelLabel="Keep it"
+      status={ending}
+      onConfirm={() => ending.run({ ...request, shouldSendAllClear })}
+      onClose={onClose}
+    >
+      <Checkbox label="Send an all-clear" value={shouldSendAllClear} onChange={setShouldSendAllClear} />
+    </ConfirmSheet>
+  );
+}
+
+export function NoticeReachScreen({ navigation, route }: StackScreenProps<'NoticeReach'>) {
+  const now = useNow();
+  const source = useNotice(route.params.noticeId);
+  const [isEnding, setIsEnding] = useState(false);
+
+  const closedDate = source.data?.closedDates.find((date) => date >= toTrailDate(now));
+  const footer = source.data && source.data.endsAt > now && (
+    <Row canWrap gap="md">
+      {closedDate ? (
+        <Button
+          label="Reopen in Slots"
+          variant="outlined"
+          onPress={() => navigation.popTo('Tabs', { screen: 'Slots', params: { date: closedDate } })}
+        />
+      ) : (
+        <Button label="End now" variant="outlined" isDestructive onPress={() => setIsEnding(true)} />
+      )}
+      <Button
+        label="Edit"
+        icon="pencil-outline"
+        onPress={() => navigation.navigate('NoticeEditor', route.params)}
+      />
+    </Row>
+  );
+  return (
+    <Screen title="Published notice" footer={footer}>
+      <DataView source={source}>
+        {(notice) => (
+          <>
+            <NoticeDetails notice={notice} now={now} />
+            <ReachSection key={notice.revision} notice={notice} hasEnded={notice.endsAt <= now} />
+            {notice.revision > 1 && (
+              <Card>
+                <Disclosure title="Earlier revisions" icon="history">
+                  <EarlierRevisions notice={notice} />
+                </Disclosure>
+              </Card>
+            )}
+            {isEnding && <EndNoticeSheet notice={notice} onClose={() => setIsEnding(false)} />}
+          </>
+        )}
+      </DataView>
+    </Screen>
+  );
+}

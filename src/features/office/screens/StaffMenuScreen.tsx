@@ -1,0 +1,53 @@
+import type { StackScreenProps } from '@/app/routes';
+import { Card } from '@/components/Layout';
+import { ListRow } from '@/components/ListRow';
+import { Screen } from '@/components/Screen';
+import { useBookings } from '@/core/booking/useBookings';
+import { useSession } from '@/core/account/useSession';
+import { formatContact } from '@/domain/common/contact';
+import { ROLE_LABELS } from '@/domain/account/user';
+import { AccountActions } from '@/features/account/components/AccountActions';
+
+const ADMIN_LINKS = [
+  { screen: 'TrekEditor', icon: 'image-filter-hdr', title: 'Trek details and fares' },
+  { screen: 'DailyPattern', icon: 'calendar-sync-outline', title: 'Daily pattern' },
+  { screen: 'CloseDates', icon: 'calendar-remove-outline', title: 'Close dates' },
+  { screen: 'Refunds', icon: 'cash-refund', title: 'Refunds' },
+  { screen: 'FormVersions', icon: 'clipboard-edit-outline', title: 'Declaration form' },
+  { screen: 'DeclarationLookup', icon: 'clipboard-search-outline', title: 'Find declarations' },
+  { screen: 'Staff', icon: 'account-key-outline', title: 'Staff' },
+  { screen: 'AuditLog', icon: 'history', title: 'Activity log' },
+] as const;
+
+export function StaffMenuScreen({ navigation }: StackScreenProps<'StaffMenu'>) {
+  const session = useSession();
+  const hasBookings = useBookings().length > 0;
+  return (
+    <Screen title="Menu">
+      {session && (
+        <Card>
+          <ListRow
+            icon="badge-account-outline"
+            title={ROLE_LABELS[session.role]}
+            description={formatContact(session.contact)}
+          />
+          {hasBookings && (
+            <ListRow
+              icon="ticket-confirmation-outline"
+              title="My own trips"
+              onPress={() => navigation.navigate('StaffTrips')}
+            />
+          )}
+        </Card>
+      )}
+      {session?.role === 'admin' && (
+        <Card>
+          {ADMIN_LINKS.map(({ screen, icon, title }) => (
+            <ListRow key={screen} icon={icon} title={title} onPress={() => navigation.navigate(screen)} />
+          ))}
+        </Card>
+      )}
+      <AccountActions />
+    </Screen>
+  );
+}

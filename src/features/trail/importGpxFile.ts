@@ -1,0 +1,13 @@
+import { deviceFiles } from '@/lib/device/files';
+import { pickFile } from '@/core/party/idFilePreparation';
+import { AppError } from '@/domain/common/errors';
+import { type ImportedRoute, MAX_GPX_BYTES, parseGpx } from '@/domain/trail/gpx';
+
+/** Returns null if the user closes the picker. */
+export async function importGpxFile(): Promise<ImportedRoute | null> {
+  // Phones have no registered type for GPX, so a narrower filter would hide the file.
+  const file = await pickFile(['*/*']);
+  if (!file) return null;
+  if ((file.size ?? 0) > MAX_GPX_BYTES) throw new AppError('gpx_too_large');
+  return parseGpx(await deviceFiles.readBytes(file.uri));
+}

@@ -1,0 +1,87 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import type { StackScreenProps } from '@/app/routes';
+import { AppText } from '@/components/AppText';
+import { DateField } from '@/components/DateFields';
+import { FormScreen } from '@/components/FormScreen';
+import { Card, DetailRow } from '@/components/Layout';
+import { ConfirmSheet } from '@/components/Sheet';
+import { TextField } from '@/components/TextField';
+import { COLORS } from '@/constants/colors';
+import { useOperation } from '@/lib/hooks/useAction';
+import { useNow } from '@/lib/hooks/useNow';
+import { closureReasonSchema } from '@/domain/contract/staff';
+import { dateSchema } from '@/domain/common/fields';
+import { formatRupees } from '@/domain/common/money';
+import { formatDateRange, toTrailDate } from '@/domain/common/time';
+
+export function CloseDatesScreen({ route }: StackScreenProps<'CloseDates'>) {
+  const today = toTrailDate(useNow());
+  const initialDate = dateSchema.safeParse(route.params?.date).data ?? today;
+  const [range, setRange] = useState({ firstDate: initialDate, lastDate: initialDate });
+  const [reason, setReason] = useState('');
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [requestId, setRequestId] = useState('');
+  const preview = useOperation('previewClosure', () => setRequestId(randomUUID()));
+  const closing = useOperation('closeDates');
+  const reasonError = closureReasonSchema.safeParse(reason).error?.issues[0]?.message;
+
+  function submitForm(): void {
+    setIsSubmitted(true);
+    if (!reasonError) preview.run(range);
+  }
+
+  return (
+    <FormScreen
+      title="Close dates"
+      submitLabel="Preview closure"
+      onSubmit={submitForm}
+      isDirty={reason !== ''}
+      status={{ ...preview, isSuccess: closing.isSuccess }}
+    >
+      <AppText color={COLORS.textSecondary}>
+        Closing stops sales, publishes one closure notice, and refunds every booking in full.
+      </AppText>
+      <DateField
+        label="First closed date"
+        minDate={today}
+        value={range.firstDate}
+        onChange={(firstDate) =>
+          setRange({ firstDate, lastDate: firstDate > range.lastDate ? firstDate : range.lastDate })
+        }
+      />
+      <DateField
+        label="Last closed date"
+        minDate={range.firstDate}
+        value={range.lastDate}
+        onChange={(lastDate) => setRange({ ...range, lastDate })}
+      />
+      <TextField
+        label="Reason"
+        hint="Trekkers see this."
+        multiline
+        value={reason}
+        onChangeText={setReason}
+        errorMessage={isSubmitted ? reasonError : undefined}
+      />
+      {preview.result && (
+        <ConfirmSheet
+          title={`Close ${formatDateRange(range.firstDate, range.lastDate)}?`}
+          message="Cancelled bookings do not come back if you reopen a date."
+          confirmLabel="Close and refund"
+          cancelLabel="Keep the trail open"
+          status={closing}
+          onConfirm={() => closing.run({ ...range, reason, requestId })}
+          onClose={preview.reset}
+        >
+          <Card>
+            <DetailRow label="Bookings" value={String(preview.result.bookingCount)} />
+            <DetailRow label="People" value={String(preview.result.passengerCount)} />
+            <DetailRow label="Of whom on the trail" value={String(preview.result.onTrailCount)} />
+            <DetailRow label="To refund" value={formatRupees(preview.result.refundAmount)} />
+          </Card>
+        </ConfirmSheet>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,165 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import type { TabParamList } from '@/app/routes';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Calendar, type DayStatus } from '@/components/Calendar';
+import { DataView } from '@/components/DataView';
+import { Card, Row, Section } from '@/components/Layout';
+import { ListRow } from '@/components/ListRow';
+import { ProgressLine } from '@/components/ProgressLine';
+import { ConfirmSheet } from '@/components/Sheet';
+import { useLiveDocument } from '@/core/server/useServerData';
+import { useSlots } from '@/core/trail/useSlots';
+import { dateSchema } from '@/domain/common/fields';
+import {
+  BOOKING_WINDOW_DAYS,
+  countDates,
+  formatDate,
+  formatShortDate,
+  formatTime,
+  listDates,
+  toTrailDate,
+} from '@/domain/common/time';
+import type { Closure, Schedule, Slot } from '@/domain/trail/slot';
+import { TREK_ID } from '@/domain/trail/trek';
+import { OfflineBanner } from '@/features/shell/OfflineBanner';
+import { StaffTabScreen } from '@/features/shell/StaffTabScreen';
+import { useOperation } from '@/lib/hooks/useAction';
+import { useNow } from '@/lib/hooks/useNow';
+import { SetupChecklist } from '../components/SetupChecklist';
+import { AddSlotSheet, QuotaSheet } from '../components/SlotSheets';
+
+function SlotCard({ slot }: { slot: Slot }) {
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <Card>
+      <ListRow
+        icon="clock-outline"
+        title={formatTime(slot.startsAt)}
+        description={`${slot.booked} booked · ${slot.held} held · ${slot.isRetired ? 'off sale' : `quota ${slot.quota}`}`}
+        onPress={() => setIsEditing(true)}
+      />
+      <ProgressLine label="Places taken" fraction={(slot.booked + slot.held) / Math.max(1, slot.quota)} />
+      {isEditing && <QuotaSheet slot={slot} onClose={() => setIsEditing(false)} />}
+    </Card>
+  );
+}
+
+function ClosureBanner({ date, closure }: { date: string; closure: Closure }) {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const reopening = useOperation('reopenDate');
+  return (
+    <Banner
+      tone="warning"
+      icon="boom-gate-outline"
+      title={closure.isProcessed ? 'This date is closed' : 'Closed. Refunds are being started.'}
+      message={closure.reason}
+    >
+      <Button label="Reopen this date" variant="outlined" isCompact onPress={() => setIsConfirming(true)} />
+      {isConfirming && (
+        <ConfirmSheet
+          title={`Reopen ${formatShortDate(date)}?`}
+          message="Sales start again. Bookings that the closure cancelled stay cancelled."
+          confirmLabel="Reopen"
+          cancelLabel="Keep it closed"
+          status={reopening}
+          onConfirm={() => reopening.run({ date })}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </Banner>
+  );
+}
+
+interface SlotCalendarProps {
+  slots: readonly Slot[];
+  schedule: Schedule;
+  today: string;
+  selectedDate: string;
+  onSelectDate: (date: string) => void;
+}
+
+function SlotCalendar({ slots, schedule, today, selectedDate, onSelectDate }: SlotCalendarProps) {
+  const navigation = useNavigation();
+  const [isAddingSlot, setIsAddingSlot] = useState(false);
+  const closure = schedule.closuresByDate[selectedDate];
+  // Extends past the booking window to the last closed date, so that every closure can be reopened.
+  const dayCount = Math.max(
+    BOOKING_WINDOW_DAYS,
+    ...Object.keys(schedule.closuresByDate).map((date) => countDates(today, date)),
+  );
+
+  function getDayStatus(date: string): DayStatus {
+    if (schedule.closuresByDate[date]) return { caption: 'Closed', isUnavailable: true };
+    const bookedCount = slots
+      .filter((slot) => slot.date === date)
+      .reduce((total, slot) => total + slot.booked, 0);
+    return { caption: `${bookedCount} sold` };
+  }
+
+  return (
+    <>
+      <Calendar
+        dates={listDates(today, dayCount)}
+        selectedDate={selectedDate}
+        onSelect={onSelectDate}
+        getDayStatus={getDayStatus}
+      />
+      <Section title={formatDate(selectedDate, 'cccc, d LLLL')}>
+        {closure && <ClosureBanner key={selectedDate} date={selectedDate} closure={closure} />}
+        {slots
+          .filter((slot) => slot.date === selectedDate)
+          .map((slot) => (
+            <SlotCard key={slot.id} slot={slot} />
+          ))}
+        {!closure && (
+          <Row canWrap gap="md">
+            <Button label="Add a slot" icon="plus" variant="outlined" onPress={() => setIsAddingSlot(true)} />
+            <Button
+              label="Close this date"
+              variant="outlined"
+              isDestructive
+              onPress={() => navigation.navigate('CloseDates', { date: selectedDate })}
+            />
+          </Row>
+        )}
+      </Section>
+      {isAddingSlot && <AddSlotSheet date={selectedDate} onClose={() => setIsAddingSlot(false)} />}
+    </>
+  );
+}
+
+export function SlotsScreen({ navigation, route }: BottomTabScreenProps<TabParamList, 'Slots'>) {
+  const now = useNow();
+  const today = toTrailDate(now);
+  const slots = useSlots(now);
+  const schedule = useLiveDocument('schedules', TREK_ID);
+  const requestedDate = dateSchema.safeParse(route.params?.date).data ?? today;
+  const needsSetup = schedule.data === null || schedule.data?.pattern.length === 0;
+  return (
+    <StaffTabScreen title="Slots">
+      <OfflineBanner message="These figures may be out of date." />
+      {needsSetup ? (
+        <SetupChecklist />
+      ) : (
+        <DataView source={schedule}>
+          {(scheduleData) => (
+            <DataView source={slots}>
+              {(slotData) => (
+                <SlotCalendar
+                  slots={slotData}
+                  schedule={scheduleData}
+                  today={today}
+                  selectedDate={requestedDate < today ? today : requestedDate}
+                  onSelectDate={(date) => navigation.setParams({ date })}
+                />
+              )}
+            </DataView>
+          )}
+        </DataView>
+      )}
+    </StaffTabScreen>
+  );
+}

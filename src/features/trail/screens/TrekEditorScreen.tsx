@@ -1,0 +1,168 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+import { AppText } from '@/components/AppText';
+import { ErrorBanner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { toOptions } from '@/components/Choices';
+import { DataView } from '@/components/DataView';
+import { FormChoiceGroup, FormTextField } from '@/components/FormFields';
+import { FormScreen } from '@/components/FormScreen';
+import { Card, Section } from '@/components/Layout';
+import { Screen } from '@/components/Screen';
+import { useAction, useOperation } from '@/lib/hooks/useAction';
+import { useLiveDocument } from '@/core/server/useServerData';
+import { createNumberSchema } from '@/domain/common/fields';
+import type { ImportedRoute } from '@/domain/trail/gpx';
+import { PAISE_PER_RUPEE } from '@/domain/common/money';
+import { decodeRoute, getBounds } from '@/domain/trail/route';
+import { DIFFICULTY_LABELS, type Landmark, type Trek, TREK_ID, trekSchema } from '@/domain/trail/trek';
+import { RouteSketch } from '@/features/map/RouteSketch';
+import { importGpxFile } from '../importGpxFile';
+
+const TITLE = 'Trek details';
+
+const rupeesToPaiseSchema = createNumberSchema(z.number('Enter the fare in rupees')).transform(
+  (rupees) => rupees * PAISE_PER_RUPEE,
+);
+const trekFormSchema = trekSchema.extend({
+  farePerAdult: rupeesToPaiseSchema.pipe(trekSchema.shape.farePerAdult),
+  farePerChild: rupeesToPaiseSchema.pipe(trekSchema.shape.farePerChild),
+});
+
+type TrekFormValues = z.input<typeof trekFormSchema>;
+
+function toFormValues(trek: Trek | null): Partial<TrekFormValues> {
+  if (trek)
+    return {
+      ...trek,
+      farePerAdult: trek.farePerAdult / PAISE_PER_RUPEE,
+      farePerChild: trek.farePerChild / PAISE_PER_RUPEE,
+    };
+  return { ...Object.fromEntries(Object.keys(trekSchema.shape).map((field) => [field, ''])), landmarks: [] };
+}
+
+function RoutePreview({ routePolyline, landmarks }: { routePolyline: string; landmarks: Landmark[] }) {
+  const route = decodeRoute(routePolyline);
+  const landmarkNames = landmarks.map(({ name }) => name).join(', ');
+  return (
+    <Card>
+      <View style={styles.sketch}>
+        <RouteSketch route={route} markers={[]} bounds={getBounds(route)} />
+      </View>
+      <AppText variant="caption">
+        {landmarkNames ? `Named places: ${landmarkNames}` : 'The file has no named waypoints.'}
+      </AppText>
+    </Card>
+  );
+}
+
+function TrekForm({ trek }: { trek: Trek | null }) {
+  const { control, handleSubmit, setValue, formState } = useForm<TrekFormValues, unknown, Trek>({
+    resolver: zodResolver(trekFormSchema),
+    defaultValues: toFormValues(trek),
+  });
+  const [routePolyline, landmarks] = useWatch({ control, name: ['routePolyline', 'landmarks'] });
+  const saving = useOperation('saveTrek');
+
+  function applyRoute(route: ImportedRoute | null): void {
+    if (!route) return;
+    setValue('routePolyline', route.routePolyline, { shouldDirty: true });
+    setValue('landmarks', route.landmarks);
+    if (!route.summit) return;
+    setValue('lat', route.summit.lat, { shouldValidate: true });
+    setValue('lon', route.summit.lon, { shouldValidate: true });
+  }
+  const routeImport = useAction(importGpxFile, applyRoute);
+
+  return (
+    <FormScreen
+      title={TITLE}
+      submitLabel="Save trek details"
+      onSubmit={handleSubmit((input) => saving.run(input))}
+      isDirty={formState.isDirty}
+      hasFieldErrors={Object.keys(formState.errors).length > 0}
+      status={saving}
+    >
+      <FormTextField control={control} name="name" label="Trek name" />
+      <FormTextField control={control} name="summary" label="Description (optional)" multiline />
+      <FormChoiceGroup
+        control={control}
+        name="difficulty"
+        label="Difficulty"
+        options={toOptions(DIFFICULTY_LABELS)}
+      />
+      <FormTextField control={control} name="altitudeM" label="Altitude (m)" inputMode="numeric" />
+      <FormTextField control={control} name="distanceKm" label="Distance (km)" inputMode="decimal" />
+      <FormTextField control={control} name="durationH" label="Duration (h)" inputMode="decimal" />
+      <Section title="Fares">
+        <FormTextField
+          control={control}
+          name="farePerAdult"
+          label="Adult fare (₹)"
+          inputMode="numeric"
+          hint="Paid bookings keep the fare that they paid."
+        />
+        <FormTextField control={control} name="farePerChild" label="Child fare (₹)" inputMode="numeric" />
+        <FormTextField
+          control={control}
+          name="childMaxAge"
+          label="Oldest age for the child fare"
+          inputMode="numeric"
+        />
+      </Section>
+      <Section title="Route">
+        {routePolyline ? <RoutePreview routePolyline={routePolyline} landmarks={landmarks} /> : null}
+        <ErrorBanner error={routeImport.error} />
+        <Button
+          label="Import a GPX file"
+          icon="map-marker-path"
+          variant="outlined"
+          isLoading={routeImport.isPending}
+          onPress={routeImport.run}
+        />
+        <FormTextField
+          control={control}
+          name="lat"
+          label="Summit latitude"
+          inputMode="decimal"
+          hint="The weather is for this point. A GPX file fills it in."
+        />
+        <FormTextField control={control} name="lon" label="Summit longitude" inputMode="decimal" />
+        <FormTextField
+          control={control}
+          name="routeCredit"
+          label="Route credit (optional)"
+          hint="Shown below the map."
+        />
+      </Section>
+      <Section title="Operator">
+        <FormTextField
+          control={control}
+          name="operatorName"
+          label="Operator name"
+          hint="Shown when people pay, and in the privacy notice."
+        />
+        <FormTextField
+          control={control}
+          name="privacyContact"
+          label="Contact for privacy questions"
+          autoCapitalize="none"
+        />
+      </Section>
+    </FormScreen>
+  );
+}
+
+export function TrekEditorScreen() {
+  const trek = useLiveDocument('treks', TREK_ID);
+  if (trek.data !== undefined) return <TrekForm trek={trek.data} />;
+  return (
+    <Screen title={TITLE}>
+      <DataView source={trek} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ sketch: { height: 160 } });

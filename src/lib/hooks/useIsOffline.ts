@@ -1,0 +1,5 @@
+import { isOffline, useConnectivityStore } from '../device/connectivityStore';
+
+export function useIsOffline(): boolean {
+  return useConnectivityStore(isOffline);
+}
