@@ -1,4 +1,5 @@
 const path = require('node:path');
+const { version } = require('./package.json');
 
 const PRIMARY_COLOR = '#2E7D32';
 const APPLICATION_ID = process.env.APPLICATION_ID || 'app.sholapass';
@@ -11,7 +12,7 @@ module.exports = function createConfig({ projectRoot }) {
     name: 'Shola Pass',
     slug: 'shola-pass',
     scheme: 'sholapass',
-    version: '1.0.0',
+    version,
     orientation: 'portrait',
     userInterfaceStyle: 'light',
     icon: resolveFile('assets/icon.png'),

@@ -1,14 +1,16 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
-const FIREBASE = { regex: '^firebase(/|$)', message: 'Only src/core/repositories imports Firebase.' };
+const layerZones = require('./eslint.layers');
+
+const FIREBASE = { regex: '^firebase(/|$)', message: 'Only src/lib/firebase imports Firebase.' };
 const SERVER_PACKAGES = {
   group: ['node:*', 'firebase-admin', 'firebase-functions'],
   message: 'The app runs on phones.',
 };
 const UI_PACKAGES = {
   group: ['react', 'react-*', 'expo', 'expo-*', 'zustand'],
-  message: 'Models are shared with the functions.',
+  message: 'src/domain is shared with the functions.',
 };
 
 const SYNCHRONOUS_SPAWN = {
@@ -27,30 +29,17 @@ module.exports = defineConfig([
   {
     settings: { 'import/resolver': { typescript: true } },
     rules: {
-      'import/no-restricted-paths': [
-        'error',
-        {
-          zones: [
-            {
-              target: ['./index.ts', './src', './functions', './scripts'],
-              from: ['./dev', './test', './bench'],
-            },
-            { target: './src', from: './functions' },
-            { target: './functions', from: './src', except: ['./core/models', './core/ports'] },
-            { target: './src/core/models', from: './src', except: ['./core/models'] },
-            { target: './src/core', from: ['./src/app', './src/components', './src/features'] },
-            { target: './src/components', from: './src/features' },
-            { target: ['./src/components', './src/features'], from: './src/core/repositories' },
-          ],
-        },
-      ],
+      'import/no-restricted-paths': ['error', { zones: layerZones }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // tsc checks imported names, in a fraction of the time.
+      'import/namespace': 'off',
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   restrictImports(['test/**'], [SYNCHRONOUS_SPAWN]),
   restrictImports(['src/**'], [FIREBASE, SERVER_PACKAGES]),
-  restrictImports(['src/core/repositories/**', 'src/types/**'], [SERVER_PACKAGES]),
-  restrictImports(['src/core/models/**'], [FIREBASE, SERVER_PACKAGES, UI_PACKAGES]),
+  restrictImports(['src/lib/firebase/**', 'src/types/**'], [SERVER_PACKAGES]),
+  restrictImports(['src/domain/**'], [FIREBASE, SERVER_PACKAGES, UI_PACKAGES]),
   {
     files: ['src/**'],
     ignores: ['**/*.web.*'],
@@ -75,7 +64,7 @@ module.exports = defineConfig([
         'error',
         {
           property: 'where',
-          message: 'Declare the query in database/queries.ts, which the index test reads.',
+          message: 'Declare the query in a queries.ts, which the index test reads.',
         },
       ],
     },

@@ -52,13 +52,17 @@ service cloud.firestore {
 
     match /bookings/{id} { allow read: if isOwner(); }
     match /alerts/{id} { allow read: if isOwner(); }
+    match /passengers/{id} { allow read: if isOwner(); }
+    match /vehicles/{id} { allow read: if isOwner(); }
     // Administrators read declarations through a function, which logs the read.
     match /declarations/{id} { allow read: if isOwner(); }
     match /refunds/{id} { allow read: if isOwner() || hasRole(['admin']); }
     match /sosEvents/{id} { allow read: if isOwner() || hasRole(['admin']); }
 
+    match /pings/{id} { allow read: if isOwner() || hasRole(['admin']); }
     match /roster/{id} { allow read: if hasRole(['gate', 'admin']); }
     match /noticeRevisions/{id} { allow read: if hasRole(['admin']); }
+    match /faults/{id} { allow read: if hasRole(['admin']); }
     match /auditLog/{id} { allow read: if hasRole(['admin']); }
 
     match /users/{userId} {
@@ -80,39 +84,6 @@ service cloud.firestore {
       allow get: if isUser(userId);
       allow read: if resource.data.role in ['gate', 'admin'] && hasRole(['admin']);
       allow update: if isUser(userId) && isValidProfile(request.resource.data);
-    }
-
-    match /passengers/{id} {
-      function isValidPassenger(data) {
-        return hasExactKeys(data, ['id', 'userId', 'name', 'age', 'gender', 'nationality', 'idType', 'idNumber', 'idDocumentId', 'saved'])
-          && data.id == id
-          && data.saved == true
-          && isText(data.name, 80)
-          && isNumberInRange(data.age, 0, 120)
-          && data.gender in ['female', 'male', 'other']
-          && isText(data.nationality, 2)
-          && data.idType in ['aadhaar', 'passport', 'voter', 'license']
-          && isText(data.idNumber, 20)
-          && (data.idType != 'aadhaar' || data.idNumber.matches('X{8}[0-9]{4}'))
-          && (data.idDocumentId == null || isText(data.idDocumentId, 64));
-      }
-
-      allow read: if isOwner();
-      allow create, update: if isOwnerWrite() && isValidPassenger(request.resource.data);
-      allow delete: if isOwner();
-    }
-
-    match /vehicles/{id} {
-      function isValidVehicle(data) {
-        return hasExactKeys(data, ['id', 'userId', 'regNumber', 'type'])
-          && data.id == id
-          && isText(data.regNumber, 11)
-          && data.type in ['two-wheeler', 'car', 'bus'];
-      }
-
-      allow read: if isOwner();
-      allow create, update: if isOwnerWrite() && isValidVehicle(request.resource.data);
-      allow delete: if isOwner();
     }
 
     match /readMarks/{userId} {
@@ -140,21 +111,6 @@ service cloud.firestore {
       allow create, update: if isOwnerWrite() && isValidAcknowledgement(request.resource.data);
     }
 
-    match /pings/{id} {
-      function isValidPing(data) {
-        let booking = get(/databases/$(database)/documents/bookings/$(data.bookingId)).data;
-        return hasExactKeys(data, ['id', 'userId', 'bookingId', 'lat', 'lon', 'accuracyM', 'at'])
-          && data.id == id
-          && booking.userId == data.userId
-          && booking.status == 'entered'
-          && isNumberInRange(data.lat, -90, 90)
-          && isNumberInRange(data.lon, -180, 180)
-          && (data.accuracyM == null || data.accuracyM is number)
-          && data.at is number;
-      }
-
-      allow read: if isOwner() || hasRole(['admin']);
-      allow create: if isUser(request.resource.data.userId) && isValidPing(request.resource.data);
-    }
+    
   }
 }

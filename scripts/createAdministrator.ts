@@ -2,8 +2,8 @@ import { parseArgs } from 'node:util';
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import { parseContact } from '@/domain/common/contact';
-import { createAdministrator } from '../functions/src/account/roles';
 import { Database } from '../functions/src/database/Database';
+import { createAdministrator } from '../functions/src/system';
 import { runCommand } from './runCommand';
 
 runCommand(async (args) => {

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
@@ -8,10 +7,12 @@ import { DataView } from '@/components/DataView';
 import { Card, Row, Section } from '@/components/Layout';
 import { Sheet } from '@/components/Sheet';
 import { COLORS } from '@/constants/colors';
-import { useAction } from '@/lib/hooks/useAction';
-import { useNow } from '@/lib/hooks/useNow';
-import { DAY_MS, formatDateTime, HOUR_MS, MINUTE_MS } from '@/domain/common/time';
 import { callOperation } from '@/core/server/operations';
+import { useRequest } from '@/core/server/useServerData';
+import { DAY_MS, formatDateTime, HOUR_MS, MINUTE_MS } from '@/domain/common/time';
+import { useAction } from '@/lib/hooks/useAction';
+import { useInterval } from '@/lib/hooks/useInterval';
+import { useNow } from '@/lib/hooks/useNow';
 import type { ReceivedMessage } from '../fakes/FakeInbox';
 import { callControlApi } from './stackAddress';
 
@@ -31,11 +32,8 @@ async function moveClock(advanceMs: number | null): Promise<void> {
 function DevSheet({ onClose }: { onClose: () => void }) {
   const now = useNow();
   const clockMove = useAction(moveClock);
-  const messages = useQuery({
-    queryKey: ['devMessages'],
-    queryFn: () => callControlApi<ReceivedMessage[]>('messages'),
-    refetchInterval: 1500,
-  });
+  const messages = useRequest('messages', () => callControlApi<ReceivedMessage[]>('messages'));
+  useInterval(messages.refetch, 1500);
   return (
     <Sheet title="Dev panel" onClose={onClose}>
       <AppText variant="label">Server clock: {formatDateTime(now)} IST</AppText>

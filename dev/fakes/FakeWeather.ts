@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { listDates, toTrailDate } from '@/domain/common/time';
-import type { Clock } from '../../functions/src/adapters/ports';
+import type { Clock } from '../../functions/src/common/Clock';
 
 /** Serves fixed readings in Open-Meteo's forecast format. */
 export class FakeWeather {

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import cors from 'cors';
 import express, { json } from 'express';
-import type { Clock } from '../../functions/src/adapters/ports';
+import type { Clock } from '../../functions/src/common/Clock';
 import { LOOPBACK, startHttpServer } from '../stack/httpServer';
 import { FakeInbox } from './FakeInbox';
 import { FakeProcessor } from './FakeProcessor';

@@ -1,6 +1,6 @@
 import '../stack/disableCloudDetection';
 import { initializeApp } from 'firebase-admin/app';
-import { buildFunctions } from '../../functions/src/buildFunctions';
+import { buildFunctions } from '../../functions/src/api/buildFunctions';
 import { DEFAULT_BASE_PORT } from '../constants';
 import { createDevContext } from '../stack/createDevContext';
 import { OffsetClock } from '../stack/OffsetClock';

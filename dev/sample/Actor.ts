@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import type { Role } from '@/domain/account/schemas';
 import type { Booking } from '@/domain/booking/booking';
 import type { OperationInput, OperationName, OperationOutput } from '@/domain/contract/operations';
-import type { Passenger } from '@/domain/party/passenger';
-import type { Role } from '@/domain/account/user';
+import type { Passenger } from '@/domain/party/passengerSchema';
 import { findOrCreateUser } from '../../functions/src/account/users';
-import type { ServerContext } from '../../functions/src/runtime/context';
 import { runOperation } from '../../functions/src/api/runOperation';
+import type { ServerContext } from '../../functions/src/runtime/context';
+import packageInfo from '../../package.json';
 import type { FakeProcessor } from '../fakes/FakeProcessor';
 import { createOrderInput, createParty } from './party';
 
@@ -25,17 +26,21 @@ export class Actor {
 
   call<Name extends OperationName>(name: Name, input: OperationInput<Name>): Promise<OperationOutput<Name>> {
     const token = this.userId ? { uid: this.userId, role: this.role } : null;
-    return runOperation(this.backend.context, name, input, { token, ipAddress: '127.0.0.1' });
+    return runOperation(this.backend.context, name, input, {
+      token,
+      ipAddress: '127.0.0.1',
+      appVersion: packageInfo.version,
+    });
   }
 
-  createHold(slotId: string, count = 1): Promise<Booking> {
-    return this.call('createHold', { requestId: randomUUID(), slotId, count });
+  async createHold(slotId: string, count = 1): Promise<Booking> {
+    return (await this.call('createHold', { requestId: randomUUID(), slotId, count })).booking;
   }
 
   async createOrder(slotId: string, passengers: Passenger[] = createParty(1)) {
     const { id: bookingId } = await this.createHold(slotId, passengers.length);
-    const { orderId } = await this.call('createOrder', createOrderInput(bookingId, passengers));
-    return { bookingId, orderId };
+    const { order } = await this.call('createOrder', createOrderInput(bookingId, passengers));
+    return { bookingId, orderId: order.orderId };
   }
 
   payOrder(orderId: string) {

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import type { Notice, NoticeContent } from '@/domain/notice/notice';
+import { DAY_MS } from '@/domain/common/time';
+import type { Notice } from '@/domain/notice/notice';
+import type { NoticeContent } from '@/domain/notice/noticeSchema';
 import { MAX_PARTY_SIZE } from '@/domain/party/passenger';
 import { createSlot } from '@/domain/trail/slot';
-import { DAY_MS } from '@/domain/common/time';
-import { createAdministrator } from '../../functions/src/account/roles';
+import { createAdministrator } from '../../functions/src/system/installation';
 import { SAMPLE_CONTACTS } from '../constants';
 import { type Actor, type Backend, createActor } from './Actor';
 import { createParty } from './party';

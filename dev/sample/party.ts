@@ -1,6 +1,7 @@
-import type { DeclarationSubmission } from '@/domain/declaration/declaration';
 import { calculateFare } from '@/domain/booking/fare';
-import { getIdentityKey, isMinor, listAdults, type Passenger } from '@/domain/party/passenger';
+import type { DeclarationSubmission } from '@/domain/declaration/declaration';
+import { getIdentityKey, isMinor, listAdults } from '@/domain/party/passenger';
+import type { Passenger } from '@/domain/party/passengerSchema';
 import { INITIAL_FORM } from '../../functions/src/declaration/initialForm';
 import { SAMPLE_TREK } from './trek';
 

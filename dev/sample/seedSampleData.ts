@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { getGuideAdvice } from '@/domain/trail/fieldGuide';
 import { addDays, DAY_MS, getStartOfDay, HOUR_MS, toTrailDate } from '@/domain/common/time';
+import { getGuideAdvice } from '@/domain/trail/fieldGuide';
 import { TREK_ID } from '@/domain/trail/trek';
-import { selectUserBookings } from '../../functions/src/database/queries';
+import { selectUserBookings } from '../../functions/src/booking/queries';
 import { extendBookingWindow } from '../../functions/src/trail/slots';
 import { SAMPLE_CONTACTS } from '../constants';
 import { createDevContext } from '../stack/createDevContext';

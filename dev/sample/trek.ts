@@ -1,5 +1,5 @@
-import type { SlotTemplate } from '@/domain/trail/slot';
-import type { Trek } from '@/domain/trail/trek';
+import type { SlotTemplate } from '@/domain/trail/slotSchemas';
+import type { Trek } from '@/domain/trail/trekSchema';
 
 // The geography is from public sources. Fares, quotas, slot times and the operator are samples.
 export const SAMPLE_TREK: Trek = {

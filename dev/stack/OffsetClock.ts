@@ -1,5 +1,5 @@
 import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
-import type { Clock } from '../../functions/src/adapters/ports';
+import type { Clock } from '../../functions/src/common/Clock';
 
 /** Real time plus an offset. The offset is in a file because emulator workers are separate processes. */
 export class OffsetClock implements Clock {

@@ -1,7 +1,7 @@
 import type { App } from 'firebase-admin/app';
+import type { Clock } from '../../functions/src/common/Clock';
+import { createSettingReader } from '../../functions/src/common/settings';
 import { createContext, type ServerContext } from '../../functions/src/runtime/context';
-import type { Clock } from '../../functions/src/adapters/ports';
-import { createSettingReader } from '../../functions/src/runtime/settings';
 import { getPorts } from '../constants';
 import { createHttpPushChannel } from '../fakes/httpPushChannel';
 import { createDevSettings } from '../settings';

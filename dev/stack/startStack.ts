@@ -1,7 +1,7 @@
 import './disableCloudDetection';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
-import { FUNCTIONS_REGION } from '@/domain/contract/operations';
-import { runDailyJobs, runMinuteJobs } from '../../functions/src/jobs';
+import { FUNCTIONS_REGION } from '@/domain/contract/protocol';
+import { runDailyJobs, runMinuteJobs } from '../../functions/src/api/jobs';
 import { DEV_PROJECT_ID, getPorts } from '../constants';
 import { startFakes } from '../fakes/startFakes';
 import { createControlRoutes } from './controlRoutes';

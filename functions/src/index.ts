@@ -1,7 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
-import { buildFunctions } from './buildFunctions';
+import { buildFunctions } from './api';
+import { createSettingReader, SECRET_NAMES } from './common/settings';
 import { createContext } from './runtime/context';
-import { createSettingReader, SECRET_NAMES } from './runtime/settings';
 
 const context = createContext({
   app: initializeApp(),

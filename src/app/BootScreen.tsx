@@ -3,9 +3,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { COLORS } from '@/constants/colors';
 import { CONTENT_COLUMN, HEADER_HEIGHT, SPACING } from '@/constants/layout';
-import type { Booking } from '@/domain/booking/booking';
+import type { Booking } from '@/domain/booking';
 import { AppError } from '@/domain/common/errors';
-import { TicketPass } from '@/features/trips/components/TicketPass';
+import { TicketPass } from '@/features/trips/boot';
 
 function describeStartFailure(error: Error): string {
   return error instanceof AppError && error.code === 'not_configured'

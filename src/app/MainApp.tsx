@@ -1,52 +1,58 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { QueryClientProvider } from '@tanstack/react-query';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
+import { type PropsWithChildren, useMemo, useState } from 'react';
 import { Platform } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { ThemeProvider } from 'react-native-paper';
 import { enableScreens } from 'react-native-screens';
-import { queryClient } from '@/core/server/queryClient';
+import { Deferred } from '@/components/Deferred';
+import { ShellContext } from '@/components/ShellContext';
+import { COLORS } from '@/constants/colors';
+import { useIsOffline } from '@/lib/hooks/useIsOffline';
 import { BootScreen } from './BootScreen';
 import type { Launch } from './launch';
-import { LINKING } from './linking';
+import { createTicketState, LINKING } from './linking';
 import { navigationRef, useNavigationEffects } from './navigationEffects';
-import { createTicketState } from './parentRoutes';
 import { RootNavigator } from './RootNavigator';
-import { NAVIGATION_THEME, PAPER_THEME } from './themes';
+import { ScreenBanners } from './ScreenBanners';
 import { useAppSync } from './useAppSync';
 
 // The default on phones. On the web it removes inactive tabs from the keyboard focus order.
 if (Platform.OS === 'web') enableScreens();
 
+const NAVIGATION_THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: COLORS.primary, background: COLORS.page },
+};
+
 /** Renders nothing, so that its store subscriptions do not re-render the navigators. */
-function AppEffects({ isNavigationReady }: { isNavigationReady: boolean }) {
+function AppEffects() {
   useAppSync();
-  useNavigationEffects(isNavigationReady);
+  useNavigationEffects();
   return null;
+}
+
+function ShellProvider({ children }: PropsWithChildren) {
+  const isOffline = useIsOffline();
+  const shell = useMemo(() => ({ isOffline, screenBanners: <ScreenBanners /> }), [isOffline]);
+  return <ShellContext value={shell}>{children}</ShellContext>;
 }
 
 export function MainApp({ launch }: { launch: Launch }) {
   const [isNavigationReady, setIsNavigationReady] = useState(false);
   return (
-    <GestureHandlerRootView>
-      <QueryClientProvider client={queryClient}>
-        <ThemeProvider theme={PAPER_THEME}>
-          <StatusBar style="dark" />
-          <NavigationContainer
-            ref={navigationRef}
-            theme={NAVIGATION_THEME}
-            linking={LINKING}
-            initialState={launch.ticket && createTicketState(launch.ticket.id)}
-            fallback={<BootScreen ticket={launch.ticket} />}
-            documentTitle={{ enabled: false }}
-            onReady={() => setIsNavigationReady(true)}
-          >
-            <RootNavigator />
-          </NavigationContainer>
-          <AppEffects isNavigationReady={isNavigationReady} />
-        </ThemeProvider>
-      </QueryClientProvider>
-    </GestureHandlerRootView>
+    <ShellProvider>
+      <StatusBar style="dark" />
+      <NavigationContainer
+        ref={navigationRef}
+        theme={NAVIGATION_THEME}
+        linking={LINKING}
+        initialState={launch.ticket && createTicketState(launch.ticket.id)}
+        fallback={<BootScreen ticket={launch.ticket} />}
+        documentTitle={{ enabled: false }}
+        onReady={() => setIsNavigationReady(true)}
+      >
+        <RootNavigator />
+      </NavigationContainer>
+      {isNavigationReady && <Deferred>{() => <AppEffects />}</Deferred>}
+    </ShellProvider>
   );
 }

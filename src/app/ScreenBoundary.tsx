@@ -1,14 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
-import { useBookings } from '@/core/booking/useBookings';
+import { useBookings } from '@/core/booking';
+import { hasUsableTicket, isSosAvailable, isUpcoming } from '@/domain/booking';
+import { SosPanel } from '@/features/sos';
+import { TicketPass } from '@/features/trips';
 import { useNow } from '@/lib/hooks/useNow';
-import { hasUsableTicket, isSosAvailable, isUpcoming } from '@/domain/booking/booking';
-import { SosPanel } from '@/features/sos/components/SosPanel';
-import { TicketPass } from '@/features/trips/components/TicketPass';
+import { logError } from '@/lib/logger';
 
 /** Draws the next ticket and SOS itself, because the screen that crashed may be the one that has them. */
 function CrashScreen({ resetErrorBoundary }: FallbackProps) {
@@ -29,6 +30,18 @@ function CrashScreen({ resetErrorBoundary }: FallbackProps) {
   );
 }
 
+/** A link or a launch puts parent screens beneath the visible one. They render when first shown. */
+function LazyScreen({ children }: PropsWithChildren) {
+  const isFocused = useIsFocused();
+  const [wasFocused, setWasFocused] = useState(isFocused);
+  if (isFocused && !wasFocused) setWasFocused(true);
+  return wasFocused ? children : null;
+}
+
 export function renderScreenBoundary({ children }: { children: ReactElement }) {
-  return <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>;
+  return (
+    <ErrorBoundary FallbackComponent={CrashScreen} onError={(error) => logError('screen_crashed', error)}>
+      <LazyScreen>{children}</LazyScreen>
+    </ErrorBoundary>
+  );
 }

@@ -2,29 +2,17 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from 'react-native-paper';
 import { AppText } from '@/components/AppText';
-import { Icon, type IconName } from '@/components/Icon';
+import { Icon } from '@/components/Icon';
+import { PAPER_THEME } from '@/components/paperTheme';
 import { Touchable } from '@/components/Touchable';
 import { COLORS } from '@/constants/colors';
 import { CONTENT_COLUMN, SPACING } from '@/constants/layout';
-import { useControlRoomStore } from '@/core/sos/controlRoomStore';
-import { useUnreadCount } from '@/features/alert/hooks/useAlertFeed';
-import { CriticalNoticeBanner } from '@/features/notice/components/CriticalNoticeBanner';
-import type { TabParamList } from './routes';
+import { useControlRoomStore } from '@/core/sos';
+import { useUnreadCount } from '@/features/alert';
+import { CriticalNoticeBanner } from '@/features/notice';
+import { ROUTES, type TabParamList, type TabRoute } from './routes';
 
 type TabName = keyof TabParamList;
-
-const TABS: Record<TabName, { label: string; icon: IconName }> = {
-  Explore: { label: 'Explore', icon: 'compass-outline' },
-  Book: { label: 'Book', icon: 'calendar-plus' },
-  Trips: { label: 'Trips', icon: 'ticket-confirmation-outline' },
-  Alerts: { label: 'Alerts', icon: 'bell-outline' },
-  Profile: { label: 'Profile', icon: 'account-circle-outline' },
-  Scan: { label: 'Scan', icon: 'qrcode-scan' },
-  OnTrail: { label: 'On trail', icon: 'hiking' },
-  Slots: { label: 'Slots', icon: 'calendar-month-outline' },
-  Notices: { label: 'Notices', icon: 'bullhorn-outline' },
-  Sos: { label: 'SOS', icon: 'lifebuoy' },
-};
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const unreadCount = useUnreadCount();
@@ -44,7 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
         <View role="tablist" style={styles.tabs}>
           {state.routes.map((route, index) => {
-            const { label, icon } = TABS[route.name as TabName];
+            const { label, icon } = (ROUTES[route.name] as TabRoute).tab;
             const badge = badges[route.name as TabName];
             const isSelected = index === state.index;
             return (
@@ -61,7 +49,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 >
                   <Icon name={icon} size={24} color={isSelected ? COLORS.onPrimary : COLORS.text} />
                   {badge?.count ? (
-                    <Badge size={18} style={styles.badge}>
+                    <Badge theme={PAPER_THEME} size={18} style={styles.badge}>
                       {badge.count}
                     </Badge>
                   ) : null}

@@ -1,23 +1,21 @@
 import { type ComponentType, useEffect, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { restoreSession } from '@/core/account/boot';
+import { runAfterPaint } from '@/lib/afterPaint';
 import { backgroundTasks } from '@/lib/device/backgroundTasks';
 import { BootScreen } from './BootScreen';
 import type { Runtime } from './createRuntime';
 import { type Launch, readLaunch } from './launch';
 
-/** Runs `callback` once the current frame has been drawn. */
-function runAfterPaint(callback: () => void): void {
-  requestAnimationFrame(() => setTimeout(callback, 0));
-}
-
 /**
  * Returns the root component. It draws a stored ticket first, and only then calls `importRuntime`,
- * which loads Firebase, navigation and every screen. This module must not import any of those.
+ * which loads the rest of the app. This module imports a domain only through its `boot` entry.
  */
 export function createApp(importRuntime: () => Promise<Runtime>): ComponentType {
+  const sessionRestored = restoreSession();
   let runtimePromise: Promise<Runtime> | undefined;
   function loadRuntime(): Promise<Runtime> {
-    runtimePromise ??= importRuntime();
+    runtimePromise ??= sessionRestored.then(importRuntime);
     return runtimePromise;
   }
   backgroundTasks.define(loadRuntime);
@@ -28,7 +26,7 @@ export function createApp(importRuntime: () => Promise<Runtime>): ComponentType 
     const [error, setError] = useState<Error>();
 
     useEffect(() => {
-      readLaunch().then(setLaunch, setError);
+      sessionRestored.then(readLaunch).then(setLaunch, setError);
     }, []);
 
     useEffect(() => {

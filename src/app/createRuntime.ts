@@ -1,9 +1,10 @@
 import type { ComponentType } from 'react';
+import { refreshData, reportPosition, STORAGE_MIGRATIONS, storeOutputDocuments } from '@/core/flows';
+import { type Environment, setEnvironment, setOutputHandler, startErrorReporting } from '@/core/server';
 import type { BackgroundHandlers } from '@/lib/device/contracts';
-import { type Environment, setEnvironment } from '@/core/server/environment';
-import { hydrateStores } from '@/core/flows/accountActions';
-import { checkNotices } from '@/core/trail/trailSync';
-import { reportPosition } from '@/core/sos/sosSync';
+import { setFirebaseSettings } from '@/lib/firebase/firebase';
+import { reloadStores } from '@/lib/storage/persistence';
+import { migrateEntries } from '@/lib/storage/storage';
 import type { Launch } from './launch';
 import { MainApp } from './MainApp';
 
@@ -11,9 +12,12 @@ export interface Runtime extends BackgroundHandlers {
   MainApp: ComponentType<{ launch: Launch }>;
 }
 
-/** The entry point must call `initializeFirebase` first. */
+/** `restoreSession` must have finished. */
 export async function createRuntime(environment: Environment): Promise<Runtime> {
   setEnvironment(environment);
-  await hydrateStores();
-  return { MainApp, checkNotices, reportPosition };
+  setFirebaseSettings(environment.firebase);
+  setOutputHandler(storeOutputDocuments);
+  startErrorReporting();
+  if (await migrateEntries(STORAGE_MIGRATIONS)) reloadStores();
+  return { MainApp, refreshData, reportPosition };
 }

@@ -1,9 +1,9 @@
 import { Linking } from 'react-native';
-import { useSessionStore } from '@/core/account/sessionStore';
-import { listBookings } from '@/core/booking/bookingStore';
-import { type Booking, findTrekDayTicket, hasUsableTicket } from '@/domain/booking/booking';
+import { useSessionStore } from '@/core/account/boot';
+import { listBookings } from '@/core/booking/boot';
+import type { Booking } from '@/domain/booking';
+import { findTrekDayTicket, hasUsableTicket } from '@/domain/booking/boot';
 import { getNow } from '@/lib/device/clockStore';
-import { hydrateBootState } from './bootState';
 
 export const URL_SCHEME = 'sholapass';
 
@@ -17,7 +17,7 @@ export interface Launch {
 
 /** Selects the ticket that the launch link names or, without a link, the ticket for today. */
 export async function readLaunch(): Promise<Launch> {
-  const [url] = await Promise.all([Linking.getInitialURL(), hydrateBootState()]);
+  const url = await Linking.getInitialURL();
   const path = PATH_PATTERN.exec(url ?? '')?.[1];
   const tickets = listBookings().filter(hasUsableTicket);
   if (path) return { ticket: tickets.find((booking) => path === `ticket/${booking.id}`) };

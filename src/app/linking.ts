@@ -1,60 +1,45 @@
-import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import {
+  getStateFromPath,
+  type LinkingOptions,
+  type NavigationState,
+  type PartialState,
+} from '@react-navigation/native';
 import { URL_SCHEME } from './launch';
-import { addParentRoutes } from './parentRoutes';
-import type { StackParamList } from './routes';
+import { ROUTES, type StackParamList } from './routes';
+
+type LinkState = PartialState<NavigationState>;
+type LinkRoute = LinkState['routes'][number];
+
+function listRoutesTo(route: LinkRoute): LinkRoute[] {
+  const definition = ROUTES[route.name];
+  if (!definition || 'tab' in definition)
+    return [{ name: 'Tabs', state: { routes: [{ name: route.name }] } }];
+  if (!definition.parent) return [{ name: 'Tabs' }, route];
+  const { bookingId }: { bookingId?: string } = route.params ?? {};
+  return [...listRoutesTo({ name: definition.parent, params: bookingId ? { bookingId } : undefined }), route];
+}
+
+/** Puts a screen's parents beneath it, so that Back works as if the user had navigated there. */
+function createStackState(route: LinkRoute): LinkState {
+  const routes = listRoutesTo(route);
+  return { index: routes.length - 1, routes };
+}
+
+export function createTicketState(bookingId: string): LinkState {
+  return createStackState({ name: 'Ticket', params: { bookingId } });
+}
+
+function listPaths(isTab: boolean): Record<string, string> {
+  const entries = Object.entries(ROUTES).filter(([, route]) => 'tab' in route === isTab);
+  return Object.fromEntries(entries.map(([name, { path }]) => [name, path]));
+}
 
 export const LINKING: LinkingOptions<StackParamList> = {
   prefixes: [`${URL_SCHEME}://`],
-  getStateFromPath: (path, options) => addParentRoutes(getStateFromPath(path, options)),
-  config: {
-    initialRouteName: 'Tabs',
-    screens: {
-      Tabs: {
-        screens: {
-          Explore: '',
-          Book: 'book',
-          Trips: 'trips',
-          Alerts: 'alerts',
-          Profile: 'profile',
-          Scan: 'gate/scan',
-          OnTrail: 'gate/on-trail',
-          Slots: 'admin/slots',
-          Notices: 'admin/notices',
-          Sos: 'admin/sos',
-        },
-      },
-      SignIn: 'sign-in',
-      Notice: 'notice/:noticeId',
-      FieldGuide: 'field-guide',
-      Privacy: 'privacy',
-      Ticket: 'ticket/:bookingId',
-      Passengers: 'book/passengers',
-      PassengerForm: 'book/passenger',
-      Vehicle: 'book/vehicle',
-      Declarations: 'book/declarations',
-      Review: 'book/review',
-      DeclarationRecord: 'ticket/:bookingId/declarations',
-      HealthUpdate: 'ticket/:bookingId/health/:passengerId',
-      Reschedule: 'ticket/:bookingId/reschedule',
-      ActiveTrek: 'ticket/:bookingId/trek',
-      ProfileDetails: 'profile/details',
-      SavedPassenger: 'profile/passenger',
-      SavedVehicle: 'profile/vehicle',
-      NotificationSettings: 'profile/notifications',
-      StaffMenu: 'staff/menu',
-      StaffTrips: 'staff/trips',
-      TrekEditor: 'admin/trek',
-      DailyPattern: 'admin/pattern',
-      CloseDates: 'admin/close-dates',
-      NoticeEditor: 'admin/notice-editor',
-      NoticeReach: 'admin/notices/:noticeId',
-      SosDetail: 'admin/sos/:sosId',
-      Refunds: 'admin/refunds',
-      Staff: 'admin/staff',
-      AuditLog: 'admin/log',
-      FormVersions: 'admin/form',
-      FormEditor: 'admin/form-editor',
-      DeclarationLookup: 'admin/declarations',
-    },
+  config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: listPaths(true) }, ...listPaths(false) } },
+  getStateFromPath(path, options) {
+    const state = getStateFromPath(path, options);
+    const route = state?.routes.at(-1);
+    return !route || route.name === 'Tabs' ? state : createStackState(route);
   },
 };

@@ -1,11 +1,10 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { deviceNotifications } from '@/core/alert/deviceNotifications';
-import { isPaid } from '@/domain/booking/booking';
-import { useBookingStore } from '@/core/booking/bookingStore';
-import { clearDraft, useDraftStore } from '@/core/booking/draftStore';
-import { createSubjectAction } from '@/features/alert/createSubjectAction';
-import { createTicketState } from './parentRoutes';
+import { deviceNotifications } from '@/core/alert';
+import { clearDraft, useBookingStore, useDraftStore } from '@/core/booking';
+import { isPaid } from '@/domain/booking';
+import { createSubjectAction } from '@/features/alert';
+import { createTicketState } from './linking';
 import type { StackParamList } from './routes';
 
 const BOOKING_ROUTES = ['Book', 'Passengers', 'Vehicle', 'Declarations', 'Review'];
@@ -13,7 +12,7 @@ const BOOKING_ROUTES = ['Book', 'Passengers', 'Vehicle', 'Declarations', 'Review
 export const navigationRef = createNavigationContainerRef<StackParamList>();
 
 /** Navigation that follows from events outside any screen: a notification tap or a confirmed payment. */
-export function useNavigationEffects(isReady: boolean): void {
+export function useNavigationEffects(): void {
   const draftBookingId = useDraftStore((state) => state.hold?.bookingId);
   const paidBookingId = useBookingStore(({ bookingsById }) => {
     const booking = draftBookingId ? bookingsById[draftBookingId] : undefined;
@@ -21,17 +20,16 @@ export function useNavigationEffects(isReady: boolean): void {
   });
 
   useEffect(() => {
-    if (!isReady || !paidBookingId) return;
+    if (!paidBookingId) return;
     if (BOOKING_ROUTES.includes(navigationRef.getCurrentRoute()?.name ?? '')) {
       navigationRef.resetRoot(createTicketState(paidBookingId));
     }
     clearDraft();
-  }, [isReady, paidBookingId]);
+  }, [paidBookingId]);
 
-  useEffect(() => {
-    if (!isReady) return undefined;
-    return deviceNotifications.addTapListener((subject) =>
-      navigationRef.dispatch(createSubjectAction(subject)),
-    );
-  }, [isReady]);
+  useEffect(
+    () =>
+      deviceNotifications.addTapListener((subject) => navigationRef.dispatch(createSubjectAction(subject))),
+    [],
+  );
 }

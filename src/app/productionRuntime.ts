@@ -1,10 +1,9 @@
-import { createAppIdentityHeaders } from '@/lib/device/appIdentity';
-import { razorpaySheet } from '@/core/payment/razorpaySheet';
-import { FUNCTIONS_REGION } from '@/domain/contract/operations';
+import { razorpaySheet } from '@/core/payment';
+import type { Environment } from '@/core/server';
 import { AppError } from '@/domain/common/errors';
-import { KEY_PATTERN } from '@/domain/booking/ticketSignature';
-import type { Environment } from '@/core/server/environment';
-import { initializeFirebase } from '@/lib/firebase/firebase';
+import { KEY_PATTERN } from '@/domain/common/keys';
+import { getFunctionsUrl } from '@/domain/contract';
+import { createAppIdentityHeaders } from '@/lib/device/appIdentity';
 import { createRuntime, type Runtime } from './createRuntime';
 
 // Expo inlines only literal `process.env.NAME` expressions, so the name and the value are passed separately.
@@ -36,9 +35,8 @@ export function createProductionRuntime(): Promise<Runtime> {
     process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
   );
   const apiKey = requireSetting('EXPO_PUBLIC_FIREBASE_API_KEY', process.env.EXPO_PUBLIC_FIREBASE_API_KEY);
-  initializeFirebase({ apiKey, projectId });
   return createRuntime({
-    functionsUrl: `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net`,
+    firebase: { apiKey, projectId, functionsUrl: getFunctionsUrl(projectId) },
     ticketPublicKeys: readTicketPublicKeys(),
     mapTiles: readMapTileSettings(),
     paymentSheet: razorpaySheet,

@@ -1,64 +1,135 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { IconName } from '@/components/Icon';
+import type { Role } from '@/domain/account';
+import type { Access } from '@/domain/common/operation';
+import {
+  NotificationSettingsScreen,
+  PrivacyScreen,
+  ProfileDetailsScreen,
+  ProfileScreen,
+  SavedPassengerScreen,
+  SavedVehicleScreen,
+  SignInScreen,
+} from '@/features/account';
+import { AlertsScreen } from '@/features/alert';
+import {
+  BookScreen,
+  DeclarationsScreen,
+  PassengerFormScreen,
+  PassengersScreen,
+  ReviewScreen,
+  VehicleScreen,
+} from '@/features/booking';
+import {
+  DeclarationLookupScreen,
+  DeclarationRecordScreen,
+  FormEditorScreen,
+  FormVersionsScreen,
+  HealthUpdateScreen,
+} from '@/features/declaration';
+import { ExploreScreen } from '@/features/explore';
+import { OnTrailScreen, ScanScreen } from '@/features/gate';
+import { NoticeEditorScreen, NoticeListScreen, NoticeReachScreen, NoticeScreen } from '@/features/notice';
+import { AuditLogScreen, StaffMenuScreen, StaffScreen } from '@/features/office';
+import { RefundsScreen } from '@/features/payment';
+import { ActiveTrekScreen, SosDetailScreen, SosListScreen } from '@/features/sos';
+import {
+  CloseDatesScreen,
+  DailyPatternScreen,
+  FieldGuideScreen,
+  SlotsScreen,
+  TrekEditorScreen,
+} from '@/features/trail';
+import { RescheduleScreen, TicketScreen, TripsScreen } from '@/features/trips';
 
-type BookingParams = { bookingId: string };
+interface RouteBase {
+  path: string;
+  /** A function, so that a screen's module is evaluated only when the screen is first shown. */
+  getScreen: () => (props: never) => unknown;
+}
 
-export type TabParamList = {
-  Explore: undefined;
-  Book: undefined;
-  Trips: undefined;
-  Alerts: undefined;
-  Profile: undefined;
-  Scan: undefined;
-  OnTrail: undefined;
-  Slots: { date: string } | undefined;
-  Notices: { phase: string } | undefined;
-  Sos: undefined;
-};
+export interface TabRoute extends RouteBase {
+  tab: { role: Role; label: string; icon: IconName };
+}
 
-export type StackParamList = {
+interface StackRoute extends RouteBase {
+  access: Access;
+  /** The route that Back leads to when a link opens this one. */
+  parent?: string;
+  options?: NativeStackNavigationOptions;
+}
+
+export type Route = TabRoute | StackRoute;
+
+/** Every screen. The navigators, the links, Back from a link and the parameter types all come from here. */
+// prettier-ignore
+const ROUTE_TABLE = {
+  Explore: { path: '', getScreen: () => ExploreScreen, tab: { role: 'trekker', label: 'Explore', icon: 'compass-outline' } },
+  Book: { path: 'book', getScreen: () => BookScreen, tab: { role: 'trekker', label: 'Book', icon: 'calendar-plus' } },
+  Trips: { path: 'trips', getScreen: () => TripsScreen, tab: { role: 'trekker', label: 'Trips', icon: 'ticket-confirmation-outline' } },
+  Alerts: { path: 'alerts', getScreen: () => AlertsScreen, tab: { role: 'trekker', label: 'Alerts', icon: 'bell-outline' } },
+  Profile: { path: 'profile', getScreen: () => ProfileScreen, tab: { role: 'trekker', label: 'Profile', icon: 'account-circle-outline' } },
+  Scan: { path: 'gate/scan', getScreen: () => ScanScreen, tab: { role: 'gate', label: 'Scan', icon: 'qrcode-scan' } },
+  OnTrail: { path: 'gate/on-trail', getScreen: () => OnTrailScreen, tab: { role: 'gate', label: 'On trail', icon: 'hiking' } },
+  Slots: { path: 'admin/slots', getScreen: () => SlotsScreen, tab: { role: 'admin', label: 'Slots', icon: 'calendar-month-outline' } },
+  Notices: { path: 'admin/notices', getScreen: () => NoticeListScreen, tab: { role: 'admin', label: 'Notices', icon: 'bullhorn-outline' } },
+  Sos: { path: 'admin/sos', getScreen: () => SosListScreen, tab: { role: 'admin', label: 'SOS', icon: 'lifebuoy' } },
+
+  SignIn: { path: 'sign-in', getScreen: () => SignInScreen, access: 'guest' },
+  Notice: { path: 'notice/:noticeId', getScreen: () => NoticeScreen, access: 'guest' },
+  FieldGuide: { path: 'field-guide', getScreen: () => FieldGuideScreen, access: 'guest' },
+  Privacy: { path: 'privacy', getScreen: () => PrivacyScreen, access: 'guest' },
+
+  Passengers: { path: 'book/passengers', getScreen: () => PassengersScreen, access: 'user', parent: 'Book' },
+  PassengerForm: { path: 'book/passenger', getScreen: () => PassengerFormScreen, access: 'user', parent: 'Passengers' },
+  Vehicle: { path: 'book/vehicle', getScreen: () => VehicleScreen, access: 'user', parent: 'Passengers' },
+  Declarations: { path: 'book/declarations', getScreen: () => DeclarationsScreen, access: 'user', parent: 'Vehicle' },
+  Review: { path: 'book/review', getScreen: () => ReviewScreen, access: 'user', parent: 'Declarations' },
+
+  Ticket: { path: 'ticket/:bookingId', getScreen: () => TicketScreen, access: 'guest', parent: 'Trips' },
+  DeclarationRecord: { path: 'ticket/:bookingId/declarations', getScreen: () => DeclarationRecordScreen, access: 'user', parent: 'Ticket' },
+  HealthUpdate: { path: 'ticket/:bookingId/health/:passengerId', getScreen: () => HealthUpdateScreen, access: 'user', parent: 'DeclarationRecord' },
+  Reschedule: { path: 'ticket/:bookingId/reschedule', getScreen: () => RescheduleScreen, access: 'user', parent: 'Ticket' },
+  ActiveTrek: { path: 'ticket/:bookingId/trek', getScreen: () => ActiveTrekScreen, access: 'user' },
+
+  ProfileDetails: { path: 'profile/details', getScreen: () => ProfileDetailsScreen, access: 'user', parent: 'Profile' },
+  SavedPassenger: { path: 'profile/passenger', getScreen: () => SavedPassengerScreen, access: 'user', parent: 'Profile' },
+  SavedVehicle: { path: 'profile/vehicle', getScreen: () => SavedVehicleScreen, access: 'user', parent: 'Profile' },
+  NotificationSettings: { path: 'profile/notifications', getScreen: () => NotificationSettingsScreen, access: 'user', parent: 'Profile' },
+
+  StaffMenu: { path: 'staff/menu', getScreen: () => StaffMenuScreen, access: 'gate' },
+  StaffTrips: { path: 'staff/trips', getScreen: () => TripsScreen, access: 'gate' },
+
+  TrekEditor: { path: 'admin/trek', getScreen: () => TrekEditorScreen, access: 'admin' },
+  DailyPattern: { path: 'admin/pattern', getScreen: () => DailyPatternScreen, access: 'admin' },
+  CloseDates: { path: 'admin/close-dates', getScreen: () => CloseDatesScreen, access: 'admin' },
+  NoticeEditor: { path: 'admin/notice-editor', getScreen: () => NoticeEditorScreen, access: 'admin', parent: 'Notices' },
+  NoticeReach: { path: 'admin/notices/:noticeId', getScreen: () => NoticeReachScreen, access: 'admin', parent: 'Notices' },
+  SosDetail: { path: 'admin/sos/:sosId', getScreen: () => SosDetailScreen, access: 'admin', parent: 'Sos' },
+  Refunds: { path: 'admin/refunds', getScreen: () => RefundsScreen, access: 'admin' },
+  Staff: { path: 'admin/staff', getScreen: () => StaffScreen, access: 'admin' },
+  AuditLog: { path: 'admin/log', getScreen: () => AuditLogScreen, access: 'admin' },
+  FormVersions: { path: 'admin/form', getScreen: () => FormVersionsScreen, access: 'admin' },
+  FormEditor: { path: 'admin/form-editor', getScreen: () => FormEditorScreen, access: 'admin' },
+  DeclarationLookup: { path: 'admin/declarations', getScreen: () => DeclarationLookupScreen, access: 'admin' },
+} as const;
+
+export const ROUTES: Record<string, Route> = ROUTE_TABLE;
+
+type RouteTable = typeof ROUTE_TABLE;
+type RouteName = keyof RouteTable;
+type TabName = { [Name in RouteName]: 'tab' extends keyof RouteTable[Name] ? Name : never }[RouteName];
+
+type ScreenParams<Name extends RouteName> =
+  Parameters<ReturnType<RouteTable[Name]['getScreen']>> extends [{ route: { params: infer Params } }]
+    ? Params
+    : undefined;
+
+export type TabParamList = { [Name in TabName]: ScreenParams<Name> };
+export type StackParamList = { [Name in Exclude<RouteName, TabName>]: ScreenParams<Name> } & {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  SignIn: { shouldReturn: boolean } | undefined;
-  Notice: { noticeId: string };
-  FieldGuide: undefined;
-  Privacy: undefined;
-  Ticket: BookingParams;
-
-  Passengers: undefined;
-  /** `passengerId` edits a passenger; `replacedId` enters a different person at that passenger's index. */
-  PassengerForm: { passengerId?: string; replacedId?: string } | undefined;
-  Vehicle: undefined;
-  Declarations: undefined;
-  Review: undefined;
-  DeclarationRecord: BookingParams;
-  HealthUpdate: BookingParams & { passengerId: string };
-  Reschedule: BookingParams;
-  ActiveTrek: BookingParams;
-  ProfileDetails: undefined;
-  SavedPassenger: { passengerId: string } | undefined;
-  SavedVehicle: { vehicleId: string } | undefined;
-  NotificationSettings: undefined;
-
-  StaffMenu: undefined;
-  StaffTrips: undefined;
-  TrekEditor: undefined;
-  DailyPattern: undefined;
-  CloseDates: { date: string } | undefined;
-  NoticeEditor: { noticeId: string } | undefined;
-  NoticeReach: { noticeId: string };
-  SosDetail: { sosId: string };
-  Refunds: undefined;
-  Staff: undefined;
-  AuditLog: undefined;
-  FormVersions: undefined;
-  FormEditor: undefined;
-  DeclarationLookup: undefined;
 };
-
-export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
-  StackParamList,
-  Name
->;
 
 declare global {
   namespace ReactNavigation {

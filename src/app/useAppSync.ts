@@ -1,21 +1,18 @@
 import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { useNow } from '@/lib/hooks/useNow';
-import { useAuthenticatedUserId, useRole } from '@/core/account/useSession';
+import { startAuthSync, startProfileSync, useAuthenticatedUserId, useRole } from '@/core/account';
+import { startAlertSync, startNotificationBaseline, startPushSync } from '@/core/alert';
+import { startBookingSync, startReminderSync } from '@/core/booking';
+import { startDeclarationSync } from '@/core/declaration';
+import { startOutbox } from '@/core/flows';
+import { clearRoster, startGateSync } from '@/core/gate';
+import { startAcknowledgementSync, startNoticeSync, useNoticeStore } from '@/core/notice';
+import { startDeviceSync } from '@/core/server';
+import { startControlRoomSync, startLocationSharing, startSosSync } from '@/core/sos';
+import { startTrailSync } from '@/core/trail';
 import { MINUTE_MS, toTrailDate } from '@/domain/common/time';
-import { useTrailStore } from '@/core/trail/trailStore';
-import { startAuthSync, startProfileSync } from '@/core/account/accountSync';
-import {
-  startAcknowledgementSync,
-  startAlertSync,
-  startPushSync,
-  startReminderSync,
-} from '@/core/alert/alertSync';
-import { startBookingSync } from '@/core/booking/bookingSync';
-import { startDeviceSync } from '@/core/server/deviceSync';
-import { startControlRoomSync, startGateSync } from '@/core/gate/gateSync';
-import { startCurrentNoticeSync, startTrailSync } from '@/core/trail/trailSync';
-import { startLocationSharing, startSosSync } from '@/core/sos/sosSync';
+import { useNow } from '@/lib/hooks/useNow';
+import { runDetached } from '@/lib/logger';
 import { combineDisposers } from '@/lib/worker';
 
 /** Owns the lifetime of every long-running listener and worker. */
@@ -24,12 +21,14 @@ export function useAppSync(): void {
   const role = useRole();
   // Queries that contain a date restart when the date changes.
   const today = toTrailDate(useNow(MINUTE_MS));
-  const noticeIds = useTrailStore(useShallow((state) => state.notices.map((notice) => notice.id)));
+  const noticeIds = useNoticeStore(useShallow((state) => state.notices.map((notice) => notice.id)));
 
   useEffect(
     () =>
       combineDisposers([
+        startOutbox(),
         startDeviceSync(),
+        startNotificationBaseline(),
         startAuthSync(),
         startTrailSync(),
         startReminderSync(),
@@ -38,11 +37,14 @@ export function useAppSync(): void {
       ]),
     [],
   );
-  useEffect(() => startCurrentNoticeSync(today), [today]);
+  useEffect(() => startNoticeSync(today), [today]);
   useEffect(() => startPushSync(userId, role), [userId, role]);
 
   useEffect(
-    () => (userId ? combineDisposers([startProfileSync(userId), startAlertSync(userId)]) : undefined),
+    () =>
+      userId
+        ? combineDisposers([startProfileSync(userId), startAlertSync(userId), startDeclarationSync()])
+        : undefined,
     [userId],
   );
   useEffect(() => (userId ? startBookingSync(userId, today) : undefined), [userId, today]);
@@ -52,5 +54,9 @@ export function useAppSync(): void {
   );
 
   useEffect(() => (userId && role === 'gate' ? startGateSync(today) : undefined), [userId, role, today]);
+  useEffect(
+    () => (role === 'gate' ? undefined : runDetached('roster_removal_failed', clearRoster())),
+    [role],
+  );
   useEffect(() => (userId && role === 'admin' ? startControlRoomSync() : undefined), [userId, role]);
 }

@@ -1,9 +1,9 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { COLORS, type Tone, TONES } from '@/constants/colors';
-import { RADII, SPACING } from '@/constants/layout';
+import { CONTENT_COLUMN, RADII, SPACING } from '@/constants/layout';
+import { getErrorMessage } from '@/domain/contract';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
-import { getErrorMessage } from '@/domain/common/errorMessages';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
@@ -50,6 +50,15 @@ export function Banner({ tone, icon = DEFAULT_ICONS[tone], title, message, child
   );
 }
 
+/** A banner outside a screen's scrolling content. */
+export function ScreenBanner(props: BannerProps) {
+  return (
+    <Column style={styles.screenBanner}>
+      <Banner {...props} />
+    </Column>
+  );
+}
+
 export function ErrorBanner({ error }: { error: unknown }) {
   const message = error ? getErrorMessage(error) : null;
   useAnnouncement(message);
@@ -58,5 +67,6 @@ export function ErrorBanner({ error }: { error: unknown }) {
 
 const styles = StyleSheet.create({
   banner: { alignItems: 'flex-start', padding: SPACING.md, borderRadius: RADII.input },
+  screenBanner: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs },
   actions: { marginTop: SPACING.xs },
 });

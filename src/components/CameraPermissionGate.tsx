@@ -1,6 +1,6 @@
 import { useCameraPermissions } from 'expo-camera';
 import { type PropsWithChildren, useEffect } from 'react';
-import { foregroundEvents } from '@/core/server/deviceSync';
+import { foregroundEvents } from '@/lib/device/foregroundEvents';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { PermissionDeniedBanner } from './PermissionDeniedBanner';

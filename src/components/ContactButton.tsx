@@ -1,12 +1,12 @@
-import { openContact } from '@/lib/device/links';
-import { useAction } from '@/lib/hooks/useAction';
 import { formatContact, isEmail } from '@/domain/common/contact';
+import { openDialler, openMailDraft } from '@/lib/device/links';
+import { useAction } from '@/lib/hooks/useAction';
 import { Button, type ButtonProps } from './Button';
 import { FieldError } from './TextField';
 
 /** Calls a phone number or writes to an e-mail address. */
 export function ContactButton({ contact, ...buttonProps }: { contact: string } & Partial<ButtonProps>) {
-  const opening = useAction(() => openContact(contact));
+  const opening = useAction(() => (isEmail(contact) ? openMailDraft(contact) : openDialler(contact)));
   return (
     <>
       <Button

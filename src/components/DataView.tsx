@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
-import { useIsOffline } from '@/lib/hooks/useIsOffline';
-import type { ServerData } from '@/core/server/useServerData';
-import { getErrorMessage } from '@/domain/common/errorMessages';
+import { type ReactNode, use } from 'react';
+import { getErrorMessage } from '@/domain/contract';
+import type { ServerData } from '@/lib/serverData';
 import { ErrorBanner } from './Banner';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Column } from './Layout';
+import { ShellContext } from './ShellContext';
 import { Skeleton } from './Skeleton';
 
 interface DataViewProps<Data> {
@@ -15,7 +15,7 @@ interface DataViewProps<Data> {
 
 /** Renders `children` with the data, or else the loading, offline, error or not-found state. */
 export function DataView<Data>({ source, children }: DataViewProps<Data>) {
-  const isOffline = useIsOffline();
+  const { isOffline } = use(ShellContext);
   if (source.data === null) {
     return (
       <EmptyState
@@ -64,14 +64,16 @@ interface Pager {
 }
 
 export function LoadMoreButton({ pager }: { pager: Pager }) {
+  const { isOffline } = use(ShellContext);
   if (!pager.hasNextPage) return null;
   return (
     <Column>
       <ErrorBanner error={pager.error} />
       <Button
-        label="Show more"
+        label={isOffline ? 'Connect to see more' : 'Show more'}
         variant="outlined"
-        isLoading={pager.isFetching}
+        isDisabled={isOffline}
+        isLoading={pager.isFetching && !isOffline}
         onPress={pager.fetchNextPage}
       />
     </Column>

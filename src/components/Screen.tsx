@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren, ReactNode, Ref } from 'react';
+import { type PropsWithChildren, type ReactNode, type Ref, use } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS } from '@/constants/colors';
 import { CONTENT_COLUMN, HEADER_HEIGHT, MIN_TARGET_SIZE, RADII, SHADOWS, SPACING } from '@/constants/layout';
-import { AccountBanners } from '@/features/shell/AccountBanners';
-import { UnsentSosBanner } from '@/features/sos/components/UnsentSosBanner';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
 import { useIsScrollLocked } from './scrollLock';
+import { ShellContext } from './ShellContext';
 
 export interface ScreenProps extends PropsWithChildren {
   title: string;
@@ -22,7 +21,6 @@ export interface ScreenProps extends PropsWithChildren {
   /** Set when the child is a list that scrolls itself. It should use LIST_PROPS. */
   hasOwnScroll?: boolean;
   scrollRef?: Ref<ScrollView>;
-  hasAccountBanners?: boolean;
 }
 
 const SCROLL_PROPS = {
@@ -57,11 +55,12 @@ export function Screen({
   footer,
   hasOwnScroll,
   scrollRef,
-  hasAccountBanners = true,
+
   children,
   ...headerProps
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
+  const { screenBanners } = use(ShellContext);
   const isScrollLocked = useIsScrollLocked();
   const bottomInset = headerProps.isTab ? 0 : insets.bottom;
   return (
@@ -80,8 +79,7 @@ export function Screen({
           {children}
         </ScrollView>
       )}
-      <UnsentSosBanner />
-      {hasAccountBanners && <AccountBanners />}
+      {screenBanners}
       {footer ? (
         <View style={[styles.footer, { paddingBottom: bottomInset + SPACING.md }]}>
           <Column gap="sm" style={styles.footerContent}>

@@ -6,6 +6,7 @@ import { RADII, SPACING } from '@/constants/layout';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Column } from './Layout';
+import { PAPER_THEME } from './paperTheme';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'ref'> {
   label: string;
@@ -48,6 +49,7 @@ export function TextField({ label, errorMessage, hint, multiline, ...inputProps 
       </AppText>
       <TextInput
         {...inputProps}
+        theme={PAPER_THEME}
         mode="outlined"
         aria-label={label}
         accessibilityHint={errorMessage ?? hint}

@@ -1,5 +1,5 @@
 import addTimeout from 'p-timeout';
-import { AppError } from '@/domain/common/errors';
+import { CodedError } from './errors';
 
 export const REQUEST_TIMEOUT_MS = 12_000;
 
@@ -8,5 +8,5 @@ export function withTimeout<Result>(
   request: Promise<Result>,
   timeoutMs = REQUEST_TIMEOUT_MS,
 ): Promise<Result> {
-  return addTimeout(request, { milliseconds: timeoutMs, message: new AppError('unreachable') });
+  return addTimeout(request, { milliseconds: timeoutMs, message: new CodedError('unreachable') });
 }

@@ -1,3 +1,5 @@
+import { logError } from './logger';
+
 export type Disposer = () => void;
 
 interface Observable {
@@ -10,7 +12,7 @@ export function combineDisposers(disposers: readonly (Disposer | undefined)[]): 
 
 /**
  * Runs `work` now, after every change of `triggers`, and every `intervalMs`, one run at a time.
- * A rejection is ignored: `work` reads its input from a store, so the next run retries it.
+ * A rejection is only logged: `work` reads its input from a store, so the next run retries it.
  */
 export function startWorker(
   work: () => Promise<unknown>,
@@ -26,7 +28,7 @@ export function startWorker(
     isRunning = true;
     while (isRequested) {
       isRequested = false;
-      await work().catch(() => {});
+      await work().catch((error: unknown) => logError('worker_failed', error));
     }
     isRunning = false;
   }

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { applyPattern, createSlot, dailyPatternSchema, getRemainingCount } from '@/domain/trail/slot';
+import { applyPattern, createSlot, getRemainingCount } from '@/domain/trail/slot';
+import { dailyPatternSchema } from '@/domain/trail/slotSchemas';
 import { FUTURE_SLOT, NOW, PROPERTY_OPTIONS } from '../support/builders';
 
 const START_TIMES = ['06:00', '07:00', '08:30', '09:00'];

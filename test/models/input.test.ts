@@ -1,12 +1,13 @@
 import { describe, expect, test } from 'vitest';
+import { signInCodeSchema } from '@/domain/account/operations';
 import { parseBookingId } from '@/domain/common/bookingId';
 import { parseContact } from '@/domain/common/contact';
-import { signInCodeSchema } from '@/domain/contract/trekker';
-import { searchCountries } from '@/domain/party/countries';
 import { createIntegerSchema } from '@/domain/common/fields';
 import { splitListItems } from '@/domain/common/text';
 import { parseTime } from '@/domain/common/time';
-import { formatRegistration, vehicleSchema } from '@/domain/party/vehicle';
+import { searchCountries } from '@/domain/party/countries';
+import { formatRegistration } from '@/domain/party/vehicle';
+import { vehicleSchema } from '@/domain/party/vehicleSchema';
 
 describe('parseContact', () => {
   test.each([

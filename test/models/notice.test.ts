@@ -1,7 +1,8 @@
 import { describe, expect, test } from 'vitest';
-import { affectsBooking, formatNoticePeriod, listExploreNotices, NO_END } from '@/domain/notice/notice';
-import { createNoticeNotification, isMuted, mergeReadMarks } from '@/domain/alert/notification';
+import { isMuted, mergeReadMarks } from '@/domain/alert/notification';
 import { DAY_MS, HOUR_MS, toEpochMs } from '@/domain/common/time';
+import { affectsBooking, formatNoticePeriod, listExploreNotices, NO_END } from '@/domain/notice/notice';
+import { createNoticeNotification } from '@/domain/notice/noticeNotification';
 import { createBooking, createNotice, FUTURE_SLOT, NOW, TODAY_SLOT } from '../support/builders';
 
 test('Explore lists active closures, then active notices newest first, then coming closures', () => {

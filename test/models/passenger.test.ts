@@ -1,11 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { hasAadhaarChecksumError } from '@/domain/party/idNumber';
-import {
-  createPassengerFormSchema,
-  findPartyProblems,
-  passengerSchema,
-  requiresIdDocument,
-} from '@/domain/party/passenger';
+import { findPartyProblems, requiresIdDocument } from '@/domain/party/passenger';
+import { createPassengerFormSchema, passengerSchema } from '@/domain/party/passengerSchema';
 import { createPassenger } from '../../dev/sample/party';
 
 function parsePassenger(overrides) {

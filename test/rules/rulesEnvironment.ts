@@ -2,7 +2,6 @@ import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { setLogLevel } from 'firebase/firestore';
 import { DEFAULT_PREFERENCES } from '@/domain/account/user';
-import { createPassenger } from '../../dev/sample/party';
 
 const CALLERS = {
   guest: null,
@@ -17,16 +16,10 @@ export const CALLER_NAMES = Object.keys(CALLERS);
 /** Valid documents of `owner` in the collections that clients may write. */
 export const OWNER_DOCUMENTS = {
   users: { id: 'owner', data: { ...DEFAULT_PREFERENCES, role: 'trekker' } },
-  passengers: { id: 'passenger-0', data: { ...createPassenger(0), userId: 'owner', saved: true } },
-  vehicles: { id: 'v1', data: { id: 'v1', userId: 'owner', regNumber: 'KL06AB1234', type: 'car' } },
   readMarks: { id: 'owner', data: { allReadAt: 1, readIds: ['a'] } },
   acknowledgements: {
     id: 'owner.n1',
     data: { id: 'owner.n1', userId: 'owner', noticeId: 'n1', revision: 1 },
-  },
-  pings: {
-    id: 'p1',
-    data: { id: 'p1', userId: 'owner', bookingId: 'entered', lat: 10, lon: 77, accuracyM: 5, at: 1 },
   },
 };
 
@@ -45,8 +38,6 @@ export async function startRulesEnvironment(projectId) {
         await firestore.doc(`users/${name}`).set({ ...DEFAULT_PREFERENCES, role: caller.storedRole });
     }
     await firestore.doc('notices/n1').set({ notifiedRevision: 1 });
-    await firestore.doc('bookings/entered').set({ userId: 'owner', status: 'entered' });
-    await firestore.doc('bookings/exited').set({ userId: 'owner', status: 'exited' });
   });
 
   const clients = Object.fromEntries(

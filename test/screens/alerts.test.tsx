@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { NOW } from '../support/builders';
-import { collections } from './support/fakeDocuments';
-import { NOTICE, renderApp } from './support/renderApp';
+import { collections } from './support/fakeFirestore';
+import { renderApp } from './support/renderApp';
+import { NOTICE } from './support/sampleState';
 
 test.each([
   ['Critical', NOW + 60_000],

@@ -1,8 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { updateDeclarations, updateStatement, useDraftStore } from '@/core/booking/draftStore';
+import { MINUTE_MS } from '@/domain/common/time';
 import { FUTURE_SLOT, NOW, OTHER_SLOT } from '../support/builders';
-import { collections } from './support/fakeDocuments';
-import { BOOKING, renderApp } from './support/renderApp';
+import { collections } from './support/fakeFirestore';
+import { expectText, openBookingStep } from './support/interactions';
+import { advanceTimers, renderApp } from './support/renderApp';
+import { BOOKING } from './support/sampleState';
 
 const [PASSENGER] = BOOKING.passengers;
 
@@ -49,4 +52,11 @@ test("a slot that the user's own hold fills is not called full", async () => {
   await openWithDraft('/book', FUTURE_SLOT);
   fireEvent.press(screen.getByLabelText(/^Tuesday 15 January/));
   expect(screen.getByText('Held for you')).toBeOnTheScreen();
+});
+
+test('the countdown warns when two minutes are left', async () => {
+  await openBookingStep('/book/passengers', [PASSENGER]);
+  jest.setSystemTime(NOW + 13 * MINUTE_MS);
+  await advanceTimers(3000);
+  expectText(/Hurry: your hold ends in 1:/);
 });

@@ -1,10 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
-import { LINKING } from '@/app/linking';
-import { HOLD_DURATION_MS } from '@/domain/booking/booking';
+import { ROUTES } from '@/app/routes';
 import { useDraftStore } from '@/core/booking/draftStore';
+import { HOLD_DURATION_MS } from '@/domain/booking/booking';
 import { FUTURE_SLOT, NOW } from '../support/builders';
 import { listScreens } from '../support/screenCatalog';
-import { ACTIVE_BOOKING, BOOKING, NOTICE, renderApp } from './support/renderApp';
+import { renderApp } from './support/renderApp';
+import { ACTIVE_BOOKING, BOOKING, NOTICE } from './support/sampleState';
 
 const SCREENS = listScreens({
   bookingId: BOOKING.id,
@@ -21,13 +22,12 @@ const HOLD = {
 };
 
 test('the screen catalog lists every route', () => {
-  const { Tabs, ...stackRoutes } = LINKING.config.screens;
   expect(
     Object.values(SCREENS)
       .flat()
       .map(([name]) => name)
       .toSorted(),
-  ).toEqual(Object.keys({ ...Tabs.screens, ...stackRoutes }).toSorted());
+  ).toEqual(Object.keys(ROUTES).toSorted());
 });
 
 describe.each(Object.keys(SCREENS))('as %s', (role) => {

@@ -1,10 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DAY_MS, getEndOfDay } from '@/domain/common/time';
-import { invokeCallable } from '@/lib/firebase/callables';
 import { SAMPLE_TREK } from '../../dev/sample/trek';
 import { NOW } from '../support/builders';
-import { collections } from './support/fakeDocuments';
-import { advanceTimers, NOTICE, renderApp } from './support/renderApp';
+import { listCalls } from './support/fakeCallables';
+import { collections } from './support/fakeFirestore';
+import { expectText, tap } from './support/interactions';
+import { advanceTimers, renderApp } from './support/renderApp';
+import { NOTICE } from './support/sampleState';
 
 function openEditor(overrides = {}) {
   collections.notices = { [NOTICE.id]: { ...NOTICE, ...overrides } };
@@ -19,7 +21,7 @@ function pressControl(label) {
 async function saveChanges() {
   pressControl('Save changes');
   await advanceTimers();
-  return jest.mocked(invokeCallable).mock.calls.find(([name]) => name === 'saveNotice')[1].content;
+  return listCalls('saveNotice')[0].content;
 }
 
 test("typing another location removes a landmark's pin", async () => {
@@ -55,4 +57,12 @@ test('publishing a notice that starts tomorrow opens the Coming list', async () 
   pressControl('Publish');
   await advanceTimers();
   expect(screen.getByLabelText('Coming')).toBeChecked();
+});
+
+test('the editor leads from a closure notice to closing dates', async () => {
+  await renderApp('/admin/notice-editor', 'admin');
+  await tap('Closure');
+  expectText('A closure notice alone stops no sales');
+  await tap('Close dates');
+  expectText('Preview closure');
 });

@@ -7,13 +7,16 @@ import { shareAsync } from 'expo-sharing';
 import { Linking, Platform } from 'react-native';
 import RazorpayCheckout from 'react-native-razorpay';
 import { createApp } from '@/app/createApp';
-import { razorpaySheet } from '@/core/payment/razorpaySheet';
-import { AppError } from '@/domain/common/errors';
 import { storeBooking } from '@/core/booking/bookingStore';
 import { useDraftStore } from '@/core/booking/draftStore';
-import { createBooking, NOW } from '../support/builders';
-import { collections } from './support/fakeDocuments';
-import { ACTIVE_BOOKING, advanceTimers, BOOKING, renderApp, startRuntime } from './support/renderApp';
+import { razorpaySheet } from '@/core/payment/razorpaySheet';
+import { AppError } from '@/domain/common/errors';
+import { createBooking, NOW, TODAY_SLOT } from '../support/builders';
+import { serverState } from './support/fakeCallables';
+import { collections } from './support/fakeFirestore';
+import { expectText } from './support/interactions';
+import { advanceTimers, renderApp, startRuntime } from './support/renderApp';
+import { ACTIVE_BOOKING, BOOKING } from './support/sampleState';
 
 const ORDER = {
   orderId: 'order_1',
@@ -126,4 +129,18 @@ describe('a held booking opened by its link', () => {
     await openHeldBooking();
     expect(screen.getByLabelText('Release and start again')).toBeOnTheScreen();
   });
+});
+
+test('inside 24 hours the ticket gives the reason instead of Cancel', async () => {
+  collections.bookings = { booking: createBooking({}, TODAY_SLOT) };
+  await renderApp(`/ticket/${BOOKING.id}`);
+  expectText('Less than 24 hours before the start');
+  expect(screen.queryByLabelText('Cancel')).toBeNull();
+});
+
+test('an app below the minimum version asks for an update beside its stored ticket', async () => {
+  serverState.isUpdateRequired = true;
+  await renderApp(`/ticket/${ACTIVE_BOOKING.id}`);
+  expectText('Update Shola Pass');
+  expect(screen.getByLabelText('Ticket QR code')).toBeOnTheScreen();
 });

@@ -5,19 +5,21 @@ import { openSettings, openURL } from 'expo-linking';
 import * as Location from 'expo-location';
 import { isTaskRegisteredAsync } from 'expo-task-manager';
 import { Platform } from 'react-native';
-import { openSmsDraft } from '@/lib/device/links';
-import { AppError } from '@/domain/common/errors';
-import { toRosterEntry } from '@/domain/gate/roster';
-import { getEndOfDay, MINUTE_MS } from '@/domain/common/time';
-import { invokeCallable } from '@/lib/firebase/callables';
-import { signOut } from '@/core/flows/accountActions';
 import { storeBooking } from '@/core/booking/bookingStore';
-import { useMarkQueue } from '@/core/gate/gateStore';
+import { signOut } from '@/core/flows/signOut';
+import { GATE_MARK_OUTBOX } from '@/core/gate/gateStore';
 import { upsertRosterEntries } from '@/core/gate/rosterStore';
 import { raiseSos } from '@/core/sos/sosStore';
+import { getEndOfDay, MINUTE_MS } from '@/domain/common/time';
+import { toRosterEntry } from '@/domain/gate/roster';
+import { openSmsDraft } from '@/lib/device/links';
+import { enqueueItem } from '@/lib/outbox/outboxStore';
 import { createBooking, createMark, NOW, TODAY_SLOT } from '../support/builders';
-import { collections, writeDocument } from './support/fakeDocuments';
-import { ACTIVE_BOOKING, advanceTimers, renderApp, startRuntime } from './support/renderApp';
+import { listCalls } from './support/fakeCallables';
+import { collections } from './support/fakeFirestore';
+import { setOnline } from './support/interactions';
+import { advanceTimers, renderApp, startRuntime } from './support/renderApp';
+import { ACTIVE_BOOKING } from './support/sampleState';
 
 const TREK_PATH = `/ticket/${ACTIVE_BOOKING.id}/trek`;
 const SOS_LABEL = 'SOS. Hold for 3 seconds';
@@ -33,9 +35,7 @@ describe('SOS', () => {
     await advanceTimers(durationMs);
     fireEvent(button, 'pressOut');
     await advanceTimers(1000);
-    expect(jest.mocked(invokeCallable).mock.calls.filter(([name]) => name === 'raiseSos')).toHaveLength(
-      expected,
-    );
+    expect(listCalls('raiseSos')).toHaveLength(expected);
   });
 
   test('a screen reader can send it without holding', async () => {
@@ -51,7 +51,7 @@ describe('SOS', () => {
     await raiseSos(ACTIVE_BOOKING.id);
     const position = { lat: 10.09, lon: 77.2, accuracyM: 5, at: NOW + 20 * MINUTE_MS };
     await reportPosition(position);
-    expect(invokeCallable).toHaveBeenCalledWith('raiseSos', expect.objectContaining({ position }));
+    expect(listCalls('raiseSos')).toMatchObject([{ position: { lat: 10.09 } }]);
   });
 
   test.each([
@@ -81,8 +81,8 @@ describe('SOS', () => {
   });
 
   test('that is unsent is shown on the Ticket', async () => {
-    jest.mocked(invokeCallable).mockRejectedValue(new AppError('unreachable'));
     await renderApp(`/ticket/${ACTIVE_BOOKING.id}`);
+    await setOnline(false);
     await act(() => raiseSos(ACTIVE_BOOKING.id));
     expect(screen.getByText('Your SOS has not reached the control room.')).toBeOnTheScreen();
   });
@@ -129,9 +129,13 @@ describe('location sharing', () => {
 
   test('sends one ping every five minutes', async () => {
     const { reportPosition } = await startSharing();
-    for (let minute = 0; minute <= 11; minute++)
-      await act(() => reportPosition({ lat: 10.09, lon: 77.2, accuracyM: 5, at: NOW + minute * MINUTE_MS }));
-    expect(writeDocument.mock.calls.map(([, , ping]) => (ping.at - NOW) / MINUTE_MS)).toEqual([0, 5, 10]);
+    for (let minute = 0; minute <= 11; minute++) {
+      jest.setSystemTime(NOW + minute * MINUTE_MS);
+      await act(() => reportPosition({ lat: 10.09, lon: 77.2, accuracyM: 5, at: Date.now() }));
+    }
+    expect(listCalls('recordPings').map(({ positions }) => (positions[0].at - NOW) / MINUTE_MS)).toEqual([
+      0, 5, 10,
+    ]);
   });
 
   test.each([
@@ -174,10 +178,10 @@ describe('the gate', () => {
   test('keeps unsent marks through a sign-out and a restart', async () => {
     const marks = [createMark('exit', ACTIVE_BOOKING, NOW)];
     await startRuntime('gate');
-    await useMarkQueue.update({ marks });
+    await enqueueItem(GATE_MARK_OUTBOX, marks[0].id, marks[0]);
     await signOut();
     await renderApp('/gate/scan', 'gate');
-    expect(invokeCallable).toHaveBeenCalledWith('syncGateMarks', { marks });
+    expect(listCalls('syncGateMarks')).toMatchObject([{ marks }]);
   });
 });
 

@@ -1,7 +1,7 @@
 import { describe, expect } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '@/domain/common/time';
 import { createParty } from '../../dev/sample/party';
-import { runDailyJobs } from '../../functions/src/jobs';
+import { runDailyJobs } from '../../functions/src/api/jobs';
 import { FUTURE_SLOT, NOW } from '../support/builders';
 import { expectRejection, test } from '../support/serverFixture';
 

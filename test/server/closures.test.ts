@@ -1,7 +1,7 @@
 import { describe, expect, vi } from 'vitest';
 import { DAY_MS, HOUR_MS } from '@/domain/common/time';
 import { createParty } from '../../dev/sample/party';
-import { runDailyJobs } from '../../functions/src/jobs';
+import { runDailyJobs } from '../../functions/src/api/jobs';
 import { processClosureTask } from '../../functions/src/closure/closureProcessing';
 import { FUTURE_SLOT, OTHER_SLOT, TODAY, TODAY_SLOT } from '../support/builders';
 import { expectRejection, test } from '../support/serverFixture';

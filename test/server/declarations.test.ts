@@ -10,7 +10,7 @@ async function orderForFamily(server, alterInput = (_input) => {}) {
   const { id } = await server.trekker.createHold(slotId, 2);
   const input = createOrderInput(id, [createPassenger(0), createPassenger(1, { age: 12 })]);
   alterInput(input);
-  return server.trekker.call('createOrder', input);
+  return server.trekker.call('createOrder', input).then(({ order }) => order);
 }
 
 function publishNewWaiver(server, waiverText = 'A new waiver.') {
@@ -24,7 +24,7 @@ function updateAnswers(server, booking, answers, rescuerNote = '') {
     answers: { ...NEGATIVE_ANSWERS, ...answers },
     rescuerNote,
   };
-  return server.trekker.call('updateHealthAnswers', input);
+  return server.trekker.call('updateHealthAnswers', input).then(({ booking }) => booking);
 }
 
 describe('createOrder refuses', () => {

@@ -1,7 +1,7 @@
 import { describe, expect } from 'vitest';
 import { MAX_ID_FILE_BYTES } from '@/domain/party/idDocument';
 import { createPassenger } from '../../dev/sample/party';
-import { buildFunctions } from '../../functions/src/buildFunctions';
+import { buildFunctions } from '../../functions/src/api/buildFunctions';
 import { createPdfBytes, FUTURE_SLOT, TODAY_SLOT } from '../support/builders';
 import { createAuthHeaders, startFunctionsHost } from '../support/functionsHost';
 import { expectRejection, test as serverTest } from '../support/serverFixture';

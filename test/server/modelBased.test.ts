@@ -30,20 +30,21 @@ async function attemptCall(actor, name, input) {
 }
 
 async function startCheckout({ server, user, slot, count }) {
-  const booking = await attemptCall(user.actor, 'createHold', {
+  const hold = await attemptCall(user.actor, 'createHold', {
     requestId: crypto.randomUUID(),
     slotId: slot.id,
     count,
   });
-  if (!booking) return;
+  if (!hold) return;
+  const { booking } = hold;
   user.bookingId = booking.id;
   const passengers = createParty(count);
   const expectedAmount = calculateFare(await server.getDocument('treks', 'main'), passengers).amount;
-  const order = await attemptCall(user.actor, 'createOrder', {
+  const checkout = await attemptCall(user.actor, 'createOrder', {
     ...createOrderInput(booking.id, passengers),
     expectedAmount,
   });
-  user.orderId = order?.orderId ?? user.orderId;
+  user.orderId = checkout?.order.orderId ?? user.orderId;
 }
 
 async function payOrder({ server, user }) {

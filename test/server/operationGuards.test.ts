@@ -48,6 +48,7 @@ beforeAll(async () => {
       answers: NEGATIVE_ANSWERS,
       rescuerNote: 'Note',
     },
+    recordPings: { bookingId: paid.id, positions: [{ lat: 10, lon: 77, accuracyM: 5, at: NOW }] },
     raiseSos: { sosId: 'sos-1', bookingId: paid.id, requestedAt: NOW, position: null },
   };
   initialVersions = await listDocumentVersions();

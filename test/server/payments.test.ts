@@ -52,8 +52,8 @@ describe('exactly one ticket results from', () => {
       server.trekker.call('createOrder', input),
       server.trekker.call('createOrder', input),
     ]);
-    expect(orders[1].orderId).toBe(orders[0].orderId);
-    await server.trekker.payOrder(orders[0].orderId);
+    expect(orders[1].order.orderId).toBe(orders[0].order.orderId);
+    await server.trekker.payOrder(orders[0].order.orderId);
     expect(await getOutcome(server)).toEqual(ONE_TICKET);
   });
 

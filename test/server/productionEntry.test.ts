@@ -44,8 +44,8 @@ test('the production bundle sells a ticket after the documented setup commands',
 
   const callAsTrekker = await signIn(host, fakes.inbox, '+919847012345');
   const slotId = getSlotId(addDays(toTrailDate(Date.now()), 3));
-  const { id } = await callAsTrekker('createHold', { requestId: 'request-1', slotId, count: 2 });
-  const { orderId } = await callAsTrekker('createOrder', createOrderInput(id, createParty(2)));
+  const { id } = (await callAsTrekker('createHold', { requestId: 'request-1', slotId, count: 2 })).booking;
+  const { orderId } = (await callAsTrekker('createOrder', createOrderInput(id, createParty(2)))).order;
   const { booking } = await callAsTrekker('verifyPayment', {
     orderId,
     receipt: fakes.processor.createPayment(orderId),

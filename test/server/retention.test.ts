@@ -1,8 +1,8 @@
 import { describe, expect } from 'vitest';
 import { DAY_MS, getEndOfDay } from '@/domain/common/time';
 import { createPassenger, NEGATIVE_ANSWERS } from '../../dev/sample/party';
+import { runDailyJobs } from '../../functions/src/api/jobs';
 import { storeIdFile } from '../../functions/src/party/idFileStorage';
-import { runDailyJobs } from '../../functions/src/jobs';
 import { createPdfBytes, FUTURE_SLOT, NOW } from '../support/builders';
 import { expectRejection, test } from '../support/serverFixture';
 

@@ -24,7 +24,7 @@ describe('gate marks', () => {
   test('a repeated mark is not a conflict', async ({ server }) => {
     const marks = [createMark('entry', await server.trekker.bookSlot(TODAY_SLOT.id), NOW)];
     await server.gate.call('syncGateMarks', { marks });
-    expect(await server.gate.call('syncGateMarks', { marks })).toMatchObject([
+    expect((await server.gate.call('syncGateMarks', { marks })).rosterEntries).toMatchObject([
       { status: 'entered', entryConflict: null },
     ]);
   });

@@ -11,6 +11,8 @@ export class NetworkProxy {
   url = '';
   private mode: 'online' | 'offline' | 'hanging' = 'online';
   private server;
+  /** Precaching costs seconds, so the service worker's script is withheld until a test needs it. */
+  private withheldRequests: (() => void)[] | null = [];
 
   async start() {
     this.server = await startHttpServer((request, response) => this.forwardRequest(request, response));
@@ -27,6 +29,12 @@ export class NetworkProxy {
     if (mode !== 'hanging') this.server.closeConnections();
   }
 
+  releaseServiceWorker() {
+    const requests = this.withheldRequests ?? [];
+    this.withheldRequests = null;
+    for (const forward of requests) forward();
+  }
+
   private createThrottle() {
     return new Transform({
       transform: (chunk, _encoding, callback) => {
@@ -41,6 +49,8 @@ export class NetworkProxy {
     if (this.mode === 'offline' || new URL(request.url).hostname !== LOOPBACK) return void response.destroy();
     if (this.mode === 'hanging') return;
 
+    if (this.withheldRequests && request.url.endsWith('/sw.js'))
+      return void this.withheldRequests.push(() => this.forwardRequest(request, response));
     const upstream = sendRequest(
       request.url,
       { method: request.method, headers: request.headers, agent: false },

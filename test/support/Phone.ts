@@ -1,11 +1,9 @@
-import { existsSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { type BrowserContext, chromium, type Locator, type Page } from '@playwright/test';
+import type { BrowserContext, Locator, Page } from '@playwright/test';
+import { createActor } from '../../dev/sample/Actor';
 import type { Stack } from '../../dev/stack/startStack';
-import { findChromium } from './chromium';
 import { NetworkProxy } from './NetworkProxy';
-import { createCameraVideo } from './qrImages';
+import type { PhoneBrowser } from './PhoneBrowser';
+import { createStoredCredentials } from './storedCredentials';
 
 // The browser and the Firestore SDK log every failed request. Tests cause those on purpose.
 const NETWORK_ERROR_PATTERN = /Failed to load resource|Could not reach Cloud Firestore|Failed to fetch/;
@@ -14,38 +12,38 @@ const NETWORK_ERROR_PATTERN = /Failed to load resource|Could not reach Cloud Fir
 export class Phone {
   readonly proxy = new NetworkProxy();
   readonly consoleErrors: string[] = [];
-  private readonly profileDirectory = mkdtempSync(path.join(tmpdir(), 'shola-pass-'));
-  private readonly cameraFile = path.join(this.profileDirectory, 'camera.y4m');
   private isOffline = false;
   context: BrowserContext;
   page: Page;
 
   constructor(
-    private readonly stack: Stack,
+    private readonly stack: Stack & { browser: PhoneBrowser },
     private readonly contextOptions = {},
   ) {}
 
   async start() {
     await this.proxy.start();
-    await this.launchBrowser();
+    await this.createContext();
+    await this.createPage();
     return this;
   }
 
   async stop() {
     await this.context.close();
     this.proxy.stop();
-    rmSync(this.profileDirectory, { recursive: true, force: true, maxRetries: 5 });
   }
 
+  /** Closes the app and opens it again. A phone with a `profileName` also restarts its browser process. */
   async restart(urlPath = '/') {
-    await this.context.close();
-    await this.launchBrowser();
+    if (this.contextOptions.profileName) await this.context.close().then(() => this.createContext());
+    else await this.page.close();
+    await this.createPage();
     await this.openPath(urlPath);
   }
 
   async restartWithCameraImage(pngBytes: Buffer, urlPath = '/') {
-    await this.context.close();
-    writeFileSync(this.cameraFile, createCameraVideo(pngBytes));
+    await this.page.goto('about:blank');
+    this.stack.browser.setCameraImage(pngBytes);
     await this.restart(urlPath);
   }
 
@@ -54,6 +52,7 @@ export class Phone {
   }
 
   async waitForOfflineCache() {
+    this.proxy.releaseServiceWorker();
     await this.page.waitForFunction(() => navigator.serviceWorker.controller !== null);
   }
 
@@ -98,18 +97,25 @@ export class Phone {
     await this.findText('Enter your code').waitFor({ state: 'hidden' });
   }
 
-  async signIn(contact: string) {
-    await this.openPath('/sign-in');
-    await this.submitSignIn(contact);
+  /** Stores the session that a sign-in leaves, without going through the screens. */
+  async signIn(contact: string, urlPath = '/') {
+    const { userId, role } = await createActor(this.stack, contact);
+    const entries = {
+      'firebase:authUser:local:[DEFAULT]': await createStoredCredentials(this.stack, userId, role),
+      'sholaPass/session': { version: 2, data: { session: { userId, contact, role } } },
+      'sholaPass/clock': { version: 2, data: { offsetMs: this.stack.clock.getTime() - Date.now() } },
+    };
+    // Any file of the origin gives access to its storage without starting the app.
+    await this.openPath('/metadata.json');
+    await this.page.evaluate(
+      (pairs) => pairs.forEach(([key, value]) => localStorage.setItem(key, JSON.stringify(value))),
+      Object.entries(entries),
+    );
+    await this.openPath(urlPath);
   }
 
-  private async launchBrowser() {
-    const cameraArguments = existsSync(this.cameraFile)
-      ? [`--use-file-for-fake-video-capture=${this.cameraFile}`]
-      : [];
-    this.context = await chromium.launchPersistentContext(this.profileDirectory, {
-      executablePath: findChromium(),
-      args: ['--use-fake-device-for-media-stream', '--enable-unsafe-swiftshader', ...cameraArguments],
+  private async createContext() {
+    this.context = await this.stack.browser.createContext({
       proxy: { server: this.proxy.url, bypass: '<-loopback>' },
       viewport: { width: 390, height: 844 },
       // A zone far from IST exposes any use of the device's zone.
@@ -118,7 +124,10 @@ export class Phone {
       ...this.contextOptions,
     });
     this.context.setDefaultTimeout(40_000);
-    [this.page] = this.context.pages();
+  }
+
+  private async createPage() {
+    this.page = await this.context.newPage();
     this.page.on('pageerror', (error) => this.consoleErrors.push(error.stack || error.message));
     this.page.on('console', (message) => {
       if (message.type() === 'error' && !NETWORK_ERROR_PATTERN.test(message.text()))

@@ -5,12 +5,13 @@ import { startFakes } from '../../dev/fakes/startFakes';
 import { Actor, createActor } from '../../dev/sample/Actor';
 import { installTrek } from '../../dev/sample/installation';
 import { createDevSettings } from '../../dev/settings';
-import { createContext } from '../../functions/src/runtime/context';
-import { selectDueTasks } from '../../functions/src/database/queries';
-import { runMinuteJobs } from '../../functions/src/jobs';
+import { runMinuteJobs } from '../../functions/src/api/jobs';
+import { createTaskRunner } from '../../functions/src/api/taskHandlers';
 import { processWebhook } from '../../functions/src/checkout/webhook';
-import { createSettingReader } from '../../functions/src/runtime/settings';
-import { runDueTasks } from '../../functions/src/tasks/runTasks';
+import { createSettingReader } from '../../functions/src/common/settings';
+import { createContext } from '../../functions/src/runtime/context';
+import { TASK_QUEUES } from '../../functions/src/tasks/outbox';
+import { selectDueTasks } from '../../functions/src/tasks/queries';
 import { createMark, NOW } from './builders';
 import { InProcessPushChannel } from './InProcessPushChannel';
 
@@ -29,16 +30,16 @@ export class TestServer {
   gate: Actor;
   admin: Actor;
 
-  async start() {
+  async start(install = installTrek) {
     this.fakes = await startFakes(this.clock);
     this.context = this.createInstance().context;
     const { webhooks } = this.fakes.processor;
     webhooks.mode = 'drop';
     webhooks.deliver = ({ body, signature }) => processWebhook(this.context, Buffer.from(body), signature);
 
-    Object.assign(this, await installTrek(this));
+    Object.assign(this, await install(this));
     this.guest = new Actor(this, '', '', 'trekker');
-    this.trekker = await createActor(this, 'asha@example.com');
+    if (this.admin) this.trekker = await createActor(this, 'asha@example.com');
     return this;
   }
 
@@ -74,8 +75,8 @@ export class TestServer {
 
   async drainTasks() {
     const countDueTasks = (queue) => this.context.database.count(selectDueTasks(queue, this.now));
-    while ((await countDueTasks('tasks')) + (await countDueTasks('urgentTasks')) > 0)
-      await runDueTasks(this.context);
+    while ((await Promise.all(TASK_QUEUES.map(countDueTasks))).some(Boolean))
+      await createTaskRunner(this.context).runDueTasks();
   }
 
   /** Moves the clock and runs the scheduled jobs once. */
@@ -94,8 +95,9 @@ export class TestServer {
     });
   }
 
-  markAtGate(kind, booking, markedAt = this.now) {
-    return this.gate.call('syncGateMarks', { marks: [createMark(kind, booking, markedAt)] });
+  async markAtGate(kind, booking, markedAt = this.now) {
+    return (await this.gate.call('syncGateMarks', { marks: [createMark(kind, booking, markedAt)] }))
+      .rosterEntries;
   }
 
   listRefundedAmounts() {

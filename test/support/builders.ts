@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { createPendingBooking } from '@/domain/booking/booking';
+import { createPendingBooking } from '@/domain/booking/bookingFormat';
 import { calculateFare } from '@/domain/booking/fare';
-import { createSlot } from '@/domain/trail/slot';
 import { DAY_MS, toEpochMs } from '@/domain/common/time';
+import { createSlot } from '@/domain/trail/slot';
 import { createParty } from '../../dev/sample/party';
 import { SAMPLE_TREK } from '../../dev/sample/trek';
 import { INITIAL_FORM } from '../../functions/src/declaration/initialForm';

@@ -1,5 +1,7 @@
 import express, { json, raw } from 'express';
+import { APP_VERSION_HEADER } from '@/domain/contract/protocol';
 import { startHttpServer } from '../../dev/stack/httpServer';
+import packageInfo from '../../package.json';
 
 const HTTP_FUNCTION_NAMES = ['api', 'requestCode', 'verifyCode', 'raiseSos', 'idFiles', 'paymentWebhook'];
 
@@ -39,5 +41,5 @@ export async function createAuthHeaders(auth, projectId, { userId, role }) {
   const segments = [{ alg: 'none', typ: 'JWT' }, claims].map((part) =>
     Buffer.from(JSON.stringify(part)).toString('base64url'),
   );
-  return { Authorization: `Bearer ${segments.join('.')}.` };
+  return { [APP_VERSION_HEADER]: packageInfo.version, Authorization: `Bearer ${segments.join('.')}.` };
 }

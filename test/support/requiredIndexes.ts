@@ -1,6 +1,3 @@
-import * as appQueries from '@/domain/contract/queries';
-import * as serverQueries from '../../functions/src/database/queries';
-
 const RANGE_OPERATORS = ['<', '<=', '>', '>='];
 
 /** Returns the composite index that `spec` needs. Firestore serves equality-only and one-field queries itself. */
@@ -24,7 +21,9 @@ export function findRequiredIndex({ collection, filters = [], orderBy }) {
 
 /** An index depends on a query's fields, not its values, so any argument will do. */
 export function listQuerySpecs() {
-  return Object.entries({ ...appQueries, ...serverQueries })
+  const modules = import.meta.glob('/{src/domain,functions/src}/*/queries.ts', { eager: true });
+  return Object.values(modules)
+    .flatMap(Object.entries)
     .filter(([name]) => name.startsWith('select'))
     .map(([name, createSpec]) => [name, createSpec('a', 'b', 'c')]);
 }

@@ -1,4 +1,4 @@
-import type { AuditAction } from '@/domain/account/user';
+import type { AuditAction } from '@/domain/account';
 import type { UnitOfWork } from '../database/UnitOfWork';
 import type { Caller } from '../runtime/handler';
 

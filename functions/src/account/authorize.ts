@@ -1,20 +1,21 @@
-import type { Access } from '@/domain/common/operation';
+import { getEffectiveRole, getUserContact } from '@/domain/account';
 import { AppError } from '@/domain/common/errors';
-import { getEffectiveRole, getUserContact } from '@/domain/account/user';
+import type { Access } from '@/domain/common/operation';
 import type { ServerContext } from '../runtime/context';
 import type { Caller } from '../runtime/handler';
 
 export interface Credentials {
   token: { uid: string; role?: unknown } | null;
   ipAddress: string;
+  appVersion: string;
 }
 
 export async function authorizeCaller(
   context: ServerContext,
   access: Access,
-  { token, ipAddress }: Credentials,
+  { token, ...origin }: Credentials,
 ): Promise<Caller> {
-  const caller: Caller = { userId: token?.uid ?? '', role: 'trekker', contact: '', ipAddress };
+  const caller: Caller = { userId: token?.uid ?? '', role: 'trekker', contact: '', ...origin };
   if (access === 'guest') return caller;
   if (!token) throw new AppError('unauthenticated');
   if (access === 'user') return caller;

@@ -1,19 +1,17 @@
+import { ROLE_LABELS, type User } from '@/domain/account';
 import { AppError } from '@/domain/common/errors';
-import { ROLE_LABELS, type User } from '@/domain/account/user';
-import type { Database } from '../database/Database';
-import { selectAdministrators } from '../database/queries';
+import { acquireLock } from '../database/locks';
 import type { UnitOfWork } from '../database/UnitOfWork';
-import { createInitialForm } from '../declaration/forms';
-import { recordAudit } from './audit';
 import type { Handler } from '../runtime/handler';
+import { recordAudit } from './audit';
+import { selectAdministrators } from './queries';
 import { findOrCreateUser } from './users';
 
 /** Throws unless an administrator who has signed in remains after `callerId` removes `user`'s role. */
 export async function assertRoleRemovable(unit: UnitOfWork, user: User, callerId: string): Promise<void> {
   if (user.role !== 'admin') return;
   // Serializes demotions, so that two administrators cannot demote each other concurrently.
-  await unit.find('locks', 'administrators');
-  unit.set('locks', 'administrators', { acquiredAt: unit.now });
+  await acquireLock(unit, 'administrators');
   if ((await unit.count(selectAdministrators())) <= 1) throw new AppError('last_administrator');
   // The other administrator's contact may be mistyped. Only the caller's is known to work.
   if (user.id === callerId) throw new AppError('own_role');
@@ -27,14 +25,3 @@ export const setRole: Handler<'setRole'> = ({ database }, { contact, role }, cal
     unit.set('users', user.id, { ...user, role });
     recordAudit(unit, caller, 'role_set', `${contact}: ${ROLE_LABELS[role]}`);
   });
-
-/** The operator's command. On an empty database it also publishes the initial declaration form. */
-export function createAdministrator(database: Database, contact: string): Promise<User> {
-  return database.runAtomic(async (unit) => {
-    const user: User = { ...(await findOrCreateUser(unit, contact)), role: 'admin' };
-    unit.set('users', user.id, user);
-    await createInitialForm(unit);
-    recordAudit(unit, { userId: '', contact: 'Operator' }, 'role_set', `${contact}: ${ROLE_LABELS.admin}`);
-    return user;
-  });
-}

@@ -1,7 +1,8 @@
+import { DEFAULT_PREFERENCES, type User } from '@/domain/account';
 import { isEmail } from '@/domain/common/contact';
-import { DEFAULT_PREFERENCES, type User } from '@/domain/account/user';
+import { AppError } from '@/domain/common/errors';
+import { computeSha256 } from '../common/hashing';
 import type { UnitOfWork } from '../database/UnitOfWork';
-import { computeSha256 } from '../runtime/hashing';
 
 export function getContactId(contact: string): string {
   return computeSha256(contact);
@@ -9,8 +10,8 @@ export function getContactId(contact: string): string {
 
 /** The `accounts` document is a unique index on `contact`: concurrent first sign-ins get one user. */
 export async function findOrCreateUser(unit: UnitOfWork, contact: string): Promise<User> {
-  const account = await unit.find('accounts', getContactId(contact));
-  if (account) return unit.get('users', account.userId);
+  const account = await unit.findGuarded('accounts', getContactId(contact));
+  if (account) return getActiveUser(unit, account.userId);
 
   const user: User = {
     ...DEFAULT_PREFERENCES,
@@ -23,4 +24,15 @@ export async function findOrCreateUser(unit: UnitOfWork, contact: string): Promi
   unit.set('accounts', getContactId(contact), { userId: user.id });
   unit.set('users', user.id, user);
   return user;
+}
+
+/** Returns the caller's account. `unit` then commits only if the account still exists. */
+export async function getActiveUser(unit: UnitOfWork, userId: string): Promise<User> {
+  const user = await unit.findGuarded('users', userId);
+  if (!user) throw new AppError('unauthenticated');
+  return user;
+}
+
+export function getUserLockId(userId: string): string {
+  return `user-${userId}`;
 }

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { ServiceError } from './ports';
+import { ServiceError } from '../common/ServiceError';
 
 const REQUEST_TIMEOUT_MS = 8000;
 

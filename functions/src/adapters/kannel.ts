@@ -1,6 +1,7 @@
-import { ServiceError, type SmsSender } from './ports';
-import type { SettingReader } from '../runtime/settings';
+import { ServiceError } from '../common/ServiceError';
+import type { SettingReader } from '../common/settings';
 import { sendRequest } from './http';
+import type { SmsSender } from './ports';
 
 const GSM_CODING = '0';
 const UCS2_CODING = '2';

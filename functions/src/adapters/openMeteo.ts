@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import type { WeatherCondition } from '@/domain/trail/weather';
-import type { WeatherSource } from './ports';
-import type { SettingReader } from '../runtime/settings';
+import type { WeatherCondition } from '@/domain/trail';
+import type { SettingReader } from '../common/settings';
 import { parseJsonResponse, sendRequest } from './http';
+import type { WeatherSource } from './ports';
 
 const FORECAST_DAYS = 3;
 

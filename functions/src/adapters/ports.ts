@@ -1,8 +1,4 @@
-import type { Weather } from '@/domain/trail/weather';
-
-export interface Clock {
-  getTime(): number;
-}
+import type { Weather } from '@/domain/trail';
 
 export interface Mail {
   to: string;
@@ -67,17 +63,4 @@ export interface WeatherSource {
     lon: number;
     altitudeM: number;
   }): Promise<Omit<Weather, 'fetchedAt'>>;
-}
-
-/** A failure of an external service. `message` is safe to log: it has no recipient, URL or secret. */
-export class ServiceError extends Error {
-  override readonly name = 'ServiceError';
-
-  constructor(
-    readonly service: 'payment' | 'mail' | 'sms' | 'weather',
-    description: string,
-    readonly isPermanent = false,
-  ) {
-    super(`${service}: ${description}`);
-  }
 }

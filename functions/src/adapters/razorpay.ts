@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { AppError } from '@/domain/common/errors';
 import { idSchema } from '@/domain/common/fields';
-import { computeHmac, isEqualInConstantTime } from '../runtime/hashing';
-import type { PaymentProcessor } from './ports';
-import type { SettingReader } from '../runtime/settings';
+import { computeHmac, isEqualInConstantTime } from '../common/hashing';
+import type { SettingReader } from '../common/settings';
 import { parseJsonResponse, sendRequest } from './http';
+import type { PaymentProcessor } from './ports';
 
 const MAX_PAGE_SIZE = 100;
 

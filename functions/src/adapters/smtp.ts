@@ -1,6 +1,7 @@
 import { createTransport } from 'nodemailer';
-import { type MailSender, ServiceError } from './ports';
-import type { SettingReader } from '../runtime/settings';
+import { ServiceError } from '../common/ServiceError';
+import type { SettingReader } from '../common/settings';
+import type { MailSender } from './ports';
 
 const SMTP_TIMEOUT_MS = 8000;
 

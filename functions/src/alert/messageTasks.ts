@@ -1,29 +1,38 @@
-import { type AppNotification, getUserTopic } from '@/domain/alert/notification';
-import type { ServerContext } from '../runtime/context';
+import { type AppNotification, getUserTopic } from '@/domain/alert';
 import type { UnitOfWork } from '../database/UnitOfWork';
+import type { ServerContext } from '../runtime/context';
 import { enqueueTask, type TaskHandler } from '../tasks/outbox';
 import { type Message, sendMessage } from './sendMessage';
 
-export const sendMessageTask: TaskHandler<'sendMessage'> = {
+export const sendMessageTask: TaskHandler<{ to: string; message: Message; deliveryId: string | null }> = {
+  kind: 'sendMessage',
+  queue: 'tasks',
   maxFailureCount: 10,
   run: (context, { to, message }) => sendMessage(context, to, message),
-  recordOutcome(unit, { deliveryId }, isSuccess) {
-    if (deliveryId) unit.merge('noticeDeliveries', deliveryId, { status: isSuccess ? 'sent' : 'failed' });
+  recordOutcome(_context, unit, { deliveryId }, error) {
+    if (deliveryId) unit.merge('noticeDeliveries', deliveryId, { status: error ? 'failed' : 'sent' });
   },
 };
 
-export const alertControlRoomTask: TaskHandler<'alertControlRoom'> = {
+export const alertControlRoomTask: TaskHandler<{
+  settingName: 'CONTROL_ROOM_EMAIL' | 'CONTROL_ROOM_PHONE';
+  message: Message;
+}> = {
+  kind: 'alertControlRoom',
+  queue: 'urgentTasks',
   maxFailureCount: 10,
   run: (context, { settingName, message }) => sendMessage(context, context.getSetting(settingName), message),
 };
 
-export const sendPushTask: TaskHandler<'sendPush'> = {
+export const sendPushTask: TaskHandler<{ topic: string; notification: AppNotification }> = {
+  kind: 'sendPush',
+  queue: 'tasks',
   maxFailureCount: 6,
   run: async (context, { topic, notification }) => context.push?.send(topic, notification),
 };
 
 export function enqueueMessage(unit: UnitOfWork, to: string, message: Message): void {
-  enqueueTask(unit, 'sendMessage', { to, message, deliveryId: null });
+  enqueueTask(unit, sendMessageTask, { to, message, deliveryId: null });
 }
 
 export function enqueuePush(
@@ -32,7 +41,7 @@ export function enqueuePush(
   topic: string,
   notification: AppNotification,
 ) {
-  if (context.push) enqueueTask(unit, 'sendPush', { topic, notification });
+  if (context.push) enqueueTask(unit, sendPushTask, { topic, notification });
 }
 
 /** Adds `notification` to the user's Alerts feed and pushes it. */
@@ -47,6 +56,6 @@ export function notifyUser(
 }
 
 export function notifyControlRoom(context: ServerContext, unit: UnitOfWork, message: Message): void {
-  enqueueTask(unit, 'alertControlRoom', { settingName: 'CONTROL_ROOM_EMAIL', message });
-  if (context.sms) enqueueTask(unit, 'alertControlRoom', { settingName: 'CONTROL_ROOM_PHONE', message });
+  enqueueTask(unit, alertControlRoomTask, { settingName: 'CONTROL_ROOM_EMAIL', message });
+  if (context.sms) enqueueTask(unit, alertControlRoomTask, { settingName: 'CONTROL_ROOM_PHONE', message });
 }

@@ -1,8 +1,9 @@
 import escapeHtml from 'escape-html';
 import { toBuffer } from 'qrcode';
 import { isEmail } from '@/domain/common/contact';
+import type { Mail } from '../adapters/ports';
+import { ServiceError } from '../common/ServiceError';
 import type { ServerContext } from '../runtime/context';
-import { type Mail, ServiceError } from '../adapters/ports';
 import { renderSms, type SmsContent } from './smsTemplates';
 
 const QR_CONTENT_ID = 'ticket-qr';

@@ -1,5 +1,5 @@
 import type { Sms } from '../adapters/ports';
-import type { SettingReader } from '../runtime/settings';
+import type { SettingReader } from '../common/settings';
 
 /** The SMS_TEMPLATES setting overrides these with the operator's DLT-registered texts. */
 const DEFAULT_TEXTS = {

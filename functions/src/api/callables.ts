@@ -1,14 +1,16 @@
 import type { CallableRequest } from 'firebase-functions/https';
 import { z } from 'zod';
+import { AppError } from '@/domain/common/errors';
 import {
+  APP_VERSION_HEADER,
   MAX_REQUEST_BYTES,
   type OperationName,
   type OperationResponse,
   OPERATIONS,
-} from '@/domain/contract/operations';
-import { AppError } from '@/domain/common/errors';
+} from '@/domain/contract';
 import type { ServerContext } from '../runtime/context';
 import { parseInput, toHttpsError } from '../runtime/errorMapping';
+import { isUpdateRequired, parseAppVersion } from './appVersion';
 import { runOperation } from './runOperation';
 
 const envelopeSchema = z.object({
@@ -33,9 +35,14 @@ export async function handleCallable(
       });
     }
     const { operation, input } = parseInput(envelopeSchema, envelope);
-    const credentials = { token: request.auth?.token ?? null, ipAddress: getIpAddress(request) };
+    const appVersion = parseAppVersion(request.rawRequest.get(APP_VERSION_HEADER));
+    const credentials = { token: request.auth?.token ?? null, ipAddress: getIpAddress(request), appVersion };
     const output = await runOperation(context, operation, input, credentials);
-    return { output, serverTime: context.clock.getTime() };
+    return {
+      output,
+      serverTime: context.clock.getTime(),
+      isUpdateRequired: isUpdateRequired(context, appVersion),
+    };
   } catch (error) {
     throw error instanceof AppError ? toHttpsError(error) : error;
   }

@@ -1,23 +1,19 @@
-import type { OperationName } from '@/domain/contract/operations';
-import { deleteAccount } from '../retention/deleteAccount';
-import { setRole } from '../account/roles';
-import { requestCode, verifyCode } from '../account/signIn';
-import { cancelBooking } from '../change/cancellation';
-import { createHold, releaseHold, updateHold } from '../booking/holds';
-import { rescheduleBooking } from '../change/reschedule';
-import { publishForm } from '../declaration/forms';
-import { readDeclarations, updateHealthAnswers } from '../declaration/records';
-import { getNoticeReach, previewNotice } from '../notice/audience';
-import { endNotice, saveNotice } from '../notice/publishing';
-import { createOrder } from '../checkout/createOrder';
-import { markRefundPaid, retryRefund } from '../payment/refundProcessing';
-import { verifyPayment } from '../checkout/verifyPayment';
+import type { OperationName } from '@/domain/contract';
+import { requestCode, setRole, verifyCode } from '../account';
+import { createHold, releaseHold, updateHold } from '../booking';
+import { cancelBooking, rescheduleBooking } from '../change';
+import { createOrder, verifyPayment } from '../checkout';
+import { closeDates, previewClosure, reopenDate } from '../closure';
+import { publishForm, readDeclarations, updateHealthAnswers } from '../declaration';
+import { syncGateMarks } from '../gate';
+import { endNotice, getNoticeReach, previewNotice, saveNotice } from '../notice';
+import { deleteSavedItem, savePassenger, saveVehicle } from '../party';
+import { markRefundPaid, retryRefund } from '../payment';
+import { deleteAccount } from '../retention';
 import type { Handler } from '../runtime/handler';
-import { closeDates, previewClosure, reopenDate } from '../closure/closures';
-import { addSlot, saveDailyPattern, saveTrek, setQuota } from '../trail/slots';
-import { syncGateMarks } from '../gate/gateMarks';
-import { raiseSos, setSosStatus } from '../sos/sos';
-import { refreshWeather } from '../trail/refreshWeather';
+import { raiseSos, recordPings, setSosStatus } from '../sos';
+import { reportError } from '../system';
+import { addSlot, refreshWeather, saveDailyPattern, saveTrek, setQuota } from '../trail';
 
 export const HANDLERS: { [Name in OperationName]: Handler<Name> } = {
   // Every response carries `serverTime`, so this operation has no work of its own.
@@ -28,6 +24,7 @@ export const HANDLERS: { [Name in OperationName]: Handler<Name> } = {
   createHold,
   createOrder,
   deleteAccount,
+  deleteSavedItem,
   endNotice,
   getNoticeReach,
   markRefundPaid,
@@ -36,15 +33,19 @@ export const HANDLERS: { [Name in OperationName]: Handler<Name> } = {
   publishForm,
   raiseSos,
   readDeclarations,
+  recordPings,
   refreshWeather,
   releaseHold,
   reopenDate,
+  reportError,
   requestCode,
   rescheduleBooking,
   retryRefund,
   saveDailyPattern,
   saveNotice,
+  savePassenger,
   saveTrek,
+  saveVehicle,
   setQuota,
   setRole,
   setSosStatus,

@@ -1,11 +1,19 @@
-import { type Booking, isPaid, STATUS_TRANSITIONS } from '@/domain/booking/booking';
-import { listCapacityChanges } from '@/domain/booking/capacity';
+import {
+  type Booking,
+  createPendingBooking,
+  getNextReminderTime,
+  isPaid,
+  listCapacityChanges,
+  STATUS_TRANSITIONS,
+} from '@/domain/booking';
 import { AppError } from '@/domain/common/errors';
-import { getNextReminderTime } from '@/domain/booking/reminders';
 import { getFileExpiry } from '@/domain/common/retention';
-import { toRosterEntry } from '@/domain/gate/roster';
+import { toTrailDate } from '@/domain/common/time';
+import { toRosterEntry } from '@/domain/gate';
+import { DamagedDocumentError } from '../database/faults';
 import type { Reader } from '../database/Reader';
 import type { UnitOfWork } from '../database/UnitOfWork';
+import { changeCapacity } from '../trail';
 
 /** Another user's booking is reported as `not_found`, so that its existence is not revealed. */
 export async function getOwnBooking(reader: Reader, bookingId: string, userId: string): Promise<Booking> {
@@ -39,7 +47,7 @@ function saveBooking(unit: UnitOfWork, previous: Booking | null, next: Booking):
     booking.purgeAt = getFileExpiry(booking.startsAt);
   }
   unit.set('bookings', booking.id, booking);
-  unit.capacityChanges.push(...listCapacityChanges(previous, booking));
+  for (const change of listCapacityChanges(previous, booking)) changeCapacity(unit, change);
   saveHold(unit, previous, booking);
   if (isPaid(booking)) unit.set('roster', booking.id, toRosterEntry(booking));
   return booking;
@@ -56,4 +64,23 @@ export function updateBooking(unit: UnitOfWork, booking: Booking, changes: Parti
     throw new Error(`Invalid status transition for booking ${booking.id}: ${booking.status} -> ${status}`);
   }
   return saveBooking(unit, booking, { ...booking, ...changes });
+}
+
+/** Returns whatever a damaged booking still has, so that it cannot stop an alarm. Never write that back. */
+export async function readBookingForAlarm(
+  unit: UnitOfWork,
+  bookingId: string,
+): Promise<Booking & { isDamaged?: true }> {
+  try {
+    return await unit.get('bookings', bookingId);
+  } catch (error) {
+    if (!(error instanceof DamagedDocumentError)) throw error;
+    const slot = { id: '', date: toTrailDate(unit.now), startsAt: unit.now };
+    return {
+      ...createPendingBooking(bookingId, '', slot, 1, unit.now),
+      confirmedAt: unit.now,
+      ...error.data,
+      isDamaged: true,
+    };
+  }
 }

@@ -1,10 +1,10 @@
-import { getRemainingCount, type Slot } from '@/domain/trail/slot';
-import type { ServerContext } from '../runtime/context';
+import { getRemainingCount, type Slot } from '@/domain/trail';
 import { processEach } from '../database/batchProcessing';
 import type { ServerQuery } from '../database/collections';
 import type { Database } from '../database/Database';
-import { selectExpiredHolds, selectExpiredSlotHolds } from '../database/queries';
+import type { ServerContext } from '../runtime/context';
 import { updateBooking } from './bookingStore';
+import { selectExpiredHolds, selectExpiredSlotHolds } from './queries';
 
 function expireMatchingHolds(database: Database, spec: ServerQuery<'holds'>): Promise<void> {
   return processEach(database, spec, (hold) =>

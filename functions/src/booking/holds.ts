@@ -1,9 +1,10 @@
-import { type Booking, createPendingBooking, getTripStatus, isPaid } from '@/domain/booking/booking';
+import { type Booking, createPendingBooking, getTripStatus, isPaid } from '@/domain/booking';
 import { encodeBookingId } from '@/domain/common/bookingId';
 import { AppError } from '@/domain/common/errors';
-import { assertSlotBookable, getRemainingCount } from '@/domain/trail/slot';
+import { assertSlotBookable } from '@/domain/trail';
+import { getActiveUser } from '../account';
+import { computeSha256 } from '../common/hashing';
 import type { UnitOfWork } from '../database/UnitOfWork';
-import { computeSha256 } from '../runtime/hashing';
 import type { Handler } from '../runtime/handler';
 import { consumeRateLimit, RATE_LIMITS } from '../runtime/rateLimit';
 import { getOwnBooking, insertBooking, updateBooking } from './bookingStore';
@@ -24,27 +25,26 @@ export const createHold: Handler<'createHold'> = (context, { requestId, slotId, 
   const bookingId = encodeBookingId(Buffer.from(computeSha256(`${userId}|${requestId}`), 'hex'));
 
   return context.database.runAtomic(async (unit) => {
-    const cachedSlot = context.soldOutCache.findSlot(slotId, userId, unit.now);
-    if (cachedSlot) assertSlotBookable(cachedSlot, count, unit.now);
-
     const [existing, previousHold, storedSlot] = await Promise.all([
-      unit.find('bookings', bookingId),
+      // Guarded, so that a request is not refused for the capacity that its own duplicate has just taken.
+      unit.findGuarded('bookings', bookingId),
       unit.find('holds', userId),
       unit.get('slots', slotId),
+      getActiveUser(unit, userId),
       consumeRateLimit(context.database, unit, RATE_LIMITS.holds, userId),
     ]);
-    if (existing?.userId === userId) return existing;
+    if (existing?.userId === userId) return { booking: existing };
     // An ID collision. The client's next attempt has a new requestId.
     if (existing) throw new AppError('busy');
 
     const slot = await reclaimCapacity(context, storedSlot, count);
-    if (getRemainingCount(slot) < count) await context.soldOutCache.recordShortage(slot, unit.now);
+
     // Rejects without queueing for the ledger. A hold on the same slot frees capacity, so it must queue.
     if (previousHold?.slotId !== slotId) assertSlotBookable(slot, count, unit.now);
 
     const previousBooking = previousHold && (await unit.get('bookings', previousHold.bookingId));
     if (previousBooking?.status === 'pending_payment') discardBooking(unit, previousBooking);
-    return insertBooking(unit, createPendingBooking(bookingId, userId, slot, count, unit.now));
+    return { booking: insertBooking(unit, createPendingBooking(bookingId, userId, slot, count, unit.now)) };
   });
 };
 
@@ -58,19 +58,19 @@ export const updateHold: Handler<'updateHold'> = (
     const isOrderOutdated = outdatedOrderId !== null && outdatedOrderId === booking.openOrderId;
     // An expired booking's order is voided too, or a late payment would confirm the previous party.
     if (isOrderOutdated && getTripStatus(booking, unit.now) === 'expired')
-      return updateBooking(unit, booking, { openOrderId: null });
+      return { booking: updateBooking(unit, booking, { openOrderId: null }) };
     assertHoldActive(booking, unit.now);
-    if (count === booking.count && !isOrderOutdated) return booking;
+    if (count === booking.count && !isOrderOutdated) return { booking };
 
     if (count > booking.count) {
       await reclaimCapacity(context, await unit.get('slots', booking.slotId), count - booking.count);
     }
-    return updateBooking(unit, booking, { count, openOrderId: null });
+    return { booking: updateBooking(unit, booking, { count, openOrderId: null }) };
   });
 
 export const releaseHold: Handler<'releaseHold'> = ({ database }, { bookingId }, { userId }) =>
   database.runAtomic(async (unit) => {
     const booking = await getOwnBooking(unit, bookingId, userId);
     if (isPaid(booking)) throw new AppError('already_paid');
-    return booking.isDiscarded ? booking : discardBooking(unit, booking);
+    return { booking: booking.isDiscarded ? booking : discardBooking(unit, booking) };
   });

@@ -1,9 +1,9 @@
-import { getNextReminderTime, listReminders } from '@/domain/booking/reminders';
-import type { ServerContext } from '../runtime/context';
+import { getNextReminderTime, listReminders } from '@/domain/booking';
+import { notifyUser } from '../alert';
 import { processEach } from '../database/batchProcessing';
-import { selectDueReminders } from '../database/queries';
-import { notifyUser } from '../alert/messageTasks';
+import type { ServerContext } from '../runtime/context';
 import { updateBooking } from './bookingStore';
+import { selectDueReminders } from './queries';
 
 export function sendDueReminders(context: ServerContext): Promise<void> {
   const { database, clock } = context;

@@ -1,16 +1,14 @@
 import { createPrivateKey, sign } from 'node:crypto';
-import type { Booking } from '@/domain/booking/booking';
+import { createBookingNotification } from '@/domain/alert';
+import { type Booking, encodeTicket, type TicketClaims } from '@/domain/booking';
 import { formatBookingId } from '@/domain/common/bookingId';
 import { formatRupees } from '@/domain/common/money';
-import { createBookingNotification } from '@/domain/alert/notification';
 import { formatPeople } from '@/domain/common/text';
-import { encodeTicket, type TicketClaims } from '@/domain/booking/ticketSignature';
 import { formatDateTime, formatFullDateTime } from '@/domain/common/time';
-import { formatVehicle } from '@/domain/party/vehicle';
-import type { ServerContext } from '../runtime/context';
+import { formatVehicle } from '@/domain/party';
+import { enqueueMessage, type Message, notifyUser } from '../alert';
 import type { UnitOfWork } from '../database/UnitOfWork';
-import { enqueueMessage, notifyUser } from '../alert/messageTasks';
-import type { Message } from '../alert/sendMessage';
+import type { ServerContext } from '../runtime/context';
 import { updateBooking } from './bookingStore';
 
 // The PKCS #8 header of a raw Ed25519 private key (RFC 8410).

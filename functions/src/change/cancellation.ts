@@ -1,16 +1,15 @@
-import type { Booking } from '@/domain/booking/booking';
-import { calculateRefund, findCancelRestriction, getRefundableAmount } from '@/domain/booking/bookingChanges';
+import { createBookingNotification } from '@/domain/alert';
+import { type Booking, calculateRefund, findCancelRestriction, getRefundableAmount } from '@/domain/booking';
 import { AppError, hasErrorCode } from '@/domain/common/errors';
 import { formatRupees } from '@/domain/common/money';
-import { createBookingNotification } from '@/domain/alert/notification';
 import { formatDate } from '@/domain/common/time';
-import type { ServerContext } from '../runtime/context';
+import { notifyUser } from '../alert';
+import { getOwnBooking, updateBooking } from '../booking';
 import type { UnitOfWork } from '../database/UnitOfWork';
-import { notifyUser } from '../alert/messageTasks';
-import { refundBooking } from '../payment/refunds';
+import { refundBooking } from '../payment';
+import type { ServerContext } from '../runtime/context';
 import type { Handler } from '../runtime/handler';
-import { readSchedule } from '../trail/scheduleStore';
-import { getOwnBooking, updateBooking } from '../booking/bookingStore';
+import { readSchedule } from '../trail';
 
 function applyRefund(
   context: ServerContext,
@@ -56,16 +55,16 @@ export const cancelBooking: Handler<'cancelBooking'> = async (context, input, ca
         getOwnBooking(unit, input.bookingId, caller.userId),
         readSchedule(unit),
       ]);
-      if (booking.status === 'cancelled') return booking;
+      if (booking.status === 'cancelled') return { booking };
       const closure = schedule.closuresByDate[booking.date];
       if (closure && booking.status === 'confirmed')
-        return refundForClosure(context, unit, booking, closure.noticeId);
+        return { booking: refundForClosure(context, unit, booking, closure.noticeId) };
 
       const restriction = findCancelRestriction(booking, unit.now);
       if (restriction) throw new AppError('change_not_allowed', { reason: restriction });
       const amount = calculateRefund(booking, unit.now);
       if (amount < input.expectedRefund) throw new AppError('refund_changed', { amount });
-      return applyRefund(context, unit, booking, amount, null);
+      return { booking: applyRefund(context, unit, booking, amount, null) };
     });
   } catch (error) {
     // The date was closed between the read and the commit. The next attempt gives the full refund.

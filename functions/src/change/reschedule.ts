@@ -1,13 +1,9 @@
-import { type Booking, HOLD_DURATION_MS } from '@/domain/booking/booking';
-import { findRescheduleRestriction, quoteReschedule } from '@/domain/booking/bookingChanges';
+import { type Booking, findRescheduleRestriction, HOLD_DURATION_MS, quoteReschedule } from '@/domain/booking';
 import { AppError } from '@/domain/common/errors';
-import { assertSlotBookable, type Slot } from '@/domain/trail/slot';
-import { TREK_ID } from '@/domain/trail/trek';
-import { findOpenOrder, insertOrder, toPaymentOrder } from '../payment/orderStore';
+import { assertSlotBookable, type Slot, TREK_ID } from '@/domain/trail';
+import { getOwnBooking, issueTicket, reclaimCapacity, updateBooking } from '../booking';
+import { findOpenOrder, insertOrder, toPaymentOrder } from '../payment';
 import type { Handler } from '../runtime/handler';
-import { getOwnBooking, updateBooking } from '../booking/bookingStore';
-import { reclaimCapacity } from '../booking/holdExpiry';
-import { issueTicket } from '../booking/tickets';
 
 export function getRescheduleChanges(booking: Booking, slot: Slot): Partial<Booking> {
   return {

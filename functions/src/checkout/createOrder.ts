@@ -1,23 +1,27 @@
-import { CURRENT_FORM_ID } from '@/domain/declaration/declarationForm';
+import { getUserContact } from '@/domain/account';
+import { calculateFare } from '@/domain/booking';
 import { AppError } from '@/domain/common/errors';
-import { calculateFare } from '@/domain/booking/fare';
-import { findPartyProblems, getPartyKey, type Passenger, requiresIdDocument } from '@/domain/party/passenger';
-import { TREK_ID } from '@/domain/trail/trek';
-import { getUserContact } from '@/domain/account/user';
-import { getOwnBooking, updateBooking } from '../booking/bookingStore';
-import { assertHoldActive } from '../booking/holds';
+import { getFileExpiry } from '@/domain/common/retention';
+import { CURRENT_FORM_ID } from '@/domain/declaration';
+import { findPartyProblems, getPartyKey, type Passenger, requiresIdDocument } from '@/domain/party';
+import { TREK_ID } from '@/domain/trail';
+import { getActiveUser } from '../account';
+import { assertHoldActive, getOwnBooking, updateBooking } from '../booking';
 import type { UnitOfWork } from '../database/UnitOfWork';
-import { recordDeclarations } from '../declaration/records';
+import { recordDeclarations } from '../declaration';
+import { findOpenOrder, insertOrder, toPaymentOrder } from '../payment';
 import type { Handler } from '../runtime/handler';
-import { findOpenOrder, insertOrder, toPaymentOrder } from '../payment/orderStore';
 
 /** Checks the passenger's ID file where one is required, and drops the reference where none is. */
 async function resolveIdDocument(unit: UnitOfWork, passenger: Passenger, userId: string): Promise<Passenger> {
   if (!requiresIdDocument(passenger)) return { ...passenger, idDocumentId: null };
   const document = passenger.idDocumentId ? await unit.find('idDocuments', passenger.idDocumentId) : null;
   if (document?.userId !== userId || document.uploadedAt === null) {
-    throw new AppError('id_document_missing', { passengerId: passenger.id });
+    throw new AppError('id_document_missing', { itemId: passenger.id });
   }
+  // The write also makes a concurrent purge, which has not seen this booking, start again.
+  if (document.purgeAt !== null)
+    unit.merge('idDocuments', document.id, { purgeAt: Math.max(document.purgeAt, getFileExpiry(unit.now)) });
   return passenger;
 }
 
@@ -26,11 +30,11 @@ export const createOrder: Handler<'createOrder'> = (context, input, { userId }) 
   context.database.runAtomic(async (unit) => {
     const [booking, user, trek, form] = await Promise.all([
       getOwnBooking(unit, input.bookingId, userId),
-      unit.find('users', userId),
+      getActiveUser(unit, userId),
       unit.get('treks', TREK_ID),
       unit.get('declarationForms', CURRENT_FORM_ID),
     ]);
-    if (!user) throw new AppError('unauthenticated');
+
     assertHoldActive(booking, unit.now);
 
     const [slot, openOrder, passengers] = await Promise.all([
@@ -70,5 +74,5 @@ export const createOrder: Handler<'createOrder'> = (context, input, { userId }) 
       declarationIds,
       openOrderId: order.id,
     });
-    return toPaymentOrder(context, order, updatedBooking, trek);
+    return { booking: updatedBooking, order: toPaymentOrder(context, order, updatedBooking, trek) };
   });

@@ -1,9 +1,9 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/common/time';
-import type { ServerContext } from '../runtime/context';
+import { logFailure } from '../common/logging';
 import { processEach } from '../database/batchProcessing';
-import type { Order } from '../database/collections';
-import { selectOrdersToReconcile } from '../database/queries';
-import { logFailure } from '../runtime/logging';
+import type { Order } from '../payment';
+import type { ServerContext } from '../runtime/context';
+import { selectOrdersToReconcile } from './queries';
 import { settleOrder } from './settlement';
 
 // A bank can authorize a payment up to three days late; one page of the processor's docs says five.

@@ -1,16 +1,12 @@
-import { type Booking, HOLD_DURATION_MS } from '@/domain/booking/booking';
-import { findRescheduleRestriction } from '@/domain/booking/bookingChanges';
+import { type Booking, findRescheduleRestriction, HOLD_DURATION_MS } from '@/domain/booking';
 import { hasErrorCode } from '@/domain/common/errors';
-import type { PaymentOutcome, RefundReason } from '@/domain/payment/payment';
-import { reclaimCapacity } from '../booking/holdExpiry';
-import { getRescheduleChanges } from '../change/reschedule';
-import { issueTicket } from '../booking/tickets';
-import type { ServerContext } from '../runtime/context';
-import type { Order, Settlement } from '../database/collections';
-import { selectNewerBooking } from '../database/queries';
-import type { UnitOfWork } from '../database/UnitOfWork';
+import type { PaymentOutcome, RefundReason } from '@/domain/payment';
 import type { ProcessorPayment } from '../adapters/ports';
-import { refundUnappliedPayment } from '../payment/refunds';
+import { issueTicket, reclaimCapacity, selectNewerBooking } from '../booking';
+import { getRescheduleChanges } from '../change';
+import type { UnitOfWork } from '../database/UnitOfWork';
+import { type Order, refundUnappliedPayment, type Settlement } from '../payment';
+import type { ServerContext } from '../runtime/context';
 
 const OUTCOME_PRECEDENCE: PaymentOutcome[] = ['applied', 'refunded', 'pending'];
 
@@ -33,10 +29,12 @@ async function findRefundReason(
 
   // A hold that a closure voided stays void even if the date is reopened.
   if (booking.closureNoticeId !== null || booking.startsAt <= unit.now) return 'slot_unavailable';
-  const [user, newerBookings] = await Promise.all([
-    unit.find('users', booking.userId),
-    unit.list(selectNewerBooking(booking.userId, booking.createdAt)),
+  // Every new booking writes the user's hold, so guarding it keeps the result of the query valid.
+  const [user] = await Promise.all([
+    unit.findGuarded('users', booking.userId),
+    unit.findGuarded('holds', booking.userId),
   ]);
+  const newerBookings = await unit.list(selectNewerBooking(booking.userId, booking.createdAt));
   return !user || newerBookings.length > 0 ? 'order_outdated' : null;
 }
 

@@ -1,15 +1,18 @@
 import type { Response } from 'express';
 import type { Request } from 'firebase-functions/https';
-import { MAX_REQUEST_BYTES } from '@/domain/contract/operations';
 import { AppError } from '@/domain/common/errors';
+import { MAX_REQUEST_BYTES } from '@/domain/contract';
+import type { PaymentEvent } from '../adapters/ports';
+import { synchronizeRefund } from '../payment';
 import type { ServerContext } from '../runtime/context';
 import { sendErrorResponse } from '../runtime/errorMapping';
 import { enqueueTask, type TaskHandler } from '../tasks/outbox';
-import { synchronizeRefund } from '../payment/refundProcessing';
 import { settleOrder } from './settlement';
 
 /** An event only selects what to re-read from the processor, so duplicates and reordering are harmless. */
-export const processPaymentEventTask: TaskHandler<'processPaymentEvent'> = {
+export const processPaymentEventTask: TaskHandler<PaymentEvent> = {
+  kind: 'processPaymentEvent',
+  queue: 'tasks',
   maxFailureCount: 30,
   async run(context, event) {
     if ('refundReference' in event) {
@@ -24,7 +27,7 @@ export const processPaymentEventTask: TaskHandler<'processPaymentEvent'> = {
 /** Only queues the event: Razorpay disables a webhook that keeps missing its 5-second deadline. */
 export async function processWebhook(context: ServerContext, body: Buffer, signature: string): Promise<void> {
   const event = context.payments.parseWebhook(body, signature);
-  if (event) await context.database.runAtomic((unit) => enqueueTask(unit, 'processPaymentEvent', event));
+  if (event) await context.database.runAtomic((unit) => enqueueTask(unit, processPaymentEventTask, event));
 }
 
 export async function handleWebhookRequest(context: ServerContext, request: Request, response: Response) {

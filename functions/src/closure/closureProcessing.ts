@@ -1,14 +1,13 @@
-import type { BookingStatus } from '@/domain/booking/booking';
-import type { Closure } from '@/domain/trail/slot';
-import { updateBooking } from '../booking/bookingStore';
-import { refundForClosure } from '../change/cancellation';
-import type { ServerContext } from '../runtime/context';
+import type { BookingStatus } from '@/domain/booking';
+import { toStartRange } from '@/domain/common/time';
+import { type Closure, TREK_ID } from '@/domain/trail';
+import { selectBookingsStarting, updateBooking } from '../booking';
+import { refundForClosure } from '../change';
 import { processEach } from '../database/batchProcessing';
-import { selectBookingsStarting } from '../database/queries';
 import type { Reader } from '../database/Reader';
+import type { ServerContext } from '../runtime/context';
 import type { TaskHandler } from '../tasks/outbox';
-import { toStartRange } from './closures';
-import { readSchedule, updateSchedule } from '../trail/scheduleStore';
+import { readSchedule, updateSchedule } from '../trail';
 
 // In lifecycle order, so that a booking that advances during processing is found by a later query.
 const AFFECTED_STATUSES: BookingStatus[] = ['pending_payment', 'confirmed', 'entered', 'exited'];
@@ -28,6 +27,7 @@ function closeBooking(context: ServerContext, bookingId: string, date: string): 
     if (!closure || booking.closureNoticeId !== null || !AFFECTED_STATUSES.includes(booking.status)) return;
     if (booking.status === 'exited' && (booking.exitedAt ?? 0) < closure.closedAt) return;
 
+    unit.guard('schedules', TREK_ID);
     if (booking.status === 'pending_payment') {
       updateBooking(unit, booking, { status: 'expired', closureNoticeId: closure.noticeId });
     } else {
@@ -36,7 +36,9 @@ function closeBooking(context: ServerContext, bookingId: string, date: string): 
   });
 }
 
-export const processClosureTask: TaskHandler<'processClosure'> = {
+export const processClosureTask: TaskHandler<{ date: string }> = {
+  kind: 'processClosure',
+  queue: 'tasks',
   maxFailureCount: Infinity,
   async run(context, { date }) {
     const { database } = context;

@@ -1,29 +1,23 @@
-import type { Booking } from '@/domain/booking/booking';
-import { getRefundableAmount } from '@/domain/booking/bookingChanges';
+import { type Booking, getRefundableAmount } from '@/domain/booking';
 import { AppError } from '@/domain/common/errors';
 import {
-  addDays,
   countDates,
   formatDateRange,
   formatShortDate,
   listDates,
-  toEpochMs,
+  toStartRange,
   toTrailDate,
 } from '@/domain/common/time';
-import { selectSlots } from '@/domain/contract/queries';
-import type { Notice } from '@/domain/notice/notice';
-import type { Schedule, Slot } from '@/domain/trail/slot';
-import { recordAudit } from '../account/audit';
-import { selectBookingsStarting } from '../database/queries';
+import type { Notice } from '@/domain/notice';
+import { type Schedule, selectSlots, type Slot } from '@/domain/trail';
+import { recordAudit } from '../account';
+import { selectBookingsStarting } from '../booking';
 import type { UnitOfWork } from '../database/UnitOfWork';
-import { insertNotice, reviseNotice } from '../notice/noticeStore';
+import { insertNotice, reviseNotice } from '../notice';
 import type { Handler } from '../runtime/handler';
 import { enqueueTask } from '../tasks/outbox';
-import { readSchedule, updateSchedule } from '../trail/scheduleStore';
-
-export function toStartRange(firstDate: string, lastDate: string): { from: number; until: number } {
-  return { from: toEpochMs(firstDate), until: toEpochMs(addDays(lastDate, 1)) };
-}
+import { readSchedule, updateSchedule } from '../trail';
+import { processClosureTask } from './closureProcessing';
 
 /** Returns the notice fields that describe `closedDates`, or null if the list is empty. */
 function describeClosedDates(
@@ -99,7 +93,7 @@ export const closeDates: Handler<'closeDates'> = (
     const closuresByDate = { ...schedule.closuresByDate };
     for (const date of dates) {
       closuresByDate[date] = { reason, noticeId: requestId, closedAt: unit.now, isProcessed: false };
-      enqueueTask(unit, 'processClosure', { date });
+      enqueueTask(unit, processClosureTask, { date });
     }
     updateSchedule(unit, schedule, { closuresByDate });
 

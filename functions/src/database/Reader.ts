@@ -1,25 +1,29 @@
 import DataLoader from 'dataloader';
 import type { DocumentData, DocumentSnapshot, Firestore, Query } from 'firebase-admin/firestore';
-import type { QuerySpec } from '@/domain/contract/collections';
 import { AppError } from '@/domain/common/errors';
+import type { QuerySpec } from '@/domain/common/query';
+import { parseDocument } from '@/domain/contract';
+import type { Clock } from '../common/Clock';
 import type { CollectionName, ServerCollections, ServerQuery } from './collections';
+import { DamagedDocumentError, recordFault } from './faults';
 
 export interface SnapshotSource {
   firestore: Firestore;
+  clock: Clock;
   loader: DataLoader<string, DocumentSnapshot>;
 }
 
 /** Combines the document reads of one event-loop tick, from all requests, into one RPC. */
-export function createSnapshotSource(firestore: Firestore): SnapshotSource {
+export function createSnapshotSource(firestore: Firestore, clock: Clock): SnapshotSource {
   const loader: SnapshotSource['loader'] = new DataLoader((paths: readonly string[]) => {
     // The cache only deduplicates paths within a batch. Keeping it would return stale documents.
     loader.clearAll();
     return firestore.getAll(...paths.map((path) => firestore.doc(path)));
   });
-  return { firestore, loader };
+  return { firestore, clock, loader };
 }
 
-/** Typed reads of Firestore documents. */
+/** Typed reads of Firestore documents, in the current format. A query omits damaged documents. */
 export class Reader {
   constructor(protected readonly source: SnapshotSource) {}
 
@@ -28,7 +32,11 @@ export class Reader {
     id: string,
   ): Promise<ServerCollections[Name] | null> {
     const snapshot = await this.source.loader.load(`${collection}/${id}`);
-    return (this.readSnapshot(snapshot) ?? null) as ServerCollections[Name] | null;
+    const data = this.readSnapshot(snapshot);
+    if (!data) return null;
+    const document = await this.parseData(snapshot, data);
+    if (!document) throw new DamagedDocumentError(snapshot.ref.path, data);
+    return document as ServerCollections[Name];
   }
 
   /** Throws `not_found` if the document does not exist. */
@@ -40,7 +48,7 @@ export class Reader {
 
   async list<Name extends CollectionName>(spec: ServerQuery<Name>): Promise<ServerCollections[Name][]> {
     const { docs } = await this.buildQuery(spec).get();
-    return docs.map((snapshot) => this.readSnapshot(snapshot) as ServerCollections[Name]);
+    return this.parseMatches<Name>(docs);
   }
 
   /** Returns every match of `spec` in one request, ignoring `spec.limit`. */
@@ -55,8 +63,7 @@ export class Reader {
     let query = this.buildQuery(spec);
     for (;;) {
       const { docs } = await query.get();
-      if (docs.length > 0)
-        yield docs.map((snapshot) => this.readSnapshot(snapshot) as ServerCollections[Name]);
+      if (docs.length > 0) yield await this.parseMatches<Name>(docs);
       if (docs.length !== spec.limit) return;
       query = this.buildQuery(spec).startAfter(docs.at(-1));
     }
@@ -69,8 +76,25 @@ export class Reader {
     return snapshot.data().count;
   }
 
+  reportFault(path: string, error: unknown): Promise<void> {
+    return recordFault(this.source.firestore, path, error, this.source.clock.getTime());
+  }
+
   protected readSnapshot(snapshot: DocumentSnapshot): DocumentData | undefined {
     return snapshot.data();
+  }
+
+  private async parseData({ ref }: DocumentSnapshot, data: DocumentData): Promise<unknown> {
+    const document = parseDocument(ref.parent.id, data);
+    if (!document) await this.reportFault(ref.path, new DamagedDocumentError(ref.path, data));
+    return document;
+  }
+
+  private async parseMatches<Name extends CollectionName>(snapshots: DocumentSnapshot[]) {
+    const documents = await Promise.all(
+      snapshots.map((snapshot) => this.parseData(snapshot, this.readSnapshot(snapshot) ?? {})),
+    );
+    return documents.filter(Boolean) as ServerCollections[Name][];
   }
 
   private buildQuery({ collection, filters = [], orderBy, limit }: QuerySpec): Query {

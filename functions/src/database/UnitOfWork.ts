@@ -1,21 +1,20 @@
 import type { DocumentData, DocumentSnapshot, Timestamp, WithFieldValue } from 'firebase-admin/firestore';
-import type { CapacityChange } from '@/domain/booking/capacity';
 import type { CollectionName, ServerCollections } from './collections';
 import { Reader, type SnapshotSource } from './Reader';
 import type { PendingWrite } from './writes';
 
 /**
- * Collects the writes of one atomic commit. A write to a document that was read through this unit
- * commits only if that document is unchanged. Documents that are only read are not checked.
+ * Collects the writes of one atomic commit. The commit fails if a document that was read through this
+ * unit, and then written or guarded, has changed since. Other reads are not checked.
  */
 export class UnitOfWork extends Reader {
-  readonly capacityChanges: CapacityChange[] = [];
+  readonly sharedChanges: SharedChange[] = [];
   private readonly writesByPath = new Map<string, PendingWrite>();
   private readonly versionsByPath = new Map<string, Timestamp | null>();
 
   constructor(
     source: SnapshotSource,
-    readonly now: number,
+    readonly now = source.clock.getTime(),
   ) {
     super(source);
   }
@@ -28,30 +27,67 @@ export class UnitOfWork extends Reader {
     return this.source.firestore.collection('ids').doc().id;
   }
 
-  set<Name extends CollectionName>(collection: Name, id: string, data: ServerCollections[Name]): void {
-    this.addWrite(collection, id, 'set', data);
+  /** Makes the commit depend on a document that was read, whether it existed or not. It costs one write. */
+  guard(collection: CollectionName, id: string): void {
+    const path = `${collection}/${id}`;
+    if (!this.versionsByPath.has(path)) throw new Error(`Cannot guard ${path}: this unit has not read it`);
+    if (!this.writesByPath.has(path)) this.addWrite(path, 'guard', {});
   }
 
+  async findGuarded<Name extends CollectionName>(
+    collection: Name,
+    id: string,
+  ): Promise<ServerCollections[Name] | null> {
+    const document = await this.find(collection, id);
+    this.guard(collection, id);
+    return document;
+  }
+
+  set<Name extends CollectionName>(collection: Name, id: string, data: ServerCollections[Name]): void {
+    this.addWrite(`${collection}/${id}`, 'set', data);
+  }
+
+  /** Replaces top-level `fields`, in addition to any earlier write to the document in this unit. */
   merge<Name extends CollectionName>(
     collection: Name,
     id: string,
     fields: Partial<WithFieldValue<ServerCollections[Name]>>,
   ): void {
-    this.addWrite(collection, id, 'merge', fields);
+    const path = `${collection}/${id}`;
+    const earlierWrite = this.writesByPath.get(path);
+    const isReplacement = earlierWrite?.kind === 'set' || earlierWrite?.kind === 'delete';
+    this.addWrite(path, isReplacement ? 'set' : 'merge', { ...earlierWrite?.data, ...fields });
   }
 
   /** Merges `fields` even if the document has changed since it was read. */
   mergeUnconditionally<Name extends CollectionName>(
     collection: Name,
     id: string,
-    fields: Partial<ServerCollections[Name]>,
+    fields: Partial<WithFieldValue<ServerCollections[Name]>>,
   ): void {
     this.versionsByPath.delete(`${collection}/${id}`);
-    this.addWrite(collection, id, 'merge', fields);
+    this.merge(collection, id, fields);
   }
 
   delete(collection: CollectionName, id: string): void {
-    this.addWrite(collection, id, 'delete', {});
+    this.addWrite(`${collection}/${id}`, 'delete', {});
+  }
+
+  /** Applies `apply` to the latest value of `state` at commit. If it throws, the commit is refused. */
+  changeSharedState<Value>(state: SharedState<Value>, apply: (value: Value) => Value): void {
+    this.sharedChanges.push({ state, apply } as SharedChange);
+  }
+
+  /** True if a written or guarded document has changed since it was read. */
+  async isStale(): Promise<boolean> {
+    const checkedWrites = this.writes.filter((write) => write.readVersion !== undefined);
+    const changedFlags = await Promise.all(
+      checkedWrites.map(async ({ reference, readVersion }) => {
+        const { updateTime } = await this.source.loader.load(reference.path);
+        return updateTime?.valueOf() !== readVersion?.valueOf();
+      }),
+    );
+    return changedFlags.includes(true);
   }
 
   protected override readSnapshot(snapshot: DocumentSnapshot): DocumentData | undefined {
@@ -62,15 +98,21 @@ export class UnitOfWork extends Reader {
     return super.readSnapshot(snapshot);
   }
 
-  /** A later write to the same document replaces the earlier one. */
-  private addWrite(
-    collection: CollectionName,
-    id: string,
-    kind: PendingWrite['kind'],
-    data: DocumentData,
-  ): void {
-    const reference = this.source.firestore.collection(collection).doc(id);
-    const readVersion = this.versionsByPath.get(reference.path);
-    this.writesByPath.set(reference.path, { reference, kind, data, readVersion });
+  private addWrite(path: string, kind: PendingWrite['kind'], data: DocumentData): void {
+    const reference = this.source.firestore.doc(path);
+    this.writesByPath.set(path, { reference, kind, data, readVersion: this.versionsByPath.get(path) });
   }
+}
+
+/** Documents that many requests change at once. `GroupCommitter` reads and writes them. */
+export interface SharedState<Value> {
+  /** Equal for every `SharedState` of the same documents. */
+  key: string;
+  read(unit: UnitOfWork): Promise<Value>;
+  write(unit: UnitOfWork, previous: Value, next: Value): void;
+}
+
+interface SharedChange<Value = unknown> {
+  state: SharedState<Value>;
+  apply(value: Value): Value;
 }

@@ -1,23 +1,33 @@
 import type { CollectionName, ServerCollections, ServerQuery } from './collections';
 import type { Database } from './Database';
+import { isDataFault } from './faults';
 
 /** Waits for every promise, then throws the first rejection. One failure does not abandon the others. */
-export async function awaitAll(promises: readonly Promise<unknown>[]): Promise<void> {
-  const failure = (await Promise.allSettled(promises)).find((result) => result.status === 'rejected');
-  if (failure) throw failure.reason;
+export async function awaitAll<Result>(promises: readonly Promise<Result>[]): Promise<Result[]> {
+  await Promise.allSettled(promises);
+  return Promise.all(promises);
 }
 
-/** Calls `processDocument` for every match of `spec`. Throws the first failure after the last page. */
-export async function processEach<Name extends CollectionName>(
+/**
+ * Calls `processDocument` for every match of `spec`. A document whose data fails it is reported once and
+ * skipped. The first transient failure is thrown after the last page.
+ */
+export async function processEach<Name extends IdentifiedCollection>(
   database: Database,
   spec: ServerQuery<Name>,
   processDocument: (document: ServerCollections[Name]) => Promise<unknown>,
 ): Promise<void> {
-  const errors: unknown[] = [];
-  for await (const page of database.listPages(spec)) {
-    await awaitAll(page.map((document) => processDocument(document))).catch((error) => errors.push(error));
+  const transientErrors: unknown[] = [];
+  async function processIsolated(document: ServerCollections[Name]): Promise<void> {
+    try {
+      await processDocument(document);
+    } catch (error) {
+      if (isDataFault(error)) await database.reportFault(`${spec.collection}/${document.id}`, error);
+      else transientErrors.push(error);
+    }
   }
-  if (errors.length > 0) throw errors[0];
+  for await (const page of database.listPages(spec)) await Promise.all(page.map(processIsolated));
+  if (transientErrors.length > 0) throw transientErrors[0];
 }
 
 type IdentifiedCollection = {

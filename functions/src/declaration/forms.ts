@@ -1,12 +1,8 @@
-import {
-  CURRENT_FORM_ID,
-  type DeclarationForm,
-  type FormContent,
-} from '@/domain/declaration/declarationForm';
 import { AppError } from '@/domain/common/errors';
+import { CURRENT_FORM_ID, type DeclarationForm, type FormContent } from '@/domain/declaration';
+import { recordAudit } from '../account';
+import { computeSha256 } from '../common/hashing';
 import type { UnitOfWork } from '../database/UnitOfWork';
-import { computeSha256 } from '../runtime/hashing';
-import { recordAudit } from '../account/audit';
 import type { Handler } from '../runtime/handler';
 import { INITIAL_FORM } from './initialForm';
 

@@ -1,4 +1,4 @@
-import type { FormContent } from '@/domain/declaration/declarationForm';
+import type { FormContent } from '@/domain/declaration';
 
 export const INITIAL_FORM: FormContent = {
   waiverKeyPoints: [

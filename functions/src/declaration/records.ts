@@ -1,21 +1,21 @@
 import { isDeepStrictEqual } from 'node:util';
-import { type Booking, getTripStatus, isPaid } from '@/domain/booking/booking';
+import { type Booking, getTripStatus, isPaid } from '@/domain/booking';
 import { formatBookingId } from '@/domain/common/bookingId';
+import { AppError } from '@/domain/common/errors';
 import {
   type Declaration,
+  type DeclarationForm,
   type DeclarationSubmission,
   findAnswerProblem,
   findDeclarationProblems,
   findStatement,
   listNotClearedPassengers,
   listRevisions,
-} from '@/domain/declaration/declaration';
-import type { DeclarationForm } from '@/domain/declaration/declarationForm';
-import { AppError } from '@/domain/common/errors';
-import { isMinor, type Passenger } from '@/domain/party/passenger';
-import { getOwnBooking, updateBooking } from '../booking/bookingStore';
+} from '@/domain/declaration';
+import { isMinor, type Passenger } from '@/domain/party';
+import { recordAudit } from '../account';
+import { getOwnBooking, updateBooking } from '../booking';
 import type { UnitOfWork } from '../database/UnitOfWork';
-import { recordAudit } from '../account/audit';
 import type { Handler } from '../runtime/handler';
 import { consumeRateLimit, RATE_LIMITS } from '../runtime/rateLimit';
 
@@ -83,17 +83,19 @@ export const updateHealthAnswers: Handler<'updateHealthAnswers'> = ({ database }
     if (!latest) throw new AppError('not_found', { field: 'passengerId' });
     const problem = findAnswerProblem(form.questions, answers);
     if (problem) throw new AppError('declarations_invalid', { reason: problem });
-    if (isDeepStrictEqual(latest.answers, answers) && latest.rescuerNote === rescuerNote) return booking;
+    if (isDeepStrictEqual(latest.answers, answers) && latest.rescuerNote === rescuerNote) return { booking };
 
     const updated = { ...latest, answers, rescuerNote, revision: latest.revision + 1 };
     const notCleared = listNotClearedPassengers(form.questions, booking.passengers, [
       ...declarations,
       updated,
     ]);
-    return updateBooking(unit, booking, {
-      declarationIds: [...booking.declarationIds, insertDeclaration(unit, updated)],
-      notClearedPassengerIds: notCleared.map(({ id }) => id),
-    });
+    return {
+      booking: updateBooking(unit, booking, {
+        declarationIds: [...booking.declarationIds, insertDeclaration(unit, updated)],
+        notClearedPassengerIds: notCleared.map(({ id }) => id),
+      }),
+    };
   });
 
 /** The only route by which staff read health answers. The audit entry commits before they are returned. */

@@ -1,7 +1,7 @@
-import { isPaid } from '@/domain/booking/booking';
-import { applyGateMark, type GateMark } from '@/domain/gate/gate';
-import { type RosterEntry, toRosterEntry } from '@/domain/gate/roster';
-import { updateBooking } from '../booking/bookingStore';
+import { isPaid } from '@/domain/booking';
+import { applyGateMark, type GateMark, toRosterEntry } from '@/domain/gate';
+import { updateBooking } from '../booking';
+import { awaitAll } from '../database/batchProcessing';
 import type { UnitOfWork } from '../database/UnitOfWork';
 import type { Handler } from '../runtime/handler';
 
@@ -21,15 +21,14 @@ async function recordMarks(unit: UnitOfWork, bookingId: string, marks: GateMark[
   return toRosterEntry(updateBooking(unit, booking, newMarks.reduce(applyGateMark, booking)));
 }
 
+/** Each booking has its own commit, so that a damaged one cannot block the marks of the others. */
 export const syncGateMarks: Handler<'syncGateMarks'> = async ({ database }, { marks }, { userId }) => {
   const bookingIds = new Set(marks.map((mark) => mark.ticket.bookingId));
-  const entries = await database.runAtomic((unit) =>
-    Promise.all(
-      [...bookingIds].map((bookingId) => {
-        const bookingMarks = marks.filter((mark) => mark.ticket.bookingId === bookingId);
-        return recordMarks(unit, bookingId, bookingMarks, userId);
-      }),
-    ),
+  const entries = await awaitAll(
+    [...bookingIds].map((bookingId) => {
+      const bookingMarks = marks.filter((mark) => mark.ticket.bookingId === bookingId);
+      return database.runAtomic((unit) => recordMarks(unit, bookingId, bookingMarks, userId));
+    }),
   );
-  return entries.filter((entry): entry is RosterEntry => entry !== null);
+  return { rosterEntries: entries.filter((entry) => entry !== null) };
 };

@@ -1,19 +1,19 @@
+import { createStaffNotification, getRoleTopic } from '@/domain/alert';
 import { formatBookingId } from '@/domain/common/bookingId';
-import { createStaffNotification, getRoleTopic } from '@/domain/alert/notification';
+import { formatPeople } from '@/domain/common/text';
+import { formatDateTime } from '@/domain/common/time';
 import {
   countPassengersOnTrail,
   describePassengersOnTrail,
   isOverdue,
   OVERDUE_AFTER_MS,
   toRosterEntry,
-} from '@/domain/gate/roster';
-import { formatPeople } from '@/domain/common/text';
-import { formatDateTime } from '@/domain/common/time';
-import { updateBooking } from '../booking/bookingStore';
-import type { ServerContext } from '../runtime/context';
+} from '@/domain/gate';
+import { enqueuePush, notifyControlRoom } from '../alert';
+import { updateBooking } from '../booking';
 import { processEach } from '../database/batchProcessing';
-import { selectNewlyOverdueBookings } from '../database/queries';
-import { enqueuePush, notifyControlRoom } from '../alert/messageTasks';
+import type { ServerContext } from '../runtime/context';
+import { selectNewlyOverdueBookings } from './queries';
 
 export function flagOverdueBookings(context: ServerContext): Promise<void> {
   const { database, clock } = context;

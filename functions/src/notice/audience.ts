@@ -1,22 +1,17 @@
-import { type Booking, isPaid } from '@/domain/booking/booking';
+import { type Booking, isPaid } from '@/domain/booking';
+import { getEndOfDay, getStartOfDay } from '@/domain/common/time';
 import {
   affectsBooking,
   appliesToday,
   getCoveredStartRange,
   mayBeOnTrail,
   type NoticeScope,
-} from '@/domain/notice/notice';
-import { getEndOfDay, getStartOfDay } from '@/domain/common/time';
-import type { NoticeDelivery } from '../database/collections';
+} from '@/domain/notice';
+import { selectBookingsClosedBy, selectBookingsStarting, selectEnteredBookings } from '../booking';
 import type { Database } from '../database/Database';
-import {
-  selectAcknowledgements,
-  selectBookingsClosedBy,
-  selectBookingsStarting,
-  selectDeliveries,
-  selectEnteredBookings,
-} from '../database/queries';
 import type { Handler } from '../runtime/handler';
+import type { NoticeDelivery } from './documents';
+import { selectAcknowledgements, selectDeliveries } from './queries';
 
 function selectCancelledToday(now: number) {
   return selectBookingsStarting('cancelled', { from: getStartOfDay(now), until: getEndOfDay(now) });

@@ -1,17 +1,17 @@
-import type { Booking } from '@/domain/booking/booking';
+import type { Booking } from '@/domain/booking';
 import { formatBookingId } from '@/domain/common/bookingId';
-import { FIELD_GUIDE } from '@/domain/trail/fieldGuide';
+import { formatDateRange, formatDateTime, formatShortDate, toTrailDate } from '@/domain/common/time';
 import {
   appliesToday,
   formatNoticePeriod,
   formatSighting,
   NO_END,
   type Notice,
-} from '@/domain/notice/notice';
-import { formatDateRange, formatDateTime, formatShortDate, toTrailDate } from '@/domain/common/time';
+  type NoticeScope,
+} from '@/domain/notice';
+import { FIELD_GUIDE } from '@/domain/trail';
+import { type Message, sendMessageTask, type SmsContent } from '../alert';
 import type { UnitOfWork } from '../database/UnitOfWork';
-import type { Message } from '../alert/sendMessage';
-import type { SmsContent } from '../alert/smsTemplates';
 import { enqueueTask, type TaskHandler } from '../tasks/outbox';
 import { listAudiencePages } from './audience';
 
@@ -64,10 +64,16 @@ async function enqueueDelivery(unit: UnitOfWork, notice: Notice, booking: Bookin
   if (await unit.find('noticeDeliveries', id)) return;
   unit.set('noticeDeliveries', id, { id, noticeId: notice.id, revision, status: 'pending' });
   const message = createNoticeMessage(notice, booking, unit.now);
-  enqueueTask(unit, 'sendMessage', { to: booking.leadContact, message, deliveryId: id });
+  enqueueTask(unit, sendMessageTask, { to: booking.leadContact, message, deliveryId: id });
 }
 
-export const distributeNoticeTask: TaskHandler<'distributeNotice'> = {
+export const distributeNoticeTask: TaskHandler<{
+  revisionId: string;
+  scopes: NoticeScope[];
+  audienceAt: number;
+}> = {
+  kind: 'distributeNotice',
+  queue: 'tasks',
   maxFailureCount: Infinity,
   async run({ database }, { revisionId, scopes, audienceAt }) {
     const notice = await database.get('noticeRevisions', revisionId);

@@ -1,16 +1,18 @@
+import { NOTICES_TOPIC } from '@/domain/alert';
 import {
+  createNoticeNotification,
   isPeriodExtended,
   isUrgent,
   listChangedFields,
   type Notice,
   type NoticeContent,
   type NoticeScope,
-} from '@/domain/notice/notice';
-import { createNoticeNotification, NOTICES_TOPIC } from '@/domain/alert/notification';
-import type { ServerContext } from '../runtime/context';
+} from '@/domain/notice';
+import { enqueuePush } from '../alert';
 import type { UnitOfWork } from '../database/UnitOfWork';
-import { enqueuePush } from '../alert/messageTasks';
+import type { ServerContext } from '../runtime/context';
 import { enqueueTask } from '../tasks/outbox';
+import { distributeNoticeTask } from './distribution';
 
 function toScope({ id, startsAt, endsAt, closedDates }: Notice): NoticeScope {
   return { id, startsAt, endsAt, closedDates };
@@ -29,7 +31,7 @@ function saveRevision(
   const distributeTo = (revisions: Notice[]) => {
     const scopes = revisions.filter(isUrgent).map(toScope);
     if (scopes.length > 0)
-      enqueueTask(unit, 'distributeNotice', { revisionId, scopes, audienceAt: unit.now });
+      enqueueTask(unit, distributeNoticeTask, { revisionId, scopes, audienceAt: unit.now });
   };
   if (notice.notifiedRevision === notice.revision) {
     enqueuePush(context, unit, NOTICES_TOPIC, createNoticeNotification(notice));

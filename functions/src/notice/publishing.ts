@@ -1,6 +1,6 @@
 import { AppError } from '@/domain/common/errors';
-import { isEscalation, listChangedFields, type Notice } from '@/domain/notice/notice';
-import { recordAudit } from '../account/audit';
+import { isEscalation, listChangedFields, type Notice } from '@/domain/notice';
+import { recordAudit } from '../account';
 import type { Handler } from '../runtime/handler';
 import { insertNotice, reviseNotice } from './noticeStore';
 

@@ -1,16 +1,15 @@
 import type { Response } from 'express';
 import type { Request } from 'firebase-functions/https';
-import { isPaid } from '@/domain/booking/booking';
+import { isPaid } from '@/domain/booking';
 import { formatBookingId } from '@/domain/common/bookingId';
 import { AppError } from '@/domain/common/errors';
 import { idSchema } from '@/domain/common/fields';
-import type { IdDocument } from '@/domain/party/idDocument';
 import { toTrailDate } from '@/domain/common/time';
+import { authorizeCaller, type Credentials, recordAudit } from '../account';
+import { selectBookingsWithIdDocument } from '../booking';
 import type { ServerContext } from '../runtime/context';
-import { selectBookingsWithIdDocument } from '../database/queries';
-import { recordAudit } from '../account/audit';
-import { authorizeCaller, type Credentials } from '../account/authorize';
 import { parseInput, sendErrorResponse } from '../runtime/errorMapping';
+import type { IdDocument } from './documents';
 import { readIdFile, storeIdFile } from './idFileStorage';
 
 async function verifyBearerToken({ auth }: ServerContext, request: Request) {
@@ -23,7 +22,7 @@ async function verifyBearerToken({ auth }: ServerContext, request: Request) {
 
 /** Allows an administrator, or a gate checker on the trek date, and logs the read. */
 async function authorizeStaffRead(context: ServerContext, token: Credentials['token'], document: IdDocument) {
-  const caller = await authorizeCaller(context, 'gate', { token, ipAddress: '' });
+  const caller = await authorizeCaller(context, 'gate', { token, ipAddress: '', appVersion: '' });
   await context.database.runAtomic(async (unit) => {
     const bookings = (await unit.list(selectBookingsWithIdDocument(document.id))).filter(isPaid);
     const todaysBooking = bookings.find((booking) => booking.date === toTrailDate(unit.now));

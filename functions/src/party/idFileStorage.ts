@@ -1,16 +1,12 @@
 import { fileTypeFromBuffer } from 'file-type';
 import { AppError } from '@/domain/common/errors';
-import {
-  getIdFileUrl,
-  ID_FILE_MIME_TYPES,
-  type IdDocument,
-  MAX_ID_FILE_BYTES,
-} from '@/domain/party/idDocument';
 import { getFileExpiry } from '@/domain/common/retention';
+import { getIdFileUrl, ID_FILE_MIME_TYPES, MAX_ID_FILE_BYTES } from '@/domain/party';
+import { computeSha256 } from '../common/hashing';
 import type { Database } from '../database/Database';
 import type { UnitOfWork } from '../database/UnitOfWork';
-import { computeSha256 } from '../runtime/hashing';
 import { consumeRateLimit, RATE_LIMITS } from '../runtime/rateLimit';
+import type { IdDocument } from './documents';
 
 // A Firestore document holds at most 1 MiB.
 const CHUNK_BYTES = 900_000;

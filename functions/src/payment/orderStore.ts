@@ -1,12 +1,12 @@
-import { type Booking, HOLD_DURATION_MS } from '@/domain/booking/booking';
+import { type Booking, HOLD_DURATION_MS } from '@/domain/booking';
 import { formatBookingId } from '@/domain/common/bookingId';
-import type { PaymentOrder } from '@/domain/payment/payment';
 import { MINUTE_MS } from '@/domain/common/time';
-import type { Trek } from '@/domain/trail/trek';
-import type { ServerContext } from '../runtime/context';
-import type { Order } from '../database/collections';
+import type { PaymentOrder } from '@/domain/payment';
+import type { Trek } from '@/domain/trail';
 import type { UnitOfWork } from '../database/UnitOfWork';
+import type { ServerContext } from '../runtime/context';
 import { consumeRateLimit, RATE_LIMITS } from '../runtime/rateLimit';
+import type { Order } from './documents';
 
 export async function findOpenOrder(unit: UnitOfWork, booking: Booking): Promise<Order | null> {
   return booking.openOrderId ? unit.find('orders', booking.openOrderId) : null;

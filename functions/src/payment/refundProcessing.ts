@@ -1,14 +1,14 @@
+import { createBookingNotification } from '@/domain/alert';
 import { formatBookingId } from '@/domain/common/bookingId';
 import { AppError } from '@/domain/common/errors';
 import { formatRupees } from '@/domain/common/money';
-import { createBookingNotification } from '@/domain/alert/notification';
-import type { Refund } from '@/domain/payment/payment';
 import { HOUR_MS } from '@/domain/common/time';
-import type { ServerContext } from '../runtime/context';
-import type { UnitOfWork } from '../database/UnitOfWork';
-import { notifyUser } from '../alert/messageTasks';
+import type { Refund } from '@/domain/payment';
+import { recordAudit } from '../account';
 import type { ProcessorRefund } from '../adapters/ports';
-import { recordAudit } from '../account/audit';
+import { notifyUser } from '../alert';
+import type { UnitOfWork } from '../database/UnitOfWork';
+import type { ServerContext } from '../runtime/context';
 import type { Handler } from '../runtime/handler';
 import { enqueueTask, type TaskHandler } from '../tasks/outbox';
 
@@ -82,15 +82,17 @@ export function synchronizeRefund(context: ServerContext, refundId: string): Pro
   });
 }
 
-export const processRefundTask: TaskHandler<'processRefund'> = {
+export const processRefundTask: TaskHandler<{ refundId: string }> = {
+  kind: 'processRefund',
+  queue: 'tasks',
   // About 20 hours of retries.
   maxFailureCount: 30,
   async run(context, { refundId }) {
     const status = await submitRefund(context, refundId);
     return status === 'pending' ? { repeatAfterMs: HOUR_MS } : undefined;
   },
-  async recordOutcome(unit, { refundId }, isSuccess) {
-    if (isSuccess) return;
+  async recordOutcome(_context, unit, { refundId }, error) {
+    if (!error) return;
     const refund = await unit.get('refunds', refundId);
     if (refund.status === 'pending') unit.merge('refunds', refundId, { status: 'failed' });
   },
@@ -111,7 +113,7 @@ export const retryRefund: Handler<'retryRefund'> = ({ database }, { refundId }, 
         retryCount: refund.retryCount + 1,
       });
     }
-    enqueueTask(unit, 'processRefund', { refundId });
+    enqueueTask(unit, processRefundTask, { refundId });
     recordAudit(unit, caller, 'refund_retried', describeRefund(refund));
   });
 

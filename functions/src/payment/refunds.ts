@@ -1,14 +1,14 @@
-import type { Booking, BookingPayment } from '@/domain/booking/booking';
-import { allocateRefund } from '@/domain/booking/bookingChanges';
+import { createBookingNotification } from '@/domain/alert';
+import { allocateRefund, type Booking, type BookingPayment } from '@/domain/booking';
 import { formatBookingId } from '@/domain/common/bookingId';
 import { formatRupees, sumAmounts } from '@/domain/common/money';
-import { createBookingNotification } from '@/domain/alert/notification';
-import { type Refund, REFUND_REASON_LABELS, type RefundReason } from '@/domain/payment/payment';
-import type { ServerContext } from '../runtime/context';
-import type { UnitOfWork } from '../database/UnitOfWork';
-import { enqueueMessage, notifyUser } from '../alert/messageTasks';
+import { type Refund, REFUND_REASON_LABELS, type RefundReason } from '@/domain/payment';
 import type { ProcessorPayment } from '../adapters/ports';
+import { enqueueMessage, notifyUser } from '../alert';
+import type { UnitOfWork } from '../database/UnitOfWork';
+import type { ServerContext } from '../runtime/context';
 import { enqueueTask } from '../tasks/outbox';
+import { processRefundTask } from './refundProcessing';
 
 function insertRefund(
   unit: UnitOfWork,
@@ -26,7 +26,7 @@ function insertRefund(
     retryCount: 0,
     createdAt: unit.now,
   });
-  enqueueTask(unit, 'processRefund', { refundId: id });
+  enqueueTask(unit, processRefundTask, { refundId: id });
 }
 
 /** Creates refunds totalling `amount`. Returns the updated `payments`, which the caller must save. */

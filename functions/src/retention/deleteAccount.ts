@@ -1,23 +1,23 @@
-import { isPaid, isUpcoming } from '@/domain/booking/booking';
+import { getUserContact } from '@/domain/account';
+import { isPaid, isUpcoming } from '@/domain/booking';
 import { AppError } from '@/domain/common/errors';
-import { getUserContact } from '@/domain/account/user';
-import type { ServerContext } from '../runtime/context';
+import { assertRoleRemovable, getContactId, getUserLockId } from '../account';
+import { selectBookingsWithIdDocument, selectUserBookings } from '../booking';
 import { deleteMatches, processEach } from '../database/batchProcessing';
-import {
-  selectBookingsWithIdDocument,
-  selectOwnedDocuments,
-  selectUnfinishedRefund,
-  selectUserBookings,
-} from '../database/queries';
 import type { UnitOfWork } from '../database/UnitOfWork';
-import { deleteIdFile } from '../party/idFileStorage';
+import { deleteIdFile } from '../party';
+import type { ServerContext } from '../runtime/context';
 import type { Handler } from '../runtime/handler';
 import { enqueueTask, type TaskHandler } from '../tasks/outbox';
-import { assertRoleRemovable } from '../account/roles';
-import { getContactId } from '../account/users';
+import { selectOwnedDocuments, selectUnfinishedRefund } from './queries';
 
 async function assertNothingOutstanding(unit: UnitOfWork, userId: string): Promise<void> {
-  const bookings = await unit.list(selectUserBookings(userId, ['pending_payment', 'confirmed', 'entered']));
+  // A new booking writes the hold, and a late payment can still confirm an expired booking.
+  await unit.findGuarded('holds', userId);
+  const bookings = await unit.list(
+    selectUserBookings(userId, ['pending_payment', 'expired', 'confirmed', 'entered']),
+  );
+  for (const { id } of bookings) unit.guard('bookings', id);
   const upcomingBookings = bookings.filter((booking) => isUpcoming(booking, unit.now));
   if (upcomingBookings.length > 0) {
     throw new AppError('account_in_use', { reason: upcomingBookings.some(isPaid) ? 'booking' : 'hold' });
@@ -40,7 +40,9 @@ async function deleteUserData({ database, auth }: ServerContext, userId: string)
   );
 }
 
-export const deleteUserDataTask: TaskHandler<'deleteUserData'> = {
+export const deleteUserDataTask: TaskHandler<{ userId: string }> = {
+  kind: 'deleteUserData',
+  queue: 'tasks',
   maxFailureCount: Infinity,
   run: (context, { userId }) => deleteUserData(context, userId),
 };
@@ -54,5 +56,6 @@ export const deleteAccount: Handler<'deleteAccount'> = ({ database }, _input, { 
     unit.delete('accounts', getContactId(getUserContact(user)));
     unit.delete('users', userId);
     unit.delete('readMarks', userId);
-    enqueueTask(unit, 'deleteUserData', { userId });
+    unit.delete('locks', getUserLockId(userId));
+    enqueueTask(unit, deleteUserDataTask, { userId });
   });

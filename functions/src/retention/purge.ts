@@ -1,21 +1,20 @@
-import { type Booking, isPaid } from '@/domain/booking/booking';
-import type { IdDocument } from '@/domain/party/idDocument';
+import { type Booking, isPaid } from '@/domain/booking';
 import { getFileExpiry, getHealthExpiry } from '@/domain/common/retention';
 import { DAY_MS } from '@/domain/common/time';
-import { updateBooking } from '../booking/bookingStore';
-import type { ServerContext } from '../runtime/context';
+import { selectBookingsWithIdDocument, updateBooking } from '../booking';
 import { awaitAll, deleteMatches, processEach } from '../database/batchProcessing';
 import type { Database } from '../database/Database';
+import type { UnitOfWork } from '../database/UnitOfWork';
+import { deleteIdFile, type IdDocument } from '../party';
+import type { ServerContext } from '../runtime/context';
+import { selectBookingPings } from '../sos';
 import {
-  selectBookingPings,
+  EXPIRING_COLLECTIONS,
   selectBookingsToPurge,
-  selectBookingsWithIdDocument,
   selectExpiredDocuments,
   selectIdDocumentsToPurge,
   selectPassengerWithIdDocument,
-} from '../database/queries';
-import type { UnitOfWork } from '../database/UnitOfWork';
-import { deleteIdFile } from '../party/idFileStorage';
+} from './queries';
 
 function purgeDeclarations(unit: UnitOfWork, booking: Booking): Partial<Booking> {
   if (!isPaid(booking)) {
@@ -60,12 +59,13 @@ function purgeIdFile(database: Database, document: IdDocument): Promise<void> {
   });
 }
 
-export function purgeExpiredData({ database, clock }: ServerContext): Promise<void> {
+export async function purgeExpiredData({ database, clock }: ServerContext): Promise<void> {
   const now = clock.getTime();
-  return awaitAll([
+  await awaitAll([
     processEach(database, selectBookingsToPurge(now), (booking) => purgeBooking(database, booking.id)),
     processEach(database, selectIdDocumentsToPurge(now), (document) => purgeIdFile(database, document)),
-    deleteMatches(database, selectExpiredDocuments('signInCodes', now)),
-    deleteMatches(database, selectExpiredDocuments('rateLimits', now)),
+    ...EXPIRING_COLLECTIONS.map((collection) =>
+      deleteMatches(database, selectExpiredDocuments(collection, now)),
+    ),
   ]);
 }

@@ -1,15 +1,15 @@
 import type { App } from 'firebase-admin/app';
 import { type Auth, getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import type { PushChannel } from '@/domain/alert/PushChannel';
+import type { PushChannel } from '@/domain/alert';
 import { createKannelSender } from '../adapters/kannel';
 import { createOpenMeteoSource } from '../adapters/openMeteo';
+import type { MailSender, PaymentProcessor, SmsSender, WeatherSource } from '../adapters/ports';
 import { createRazorpayProcessor } from '../adapters/razorpay';
 import { createSmtpSender } from '../adapters/smtp';
-import { SoldOutCache } from '../booking/SoldOutCache';
+import type { Clock } from '../common/Clock';
+import type { SettingReader } from '../common/settings';
 import { Database } from '../database/Database';
-import type { Clock, MailSender, PaymentProcessor, SmsSender, WeatherSource } from '../adapters/ports';
-import type { SettingReader } from './settings';
 
 export interface ContextOptions {
   app: App;
@@ -20,7 +20,7 @@ export interface ContextOptions {
 
 export interface ServerContext extends Omit<ContextOptions, 'app'> {
   database: Database;
-  soldOutCache: SoldOutCache;
+
   auth: Auth;
   mail: MailSender;
   sms: SmsSender | null;
@@ -31,13 +31,12 @@ export interface ServerContext extends Omit<ContextOptions, 'app'> {
 export function createContext({ app, getSetting, clock, push }: ContextOptions): ServerContext {
   const smsGatewayUrl = getSetting('SMS_GATEWAY_URL');
   const weatherUrl = getSetting('WEATHER_URL');
-  const database = new Database(getFirestore(app), clock);
+
   return {
     getSetting,
     clock,
     push,
-    database,
-    soldOutCache: new SoldOutCache(database),
+    database: new Database(getFirestore(app), clock),
     auth: getAuth(app),
     mail: createSmtpSender(getSetting),
     sms: smsGatewayUrl ? createKannelSender(smsGatewayUrl, getSetting) : null,

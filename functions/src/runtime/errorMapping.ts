@@ -2,8 +2,9 @@ import type { Response } from 'express';
 import { type FunctionsErrorCode, HttpsError } from 'firebase-functions/https';
 import type { z } from 'zod';
 import { AppError, type ErrorCode } from '@/domain/common/errors';
-import { ServiceError } from '../adapters/ports';
-import { logFailure } from './logging';
+import { logFailure } from '../common/logging';
+import { ServiceError } from '../common/ServiceError';
+import { DamagedDocumentError } from '../database/faults';
 
 const STATUS_BY_CODE: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   unauthenticated: 'unauthenticated',
@@ -26,6 +27,7 @@ export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): O
 
 /** Converts any failure to an AppError, and logs those that need the operator's attention. */
 export function toAppError(error: unknown, endpoint: string): AppError {
+  if (error instanceof DamagedDocumentError) return new AppError('record_damaged');
   if (!(error instanceof AppError) || error.code === 'not_configured')
     logFailure('request_failed', error, { endpoint });
   if (error instanceof AppError) return error;

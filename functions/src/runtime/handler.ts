@@ -1,5 +1,5 @@
-import type { OperationName, OperationOutput, ParsedInput } from '@/domain/contract/operations';
-import type { Role } from '@/domain/account/user';
+import type { Role } from '@/domain/account';
+import type { OperationName, OperationOutput, ParsedInput } from '@/domain/contract';
 import type { ServerContext } from './context';
 
 export interface Caller {
@@ -10,6 +10,7 @@ export interface Caller {
   /** Set for staff operations only. */
   contact: string;
   ipAddress: string;
+  appVersion: string;
 }
 
 export type Handler<Name extends OperationName> = (

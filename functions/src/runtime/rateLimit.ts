@@ -1,9 +1,9 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { AppError } from '@/domain/common/errors';
 import { DAY_MS, getStartOfDay, HOUR_MS } from '@/domain/common/time';
+import { computeSha256 } from '../common/hashing';
 import type { Database } from '../database/Database';
 import type { UnitOfWork } from '../database/UnitOfWork';
-import { computeSha256 } from './hashing';
 
 export interface RateLimit {
   name: string;
@@ -15,6 +15,7 @@ export interface RateLimit {
 export const RATE_LIMITS = {
   codesPerAddress: { name: 'codes', maxCount: 600, windowMs: HOUR_MS },
   verificationsPerAddress: { name: 'verifications', maxCount: 1500, windowMs: HOUR_MS },
+  errorReportsPerAddress: { name: 'errorReports', maxCount: 60, windowMs: HOUR_MS },
   holds: { name: 'holds', maxCount: 60, windowMs: HOUR_MS },
   orders: { name: 'orders', maxCount: 60, windowMs: HOUR_MS },
   paymentChecks: { name: 'paymentChecks', maxCount: 1500, windowMs: HOUR_MS },

@@ -1,26 +1,26 @@
-import { type Booking, isPaid } from '@/domain/booking/booking';
+import { createStaffNotification, getRoleTopic } from '@/domain/alert';
+import { type Booking, isPaid } from '@/domain/booking';
 import { formatBookingId } from '@/domain/common/bookingId';
 import { AppError } from '@/domain/common/errors';
-import { createStaffNotification, getRoleTopic } from '@/domain/alert/notification';
-import { countPassengersOnTrail, describePassengersOnTrail, toRosterEntry } from '@/domain/gate/roster';
+import { formatPeople } from '@/domain/common/text';
+import { formatDateTime, MINUTE_MS } from '@/domain/common/time';
+import { countPassengersOnTrail, describePassengersOnTrail, toRosterEntry } from '@/domain/gate';
 import {
   formatCoordinates,
   formatPosition,
   getSosPosition,
   type Position,
   type SosEvent,
-} from '@/domain/sos/sos';
-import { formatPeople } from '@/domain/common/text';
-import { formatDateTime, MINUTE_MS } from '@/domain/common/time';
-import { getOwnBooking, updateBooking } from '../booking/bookingStore';
-import type { ServerContext } from '../runtime/context';
+} from '@/domain/sos';
+import { recordAudit } from '../account';
+import { enqueuePush, notifyControlRoom } from '../alert';
+import { readBookingForAlarm, updateBooking } from '../booking';
 import { processEach } from '../database/batchProcessing';
-import { selectSosEventsToRepeat } from '../database/queries';
 import type { UnitOfWork } from '../database/UnitOfWork';
-import { enqueuePush, notifyControlRoom } from '../alert/messageTasks';
-import { recordAudit } from '../account/audit';
+import type { ServerContext } from '../runtime/context';
 import type { Handler } from '../runtime/handler';
 import { consumeRateLimit, RATE_LIMITS } from '../runtime/rateLimit';
+import { selectSosEventsToRepeat } from './queries';
 
 const REPEAT_INTERVAL_MS = 5 * MINUTE_MS;
 
@@ -74,9 +74,10 @@ export const raiseSos: Handler<'raiseSos'> = (
 ) =>
   context.database.runAtomic(async (unit) => {
     const [booking, existing] = await Promise.all([
-      getOwnBooking(unit, bookingId, userId),
+      readBookingForAlarm(unit, bookingId),
       unit.find('sosEvents', sosId),
     ]);
+    if (booking.userId !== userId) throw new AppError('not_found', { field: 'bookings' });
     if (!isPaid(booking) || (existing && existing.bookingId !== bookingId)) throw new AppError('forbidden');
 
     if (existing) {
@@ -105,7 +106,7 @@ export const raiseSos: Handler<'raiseSos'> = (
       requestedAt: Math.min(requestedAt, unit.now),
       createdAt: unit.now,
     });
-    updateBooking(unit, booking, { hasSos: true });
+    if (!booking.isDamaged) updateBooking(unit, booking, { hasSos: true });
     const notification = createStaffNotification({ kind: 'sos', id: sosId }, { bookingId, count }, unit.now);
     enqueuePush(context, unit, getRoleTopic('admin'), notification);
     return { status: 'open' as const };
@@ -125,7 +126,7 @@ export function repeatSosAlerts(context: ServerContext): Promise<void> {
     database.runAtomic(async (unit) => {
       const event = await unit.get('sosEvents', id);
       if (event.nextAlertAt !== null && event.nextAlertAt <= unit.now)
-        saveEventWithAlert(context, unit, await unit.get('bookings', event.bookingId), event);
+        saveEventWithAlert(context, unit, await readBookingForAlarm(unit, event.bookingId), event);
     }),
   );
 }

@@ -1,8 +1,7 @@
 import { MINUTE_MS } from '@/domain/common/time';
-import { TREK_ID } from '@/domain/trail/trek';
-import { isWeatherStale } from '@/domain/trail/weather';
+import { isWeatherStale, TREK_ID } from '@/domain/trail';
+import { logFailure } from '../common/logging';
 import type { Handler } from '../runtime/handler';
-import { logFailure } from '../runtime/logging';
 
 const RETRY_INTERVAL_MS = 2 * MINUTE_MS;
 

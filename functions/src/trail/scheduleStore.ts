@@ -1,5 +1,4 @@
-import type { Schedule } from '@/domain/trail/slot';
-import { TREK_ID } from '@/domain/trail/trek';
+import { type Schedule, TREK_ID } from '@/domain/trail';
 import type { Reader } from '../database/Reader';
 import type { UnitOfWork } from '../database/UnitOfWork';
 

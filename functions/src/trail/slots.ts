@@ -6,17 +6,17 @@ import {
   listBookingDates,
   toTrailDate,
 } from '@/domain/common/time';
-import { selectSlots } from '@/domain/contract/queries';
 import {
   applyPattern,
   assertSlotBookable,
   createSlot,
   MAX_SLOTS_PER_DATE,
   type Schedule,
+  selectSlots,
   type Slot,
-} from '@/domain/trail/slot';
-import { TREK_ID } from '@/domain/trail/trek';
-import { recordAudit } from '../account/audit';
+  TREK_ID,
+} from '@/domain/trail';
+import { recordAudit } from '../account';
 import type { UnitOfWork } from '../database/UnitOfWork';
 import type { ServerContext } from '../runtime/context';
 import type { Handler } from '../runtime/handler';

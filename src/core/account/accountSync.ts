@@ -1,11 +1,11 @@
-import { switchSession } from '@/core/flows/accountActions';
-import { getEffectiveRole, getUserContact, type User } from '@/domain/account/user';
-import { selectSavedPassengers, selectSavedVehicles } from '@/domain/contract/queries';
+import { subscribeToDocument, subscribeToQuery } from '@/core/server';
+import { getEffectiveRole, getUserContact, type User } from '@/domain/account';
+import { selectSavedPassengers, selectSavedVehicles } from '@/domain/party';
 import { getIdToken, subscribeToAuthUser } from '@/lib/firebase/auth';
-import { subscribeToDocument, subscribeToQuery } from '@/lib/firebase/documents';
+import { runDetached } from '@/lib/logger';
 import { combineDisposers, type Disposer } from '@/lib/worker';
-import { useProfileStore } from './profileStore';
-import { useAuthStore, useSessionStore } from './sessionStore';
+import { storePreferences, useProfileStore } from './profileStore';
+import { switchSession, useAuthStore, useSessionStore } from './sessionStore';
 
 export function startAuthSync(): Disposer {
   return subscribeToAuthUser((authUserId) => {
@@ -33,11 +33,8 @@ async function applyRole(user: User): Promise<void> {
 
 function applyUser(user: User | null): void {
   if (!user) return;
-  const { displayName, shareLocationDefault, emergencyContact, mutedCategories } = user;
-  void useProfileStore.update({
-    preferences: { displayName, shareLocationDefault, emergencyContact, mutedCategories },
-  });
-  void applyRole(user);
+  storePreferences(user);
+  runDetached('role_update_failed', applyRole(user));
 }
 
 export function startProfileSync(userId: string): Disposer {

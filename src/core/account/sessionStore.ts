@@ -1,7 +1,14 @@
 import { create } from 'zustand';
-import type { Role } from '@/domain/account/user';
+import type { Role } from '@/domain/account';
 import { AppError } from '@/domain/common/errors';
-import { createPersistedStore } from '@/lib/storage/persistence';
+import { createParser } from '@/lib/parser';
+import {
+  createPersistedStore,
+  getStorageAccountId,
+  reloadStores,
+  setStorageAccount,
+} from '@/lib/storage/persistence';
+import { loadEntries } from '@/lib/storage/storage';
 
 /** The account whose data is shown. It outlasts Firebase's credentials: only a sign-out removes it. */
 export interface Session {
@@ -10,18 +17,28 @@ export interface Session {
   role: Role;
 }
 
-// Validated without a schema library, because this module loads before the first render.
-function parseSessionState(data: unknown) {
-  const { session } = data as { session: Session };
-  const isValid = typeof session.userId === 'string' && typeof session.contact === 'string';
-  return isValid && ['trekker', 'gate', 'admin'].includes(session.role) ? { session } : undefined;
+const parseSession = createParser<Session>({ userId: 'string', contact: 'string', role: 'string' });
+
+export const useSessionStore = createPersistedStore<{ session: Session | null }>({
+  name: 'session',
+  owner: 'device',
+  initialState: { session: null },
+  parse: ({ session }) => ({ session: parseSession(session) ?? null }),
+});
+
+/** Reads the device's storage, and opens the stores of the account that was signed in. */
+export async function restoreSession(): Promise<void> {
+  await loadEntries();
+  reloadStores();
+  setStorageAccount(useSessionStore.getState().session?.userId ?? null);
 }
 
-export const useSessionStore = createPersistedStore<{ session: Session | null }>(
-  'session',
-  { session: null },
-  parseSessionState,
-);
+/** Opens the stores of `session`'s account. The previous account's data stays stored, but hidden. */
+export async function switchSession(session: Session | null): Promise<void> {
+  const userId = session?.userId ?? null;
+  if (userId !== getStorageAccountId()) setStorageAccount(userId);
+  await useSessionStore.update({ session });
+}
 
 interface AuthState {
   /** Firebase's user. Undefined until its stored credentials have been read. */

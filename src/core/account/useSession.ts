@@ -1,4 +1,4 @@
-import type { Role } from '@/domain/account/user';
+import type { Role } from '@/domain/account';
 import { type Session, useAuthStore, useSessionStore } from './sessionStore';
 
 export function useSession(): Session | null {

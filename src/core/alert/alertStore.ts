@@ -1,51 +1,47 @@
-import { z } from 'zod';
+import { getUserId, useSessionStore } from '@/core/account';
+import { writeDocument } from '@/core/server';
 import {
-  createNoticeNotification,
+  type AppNotification,
   mergeReadMarks,
-  notificationSchema,
+  parseNotification,
+  parseReadMarks,
   type ReadMarks,
-  readMarksSchema,
-} from '@/domain/alert/notification';
-import type { Notice } from '@/domain/notice/notice';
+} from '@/domain/alert';
+import { MINUTE_MS } from '@/domain/common/time';
+import { enqueueItem, type OutboxKind } from '@/lib/outbox/outboxStore';
+import { parseItems } from '@/lib/parser';
 import { createPersistedStore } from '@/lib/storage/persistence';
 
-const alertStateSchema = z.object({
-  personalAlerts: z.array(notificationSchema),
-  readMarks: readMarksSchema,
-  hasUnsentReadMarks: z.boolean(),
-  acknowledgementsByNotice: z.record(z.string(), z.object({ revision: z.int(), isSent: z.boolean() })),
+interface AlertState {
+  personalAlerts: AppNotification[];
+  readMarks: ReadMarks;
+}
+
+const NO_READ_MARKS: ReadMarks = { allReadAt: 0, readIds: [] };
+
+export const useAlertStore = createPersistedStore<AlertState>({
+  name: 'alerts',
+  owner: 'account',
+  initialState: { personalAlerts: [], readMarks: NO_READ_MARKS },
+  parse: ({ personalAlerts, readMarks }) => ({
+    personalAlerts: parseItems(personalAlerts, parseNotification),
+    readMarks: parseReadMarks(readMarks) ?? NO_READ_MARKS,
+  }),
 });
 
-export const useAlertStore = createPersistedStore<z.infer<typeof alertStateSchema>>(
-  'alerts',
-  {
-    personalAlerts: [],
-    readMarks: { allReadAt: 0, readIds: [] },
-    hasUnsentReadMarks: false,
-    acknowledgementsByNotice: {},
-  },
-  (data) => alertStateSchema.safeParse(data).data,
-);
+export const READ_MARKS_OUTBOX: OutboxKind<ReadMarks> = {
+  name: 'readMarks',
+  owner: 'account',
+  maxBackoffMs: 5 * MINUTE_MS,
+  // The store has any marks that another device made since these were queued.
+  send: ([readMarks]) =>
+    writeDocument('readMarks', getUserId(), mergeReadMarks(useAlertStore.getState().readMarks, readMarks)),
+};
 
 export function addReadMarks(marks: Partial<ReadMarks>): void {
   const { readMarks } = useAlertStore.getState();
-  const mergedMarks = mergeReadMarks(readMarks, { allReadAt: 0, readIds: [], ...marks });
+  const mergedMarks = mergeReadMarks(readMarks, { ...NO_READ_MARKS, ...marks });
   if (JSON.stringify(mergedMarks) === JSON.stringify(readMarks)) return;
-  void useAlertStore.update({ readMarks: mergedMarks, hasUnsentReadMarks: true });
-}
-
-/** Never replaces a newer revision, or a sent acknowledgement of the same revision. */
-export function storeAcknowledgement(noticeId: string, revision: number, isSent: boolean): void {
-  const { acknowledgementsByNotice } = useAlertStore.getState();
-  const existing = acknowledgementsByNotice[noticeId];
-  if (existing && (existing.revision > revision || (existing.revision === revision && existing.isSent)))
-    return;
-  void useAlertStore.update({
-    acknowledgementsByNotice: { ...acknowledgementsByNotice, [noticeId]: { revision, isSent } },
-  });
-}
-
-export function acknowledgeNotice(notice: Notice): void {
-  storeAcknowledgement(notice.id, notice.notifiedRevision, false);
-  addReadMarks({ readIds: [createNoticeNotification(notice).id] });
+  void useAlertStore.update({ readMarks: mergedMarks });
+  if (useSessionStore.getState().session) void enqueueItem(READ_MARKS_OUTBOX, 'all', mergedMarks);
 }

@@ -1,9 +1,8 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { type AppNotification, subjectSchema } from '@/domain/alert/notification';
-import { SEVERITIES, type Severity } from '@/domain/notice/notice';
-import type { DeviceNotifications } from '@/lib/device/contracts';
+import { type AppNotification, parseSubject, SEVERITIES, type Severity } from '@/domain/alert';
 import { toPermissionState } from '@/lib/device/permissions';
+import type { DeviceNotifications } from './deviceContract';
 
 const CHANNELS: Record<Severity, Notifications.NotificationChannelInput> = {
   info: { name: 'Updates and reminders', importance: Notifications.AndroidImportance.DEFAULT },
@@ -34,7 +33,7 @@ function scheduleNotification(
 ) {
   return Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, data: subject, sound: true },
+    content: { title, body, data: { ...subject }, sound: true },
     trigger,
   });
 }
@@ -72,7 +71,7 @@ export const deviceNotifications: DeviceNotifications = {
 
   addTapListener(onTap) {
     const handleResponse = (response: Notifications.NotificationResponse | null) => {
-      const subject = subjectSchema.safeParse(response?.notification.request.content.data).data;
+      const subject = parseSubject(response?.notification.request.content.data);
       if (!subject) return;
       Notifications.clearLastNotificationResponse();
       onTap(subject);

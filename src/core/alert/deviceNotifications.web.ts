@@ -1,5 +1,6 @@
-import type { NotificationSubject } from '@/domain/alert/notification';
-import type { DeviceNotifications, PermissionState } from '@/lib/device/contracts';
+import type { NotificationSubject } from '@/domain/alert';
+import type { PermissionState } from '@/lib/device/contracts';
+import type { DeviceNotifications } from './deviceContract';
 
 const tapListeners = new Set<(subject: NotificationSubject) => void>();
 

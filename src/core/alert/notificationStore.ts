@@ -1,11 +1,12 @@
-import { z } from 'zod';
-import { useProfileStore } from '@/core/account/profileStore';
-import { listBookings } from '@/core/booking/bookingStore';
-import { type AppNotification, isMuted, isUnread } from '@/domain/alert/notification';
-import { listReminders } from '@/domain/booking/reminders';
+import { useProfileStore, useSessionStore } from '@/core/account';
+import { type AppNotification, isMuted, isUnread } from '@/domain/alert';
 import { DAY_MS } from '@/domain/common/time';
 import { getNow, toDeviceTime, toServerTime } from '@/lib/device/clockStore';
+import { createPermissionStore } from '@/lib/device/permissionStore';
+import { logError } from '@/lib/logger';
+import { createParser } from '@/lib/parser';
 import { createPersistedStore } from '@/lib/storage/persistence';
+import type { Disposer } from '@/lib/worker';
 import { useAlertStore } from './alertStore';
 import { deviceNotifications } from './deviceNotifications';
 
@@ -14,18 +15,30 @@ const MAX_NOTIFICATION_AGE_MS = 3 * DAY_MS;
 // iOS keeps only the 64 soonest scheduled notifications.
 const MAX_SCHEDULED_COUNT = 60;
 
-const notificationStateSchema = z.object({
+interface NotificationState {
   /** IDs that were shown, or that the system has scheduled. */
-  handledIds: z.array(z.string()),
+  handledIds: string[];
   /** The device time of the first launch or the latest sign-in. Older items appear only in the feed. */
-  baselineAt: z.number().nullable(),
+  baselineAt: number | null;
+}
+
+const useNotificationStore = createPersistedStore<NotificationState>({
+  name: 'notifications',
+  owner: 'device',
+  initialState: { handledIds: [], baselineAt: null },
+  parse: createParser<NotificationState>({ handledIds: 'array', baselineAt: 'number' }),
 });
 
-export const useNotificationStore = createPersistedStore<z.infer<typeof notificationStateSchema>>(
-  'notifications',
-  { handledIds: [], baselineAt: null },
-  (data) => notificationStateSchema.safeParse(data).data,
-);
+export const useNotificationPermission = createPermissionStore(() => deviceNotifications);
+
+/** Keeps a first launch or a sign-in from announcing everything that was published before it. */
+export function startNotificationBaseline(): Disposer {
+  const resetBaseline = () => void useNotificationStore.update({ baselineAt: Date.now() });
+  if (useNotificationStore.getState().baselineAt === null) resetBaseline();
+  return useSessionStore.subscribe(
+    (state, previous) => state.session?.userId !== previous.session?.userId && resetBaseline(),
+  );
+}
 
 function markHandled(ids: readonly string[]): Promise<boolean> {
   const handledIds = [...new Set([...useNotificationStore.getState().handledIds, ...ids])];
@@ -36,30 +49,33 @@ function isEnabled(notification: AppNotification): boolean {
   return !isMuted(notification, useProfileStore.getState().preferences.mutedCategories);
 }
 
-/** Shows `notification` at most once, whether it arrives by push, listener or background check. */
-export async function presentNotification(notification: AppNotification): Promise<void> {
+async function presentNotification(notification: AppNotification): Promise<void> {
   const { handledIds, baselineAt } = useNotificationStore.getState();
   const minCreatedAt = Math.max(toServerTime(baselineAt ?? Date.now()), getNow() - MAX_NOTIFICATION_AGE_MS);
   if (handledIds.includes(notification.id) || notification.createdAt < minCreatedAt) return;
   await markHandled([notification.id]);
-
   const shouldShow = isEnabled(notification) && isUnread(notification, useAlertStore.getState().readMarks);
   if (shouldShow && (await deviceNotifications.getPermission()) === 'granted')
     await deviceNotifications.show(notification);
 }
 
-/** Returns the reminders to schedule, soonest first, with `createdAt` in device time. */
-function listPendingReminders(): AppNotification[] {
-  return listBookings()
-    .flatMap(listReminders)
-    .filter((reminder) => reminder.createdAt > getNow() && isEnabled(reminder))
-    .sort((first, second) => first.createdAt - second.createdAt)
-    .slice(0, MAX_SCHEDULED_COUNT)
-    .map((reminder) => ({ ...reminder, createdAt: toDeviceTime(reminder.createdAt) }));
+/** Shows each notification at most once, whether it arrives by push, listener or background refresh. */
+export async function presentNotifications(notifications: readonly AppNotification[]): Promise<void> {
+  await Promise.all(
+    notifications.map((notification) =>
+      presentNotification(notification).catch((error: unknown) => logError('notification_failed', error)),
+    ),
+  );
 }
 
-export async function scheduleReminders(): Promise<void> {
+/** Has the system show each future notification at its `createdAt`, and cancels all others. */
+export async function scheduleNotifications(notifications: readonly AppNotification[]): Promise<void> {
   const isGranted = (await deviceNotifications.getPermission()) === 'granted';
-  const scheduledIds = await deviceNotifications.replaceScheduled(isGranted ? listPendingReminders() : []);
+  const pendingNotifications = notifications
+    .filter((notification) => isGranted && notification.createdAt > getNow() && isEnabled(notification))
+    .sort((first, second) => first.createdAt - second.createdAt)
+    .slice(0, MAX_SCHEDULED_COUNT)
+    .map((notification) => ({ ...notification, createdAt: toDeviceTime(notification.createdAt) }));
+  const scheduledIds = await deviceNotifications.replaceScheduled(pendingNotifications);
   if (scheduledIds.length > 0) await markHandled(scheduledIds);
 }

@@ -1,38 +1,35 @@
-import { z } from 'zod';
+import type { EmergencyContact } from '@/domain/common/contactFields';
 import {
   type DeclarationDraft,
-  declarationDraftSchema,
   type DraftStatement,
   EMPTY_DECLARATION_DRAFT,
   getDraftStatement,
-} from '@/domain/declaration/declarationDraft';
-import { getIdentityKey, type Passenger, passengerSchema } from '@/domain/party/passenger';
-import { vehicleSchema } from '@/domain/party/vehicle';
+} from '@/domain/declaration';
+import { getIdentityKey, type Passenger, type Vehicle } from '@/domain/party';
+import { createParser } from '@/lib/parser';
 import { createPersistedStore } from '@/lib/storage/persistence';
 
-const draftSchema = z.object({
-  hold: z
-    .object({
-      bookingId: z.string(),
-      slotId: z.string(),
-      startsAt: z.number(),
-      count: z.int(),
-      expiresAt: z.number(),
-    })
-    .nullable(),
-  passengers: z.array(passengerSchema),
+export interface DraftHold {
+  bookingId: string;
+  slotId: string;
+  startsAt: number;
+  count: number;
+  expiresAt: number;
+}
+
+export interface Draft {
+  hold: DraftHold | null;
+  passengers: Passenger[];
   /** The fields of an open passenger form. Never includes the ID number, which may be a full Aadhaar. */
-  unsavedPassenger: z.record(z.string(), z.string().nullable()).nullable(),
+  unsavedPassenger: Record<string, string | null> | null;
   /** As typed. An empty `regNumber` means no vehicle. */
-  vehicle: vehicleSchema.omit({ id: true }).extend({ regNumber: z.string() }),
+  vehicle: Omit<Vehicle, 'id'>;
   /** As typed. Null until edited, and the profile's contact applies. */
-  emergencyContact: z.object({ name: z.string(), phone: z.string() }).nullable(),
-  declarations: declarationDraftSchema,
+  emergencyContact: EmergencyContact | null;
+  declarations: DeclarationDraft;
   /** The open payment order. A change to the party must void it on the server. */
-  orderId: z.string().nullable(),
-});
-export type Draft = z.infer<typeof draftSchema>;
-export type DraftHold = NonNullable<Draft['hold']>;
+  orderId: string | null;
+}
 
 const EMPTY_DRAFT: Draft = {
   hold: null,
@@ -44,11 +41,17 @@ const EMPTY_DRAFT: Draft = {
   orderId: null,
 };
 
-export const useDraftStore = createPersistedStore(
-  'draft',
-  EMPTY_DRAFT,
-  (data) => draftSchema.safeParse(data).data,
-);
+export const useDraftStore = createPersistedStore({
+  name: 'draft',
+  owner: 'account',
+  initialState: EMPTY_DRAFT,
+  parse: createParser<Draft>({
+    hold: 'nullable',
+    passengers: 'array',
+    vehicle: 'object',
+    declarations: 'object',
+  }),
+});
 
 export function clearDraft(): void {
   void useDraftStore.update(EMPTY_DRAFT);

@@ -1,40 +1,36 @@
 import { randomUUID } from 'expo-crypto';
-import { savePassenger, useProfileStore } from '@/core/account/profileStore';
-import { callOperation } from '@/core/server/operations';
+import { listSavedPassengers, savePassenger } from '@/core/party';
+import { callOperation } from '@/core/server';
 import { hasErrorCode } from '@/domain/common/errors';
 import { DAY_MS } from '@/domain/common/time';
-import { EMPTY_DECLARATION_DRAFT } from '@/domain/declaration/declarationDraft';
-import { getIdentityKey, getPartyKey, type Passenger } from '@/domain/party/passenger';
+import { EMPTY_DECLARATION_DRAFT } from '@/domain/declaration';
+import { getIdentityKey, getPartyKey, type Passenger } from '@/domain/party';
 import { getNow } from '@/lib/device/clockStore';
-import { storeBooking } from './bookingStore';
+import { runDetached } from '@/lib/logger';
 import { clearDraft, useDraftStore } from './draftStore';
 
 /** Holds `count` on `slotId`, replacing any earlier hold. The rest of the draft is kept. */
 export async function holdSlot(slotId: string, count: number): Promise<void> {
-  const booking = await callOperation('createHold', { requestId: randomUUID(), slotId, count });
+  const { booking } = await callOperation('createHold', { requestId: randomUUID(), slotId, count });
   const { hold: previousHold, declarations } = useDraftStore.getState();
   // Health answers from an abandoned attempt may be out of date.
   const isAbandoned = previousHold !== null && getNow() - previousHold.expiresAt > DAY_MS;
-  await Promise.all([
-    storeBooking(booking),
-    useDraftStore.update({
-      hold: {
-        bookingId: booking.id,
-        slotId,
-        count,
-        startsAt: booking.startsAt,
-        expiresAt: booking.holdExpiresAt,
-      },
-      declarations: isAbandoned ? EMPTY_DECLARATION_DRAFT : declarations,
-      orderId: null,
-    }),
-  ]);
+  await useDraftStore.update({
+    hold: {
+      bookingId: booking.id,
+      slotId,
+      count,
+      startsAt: booking.startsAt,
+      expiresAt: booking.holdExpiresAt,
+    },
+    declarations: isAbandoned ? EMPTY_DECLARATION_DRAFT : declarations,
+    orderId: null,
+  });
 }
 
 export async function releaseHold(bookingId: string): Promise<void> {
-  const booking = await callOperation('releaseHold', { bookingId });
+  await callOperation('releaseHold', { bookingId });
   if (useDraftStore.getState().hold?.bookingId === bookingId) clearDraft();
-  await storeBooking(booking);
 }
 
 /** Resizes the hold and voids its open order. An expired hold is resized in the draft only. */
@@ -42,9 +38,7 @@ export async function resizeHold(count: number): Promise<void> {
   const { hold, orderId } = useDraftStore.getState();
   if (!hold || (count === hold.count && orderId === null)) return;
   try {
-    await storeBooking(
-      await callOperation('updateHold', { bookingId: hold.bookingId, count, outdatedOrderId: orderId }),
-    );
+    await callOperation('updateHold', { bookingId: hold.bookingId, count, outdatedOrderId: orderId });
   } catch (error) {
     if (!hasErrorCode(error, 'hold_expired')) throw error;
   }
@@ -55,7 +49,7 @@ export async function resizeHold(count: number): Promise<void> {
 export function voidDraftOrder(): void {
   const { hold } = useDraftStore.getState();
   // After a failure `orderId` stays set, so the next change tries again.
-  if (hold) resizeHold(hold.count).catch(() => {});
+  if (hold) runDetached('order_void_failed', resizeHold(hold.count));
 }
 
 /** Adds `passenger`, or puts them at the index of `replacedId`. The hold grows if it is too small. */
@@ -95,10 +89,9 @@ export function setDraftIdDocument(passengerId: string, idDocumentId: string | n
   void useDraftStore.update({ passengers });
 
   const passenger = passengers.find(({ id }) => id === passengerId);
-  const savedPassenger = useProfileStore.getState().passengers.find(({ id }) => id === passengerId);
+  const savedPassenger = listSavedPassengers().find(({ id }) => id === passengerId);
   if (passenger && savedPassenger && getIdentityKey(passenger) === getIdentityKey(savedPassenger)) {
-    // If this fails, the next booking only asks for the file again.
-    savePassenger(passenger).catch(() => {});
+    runDetached('passenger_save_failed', savePassenger(passenger));
   }
 }
 

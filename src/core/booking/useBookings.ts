@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { useAuthenticatedUserId, useNeedsSignIn } from '@/core/account/useSession';
-import { type ServerData, useLiveDocument } from '@/core/server/useServerData';
-import type { Booking } from '@/domain/booking/booking';
+import { useAuthenticatedUserId, useNeedsSignIn } from '@/core/account';
+import { useLiveDocument } from '@/core/server';
+import type { Booking } from '@/domain/booking';
 import { AppError, hasErrorCode } from '@/domain/common/errors';
+import type { ServerData } from '@/lib/serverData';
 import { storeBooking, useBookingStore } from './bookingStore';
 
 export function useBookings(): Booking[] {

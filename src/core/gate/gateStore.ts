@@ -1,35 +1,50 @@
 import { randomUUID } from 'expo-crypto';
-import { z } from 'zod';
-import { useSessionStore } from '@/core/account/sessionStore';
-import { getEnvironment } from '@/core/server/environment';
-import { callOperation } from '@/core/server/operations';
-import { verifyTicket } from '@/domain/booking/ticketSignature';
-import { toTrailDate } from '@/domain/common/time';
+import { useShallow } from 'zustand/react/shallow';
+import { useSessionStore } from '@/core/account';
+import { fetchDocument, getEnvironment, sendOperation } from '@/core/server';
+import { verifyTicket } from '@/domain/booking';
+import { formatBookingId } from '@/domain/common/bookingId';
+import { AppError } from '@/domain/common/errors';
+import { SECOND_MS, toTrailDate } from '@/domain/common/time';
 import {
   type CheckedTicket,
   type CheckResult,
+  createUnlistedEntry,
   evaluateTicket,
-  gateMarkSchema,
+  type GateMark,
   type GateMode,
   MAX_MARKS_PER_SYNC,
+  type RosterEntry,
   toCheckedTicket,
-} from '@/domain/gate/gate';
-import { createUnlistedEntry, type RosterEntry } from '@/domain/gate/roster';
+} from '@/domain/gate';
 import { getNow } from '@/lib/device/clockStore';
-import { fetchDocument } from '@/lib/firebase/documents';
-import { createPersistedStore } from '@/lib/storage/persistence';
-import { upsertRosterEntries, useRosterStore } from './rosterStore';
+import { enqueueItem, listItems, type OutboxKind, useOutboxStore } from '@/lib/outbox/outboxStore';
+import { useRosterStore } from './rosterStore';
 
 const LOOKUP_TIMEOUT_MS = 3000;
 
-const markQueueSchema = z.object({ marks: z.array(gateMarkSchema) });
+/** Marks belong to the device, so they outlast a sign-out and go with the next checker. */
+export const GATE_MARK_OUTBOX: OutboxKind<GateMark> = {
+  name: 'gateMark',
+  owner: 'device',
+  maxBackoffMs: 30 * SECOND_MS,
+  maxBatchSize: MAX_MARKS_PER_SYNC,
+  async send(marks) {
+    if ((useSessionStore.getState().session?.role ?? 'trekker') === 'trekker')
+      throw new AppError('unauthenticated');
+    await sendOperation('syncGateMarks', { marks });
+  },
+  describe: ({ kind, ticket }) => `The ${kind} of booking ${formatBookingId(ticket.bookingId)}`,
+};
 
-/** Unsent marks. They belong to the device, so they outlast a sign-out. */
-export const useMarkQueue = createPersistedStore<z.infer<typeof markQueueSchema>>(
-  'gateMarks',
-  { marks: [] },
-  (data) => markQueueSchema.safeParse(data).data,
-);
+/** Includes refused marks: the group has passed the gate whatever the server says. */
+export function listQueuedMarks(state = useOutboxStore.getState()): GateMark[] {
+  return listItems(GATE_MARK_OUTBOX, state).map(({ payload }) => payload);
+}
+
+export function useQueuedMarks(): GateMark[] {
+  return useOutboxStore(useShallow(listQueuedMarks));
+}
 
 /** Rejects if the entry is not stored and the server does not answer. */
 async function findEntry(bookingId: string): Promise<RosterEntry | null> {
@@ -40,7 +55,7 @@ async function findEntry(bookingId: string): Promise<RosterEntry | null> {
 }
 
 function checkTicket(ticket: CheckedTicket, mode: GateMode): CheckResult {
-  return evaluateTicket(ticket, useMarkQueue.getState().marks, mode, toTrailDate(getNow()));
+  return evaluateTicket(ticket, listQueuedMarks(), mode, toTrailDate(getNow()));
 }
 
 export async function checkPayload(payload: string, mode: GateMode): Promise<CheckResult> {
@@ -55,7 +70,7 @@ export async function checkBookingId(bookingId: string, mode: GateMode): Promise
     const entry = await findEntry(bookingId);
     return entry ? checkTicket(toCheckedTicket(entry), mode) : { verdict: 'not_found' };
   } catch {
-    const claims = useMarkQueue.getState().marks.find(({ ticket }) => ticket.bookingId === bookingId)?.ticket;
+    const claims = listQueuedMarks().find(({ ticket }) => ticket.bookingId === bookingId)?.ticket;
     return claims
       ? checkTicket({ claims, entry: createUnlistedEntry(claims) }, mode)
       : { verdict: 'lookup_unavailable' };
@@ -65,18 +80,6 @@ export async function checkBookingId(bookingId: string, mode: GateMode): Promise
 export async function queueMark(kind: GateMode, { claims, entry }: CheckedTicket): Promise<void> {
   // An exit must not precede the entry that it ends, even if two gates' clocks differ.
   const markedAt = Math.max(getNow(), entry.lastEnteredAt ?? 0);
-  await useMarkQueue.update({
-    marks: [...useMarkQueue.getState().marks, { id: randomUUID(), kind, markedAt, ticket: claims }],
-  });
-}
-
-export async function sendQueuedMarks(): Promise<void> {
-  while (useMarkQueue.getState().marks.length > 0) {
-    const marks = useMarkQueue.getState().marks.slice(0, MAX_MARKS_PER_SYNC);
-    const entries = await callOperation('syncGateMarks', { marks });
-    if (useSessionStore.getState().session?.role === 'gate') await upsertRosterEntries(entries);
-    await useMarkQueue.update({
-      marks: useMarkQueue.getState().marks.filter((mark) => !marks.includes(mark)),
-    });
-  }
+  const id = randomUUID();
+  await enqueueItem(GATE_MARK_OUTBOX, id, { id, kind, markedAt, ticket: claims });
 }

@@ -1,30 +1,24 @@
-import { presentNotification } from '@/core/alert/notificationStore';
-import { callOperation } from '@/core/server/operations';
-import { useControlRoomStore } from '@/core/sos/controlRoomStore';
-import { createStaffNotification } from '@/domain/alert/notification';
-import { addDays, MINUTE_MS, SECOND_MS } from '@/domain/common/time';
+import { presentNotifications } from '@/core/alert';
+import { subscribeToQuery } from '@/core/server';
+import { useTrailStore } from '@/core/trail';
+import { createStaffNotification } from '@/domain/alert';
+import { addDays } from '@/domain/common/time';
 import {
-  selectOverdueRoster,
+  countPassengersOnTrail,
+  type RosterEntry,
   selectRosterForDates,
   selectRosterOnTrail,
-  selectUnresolvedSosEvents,
-} from '@/domain/contract/queries';
-import { countPassengersOnTrail, type RosterEntry } from '@/domain/gate/roster';
-import { assertOnline, useConnectivityStore } from '@/lib/device/connectivityStore';
-import { subscribeToQuery } from '@/lib/firebase/documents';
-import { combineDisposers, type Disposer, startWorker } from '@/lib/worker';
-import { sendQueuedMarks, useMarkQueue } from './gateStore';
+} from '@/domain/gate';
+import { combineDisposers, type Disposer } from '@/lib/worker';
 import { recordRosterSync, replaceRoster } from './rosterStore';
 
-const MARK_RETRY_INTERVAL_MS = 5 * SECOND_MS;
-
-function announceOverdueGroups(entries: readonly RosterEntry[]): void {
+export function announceOverdueGroups(entries: readonly RosterEntry[]): void {
   const notifications = entries.flatMap((entry) => {
     const { id, overdueAt } = entry;
     const group = { bookingId: id, count: countPassengersOnTrail(entry) };
     return overdueAt === null ? [] : createStaffNotification({ kind: 'overdue', id }, group, overdueAt);
   });
-  void Promise.allSettled(notifications.map(presentNotification));
+  void presentNotifications(notifications);
 }
 
 export function startGateSync(today: string): Disposer {
@@ -38,13 +32,6 @@ export function startGateSync(today: string): Disposer {
     recordRosterSync();
   }
 
-  // An idle listener is indistinguishable from a hanging one, so the roster's age needs a round trip.
-  async function confirmConnection(): Promise<void> {
-    await callOperation('getServerTime', {});
-    assertOnline();
-    if (datedEntries && onTrailEntries) recordRosterSync();
-  }
-
   return combineDisposers([
     subscribeToQuery(selectRosterForDates([today, addDays(today, 1)]), (entries) => {
       datedEntries = entries;
@@ -55,24 +42,8 @@ export function startGateSync(today: string): Disposer {
       applyResults();
       announceOverdueGroups(entries);
     }),
-    startWorker(confirmConnection, [], MINUTE_MS),
-    startWorker(sendQueuedMarks, [useMarkQueue, useConnectivityStore], MARK_RETRY_INTERVAL_MS),
-  ]);
-}
-
-export function startControlRoomSync(): Disposer {
-  return combineDisposers([
-    subscribeToQuery(selectUnresolvedSosEvents(), (unresolvedEvents) => {
-      useControlRoomStore.setState({ unresolvedEvents });
-      const notifications = unresolvedEvents.map((event) =>
-        createStaffNotification({ kind: 'sos', id: event.id }, event, event.createdAt),
-      );
-      void Promise.allSettled(notifications.map(presentNotification));
+    useTrailStore.subscribe((state, previous) => {
+      if (state.updatedAt !== previous.updatedAt && datedEntries && onTrailEntries) recordRosterSync();
     }),
-    subscribeToQuery(selectOverdueRoster(), (overdueEntries) => {
-      useControlRoomStore.setState({ overdueEntries });
-      announceOverdueGroups(overdueEntries);
-    }),
-    () => useControlRoomStore.setState(useControlRoomStore.getInitialState()),
   ]);
 }

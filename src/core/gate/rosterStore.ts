@@ -1,8 +1,8 @@
-import { z } from 'zod';
 import { create } from 'zustand';
-import { type RosterEntry, rosterEntrySchema } from '@/domain/gate/roster';
+import { parseRosterEntry, type RosterEntry } from '@/domain/gate';
 import { getNow } from '@/lib/device/clockStore';
-import { persistEntry } from '@/lib/storage/persistence';
+import { parseItems } from '@/lib/parser';
+import { persistEntry, registerStore } from '@/lib/storage/persistence';
 import { readEntries, readEntry, removeEntries } from '@/lib/storage/storage';
 
 const KEY_PREFIX = 'roster/';
@@ -24,13 +24,11 @@ function indexEntries(entries: readonly RosterEntry[]): Map<string, RosterEntry>
   return entriesById;
 }
 
-export async function hydrateRoster(): Promise<void> {
-  const [shards, syncedAt = null] = await Promise.all([
-    readEntries(SHARD_KEY_PREFIX, (data) => z.array(rosterEntrySchema).safeParse(data).data),
-    readEntry(SYNC_TIME_KEY, (data) => z.number().safeParse(data).data),
-  ]);
+registerStore('device', () => {
+  const shards = readEntries(SHARD_KEY_PREFIX, (data) => parseItems(data, parseRosterEntry));
+  const syncedAt = readEntry(SYNC_TIME_KEY, (data) => (typeof data === 'number' ? data : undefined)) ?? null;
   useRosterStore.setState({ entriesById: indexEntries(shards.flat()), syncedAt });
-}
+});
 
 /**
  * Replaces the roster. It is stored in shards keyed by the first character of the booking ID, because

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { AppError } from '@/domain/common/errors';
-import { MAX_ID_FILE_BYTES } from '@/domain/party/idDocument';
+import { MAX_ID_FILE_BYTES } from '@/domain/party';
 import { deviceFiles } from '@/lib/device/files';
 
 const MAX_IMAGE_EDGE = 2000;

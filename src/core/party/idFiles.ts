@@ -1,6 +1,6 @@
-import { getEnvironment } from '@/core/server/environment';
+import { getEnvironment } from '@/core/server';
 import { AppError } from '@/domain/common/errors';
-import { getIdFileUrl } from '@/domain/party/idDocument';
+import { getIdFileUrl } from '@/domain/party';
 import { getIdToken } from '@/lib/firebase/auth';
 import { parseErrorBody } from '@/lib/firebase/callables';
 
@@ -17,7 +17,7 @@ interface Upload {
   onProgress: (fraction: number) => void;
 }
 
-function parseFailure(bytes: Uint8Array): AppError {
+function parseFailure(bytes: Uint8Array): Error {
   try {
     return parseErrorBody(JSON.parse(new TextDecoder().decode(bytes)));
   } catch {
@@ -36,7 +36,7 @@ async function transferFile(path: string, upload?: Upload): Promise<IdFileConten
       idleTimer = setTimeout(() => request.abort(), IDLE_TIMEOUT_MS);
     };
 
-    request.open(upload ? 'PUT' : 'GET', getEnvironment().functionsUrl + path);
+    request.open(upload ? 'PUT' : 'GET', getEnvironment().firebase.functionsUrl + path);
     request.responseType = 'arraybuffer';
     request.setRequestHeader('Authorization', `Bearer ${token}`);
     if (upload) request.setRequestHeader('Content-Type', 'application/octet-stream');

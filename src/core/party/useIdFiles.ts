@@ -1,12 +1,12 @@
-import { useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
+import { useRequest } from '@/core/server';
 import { useAction } from '@/lib/hooks/useAction';
 import { type LocalFile, prepareIdFile } from './idFilePreparation';
 import { downloadIdFile, uploadIdFile } from './idFiles';
 
 export function useIdFile(documentId: string) {
-  return useQuery({ queryKey: ['idFile', documentId], queryFn: () => downloadIdFile(documentId) });
+  return useRequest(documentId, () => downloadIdFile(documentId));
 }
 
 /** `run(file)` uploads a new file. `run()` retries the last one under the same document ID. */

@@ -1,7 +1,7 @@
 import { COLORS } from '@/constants/colors';
 import { isEmail } from '@/domain/common/contact';
 import { SECOND_MS } from '@/domain/common/time';
-import type { PaymentOrder, PaymentReceipt } from '@/domain/payment/payment';
+import type { PaymentOrder, PaymentReceipt } from '@/domain/payment';
 
 export interface CheckoutResult {
   razorpay_payment_id: string;

@@ -1,26 +1,23 @@
-import { z } from 'zod';
 import { create } from 'zustand';
-import { storeBooking } from '@/core/booking/bookingStore';
-import { getEnvironment } from '@/core/server/environment';
-import { callOperation } from '@/core/server/operations';
+import { getEnvironment, sendOperation } from '@/core/server';
 import { AppError, hasErrorCode } from '@/domain/common/errors';
-import { MINUTE_MS } from '@/domain/common/time';
-import { type PaymentOrder, type PaymentOutcome, paymentReceiptSchema } from '@/domain/payment/payment';
+import { MINUTE_MS, SECOND_MS } from '@/domain/common/time';
+import type { PaymentOrder, PaymentOutcome, PaymentReceipt } from '@/domain/payment';
 import { getNow } from '@/lib/device/clockStore';
-import { createPersistedStore } from '@/lib/storage/persistence';
+import {
+  enqueueItem,
+  listItems,
+  type OutboxKind,
+  removeItems,
+  usePendingPayloads,
+} from '@/lib/outbox/outboxStore';
 
-const paymentStateSchema = z.object({
-  /** The order whose outcome is unknown. Saved before the sheet opens, so it survives an app kill. */
-  pending: z
-    .object({ orderId: z.string(), bookingId: z.string(), receipt: paymentReceiptSchema.nullable() })
-    .nullable(),
-});
-
-export const usePaymentStore = createPersistedStore<z.infer<typeof paymentStateSchema>>(
-  'payment',
-  { pending: null },
-  (data) => paymentStateSchema.safeParse(data).data,
-);
+/** An order whose outcome is unknown. */
+export interface PendingPayment {
+  orderId: string;
+  bookingId: string;
+  receipt: PaymentReceipt | null;
+}
 
 interface PaymentProgress {
   isSheetOpen: boolean;
@@ -29,46 +26,55 @@ interface PaymentProgress {
 
 export const usePaymentProgress = create<PaymentProgress>(() => ({ isSheetOpen: false, lastResult: null }));
 
-/** Asks the server for the pending order's outcome. The order stays pending until the answer is final. */
-export async function checkPendingPayment(): Promise<void> {
-  const { pending } = usePaymentStore.getState();
-  if (!pending || usePaymentProgress.getState().isSheetOpen) return;
-  const isStillPending = () => usePaymentStore.getState().pending === pending;
+async function fetchOutcome({ orderId, receipt }: PendingPayment): Promise<PaymentOutcome> {
   try {
-    const { outcome, booking } = await callOperation('verifyPayment', {
-      orderId: pending.orderId,
-      receipt: pending.receipt,
-    });
-    await storeBooking(booking);
+    const { outcome } = await sendOperation('verifyPayment', { orderId, receipt });
     // A valid receipt proves a payment, even if the processor does not list it yet.
-    const isFinal = outcome !== 'pending' && !(outcome === 'unpaid' && pending.receipt);
-    if (!isFinal || !isStillPending()) return;
-    usePaymentProgress.setState({ lastResult: { bookingId: booking.id, outcome } });
-    await usePaymentStore.update({ pending: null });
+    return outcome === 'unpaid' && receipt ? 'pending' : outcome;
   } catch (error) {
-    if (!isStillPending()) return;
-    if (hasErrorCode(error, 'signature_invalid'))
-      await usePaymentStore.update({ pending: { ...pending, receipt: null } });
-    if (hasErrorCode(error, 'not_found')) await usePaymentStore.update({ pending: null });
+    if (!hasErrorCode(error, 'signature_invalid')) throw error;
+    return (await sendOperation('verifyPayment', { orderId, receipt: null })).outcome;
   }
 }
 
+/** An item stays queued, and is checked with backoff, until the server's answer is final. */
+export const PAYMENT_OUTBOX: OutboxKind<PendingPayment> = {
+  name: 'payment',
+  owner: 'account',
+  maxBackoffMs: 30 * SECOND_MS,
+  async send([payment]) {
+    const outcome = usePaymentProgress.getState().isSheetOpen ? 'pending' : await fetchOutcome(payment);
+    if (outcome === 'pending') throw new AppError('payment_in_progress');
+    usePaymentProgress.setState({ lastResult: { bookingId: payment.bookingId, outcome } });
+  },
+};
+
+function listPaymentItems(bookingId: string) {
+  return listItems(PAYMENT_OUTBOX).filter(({ payload }) => payload.bookingId === bookingId);
+}
+
 export async function payOrder(bookingId: string, order: PaymentOrder): Promise<void> {
-  if (usePaymentStore.getState().pending) throw new AppError('payment_in_progress');
-  const pending = { orderId: order.orderId, bookingId, receipt: null };
+  if (listPaymentItems(bookingId).length > 0) throw new AppError('payment_in_progress');
+  const payment = { orderId: order.orderId, bookingId, receipt: null };
   usePaymentProgress.setState({ isSheetOpen: true, lastResult: null });
+  let receipt: PaymentReceipt | null;
   try {
-    await usePaymentStore.update({ pending });
-    const receipt = await getEnvironment().paymentSheet.open(
+    // Saved before the sheet opens, so that it survives an app kill.
+    await enqueueItem(PAYMENT_OUTBOX, bookingId, payment);
+    receipt = await getEnvironment().paymentSheet.open(
       order,
       Math.max(order.expiresAt - getNow(), MINUTE_MS),
     );
-    await usePaymentStore.update({ pending: { ...pending, receipt } });
   } catch (error) {
-    await usePaymentStore.update({ pending: null });
+    removeItems(listPaymentItems(bookingId));
     throw error;
   } finally {
     usePaymentProgress.setState({ isSheetOpen: false });
   }
-  await checkPendingPayment();
+  await enqueueItem(PAYMENT_OUTBOX, bookingId, { ...payment, receipt });
+}
+
+export function useIsCheckingPayment(bookingId: string | undefined): boolean {
+  const isPending = usePendingPayloads(PAYMENT_OUTBOX).some((payment) => payment.bookingId === bookingId);
+  return usePaymentProgress((state) => isPending && !state.isSheetOpen);
 }

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@/domain/common/time';
-import type { PaymentSheet } from '@/domain/payment/PaymentSheet';
+import type { PaymentSheet } from '@/domain/payment';
 import { withTimeout } from '@/lib/timeout';
 import { toCheckoutOptions, toReceipt } from './checkoutOptions';
 

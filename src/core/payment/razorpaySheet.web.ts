@@ -1,5 +1,5 @@
 import { AppError } from '@/domain/common/errors';
-import type { PaymentSheet } from '@/domain/payment/PaymentSheet';
+import type { PaymentSheet } from '@/domain/payment';
 import { withTimeout } from '@/lib/timeout';
 import { type CheckoutResult, toCheckoutOptions, toReceipt } from './checkoutOptions';
 

@@ -1,10 +1,10 @@
-import type { PushChannel } from '@/domain/alert/PushChannel';
-import type { PaymentSheet } from '@/domain/payment/PaymentSheet';
+import type { PushChannel } from '@/domain/alert';
+import type { PaymentSheet } from '@/domain/payment';
+import type { FirebaseSettings } from '@/lib/firebase/firebase';
 
 /** The settings and implementations that an entry point supplies. */
 export interface Environment {
-  /** The base URL of the functions, without a trailing slash. */
-  functionsUrl: string;
+  firebase: FirebaseSettings;
   ticketPublicKeys: string[];
   mapTiles: { url: string; key: string; headers: Record<string, string> } | null;
   paymentSheet: PaymentSheet;

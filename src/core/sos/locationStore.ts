@@ -1,29 +1,30 @@
-import { z } from 'zod';
 import { create } from 'zustand';
-import { useProfileStore } from '@/core/account/profileStore';
-import { listBookings } from '@/core/booking/bookingStore';
-import type { Booking } from '@/domain/booking/booking';
-import { hasErrorCode } from '@/domain/common/errors';
-import { PING_INTERVAL_MS, type Position } from '@/domain/sos/sos';
-import { backgroundTasks } from '@/lib/device/backgroundTasks';
+import { useProfileStore } from '@/core/account';
+import { listBookings } from '@/core/booking';
+import { sendOperation } from '@/core/server';
+import type { Booking } from '@/domain/booking';
+import { MINUTE_MS } from '@/domain/common/time';
+import { MAX_PINGS_PER_REQUEST, PING_INTERVAL_MS, type Position } from '@/domain/sos';
 import { toServerTime } from '@/lib/device/clockStore';
 import { deviceLocation } from '@/lib/device/location';
-import { writeDocument } from '@/lib/firebase/documents';
+import { enqueueItem, type OutboxKind } from '@/lib/outbox/outboxStore';
+import { createParser } from '@/lib/parser';
 import { createPersistedStore } from '@/lib/storage/persistence';
 
 // Position updates do not arrive exactly on the interval.
 const PING_TOLERANCE_MS = 15_000;
 
-const sharingStateSchema = z.object({
-  isEnabledByBooking: z.record(z.string(), z.boolean()),
-  lastPingAt: z.number(),
-});
+interface SharingState {
+  isEnabledByBooking: Record<string, boolean>;
+  lastPingAt: number;
+}
 
-export const useSharingStore = createPersistedStore<z.infer<typeof sharingStateSchema>>(
-  'locationSharing',
-  { isEnabledByBooking: {}, lastPingAt: 0 },
-  (data) => sharingStateSchema.safeParse(data).data,
-);
+export const useSharingStore = createPersistedStore<SharingState>({
+  name: 'locationSharing',
+  owner: 'account',
+  initialState: { isEnabledByBooking: {}, lastPingAt: 0 },
+  parse: createParser<SharingState>({ isEnabledByBooking: 'object', lastPingAt: 'number' }),
+});
 
 /** The latest position, with `at` in server time, and whether background updates failed to start. */
 export const usePositionStore = create<{ position: Position | null; hasSharingFailed: boolean }>(() => ({
@@ -53,17 +54,23 @@ export function findSharedBooking(): Booking | undefined {
   );
 }
 
-/** Sends a ping for `booking` unless one was sent within PING_INTERVAL_MS. */
-export async function sendPingIfDue(booking: Booking, position: Position): Promise<void> {
+export const PING_OUTBOX: OutboxKind<{ bookingId: string; position: Position }> = {
+  name: 'ping',
+  owner: 'account',
+  maxBackoffMs: MINUTE_MS,
+  maxBatchSize: MAX_PINGS_PER_REQUEST,
+  async send(pings) {
+    for (const bookingId of new Set(pings.map((ping) => ping.bookingId))) {
+      const positions = pings.filter((ping) => ping.bookingId === bookingId).map((ping) => ping.position);
+      await sendOperation('recordPings', { bookingId, positions });
+    }
+  },
+};
+
+/** Queues a ping for `booking` unless one was queued within PING_INTERVAL_MS. */
+export async function queuePingIfDue(booking: Booking, position: Position): Promise<void> {
   if (Math.abs(position.at - useSharingStore.getState().lastPingAt) < PING_INTERVAL_MS - PING_TOLERANCE_MS)
     return;
-
   await useSharingStore.update({ lastPingAt: position.at });
-  const id = `${booking.id}.${position.at}`;
-  try {
-    await writeDocument('pings', id, { ...position, id, bookingId: booking.id, userId: booking.userId });
-  } catch (error) {
-    // The rules refuse a ping after exit. After a timeout, Firestore still sends it when signal returns.
-    if (hasErrorCode(error, 'forbidden')) await backgroundTasks.stopPositionUpdates();
-  }
+  await enqueueItem(PING_OUTBOX, `${booking.id}.${position.at}`, { bookingId: booking.id, position });
 }

@@ -1,38 +1,51 @@
 import { randomUUID } from 'expo-crypto';
-import { z } from 'zod';
-import { callOperation } from '@/core/server/operations';
-import { SOS_WINDOW_MS } from '@/domain/booking/booking';
-import { MINUTE_MS } from '@/domain/common/time';
-import {
-  getSosPosition,
-  type Position,
-  type SosEvent,
-  sosRequestSchema,
-  sosStatusSchema,
-} from '@/domain/sos/sos';
+import { sendOperation } from '@/core/server';
+import { SOS_WINDOW_MS } from '@/domain/booking';
+import { MINUTE_MS, SECOND_MS } from '@/domain/common/time';
+import { getSosPosition, type Position, type SosEvent, type SosRequest, type SosStatus } from '@/domain/sos';
 import { getNow } from '@/lib/device/clockStore';
-import { requestPermission } from '@/lib/device/permissionStore';
+import { useLocationPermission } from '@/lib/device/permissionStore';
+import { enqueueItem, type OutboxKind } from '@/lib/outbox/outboxStore';
+import { createParser } from '@/lib/parser';
 import { createPersistedStore } from '@/lib/storage/persistence';
 import { trackPosition, usePositionStore } from './locationStore';
 
 const REFINEMENT_PERIOD_MS = 10 * MINUTE_MS;
 
-const localSosSchema = z.object({
-  request: sosRequestSchema,
+export interface LocalSos {
+  request: SosRequest;
   /** Null until the server has the event. */
-  status: sosStatusSchema.nullable(),
-  /** False while the server lacks the request or its latest position. */
-  isSent: z.boolean(),
+  status: SosStatus | null;
+}
+
+interface SosState {
+  sosByBooking: Record<string, LocalSos>;
+}
+
+export const useSosStore = createPersistedStore<SosState>({
+  name: 'sos',
+  owner: 'account',
+  initialState: { sosByBooking: {} },
+  parse: createParser<SosState>({ sosByBooking: 'object' }),
 });
-export type LocalSos = z.infer<typeof localSosSchema>;
 
-const sosStateSchema = z.object({ sosByBooking: z.record(z.string(), localSosSchema) });
+export const SOS_OUTBOX: OutboxKind<SosRequest> = {
+  name: 'sos',
+  owner: 'account',
+  isUrgent: true,
+  maxBackoffMs: 4 * SECOND_MS,
+  async send([request]) {
+    const { status } = await sendOperation('raiseSos', request);
+    const current = findLocalSos(request.bookingId);
+    if (current?.request.sosId === request.sosId) storeLocalSos({ ...current, status });
+  },
+  describe: () => 'Your SOS',
+};
 
-export const useSosStore = createPersistedStore<z.infer<typeof sosStateSchema>>(
-  'sos',
-  { sosByBooking: {} },
-  (data) => sosStateSchema.safeParse(data).data,
-);
+function queueSos(sos: LocalSos): void {
+  storeLocalSos(sos);
+  void enqueueItem(SOS_OUTBOX, sos.request.sosId, sos.request);
+}
 
 function findLocalSos(bookingId: string): LocalSos | undefined {
   return useSosStore.getState().sosByBooking[bookingId];
@@ -56,7 +69,7 @@ export function refineSosPositions(position: Position): void {
       sos.status === null ||
       (sos.status !== 'resolved' && getNow() - sos.request.requestedAt < SOS_WINDOW_MS);
     if (isActive && isImprovement(position, sos.request.position)) {
-      storeLocalSos({ ...sos, request: { ...sos.request, position }, isSent: false });
+      queueSos({ ...sos, request: { ...sos.request, position } });
     }
   }
 }
@@ -64,27 +77,8 @@ export function refineSosPositions(position: Position): void {
 /** Queues the SOS immediately with the last position or none, and then tracks the position for a while. */
 export async function raiseSos(bookingId: string): Promise<void> {
   const { position } = usePositionStore.getState();
-  storeLocalSos({
-    request: { sosId: randomUUID(), bookingId, requestedAt: getNow(), position },
-    status: null,
-    isSent: false,
-  });
-  if (await requestPermission('location')) setTimeout(trackPosition(), REFINEMENT_PERIOD_MS);
-}
-
-async function sendSos({ request }: LocalSos): Promise<void> {
-  const { status } = await callOperation('raiseSos', request);
-  const current = findLocalSos(request.bookingId);
-  if (current?.request.sosId === request.sosId)
-    storeLocalSos({ ...current, status, isSent: current.request === request });
-}
-
-export async function sendQueuedSos(): Promise<void> {
-  await Promise.all(
-    Object.values(useSosStore.getState().sosByBooking)
-      .filter((sos) => !sos.isSent)
-      .map(sendSos),
-  );
+  queueSos({ request: { sosId: randomUUID(), bookingId, requestedAt: getNow(), position }, status: null });
+  if (await useLocationPermission.request()) setTimeout(trackPosition(), REFINEMENT_PERIOD_MS);
 }
 
 /** Applies the server's events for one booking. A request that is still unsent is never replaced. */
@@ -98,7 +92,6 @@ export function applyServerSosEvents(events: readonly SosEvent[]): void {
       storeLocalSos({
         request: { sosId, bookingId, requestedAt, position: getSosPosition(event) },
         status,
-        isSent: true,
       });
     }
   }

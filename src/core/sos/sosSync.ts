@@ -1,29 +1,21 @@
-import { useProfileStore } from '@/core/account/profileStore';
-import { useBookingStore } from '@/core/booking/bookingStore';
-import { foregroundEvents } from '@/core/server/deviceSync';
-import { SECOND_MS } from '@/domain/common/time';
-import type { Position } from '@/domain/sos/sos';
+import { useProfileStore } from '@/core/account';
+import { useBookingStore } from '@/core/booking';
 import { backgroundTasks } from '@/lib/device/backgroundTasks';
-import { useConnectivityStore } from '@/lib/device/connectivityStore';
-import { usePermissionStore } from '@/lib/device/permissionStore';
-import { combineDisposers, type Disposer, startWorker } from '@/lib/worker';
+import type { DevicePosition } from '@/lib/device/contracts';
+import { foregroundEvents } from '@/lib/device/foregroundEvents';
+import { useLocationPermission } from '@/lib/device/permissionStore';
+import { type Disposer, startWorker } from '@/lib/worker';
 import {
   findSharedBooking,
-  sendPingIfDue,
+  queuePingIfDue,
   storePosition,
   usePositionStore,
   useSharingStore,
 } from './locationStore';
-import { hasUnsentSos, refineSosPositions, sendQueuedSos, useSosStore } from './sosStore';
+import { hasUnsentSos, refineSosPositions, useSosStore } from './sosStore';
 
-const SOS_RETRY_INTERVAL_MS = 3 * SECOND_MS;
-
-/** Retries regardless of the network flag, which can be wrong in either direction. */
 export function startSosSync(): Disposer {
-  return combineDisposers([
-    startWorker(sendQueuedSos, [useSosStore, useConnectivityStore], SOS_RETRY_INTERVAL_MS),
-    usePositionStore.subscribe(({ position }) => position && refineSosPositions(position)),
-  ]);
+  return usePositionStore.subscribe(({ position }) => position && refineSosPositions(position));
 }
 
 /** Position updates keep the app running in the background, so an unsent SOS needs them for its retries. */
@@ -31,13 +23,13 @@ function needsPositionUpdates(): boolean {
   return findSharedBooking() !== undefined || hasUnsentSos();
 }
 
-/** The background task for a position update. */
-export async function reportPosition(devicePosition: Position): Promise<void> {
+/** Queues a background position update for whatever needs it. */
+export async function queuePosition(devicePosition: DevicePosition): Promise<void> {
   if (!needsPositionUpdates()) return backgroundTasks.stopPositionUpdates();
   const position = storePosition(devicePosition);
   const booking = findSharedBooking();
   refineSosPositions(position);
-  await Promise.allSettled([sendQueuedSos(), booking && sendPingIfDue(booking, position)]);
+  if (booking) await queuePingIfDue(booking, position);
 }
 
 export function startLocationSharing(): Disposer {
@@ -45,7 +37,7 @@ export function startLocationSharing(): Disposer {
   let isSharing: boolean | undefined;
 
   async function applySharingState(): Promise<void> {
-    const permission = usePermissionStore.getState().location;
+    const permission = useLocationPermission.getState();
     const shouldShare = permission === 'granted' && needsPositionUpdates();
     if (permission === null || shouldShare === isSharing) return;
     try {
@@ -61,7 +53,7 @@ export function startLocationSharing(): Disposer {
     useSharingStore,
     useSosStore,
     useProfileStore,
-    usePermissionStore,
+    useLocationPermission,
     foregroundEvents,
   ]);
 }

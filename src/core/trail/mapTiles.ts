@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { getEnvironment } from '@/core/server/environment';
-import type { Bounds } from '@/domain/trail/route';
+import { getEnvironment } from '@/core/server';
+import type { Bounds } from '@/domain/trail';
 import { withTimeout } from '@/lib/timeout';
 
 const ATTRIBUTION_ZOOM = 14;

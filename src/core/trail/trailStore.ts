@@ -1,22 +1,20 @@
-import { z } from 'zod';
-import { noticeSchema } from '@/domain/notice/notice';
-import { trekSchema } from '@/domain/trail/trek';
-import { weatherSchema } from '@/domain/trail/weather';
+import { parseTrek, parseWeather, type Trek, type Weather } from '@/domain/trail';
 import { createPersistedStore } from '@/lib/storage/persistence';
 
-const trailStateSchema = z.object({
-  trek: trekSchema.nullable(),
-  weather: weatherSchema.nullable(),
-  /** Active and coming notices, and those that ended today. */
-  notices: z.array(noticeSchema),
-  /** The first page of the Alerts feed, which includes ended notices. */
-  latestNotices: z.array(noticeSchema),
-  /** When the server last confirmed `notices`. */
-  updatedAt: z.number().nullable(),
-});
+interface TrailState {
+  trek: Trek | null;
+  weather: Weather | null;
+  /** The last time at which the server was known to be connected. Null until it first answers. */
+  updatedAt: number | null;
+}
 
-export const useTrailStore = createPersistedStore<z.infer<typeof trailStateSchema>>(
-  'trail',
-  { trek: null, weather: null, notices: [], latestNotices: [], updatedAt: null },
-  (data) => trailStateSchema.safeParse(data).data,
-);
+export const useTrailStore = createPersistedStore<TrailState>({
+  name: 'trail',
+  owner: 'device',
+  initialState: { trek: null, weather: null, updatedAt: null },
+  parse: ({ trek, weather, updatedAt }) => ({
+    trek: parseTrek(trek) ?? null,
+    weather: parseWeather(weather) ?? null,
+    updatedAt: typeof updatedAt === 'number' ? updatedAt : null,
+  }),
+});

@@ -1,6 +1,6 @@
-import { useLiveQuery } from '@/core/server/useServerData';
+import { useLiveQuery } from '@/core/server';
 import { addDays, BOOKING_WINDOW_DAYS, toTrailDate } from '@/domain/common/time';
-import { selectSlots } from '@/domain/contract/queries';
+import { selectSlots } from '@/domain/trail';
 
 /** Listens to the slots of the booking window. */
 export function useSlots(now: number) {

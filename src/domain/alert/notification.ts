@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { formatBookingId } from '@/domain/common/bookingId';
 import { formatPeople } from '@/domain/common/text';
-import { formatSighting, isUrgent, type Notice, SEVERITIES } from '@/domain/notice/notice';
+import { createParser } from '@/lib/parser';
+import type { Severity } from './severity';
 
 export const OPTIONAL_CATEGORIES = [
   'notice',
@@ -23,30 +23,45 @@ export function getRoleTopic(role: string): string {
   return `role-${role}`;
 }
 
-export const subjectSchema = z.object({
-  kind: z.enum(['notice', 'booking', 'sos', 'overdue']),
-  id: z.string(),
-});
-export type NotificationSubject = z.infer<typeof subjectSchema>;
+export interface NotificationSubject {
+  kind: 'notice' | 'booking' | 'sos' | 'overdue';
+  id: string;
+}
+
+export const parseSubject = createParser<NotificationSubject>({ kind: 'string', id: 'string' });
 
 /** The payload of a push, a device notification and an item of the Alerts feed. */
-export const notificationSchema = z.object({
+export interface AppNotification {
   /** Equal on every delivery route, so that the device can deduplicate. */
-  id: z.string(),
-  category: z.enum([...OPTIONAL_CATEGORIES, 'closure']),
-  severity: z.enum(SEVERITIES),
-  canBeMuted: z.boolean(),
-  title: z.string(),
-  body: z.string(),
-  subject: subjectSchema,
-  createdAt: z.number(),
+  id: string;
+  category: OptionalCategory | 'closure';
+  severity: Severity;
+  canBeMuted: boolean;
+  title: string;
+  body: string;
+  subject: NotificationSubject;
+  createdAt: number;
+}
+
+export const parseNotification = createParser<AppNotification>({
+  id: 'string',
+  category: 'string',
+  severity: 'string',
+  title: 'string',
+  body: 'string',
+  subject: 'object',
+  createdAt: 'number',
 });
-export type AppNotification = z.infer<typeof notificationSchema>;
 
 export type PersonalAlert = AppNotification & { userId: string };
 
-export const readMarksSchema = z.object({ allReadAt: z.number(), readIds: z.array(z.string()) });
-export type ReadMarks = z.infer<typeof readMarksSchema>;
+export interface ReadMarks {
+  allReadAt: number;
+  readIds: string[];
+}
+
+export const parseReadMarks = createParser<ReadMarks>({ allReadAt: 'number', readIds: 'array' });
+
 export const MAX_READ_ID_COUNT = 200;
 
 export function isUnread(notification: AppNotification, marks: ReadMarks): boolean {
@@ -68,24 +83,6 @@ export function isMuted(notification: AppNotification, mutedCategories: readonly
 export function mergeNotifications(notifications: readonly AppNotification[]): AppNotification[] {
   const notificationsById = new Map(notifications.map((notification) => [notification.id, notification]));
   return [...notificationsById.values()].sort((first, second) => second.createdAt - first.createdAt);
-}
-
-function summarizeNotice({ isAllClear, sighting, body, advice }: Notice): string {
-  if (isAllClear) return 'This notice no longer applies.';
-  return sighting ? `${formatSighting(sighting)} ${body || advice}` : body || advice;
-}
-
-export function createNoticeNotification(notice: Notice): AppNotification {
-  return {
-    id: `notice-${notice.id}-${notice.notifiedRevision}`,
-    category: notice.type,
-    severity: notice.isAllClear ? 'info' : notice.severity,
-    canBeMuted: !isUrgent(notice),
-    title: notice.isAllClear ? `All clear: ${notice.title}` : notice.title,
-    body: summarizeNotice(notice),
-    subject: { kind: 'notice', id: notice.id },
-    createdAt: notice.notifiedAt,
-  };
 }
 
 export function createBookingNotification(

@@ -1,8 +1,6 @@
-import type { EmergencyContact } from '@/domain/common/contact';
+import type { EmergencyContact } from '@/domain/common/contactFields';
 import { getEndOfDay, getStartOfDay, HOUR_MS, MINUTE_MS } from '@/domain/common/time';
-import type { Passenger } from '@/domain/party/passenger';
-import type { Vehicle } from '@/domain/party/vehicle';
-import type { Slot } from '@/domain/trail/slot';
+import type { Passenger, Vehicle } from '@/domain/party';
 import type { Fare } from './fare';
 
 export const HOLD_DURATION_MS = 15 * MINUTE_MS;
@@ -78,69 +76,6 @@ export interface Booking extends Fare, GateState {
   purgeAt: number | null;
   confirmedAt: number | null;
   createdAt: number;
-}
-
-export interface Hold {
-  id: string;
-  slotId: string;
-  userId: string;
-  bookingId: string;
-  count: number;
-  expiresAt: number;
-}
-
-export function createPendingBooking(
-  id: string,
-  userId: string,
-  slot: Slot,
-  count: number,
-  now: number,
-): Booking {
-  return {
-    id,
-    version: 0,
-    userId,
-    status: 'pending_payment',
-    trekName: '',
-    slotId: slot.id,
-    date: slot.date,
-    startsAt: slot.startsAt,
-    count,
-    holdExpiresAt: now + HOLD_DURATION_MS,
-    isDiscarded: false,
-    passengerIds: [],
-    passengers: [],
-    idDocumentIds: [],
-    vehicleId: null,
-    vehicle: null,
-    leadName: '',
-    leadContact: '',
-    emergencyContact: null,
-    controlRoomPhone: '',
-    formVersion: 0,
-    declarationIds: [],
-    notClearedPassengerIds: [],
-    fareLines: [],
-    amount: 0,
-    openOrderId: null,
-    paymentRef: null,
-    payments: [],
-    qrPayload: '',
-    ticketDates: [],
-    rescheduleCount: 0,
-    closureNoticeId: null,
-    hasSos: false,
-    nextReminderAt: null,
-    overdueAt: null,
-    purgeAt: null,
-    confirmedAt: null,
-    enteredAt: null,
-    lastEnteredAt: null,
-    exitedAt: null,
-    cancelledAt: null,
-    entryConflict: null,
-    createdAt: now,
-  };
 }
 
 export function isPaid(booking: Booking): boolean {

@@ -55,3 +55,9 @@ export function quoteReschedule(booking: Booking, fares: FareTable): { fare: Far
   if (fare.amount > booking.amount) return { fare, amountDue: fare.amount - booking.amount };
   return { fare: { fareLines: booking.fareLines, amount: booking.amount }, amountDue: 0 };
 }
+
+export const RESTRICTION_MESSAGES: Record<ChangeRestriction, string> = {
+  not_confirmed: 'Only a confirmed booking can be changed.',
+  past_cutoff: 'Less than 24 hours before the start, a booking cannot be cancelled or moved.',
+  already_rescheduled: 'This booking has been rescheduled once and cannot be moved again.',
+};

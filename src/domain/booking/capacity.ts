@@ -1,5 +1,5 @@
 import { AppError } from '@/domain/common/errors';
-import { assertSlotBookable, type Slot } from '@/domain/trail/slot';
+import { assertSlotBookable, type Slot } from '@/domain/trail';
 import type { Booking } from './booking';
 
 export interface CapacityChange {

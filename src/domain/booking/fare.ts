@@ -1,5 +1,5 @@
 import { formatRupees, sumAmounts } from '@/domain/common/money';
-import type { Trek } from '@/domain/trail/trek';
+import type { Trek } from '@/domain/trail';
 
 export type FareTable = Pick<Trek, 'farePerAdult' | 'farePerChild' | 'childMaxAge'>;
 

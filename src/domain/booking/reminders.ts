@@ -1,4 +1,4 @@
-import { type AppNotification, createBookingNotification } from '@/domain/alert/notification';
+import { type AppNotification, createBookingNotification } from '@/domain/alert';
 import { addDays, formatTime, HOUR_MS, toEpochMs } from '@/domain/common/time';
 import type { Booking } from './booking';
 

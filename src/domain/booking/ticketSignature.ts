@@ -15,8 +15,6 @@ export interface TicketClaims {
 
 export type TicketCheck = { claims: TicketClaims } | { error: 'not_a_ticket' | 'bad_signature' };
 
-/** A 32-byte key in canonical unpadded base64url. */
-export const KEY_PATTERN = /^[\w-]{42}[AEIMQUYcgkosw048]$/;
 const SIGNATURE_PATTERN = /^[\w-]{85}[AQgw]$/;
 const PAYLOAD_PATTERN = /^([A-Z0-9]{8})\|(\d{4}-\d{2}-\d{2})\|([\w-]{1,64})\|([1-9]\d?)\|(.{0,200})$/;
 

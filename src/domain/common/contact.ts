@@ -1,6 +1,5 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { z } from 'zod';
-import { createLineSchema, createParsedSchema } from './fields';
 
 const MOBILE_TYPES = ['MOBILE', 'FIXED_LINE_OR_MOBILE'];
 
@@ -36,18 +35,4 @@ export function parseContact(text: string): string | null {
 
 export function formatContact(contact: string): string {
   return isEmail(contact) ? contact : (parsePhoneNumberFromString(contact)?.formatInternational() ?? contact);
-}
-
-export const contactSchema = createParsedSchema(parseContact, 'Enter a mobile number or an e-mail address');
-
-export const emergencyContactSchema = z.object({
-  name: createLineSchema(80, 'Enter their name'),
-  phone: createParsedSchema(parsePhone, 'Enter a phone number, with + and the country code if outside India'),
-});
-export type EmergencyContact = z.infer<typeof emergencyContactSchema>;
-
-/** Parses the fields of an optional emergency contact. Two blank fields give null. */
-export function parseEmergencyContact(fields: EmergencyContact) {
-  const isBlank = !fields.name.trim() && !fields.phone.trim();
-  return emergencyContactSchema.nullable().safeParse(isBlank ? null : fields);
 }

@@ -1,3 +1,5 @@
+import { CodedError } from '@/lib/errors';
+
 /** Codes that any operation can return. `unreachable` is raised by the client only. */
 export const COMMON_ERROR_CODES = [
   'unauthenticated',
@@ -6,6 +8,8 @@ export const COMMON_ERROR_CODES = [
   'not_found',
   'busy',
   'not_configured',
+  'update_required',
+  'record_damaged',
   'unreachable',
   'internal',
 ] as const;
@@ -44,34 +48,21 @@ export type ErrorCode =
   | 'last_administrator'
   | 'own_role'
   | 'account_in_use'
+  | 'already_saved'
   | 'file_too_large'
   | 'file_type_unsupported'
   | 'gpx_invalid'
   | 'gpx_too_large';
 
-export interface ErrorDetails {
-  /** The input path or setting name that was rejected. */
-  field?: string;
-  /** A validation message or a more specific reason code. */
-  reason?: string;
-  count?: number;
-  amount?: number;
-  passengerId?: string;
-  retryAfterMs?: number;
-}
-
 /** An expected failure. The app converts `code` and `details` to user-facing text. */
-export class AppError extends Error {
-  override readonly name = 'AppError';
+export const AppError = CodedError<ErrorCode>;
+// eslint-disable-next-line @typescript-eslint/no-redeclare -- The instance type of the constructor above.
+export type AppError = CodedError<ErrorCode>;
 
-  constructor(
-    readonly code: ErrorCode,
-    readonly details: ErrorDetails = {},
-  ) {
-    super(`${code} ${JSON.stringify(details)}`);
-  }
+export function isAppError(error: unknown): error is AppError {
+  return error instanceof AppError;
 }
 
 export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
-  return error instanceof AppError && codes.includes(error.code);
+  return isAppError(error) && codes.includes(error.code);
 }

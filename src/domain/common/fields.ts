@@ -1,9 +1,6 @@
 import { z } from 'zod';
 import { normalizeLine, normalizeParagraphs } from './text';
-import { parseTime } from './time';
-
-/** The last second of the year 9999, the upper bound of every timestamp. */
-export const MAX_EPOCH_MS = 253_402_280_999_000;
+import { MAX_EPOCH_MS, parseTime } from './time';
 
 export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,63}$/, 'That is not a valid ID');
 export const dateSchema = z.iso.date('Choose a date');

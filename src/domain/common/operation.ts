@@ -8,6 +8,8 @@ export type Access = 'guest' | 'user' | 'gate' | 'admin';
 
 export interface OperationSpec {
   access: Access;
+  /** Set if an app below the minimum version may still call the operation. */
+  isOpenToOldApps?: boolean;
   input: z.ZodType;
   /** The codes that the operation returns in addition to COMMON_ERROR_CODES. */
   errors: ErrorCode[];

@@ -111,3 +111,10 @@ export function formatDuration(durationMs: number): string {
 export function formatAge(epochMs: number, now: number): string {
   return now - epochMs < MINUTE_MS ? 'just now' : `${formatDuration(now - epochMs)} ago`;
 }
+
+/** The last second of the year 9999, the upper bound of every timestamp. */
+export const MAX_EPOCH_MS = 253_402_280_999_000;
+
+export function toStartRange(firstDate: string, lastDate: string): { from: number; until: number } {
+  return { from: toEpochMs(firstDate), until: toEpochMs(addDays(lastDate, 1)) };
+}

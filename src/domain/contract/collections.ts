@@ -1,17 +1,15 @@
-import type { AuditEntry, User } from '@/domain/account/user';
-import type { PersonalAlert, ReadMarks } from '@/domain/alert/notification';
-import type { Booking } from '@/domain/booking/booking';
-import type { Declaration } from '@/domain/declaration/declaration';
-import type { DeclarationForm } from '@/domain/declaration/declarationForm';
-import type { RosterEntry } from '@/domain/gate/roster';
-import type { Acknowledgement, Notice } from '@/domain/notice/notice';
-import type { Passenger } from '@/domain/party/passenger';
-import type { Vehicle } from '@/domain/party/vehicle';
-import type { Refund } from '@/domain/payment/payment';
-import type { LocationPing, SosEvent } from '@/domain/sos/sos';
-import type { Schedule, Slot } from '@/domain/trail/slot';
-import type { Trek } from '@/domain/trail/trek';
-import type { Weather } from '@/domain/trail/weather';
+import type { AuditEntry, User } from '@/domain/account';
+import type { PersonalAlert, ReadMarks } from '@/domain/alert';
+import { type Booking, parseBooking } from '@/domain/booking';
+import type { Declaration, DeclarationForm } from '@/domain/declaration';
+import { parseRosterEntry, type RosterEntry } from '@/domain/gate';
+import { type Acknowledgement, type Notice, parseNotice } from '@/domain/notice';
+import type { SavedPassenger, SavedVehicle } from '@/domain/party';
+import type { Refund } from '@/domain/payment';
+import type { LocationPing, SosEvent } from '@/domain/sos';
+import type { Fault } from '@/domain/system';
+import { parseTrek, parseWeather, type Schedule, type Slot, type Trek, type Weather } from '@/domain/trail';
+import type { Parser } from '@/lib/parser';
 
 /** The document type of each Firestore collection that the app reads. */
 export interface AppCollections {
@@ -20,8 +18,8 @@ export interface AppCollections {
   schedules: Schedule;
   slots: Slot;
   weather: Weather;
-  passengers: Passenger & { userId: string; saved: true };
-  vehicles: Vehicle & { userId: string };
+  passengers: SavedPassenger;
+  vehicles: SavedVehicle;
   bookings: Booking;
   refunds: Refund;
   declarationForms: DeclarationForm;
@@ -35,14 +33,20 @@ export interface AppCollections {
   sosEvents: SosEvent;
   pings: LocationPing;
   auditLog: AuditEntry;
+  faults: Fault;
 }
 
-type FilterOperator = '==' | '<' | '<=' | '>' | '>=' | 'in' | 'array-contains' | 'array-contains-any';
+const PARSERS: { [Name in keyof AppCollections]?: Parser<AppCollections[Name]> } = {
+  bookings: parseBooking,
+  notices: parseNotice,
+  noticeRevisions: parseNotice,
+  roster: parseRosterEntry,
+  treks: parseTrek,
+  weather: parseWeather,
+};
 
-/** A query as data, so that a test can compare every query with `firestore.indexes.json`. */
-export interface QuerySpec<Name extends string = string, Field extends string = string> {
-  collection: Name;
-  filters?: [field: Field, operator: FilterOperator, value: unknown][];
-  orderBy?: [field: Field, direction: 'asc' | 'desc'];
-  limit?: number;
+/** Returns a document of any released format in the current one, or undefined if it is damaged. */
+export function parseDocument(collection: string, data: unknown): unknown {
+  const parse = PARSERS[collection as keyof AppCollections];
+  return parse ? parse(data) : data;
 }

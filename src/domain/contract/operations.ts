@@ -1,30 +1,44 @@
 import type { z } from 'zod';
-import { STAFF_OPERATIONS, type StaffOutputs } from './staff';
-import { TREKKER_OPERATIONS, type TrekkerOutputs } from './trekker';
+import { ACCOUNT_OPERATIONS, type AccountOutputs } from '@/domain/account';
+import { type Booking, BOOKING_OPERATIONS, type BookingOutputs } from '@/domain/booking';
+import { DECLARATION_OPERATIONS, type DeclarationOutputs } from '@/domain/declaration';
+import { GATE_OPERATIONS, type GateOutputs, type RosterEntry } from '@/domain/gate';
+import { NOTICE_OPERATIONS, type NoticeOutputs } from '@/domain/notice';
+import { PARTY_OPERATIONS } from '@/domain/party';
+import { PAYMENT_OPERATIONS } from '@/domain/payment';
+import { SOS_OPERATIONS, type SosOutputs } from '@/domain/sos';
+import { SYSTEM_OPERATIONS } from '@/domain/system';
+import { TRAIL_OPERATIONS, type TrailOutputs } from '@/domain/trail';
 
-export const FUNCTIONS_REGION = 'asia-south1';
-export const MAX_REQUEST_BYTES = 200_000;
+export const OPERATIONS = {
+  ...SYSTEM_OPERATIONS,
+  ...ACCOUNT_OPERATIONS,
+  ...PARTY_OPERATIONS,
+  ...TRAIL_OPERATIONS,
+  ...DECLARATION_OPERATIONS,
+  ...PAYMENT_OPERATIONS,
+  ...BOOKING_OPERATIONS,
+  ...GATE_OPERATIONS,
+  ...NOTICE_OPERATIONS,
+  ...SOS_OPERATIONS,
+};
 
-export const OPERATIONS = { ...TREKKER_OPERATIONS, ...STAFF_OPERATIONS };
+/** An operation that is not listed has no output. */
+type Outputs = AccountOutputs &
+  TrailOutputs &
+  DeclarationOutputs &
+  BookingOutputs &
+  GateOutputs &
+  NoticeOutputs &
+  SosOutputs;
 
 export type OperationName = keyof typeof OPERATIONS;
 export type OperationInput<Name extends OperationName> = z.input<(typeof OPERATIONS)[Name]['input']>;
 export type ParsedInput<Name extends OperationName> = z.output<(typeof OPERATIONS)[Name]['input']>;
-export type OperationOutput<Name extends OperationName> = (TrekkerOutputs & StaffOutputs)[Name];
+export type OperationOutput<Name extends OperationName> = Name extends keyof Outputs ? Outputs[Name] : void;
 
-export interface OperationResponse<Name extends OperationName> {
-  output: OperationOutput<Name>;
-  serverTime: number;
-}
-
-// These scale independently of booking traffic. All other operations share the `api` callable's instances.
-const DEDICATED_CALLABLES: readonly OperationName[] = ['requestCode', 'verifyCode', 'raiseSos'];
-
-export function toCallableRequest(
-  operation: OperationName,
-  input: unknown,
-): { callableName: string; data: unknown } {
-  return DEDICATED_CALLABLES.includes(operation)
-    ? { callableName: operation, data: input }
-    : { callableName: 'api', data: { operation, input } };
+/** The output fields that hold stored documents. The app passes them to their stores after every call. */
+export interface OutputDocuments {
+  booking?: Booking;
+  rosterEntries?: RosterEntry[];
 }

@@ -1,12 +1,6 @@
 import { z } from 'zod';
 import { createParagraphSchema, idSchema } from '@/domain/common/fields';
-import {
-  getIdentityKey,
-  isMinor,
-  listAdults,
-  MAX_PARTY_SIZE,
-  type Passenger,
-} from '@/domain/party/passenger';
+import { getIdentityKey, isMinor, listAdults, MAX_PARTY_SIZE, type Passenger } from '@/domain/party';
 import { type DeclarationForm, MAX_QUESTION_COUNT, type Question } from './declarationForm';
 
 export const MAX_NOTE_LENGTH = 300;

@@ -1,33 +1,30 @@
-import { z } from 'zod';
-import { getIdentityKey, getPartyKey, isMinor, listAdults, type Passenger } from '@/domain/party/passenger';
+import { getIdentityKey, getPartyKey, isMinor, listAdults, type Passenger } from '@/domain/party';
 import {
   type Answers,
   type DeclarationSubmission,
   type HealthStatement,
   listAffirmedQuestions,
   type PassengerStatement,
-  relationshipSchema,
+  type Relationship,
 } from './declaration';
 import type { DeclarationForm, Question } from './declarationForm';
 
-const draftStatementSchema = z.object({
+export interface DraftStatement {
   /** Keyed by `getQuestionKey`, so that a changed question has no answer. */
-  answersByQuestionKey: z.record(z.string(), z.boolean()),
-  rescuerNote: z.string(),
-  adultIdentityKey: z.string().nullable(),
-  relationship: relationshipSchema.nullable(),
-  hasParentalConsent: z.boolean(),
-});
-export type DraftStatement = z.infer<typeof draftStatementSchema>;
+  answersByQuestionKey: Record<string, boolean>;
+  rescuerNote: string;
+  adultIdentityKey: string | null;
+  relationship: Relationship | null;
+  hasParentalConsent: boolean;
+}
 
-export const declarationDraftSchema = z.object({
+export interface DeclarationDraft {
   /** Keyed by `getIdentityKey`, so that a changed passenger has no statement. */
-  statementsByIdentity: z.record(z.string(), draftStatementSchema),
-  signerId: z.string().nullable(),
+  statementsByIdentity: Record<string, DraftStatement>;
+  signerId: string | null;
   /** The value of `getAcceptanceKey` when the waiver was accepted. */
-  acceptanceKey: z.string().nullable(),
-});
-export type DeclarationDraft = z.infer<typeof declarationDraftSchema>;
+  acceptanceKey: string | null;
+}
 
 export const EMPTY_DECLARATION_DRAFT: DeclarationDraft = {
   statementsByIdentity: {},

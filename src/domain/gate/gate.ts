@@ -1,24 +1,10 @@
-import { z } from 'zod';
-import type { GateState } from '@/domain/booking/booking';
-import type { TicketClaims } from '@/domain/booking/ticketSignature';
-import { dateSchema, epochMsSchema, idSchema } from '@/domain/common/fields';
+import type { GateState, TicketClaims } from '@/domain/booking';
+import { createParser } from '@/lib/parser';
+import type { GateMark } from './markSchema';
 import { countClearedPassengers, isUnlisted, type RosterEntry } from './roster';
 
 export const MAX_MARKS_PER_SYNC = 50;
 
-export const gateMarkSchema = z.object({
-  id: idSchema,
-  kind: z.enum(['entry', 'exit']),
-  markedAt: epochMsSchema,
-  /** The claims of the ticket that was presented. */
-  ticket: z.object({
-    bookingId: idSchema,
-    date: dateSchema,
-    slotId: idSchema,
-    count: z.int().min(1).max(99),
-  }),
-});
-export type GateMark = z.infer<typeof gateMarkSchema>;
 export type GateMode = GateMark['kind'];
 
 function findEntryConflict(state: GateState, mark: GateMark): GateState['entryConflict'] {
@@ -113,3 +99,10 @@ export function evaluateTicket(
   const entry = applyQueuedMarks(storedEntry, queuedMarks);
   return { verdict: getVerdict(entry, claims.slotId, mode, today), ticket: { claims, entry } };
 }
+
+export const parseGateMark = createParser<GateMark>({
+  id: 'string',
+  kind: 'string',
+  markedAt: 'number',
+  ticket: 'object',
+});

@@ -1,56 +1,64 @@
-import { z } from 'zod';
-import type { Booking } from '@/domain/booking/booking';
-import type { TicketClaims } from '@/domain/booking/ticketSignature';
+import type { Booking, TicketClaims } from '@/domain/booking';
+import { pickFields } from '@/domain/common/objects';
 import { formatList } from '@/domain/common/text';
 import { HOUR_MS } from '@/domain/common/time';
-import { ID_TYPES } from '@/domain/party/idNumber';
-import { vehicleSchema } from '@/domain/party/vehicle';
+import type { Passenger } from '@/domain/party';
+import { createParser } from '@/lib/parser';
 
 export const OVERDUE_AFTER_MS = 8 * HOUR_MS;
 
+export interface RosterPassenger extends Pick<Passenger, 'name' | 'age' | 'idType' | 'idDocumentId'> {
+  idLastFour: string;
+  isCleared: boolean;
+}
+
+const COPIED_FIELDS = [
+  'id',
+  'version',
+  'status',
+  'slotId',
+  'date',
+  'ticketDates',
+  'count',
+  'vehicle',
+  'leadName',
+  'leadContact',
+  'enteredAt',
+  'lastEnteredAt',
+  'exitedAt',
+  'cancelledAt',
+  'overdueAt',
+  'hasSos',
+  'entryConflict',
+] as const;
+
 /** The projection of a booking that staff may read. It has no full ID number, payment or health answer. */
-export const rosterEntrySchema = z.object({
-  id: z.string(),
-  version: z.int(),
-  status: z.enum(['pending_payment', 'confirmed', 'entered', 'exited', 'cancelled', 'expired']),
-  slotId: z.string(),
-  date: z.string(),
-  startsAt: z.number().nullable(),
-  ticketDates: z.array(z.string()),
-  count: z.int(),
-  passengers: z.array(
-    z.object({
-      name: z.string(),
-      age: z.int(),
-      idType: z.enum(ID_TYPES),
-      idLastFour: z.string(),
-      idDocumentId: z.string().nullable(),
-      isCleared: z.boolean(),
-    }),
-  ),
-  vehicle: vehicleSchema.nullable(),
-  leadName: z.string(),
-  leadContact: z.string(),
-  enteredAt: z.number().nullable(),
-  lastEnteredAt: z.number().nullable(),
-  exitedAt: z.number().nullable(),
-  cancelledAt: z.number().nullable(),
-  overdueAt: z.number().nullable(),
-  hasSos: z.boolean(),
-  entryConflict: z.enum(['duplicate_entry', 'invalid_ticket']).nullable(),
+export interface RosterEntry extends Pick<Booking, (typeof COPIED_FIELDS)[number]> {
+  startsAt: number | null;
+  passengers: RosterPassenger[];
+}
+
+export const parseRosterEntry = createParser<RosterEntry>({
+  id: 'string',
+  version: 'number',
+  status: 'string',
+  slotId: 'string',
+  date: 'string',
+  ticketDates: 'array',
+  count: 'number',
+  passengers: 'array',
 });
-export type RosterEntry = z.infer<typeof rosterEntrySchema>;
 
 export function toRosterEntry(booking: Booking): RosterEntry {
-  // Parsing strips every field that the schema does not list.
-  return rosterEntrySchema.parse({
-    ...booking,
+  return {
+    ...pickFields(booking, COPIED_FIELDS),
+    startsAt: booking.startsAt,
     passengers: booking.passengers.map((passenger) => ({
-      ...passenger,
+      ...pickFields(passenger, ['name', 'age', 'idType', 'idDocumentId']),
       idLastFour: passenger.idNumber.slice(-4),
       isCleared: !booking.notClearedPassengerIds.includes(passenger.id),
     })),
-  });
+  };
 }
 
 /** Builds an entry from the signed claims of a ticket that the roster lacks. Its `version` is 0. */

@@ -1,12 +1,5 @@
-import { z } from 'zod';
-import type { Booking } from '@/domain/booking/booking';
-import {
-  coordinatesSchema,
-  createLineSchema,
-  createParagraphSchema,
-  epochMsSchema,
-  MAX_EPOCH_MS,
-} from '@/domain/common/fields';
+import { SEVERITIES } from '@/domain/alert';
+import type { Booking } from '@/domain/booking';
 import { formatList } from '@/domain/common/text';
 import {
   DAY_MS,
@@ -15,9 +8,12 @@ import {
   formatDateTime,
   getEndOfDay,
   getStartOfDay,
+  MAX_EPOCH_MS,
   toTrailDate,
 } from '@/domain/common/time';
-import { FIELD_GUIDE, SPECIES } from '@/domain/trail/fieldGuide';
+import { FIELD_GUIDE } from '@/domain/trail';
+import { createParser } from '@/lib/parser';
+import type { NoticeContent, Sighting } from './noticeSchema';
 
 /** The `endsAt` of a notice that applies until further notice. A number keeps range queries simple. */
 export const NO_END = MAX_EPOCH_MS;
@@ -31,59 +27,34 @@ export const NOTICE_TYPE_LABELS = {
 } as const;
 export type NoticeType = keyof typeof NOTICE_TYPE_LABELS;
 
-export const SEVERITIES = ['info', 'warning', 'critical'] as const;
-export type Severity = (typeof SEVERITIES)[number];
-export const SEVERITY_LABELS: Record<Severity, string> = {
-  info: 'Info',
-  warning: 'Warning',
-  critical: 'Critical',
-};
-
-const sightingSchema = z.object({
-  species: z.enum(SPECIES),
-  seenAt: epochMsSchema,
-  locationName: createLineSchema(60, 'Choose a place, tap the route or type where it was'),
-  coordinates: coordinatesSchema.nullable(),
-});
-export type Sighting = z.infer<typeof sightingSchema>;
-
-const noticeFieldsSchema = z.object({
-  type: z.enum(['notice', 'wildlife', 'weather', 'closure', 'safety']),
-  severity: z.enum(SEVERITIES),
-  title: createLineSchema(90, 'Enter a title'),
-  body: createParagraphSchema(2000),
-  advice: createParagraphSchema(1000),
-  startsAt: epochMsSchema,
-  endsAt: epochMsSchema,
-  sighting: sightingSchema.nullable(),
-});
-
-export const noticeContentSchema = noticeFieldsSchema
-  .refine((content) => content.endsAt > content.startsAt, {
-    path: ['endsAt'],
-    error: 'The end must be after the start',
-  })
-  .refine((content) => (content.type === 'wildlife') === (content.sighting !== null), {
-    path: ['type'],
-    error: 'A wildlife advisory, and no other type, has a sighting',
-  });
-export type NoticeContent = z.infer<typeof noticeContentSchema>;
-
-export const noticeSchema = noticeFieldsSchema.extend({
-  id: z.string(),
-  revision: z.int(),
+export interface Notice extends NoticeContent {
+  id: string;
+  revision: number;
   /** The latest revision for which notifications were sent. */
-  notifiedRevision: z.int(),
-  notifiedAt: z.number(),
-  changedFields: z.array(noticeFieldsSchema.keyof()),
+  notifiedRevision: number;
+  notifiedAt: number;
+  changedFields: (keyof NoticeContent)[];
   /** The dates whose sales this notice's closure stopped. Empty for a notice written in the editor. */
-  closedDates: z.array(z.string()),
-  isAllClear: z.boolean(),
-  lastRequestId: z.string(),
-  publishedAt: z.number(),
-  updatedAt: z.number(),
-});
-export type Notice = z.infer<typeof noticeSchema>;
+  closedDates: string[];
+  isAllClear: boolean;
+  lastRequestId: string;
+  publishedAt: number;
+  updatedAt: number;
+}
+
+export const parseNotice = createParser<Notice>(
+  {
+    id: 'string',
+    type: 'string',
+    severity: 'string',
+    title: 'string',
+    startsAt: 'number',
+    endsAt: 'number',
+    revision: 'number',
+    notifiedRevision: 'number',
+  },
+  () => ({ body: '', advice: '', sighting: null, changedFields: [], closedDates: [], isAllClear: false }),
+);
 
 export type NoticePeriod = Pick<Notice, 'startsAt' | 'endsAt'>;
 export type NoticeScope = NoticePeriod & Pick<Notice, 'id' | 'closedDates'>;
@@ -107,15 +78,6 @@ export function isPeriodExtended(previous: NoticePeriod, next: NoticePeriod): bo
 /** An urgent notice cannot be muted, and is also sent by e-mail or SMS. */
 export function isUrgent(notice: Pick<Notice, 'type' | 'severity'>): boolean {
   return notice.type === 'closure' || notice.severity === 'critical';
-}
-
-export function listChangedFields(previous: NoticeContent, next: NoticeContent): Notice['changedFields'] {
-  // Parsing gives both objects the same key order, so their JSON is comparable.
-  const previousFields = noticeFieldsSchema.parse(previous);
-  const nextFields = noticeFieldsSchema.parse(next);
-  return noticeFieldsSchema
-    .keyof()
-    .options.filter((field) => JSON.stringify(previousFields[field]) !== JSON.stringify(nextFields[field]));
 }
 
 /** Orders notices for Explore: active closures, other active notices newest first, coming closures. */

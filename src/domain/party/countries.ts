@@ -1,9 +1,8 @@
 import countries from 'i18n-iso-countries/index';
 import english from 'i18n-iso-countries/langs/en.json';
+import { INDIA } from './passenger';
 
 countries.registerLocale(english);
-
-export const INDIA = 'IN';
 
 export function isCountryCode(code: string): boolean {
   return Object.hasOwn(countries.getAlpha2Codes(), code);

@@ -1,28 +1,11 @@
-import { z } from 'zod';
-import { idSchema } from '@/domain/common/fields';
-import { normalizeCode } from '@/domain/common/text';
+import { createParser } from '@/lib/parser';
+import type { Vehicle } from './vehicleSchema';
 
 export const VEHICLE_TYPE_LABELS = { 'two-wheeler': 'Two-wheeler', car: 'Car', bus: 'Bus' } as const;
 
 // A state series (KL 06 AB 1234, DL 1 CAA 1111) or the Bharat series (22 BH 1234 AA).
-const REGISTRATION_PATTERN = /^(?:([A-Z]{2})(\d{1,2})([A-Z]{0,3})(\d{1,4})|(\d{2})(BH)(\d{4})([A-Z]{1,2}))$/;
-
-/** Pads a one-digit office code that has no series letters, or "KL 7 1234" would be read as KL 71 234. */
-function normalizeRegistration(text: string): string {
-  return normalizeCode(
-    text.replace(/^(\W*[a-z]{2}\W*)(\d\W+\d)/i, (_, state: string, rest: string) => `${state}0${rest}`),
-  );
-}
-
-export const vehicleSchema = z.object({
-  id: idSchema,
-  regNumber: z
-    .string()
-    .overwrite(normalizeRegistration)
-    .regex(REGISTRATION_PATTERN, 'Enter a registration such as KL 06 AB 1234 or 22 BH 1234 AA'),
-  type: z.enum(['two-wheeler', 'car', 'bus'], 'Choose a vehicle type'),
-});
-export type Vehicle = z.infer<typeof vehicleSchema>;
+export const REGISTRATION_PATTERN =
+  /^(?:([A-Z]{2})(\d{1,2})([A-Z]{0,3})(\d{1,4})|(\d{2})(BH)(\d{4})([A-Z]{1,2}))$/;
 
 export function formatRegistration(regNumber: string): string {
   return REGISTRATION_PATTERN.exec(regNumber)?.slice(1).filter(Boolean).join(' ') ?? regNumber;
@@ -34,8 +17,4 @@ export function formatVehicle(vehicle: Vehicle | null): string {
     : 'No vehicle';
 }
 
-/** Parses the fields of an optional vehicle. A blank registration gives null. */
-export function parseOptionalVehicle(fields: Omit<Vehicle, 'id'>) {
-  const id = normalizeCode(fields.regNumber);
-  return vehicleSchema.nullable().safeParse(id ? { ...fields, id } : null);
-}
+export const parseVehicle = createParser<Vehicle>({ id: 'string', regNumber: 'string', type: 'string' });

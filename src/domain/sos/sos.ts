@@ -1,28 +1,14 @@
-import { z } from 'zod';
+import type { GateState } from '@/domain/booking';
 import { formatBookingId } from '@/domain/common/bookingId';
-import { type Coordinates, coordinatesSchema, epochMsSchema, idSchema } from '@/domain/common/fields';
-import { formatDateTime, MINUTE_MS } from '@/domain/common/time';
+import type { Coordinates } from '@/domain/common/fields';
+import { formatDateTime, getStartOfDay, MINUTE_MS } from '@/domain/common/time';
+import type { Position, SosRequest } from './schemas';
 
 export const PING_INTERVAL_MS = 5 * MINUTE_MS;
 // With only approximate location allowed, Android reports about 2 km and iOS 1 to 20 km.
 const APPROXIMATE_ACCURACY_M = 1000;
 
-export const positionSchema = coordinatesSchema.extend({
-  accuracyM: z.number().min(0).nullable(),
-  at: epochMsSchema,
-});
-export type Position = z.infer<typeof positionSchema>;
-
-export const sosStatusSchema = z.enum(['open', 'acknowledged', 'resolved']);
-export type SosStatus = z.infer<typeof sosStatusSchema>;
-
-export const sosRequestSchema = z.object({
-  sosId: idSchema,
-  bookingId: idSchema,
-  requestedAt: epochMsSchema,
-  position: positionSchema.nullable(),
-});
-export type SosRequest = z.infer<typeof sosRequestSchema>;
+export type SosStatus = 'open' | 'acknowledged' | 'resolved';
 
 export interface SosEvent {
   id: string;
@@ -69,4 +55,12 @@ export function formatPosition(position: Position): string {
 export function formatSosText({ bookingId, position }: Pick<SosRequest, 'bookingId' | 'position'>): string {
   const location = position ? `${formatPosition(position)} on ${formatDateTime(position.at)}` : 'unknown';
   return `SOS. We need help on the trail. Booking ${formatBookingId(bookingId)}. Position: ${location}.`;
+}
+
+export const MAX_PINGS_PER_REQUEST = 100;
+
+/** True if `epochMs` lies between the booking's recorded entry and its exit. */
+export function wasOnTrail({ status, enteredAt, exitedAt }: GateState, epochMs: number): boolean {
+  if (enteredAt === null || epochMs < getStartOfDay(enteredAt)) return false;
+  return status === 'entered' || epochMs <= (exitedAt ?? 0);
 }

@@ -5,7 +5,8 @@ import type { Feature, Position } from 'geojson';
 import simplify from 'simplify-js';
 import { AppError } from '@/domain/common/errors';
 import { type Coordinates, coordinatesSchema } from '@/domain/common/fields';
-import { type Landmark, landmarkSchema, MAX_LANDMARK_COUNT, MAX_POLYLINE_LENGTH } from './trek';
+import { MAX_LANDMARK_COUNT, MAX_POLYLINE_LENGTH } from './trek';
+import { type Landmark, landmarkSchema } from './trekSchema';
 
 export const MAX_GPX_BYTES = 10 * 1024 * 1024;
 // About 3 m, below the accuracy of a handheld GPS receiver.

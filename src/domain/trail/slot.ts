@@ -1,7 +1,6 @@
-import { z } from 'zod';
 import { AppError } from '@/domain/common/errors';
-import { createDuplicateCheck, createIntegerSchema, timeSchema } from '@/domain/common/fields';
 import { BOOKING_WINDOW_DAYS, DAY_MS, getStartOfDay, toEpochMs } from '@/domain/common/time';
+import type { SlotTemplate } from './slotSchemas';
 import { TREK_ID } from './trek';
 
 export const MAX_SLOTS_PER_DATE = 12;
@@ -25,24 +24,6 @@ export interface Slot {
   minHoldExpiresAt: number | null;
 }
 
-export const quotaSchema = createIntegerSchema(0, 100_000);
-export const slotTemplateSchema = z.object({ startTime: timeSchema, quota: quotaSchema });
-export type SlotTemplate = z.infer<typeof slotTemplateSchema>;
-
-export const dailyPatternSchema = z.object({
-  pattern: z
-    .array(slotTemplateSchema)
-    .min(1, 'Add at least one slot')
-    .max(MAX_SLOTS_PER_DATE)
-    .superRefine(
-      createDuplicateCheck<SlotTemplate>(
-        'startTime',
-        ({ startTime }) => startTime,
-        'Another slot starts at this time',
-      ),
-    ),
-});
-
 export interface Closure {
   reason: string;
   noticeId: string;
@@ -55,6 +36,10 @@ export interface Schedule {
   pattern: SlotTemplate[];
   closuresByDate: Record<string, Closure>;
   version: number;
+}
+
+export function getSlotDate(slotId: string): string {
+  return `${slotId.slice(0, 4)}-${slotId.slice(4, 6)}-${slotId.slice(6, 8)}`;
 }
 
 export function createSlot(date: string, template: SlotTemplate, status: Slot['status'] = 'open'): Slot {

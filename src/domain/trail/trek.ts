@@ -1,12 +1,5 @@
-import { z } from 'zod';
-import {
-  coordinatesSchema,
-  createIntegerSchema,
-  createLineSchema,
-  createNumberSchema,
-  createParagraphSchema,
-} from '@/domain/common/fields';
-import { PAISE_PER_RUPEE } from '@/domain/common/money';
+import { createParser } from '@/lib/parser';
+import type { Trek } from './trekSchema';
 
 export const TREK_ID = 'main';
 export const MAX_POLYLINE_LENGTH = 40_000;
@@ -14,43 +7,12 @@ export const MAX_LANDMARK_COUNT = 50;
 
 export const DIFFICULTY_LABELS = { easy: 'Easy', moderate: 'Moderate', hard: 'Hard' } as const;
 
-export const landmarkSchema = coordinatesSchema.extend({ name: createLineSchema(60, 'Enter a name') });
-export type Landmark = z.infer<typeof landmarkSchema>;
-
-// Whole rupees keep every fare difference and 50% refund at or above the processor's ₹1 minimum.
-function createFareSchema(minRupees: number) {
-  const message = `Enter whole rupees, from ₹${minRupees} to ₹50,000`;
-  return z
-    .int(message)
-    .min(minRupees * PAISE_PER_RUPEE, message)
-    .max(50_000 * PAISE_PER_RUPEE, message)
-    .multipleOf(PAISE_PER_RUPEE, message);
-}
-
-function createDecimalSchema(min: number, max: number) {
-  const message = `Enter a number from ${min} to ${max}, with a dot for decimals`;
-  return createNumberSchema(z.number(message).min(min, message).max(max, message));
-}
-
-export const trekSchema = z.object({
-  name: createLineSchema(60, 'Enter the name of the trek'),
-  summary: createParagraphSchema(600),
-  difficulty: z.enum(['easy', 'moderate', 'hard'], 'Choose a difficulty'),
-  altitudeM: createIntegerSchema(0, 9000),
-  distanceKm: createDecimalSchema(0.1, 500),
-  durationH: createDecimalSchema(0.5, 24),
-  lat: createDecimalSchema(-90, 90),
-  lon: createDecimalSchema(-180, 180),
-  routePolyline: z
-    .string()
-    .max(MAX_POLYLINE_LENGTH)
-    .regex(/^[?-~]*$/),
-  routeCredit: createLineSchema(120),
-  landmarks: z.array(landmarkSchema).max(MAX_LANDMARK_COUNT),
-  farePerAdult: createFareSchema(2),
-  farePerChild: createFareSchema(0),
-  childMaxAge: createIntegerSchema(0, 17),
-  operatorName: createLineSchema(120, 'Enter who runs the trail'),
-  privacyContact: createLineSchema(200, 'Enter where people can write about their data'),
+export const parseTrek = createParser<Trek>({
+  name: 'string',
+  altitudeM: 'number',
+  routePolyline: 'string',
+  landmarks: 'array',
+  farePerAdult: 'number',
+  farePerChild: 'number',
+  childMaxAge: 'number',
 });
-export type Trek = z.infer<typeof trekSchema>;

@@ -1,36 +1,41 @@
-import { z } from 'zod';
 import { MINUTE_MS } from '@/domain/common/time';
+import { createParser } from '@/lib/parser';
 
 const MAX_AGE_MS = 30 * MINUTE_MS;
 
-export const weatherSchema = z.object({
-  fetchedAt: z.number(),
-  tempC: z.number(),
-  condition: z.enum([
-    'clear',
-    'partly_cloudy',
-    'overcast',
-    'fog',
-    'drizzle',
-    'rain',
-    'heavy_rain',
-    'snow',
-    'thunderstorm',
-  ]),
-  windKph: z.number().nullable(),
-  precipMm: z.number().nullable(),
-  forecast: z.array(
-    z.object({
-      date: z.string(),
-      maxC: z.number().nullable(),
-      minC: z.number().nullable(),
-      chanceOfRain: z.number().nullable(),
-    }),
-  ),
-  credit: z.string(),
+export type WeatherCondition =
+  | 'clear'
+  | 'partly_cloudy'
+  | 'overcast'
+  | 'fog'
+  | 'drizzle'
+  | 'rain'
+  | 'heavy_rain'
+  | 'snow'
+  | 'thunderstorm';
+
+export interface DayForecast {
+  date: string;
+  maxC: number | null;
+  minC: number | null;
+  chanceOfRain: number | null;
+}
+
+export interface Weather {
+  fetchedAt: number;
+  tempC: number;
+  condition: WeatherCondition;
+  windKph: number | null;
+  precipMm: number | null;
+  forecast: DayForecast[];
+  credit: string;
+}
+
+export const parseWeather = createParser<Weather>({
+  fetchedAt: 'number',
+  tempC: 'number',
+  forecast: 'array',
 });
-export type Weather = z.infer<typeof weatherSchema>;
-export type WeatherCondition = Weather['condition'];
 
 export function isWeatherStale(weather: Weather | null, now: number): boolean {
   return !weather || now - weather.fetchedAt > MAX_AGE_MS;

@@ -1,6 +1,6 @@
 import { CommonActions, StackActions } from '@react-navigation/native';
-import type { NotificationSubject } from '@/domain/alert/notification';
-import { useSessionStore } from '@/core/account/sessionStore';
+import { useSessionStore } from '@/core/account';
+import type { NotificationSubject } from '@/domain/alert';
 
 /** Returns the navigation action that opens what a notification is about. */
 export function createSubjectAction({ kind, id }: NotificationSubject) {

@@ -1,11 +1,11 @@
+import { formatList } from '@/domain/common/text';
+import { formatFullDateTime } from '@/domain/common/time';
 import {
   type Declaration,
   type DeclarationProblem,
   RELATIONSHIP_LABELS,
   requiresParentalConsent,
-} from '@/domain/declaration/declaration';
-import { formatList } from '@/domain/common/text';
-import { formatFullDateTime } from '@/domain/common/time';
+} from '@/domain/declaration';
 
 export function describeDeclarationProblem({ code, passenger }: DeclarationProblem): string {
   const name = passenger?.name;

@@ -1,9 +1,8 @@
-import { deviceFiles } from '@/lib/device/files';
+import type { DeclarationRecord } from '@/core/declaration';
 import { formatBookingId } from '@/domain/common/bookingId';
-import { type Declaration, listAffirmedQuestions } from '@/domain/declaration/declaration';
-import type { Question } from '@/domain/declaration/declarationForm';
 import { renderDocument, renderTable, renderText } from '@/domain/common/printDocument';
-import type { DeclarationRecord } from '@/core/declaration/declarationRecordStore';
+import { type Declaration, listAffirmedQuestions, type Question } from '@/domain/declaration';
+import { deviceFiles } from '@/lib/device/files';
 import { describeAcceptance, describeResponsibleAdult, describeRevision } from './describeDeclaration';
 
 function renderDeclaration(questions: readonly Question[], declaration: Declaration): string[] {

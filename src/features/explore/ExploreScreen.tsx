@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { DataView } from '@/components/DataView';
+import { Deferred } from '@/components/Deferred';
 import { EmptyState } from '@/components/EmptyState';
 import { Facts } from '@/components/Facts';
 import { Card, Column, Section } from '@/components/Layout';
@@ -12,17 +13,17 @@ import { RidgeDrawing } from '@/components/RidgeDrawing';
 import { Screen } from '@/components/Screen';
 import { COLORS } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
-import { useBookings } from '@/core/booking/useBookings';
-import { useTrailStore } from '@/core/trail/trailStore';
-import { findTrekDayTicket } from '@/domain/booking/booking';
+import { useBookings } from '@/core/booking';
+import { useNoticeStore } from '@/core/notice';
+import { useTrailStore } from '@/core/trail';
+import { findTrekDayTicket } from '@/domain/booking';
 import { formatRupees } from '@/domain/common/money';
-import { listExploreNotices } from '@/domain/notice/notice';
-import { DIFFICULTY_LABELS, type Trek } from '@/domain/trail/trek';
-import { RouteMap } from '@/features/map/RouteMap';
-import { NoticeLinks } from '@/features/notice/components/NoticeCard';
-import { OfflineBanner } from '@/features/shell/OfflineBanner';
-import { FieldGuideLink } from '@/features/trail/components/FieldGuideLink';
-import { WeatherPanel } from '@/features/trail/components/WeatherPanel';
+import { listExploreNotices } from '@/domain/notice';
+import { DIFFICULTY_LABELS, type Trek } from '@/domain/trail';
+import { RouteMap } from '@/features/map';
+import { NoticeLinks } from '@/features/notice';
+import { OfflineBanner } from '@/features/shell';
+import { FieldGuideLink, WeatherPanel } from '@/features/trail';
 import { useNow } from '@/lib/hooks/useNow';
 
 const COLLAPSED_NOTICE_COUNT = 4;
@@ -88,7 +89,8 @@ function TrekDayLink({ now }: { now: number }) {
 
 export function ExploreScreen() {
   const now = useNow();
-  const { trek, notices, updatedAt } = useTrailStore();
+  const { trek, updatedAt } = useTrailStore();
+  const notices = useNoticeStore((state) => state.notices);
   const [isExpanded, setIsExpanded] = useState(false);
   const exploreNotices = listExploreNotices(notices, now);
   const visibleNotices = isExpanded
@@ -125,7 +127,7 @@ export function ExploreScreen() {
                 <WeatherPanel now={now} />
               </Section>
               <Section title="Route">
-                <RouteMap />
+                <Deferred>{() => <RouteMap />}</Deferred>
               </Section>
             </>
           )}

@@ -1,7 +1,6 @@
-import type { CheckResult, Verdict } from '@/domain/gate/gate';
-import { countClearedPassengers } from '@/domain/gate/roster';
 import { formatPeople } from '@/domain/common/text';
 import { formatDate, formatDateTime } from '@/domain/common/time';
+import { type CheckResult, countClearedPassengers, type Verdict } from '@/domain/gate';
 
 const WARNING_VERDICTS: Verdict[] = ['admit_partial', 'admit_unlisted', 'exit_without_entry'];
 

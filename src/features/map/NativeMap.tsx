@@ -7,7 +7,7 @@ import {
 } from '@maplibre/maplibre-react-native';
 import { useLayoutEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import { getEnvironment } from '@/core/server/environment';
+import { getEnvironment } from '@/core/server';
 import { createMapStyle, MAP_PADDING, type MapCanvasProps, MARKER_PAINT, toMarkerFeatures } from './mapStyle';
 
 /** Tiles are the map's only requests. Adding a header again under the same `id` replaces it. */

@@ -2,7 +2,7 @@ import type { CircleLayerSpecification, StyleSpecification } from '@maplibre/map
 import type { FeatureCollection } from 'geojson';
 import { COLORS, TONES } from '@/constants/colors';
 import type { Coordinates } from '@/domain/common/fields';
-import type { Bounds } from '@/domain/trail/route';
+import type { Bounds } from '@/domain/trail';
 
 export const MAP_PADDING = { top: 20, right: 20, bottom: 20, left: 20 };
 

@@ -1,7 +1,7 @@
 import type { IconName } from '@/components/Icon';
 import type { StatusStyle } from '@/components/StatusChip';
-import { NOTICE_TYPE_LABELS, type Severity, SEVERITY_LABELS } from '@/domain/notice/notice';
-import type { AppNotification } from '@/domain/alert/notification';
+import { type AppNotification, type Severity, SEVERITY_LABELS } from '@/domain/alert';
+import { NOTICE_TYPE_LABELS } from '@/domain/notice';
 
 export const SEVERITY_STYLES: Record<Severity, StatusStyle> = {
   info: { label: SEVERITY_LABELS.info, tone: 'info', icon: 'information-outline' },

@@ -1,8 +1,7 @@
 import type { Option } from '@/components/Choices';
-import { FIELD_GUIDE, getGuideAdvice, type Species } from '@/domain/trail/fieldGuide';
-import { NO_END, type NoticeContent, type Sighting } from '@/domain/notice/notice';
 import { DAY_MS, getEndOfDay, HOUR_MS } from '@/domain/common/time';
-import type { Landmark } from '@/domain/trail/trek';
+import { NO_END, type NoticeContent, type Sighting } from '@/domain/notice';
+import { FIELD_GUIDE, getGuideAdvice, type Landmark, type Species } from '@/domain/trail';
 
 type Template = Partial<NoticeContent> & { species?: Species };
 

@@ -1,10 +1,11 @@
-import { type ServerData, useLiveDocument } from '@/core/server/useServerData';
-import type { Notice } from '@/domain/notice/notice';
-import { useTrailStore } from '@/core/trail/trailStore';
+import { useNoticeStore } from '@/core/notice';
+import { useLiveDocument } from '@/core/server';
+import type { Notice } from '@/domain/notice';
+import type { ServerData } from '@/lib/serverData';
 
 /** Returns the stored notice immediately. An older one is requested from the server. */
 export function useNotice(noticeId: string | undefined): ServerData<Notice | null> {
-  const storedNotice = useTrailStore(({ notices, latestNotices }) =>
+  const storedNotice = useNoticeStore(({ notices, latestNotices }) =>
     [...notices, ...latestNotices].find(({ id }) => id === noticeId),
   );
   const source = useLiveDocument('notices', storedNotice || !noticeId ? null : noticeId);

@@ -1,5 +1,5 @@
 import { NAME_INPUT_PROPS, TextField } from '@/components/TextField';
-import { type EmergencyContact, parseEmergencyContact } from '@/domain/common/contact';
+import { type EmergencyContact, parseEmergencyContact } from '@/domain/common/contactFields';
 
 export const BLANK_EMERGENCY_CONTACT: EmergencyContact = { name: '', phone: '' };
 

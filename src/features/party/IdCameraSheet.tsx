@@ -8,7 +8,7 @@ import { CameraPermissionGate } from '@/components/CameraPermissionGate';
 import { Sheet } from '@/components/Sheet';
 import { COLORS } from '@/constants/colors';
 import { RADII } from '@/constants/layout';
-import type { LocalFile } from '@/core/party/idFilePreparation';
+import type { LocalFile } from '@/core/party';
 import { useAction } from '@/lib/hooks/useAction';
 
 export function IdCameraSheet({

@@ -5,9 +5,9 @@ import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { DataView } from '@/components/DataView';
 import { Sheet } from '@/components/Sheet';
+import { useIdFile } from '@/core/party';
 import { deviceFiles } from '@/lib/device/files';
 import { useAction } from '@/lib/hooks/useAction';
-import { useIdFile } from '@/core/party/useIdFiles';
 
 function FilePreview({
   bytes,

@@ -4,10 +4,9 @@ import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { ProgressLine } from '@/components/ProgressLine';
-import { type LocalFile, pickFile } from '@/core/party/idFilePreparation';
-import { useAction } from '@/lib/hooks/useAction';
-import type { IdUpload } from '@/core/party/useIdFiles';
+import { type IdUpload, type LocalFile, pickFile } from '@/core/party';
 import { hasErrorCode } from '@/domain/common/errors';
+import { useAction } from '@/lib/hooks/useAction';
 import { IdCameraSheet } from './IdCameraSheet';
 import { IdFileSheet } from './IdFileSheet';
 

@@ -8,7 +8,7 @@ import { TextField } from '@/components/TextField';
 import { Touchable } from '@/components/Touchable';
 import { COLORS } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
-import { getCountryName, searchCountries } from '@/domain/party/countries';
+import { getCountryName, searchCountries } from '@/domain/party';
 
 const MAX_RESULT_COUNT = 30;
 

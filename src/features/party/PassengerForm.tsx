@@ -8,20 +8,22 @@ import { FormChoiceGroup, FormTextField } from '@/components/FormFields';
 import { FormScreen } from '@/components/FormScreen';
 import { Card } from '@/components/Layout';
 import { CODE_INPUT_PROPS, NAME_INPUT_PROPS } from '@/components/TextField';
-import type { Action } from '@/lib/hooks/useAction';
-import { useIdUpload } from '@/core/party/useIdFiles';
-import { INDIA } from '@/domain/party/countries';
-import { hasAadhaarChecksumError, ID_TYPE_LABELS, type IdType } from '@/domain/party/idNumber';
+import { useIdUpload } from '@/core/party';
+import { normalizeCode } from '@/domain/common/text';
 import {
   createPassengerFormSchema,
   GENDER_LABELS,
+  hasAadhaarChecksumError,
+  ID_TYPE_LABELS,
+  type IdType,
+  INDIA,
   MAX_AGE,
   MIN_AGE,
   type Passenger,
   type PassengerInput,
   requiresIdDocument,
-} from '@/domain/party/passenger';
-import { normalizeCode } from '@/domain/common/text';
+} from '@/domain/party';
+import type { Action } from '@/lib/hooks/useAction';
 import { IdUploadRow } from './IdUploadRow';
 import { NationalityField } from './NationalityField';
 

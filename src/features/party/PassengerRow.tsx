@@ -1,5 +1,5 @@
 import { ListRow } from '@/components/ListRow';
-import type { Passenger } from '@/domain/party/passenger';
+import type { Passenger } from '@/domain/party';
 import { describePassenger } from './describePassenger';
 
 export function PassengerRow({ passenger, onPress }: { passenger: Passenger; onPress?: () => void }) {

@@ -1,6 +1,6 @@
 import { ChoiceGroup, toOptions } from '@/components/Choices';
 import { CODE_INPUT_PROPS, TextField } from '@/components/TextField';
-import { type Vehicle, VEHICLE_TYPE_LABELS, vehicleSchema } from '@/domain/party/vehicle';
+import { type Vehicle, VEHICLE_TYPE_LABELS, vehicleSchema } from '@/domain/party';
 
 type VehicleValues = Omit<Vehicle, 'id'>;
 

@@ -1,6 +1,4 @@
-import { getCountryName } from '@/domain/party/countries';
-import { formatIdSummary } from '@/domain/party/idNumber';
-import type { PartyProblem, Passenger } from '@/domain/party/passenger';
+import { formatIdSummary, getCountryName, type PartyProblem, type Passenger } from '@/domain/party';
 
 export function describePassenger({ age, nationality, idType, idNumber }: Passenger): string {
   return `${age} · ${getCountryName(nationality)} · ${formatIdSummary(idType, idNumber)}`;

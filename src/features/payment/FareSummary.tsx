@@ -1,6 +1,6 @@
 import { AppText } from '@/components/AppText';
 import { DashedRule, DetailRow, Row } from '@/components/Layout';
-import { describeFareLine, type Fare } from '@/domain/booking/fare';
+import { describeFareLine, type Fare } from '@/domain/booking';
 import { formatRupees } from '@/domain/common/money';
 
 export function FareSummary({ fare, totalLabel }: { fare: Fare; totalLabel: string }) {

@@ -1,14 +1,9 @@
 import { ActivityIndicator } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
-import { OfflineBanner } from '@/features/shell/OfflineBanner';
 import { COLORS } from '@/constants/colors';
-import { usePaymentProgress, usePaymentStore } from '@/core/payment/paymentStore';
-
-export function useIsCheckingPayment(bookingId: string | undefined): boolean {
-  const isPending = usePaymentStore(({ pending }) => pending !== null && pending.bookingId === bookingId);
-  return usePaymentProgress((state) => isPending && !state.isSheetOpen);
-}
+import { usePaymentProgress } from '@/core/payment';
+import { OfflineBanner } from '@/features/shell';
 
 export function CheckingPayment() {
   return (

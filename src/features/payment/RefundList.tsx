@@ -1,13 +1,11 @@
 import { AppText } from '@/components/AppText';
 import { Card, Column, Row } from '@/components/Layout';
 import { StatusChip, type StatusStyle } from '@/components/StatusChip';
-import { useLiveQuery } from '@/core/server/useServerData';
-import { useAuthenticatedUserId } from '@/core/account/useSession';
-import type { Booking } from '@/domain/booking/booking';
-import { getRefundedAmount } from '@/domain/booking/bookingChanges';
+import { useAuthenticatedUserId } from '@/core/account';
+import { useLiveQuery } from '@/core/server';
+import { type Booking, getRefundedAmount } from '@/domain/booking';
 import { formatRupees } from '@/domain/common/money';
-import { type Refund, REFUND_REASON_LABELS } from '@/domain/payment/payment';
-import { selectBookingRefunds } from '@/domain/contract/queries';
+import { type Refund, REFUND_REASON_LABELS, selectBookingRefunds } from '@/domain/payment';
 
 const REFUND_STATUSES: Record<Refund['status'], StatusStyle & { advice: string }> = {
   pending: {

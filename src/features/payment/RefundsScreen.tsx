@@ -8,12 +8,11 @@ import { EmptyState } from '@/components/EmptyState';
 import { Card } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { ConfirmSheet } from '@/components/Sheet';
-import { useLiveQuery } from '@/core/server/useServerData';
+import { useLiveQuery, useOperation } from '@/core/server';
 import { formatBookingId } from '@/domain/common/bookingId';
+import { PAGE_SIZE } from '@/domain/common/query';
 import { formatDateTime } from '@/domain/common/time';
-import { PAGE_SIZE, selectRefundsByStatus } from '@/domain/contract/queries';
-import { type Refund, REFUND_REASON_LABELS } from '@/domain/payment/payment';
-import { useOperation } from '@/lib/hooks/useAction';
+import { type Refund, REFUND_REASON_LABELS, selectRefundsByStatus } from '@/domain/payment';
 import { RefundHeading } from './RefundList';
 
 const STATUS_OPTIONS = toOptions({ failed: 'Failed', pending: 'Pending' });

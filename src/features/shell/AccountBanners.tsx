@@ -1,26 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import { Banner } from '@/components/Banner';
+import { ScreenBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { Column } from '@/components/Layout';
-import { CONTENT_COLUMN, SPACING } from '@/constants/layout';
-import { useAuthStore } from '@/core/account/sessionStore';
-import { useNeedsSignIn, useSession } from '@/core/account/useSession';
+import { useAuthStore, useNeedsSignIn, useSession } from '@/core/account';
+import { useIsUpdateRequired } from '@/core/server';
 import { useStorageFailures } from '@/lib/storage/persistence';
 
-/** Problems with the account or the device's storage, shown on every screen. */
+/** Problems with the account, the app's version or the device's storage. */
 export function AccountBanners() {
   const navigation = useNavigation();
   const session = useSession();
   const hasExpired = useNeedsSignIn() && session !== null;
   const hasUnclaimedRole = useAuthStore((state) => state.hasUnclaimedRole);
   const hasStorageFailure = useStorageFailures((state) => state.failedKeys.length > 0);
-  if (!hasExpired && !hasUnclaimedRole && !hasStorageFailure) return null;
-
+  const isUpdateRequired = useIsUpdateRequired();
   return (
-    <Column gap="sm" style={styles.container}>
+    <>
       {(hasExpired || hasUnclaimedRole) && (
-        <Banner
+        <ScreenBanner
           tone="info"
           message={
             hasExpired
@@ -33,16 +29,22 @@ export function AccountBanners() {
             isCompact
             onPress={() => navigation.navigate('SignIn', { shouldReturn: hasExpired })}
           />
-        </Banner>
+        </ScreenBanner>
+      )}
+      {isUpdateRequired && (
+        <ScreenBanner
+          tone="warning"
+          icon="cellphone-arrow-down"
+          title="Update Shola Pass"
+          message="This version can no longer book. Your saved tickets and SOS still work."
+        />
       )}
       {hasStorageFailure && (
-        <Banner
+        <ScreenBanner
           tone="danger"
           message="This phone could not save the latest changes. Free some storage, and keep the app open until then."
         />
       )}
-    </Column>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ container: { ...CONTENT_COLUMN, padding: SPACING.sm } });

@@ -1,5 +1,5 @@
 import { Banner } from '@/components/Banner';
-import { useTrailStore } from '@/core/trail/trailStore';
+import { useTrailStore } from '@/core/trail';
 import { formatDateTime } from '@/domain/common/time';
 import { useIsOffline } from '@/lib/hooks/useIsOffline';
 

@@ -1,7 +1,7 @@
-import { deviceFiles } from '@/lib/device/files';
-import { pickFile } from '@/core/party/idFilePreparation';
+import { pickFile } from '@/core/party';
 import { AppError } from '@/domain/common/errors';
-import { type ImportedRoute, MAX_GPX_BYTES, parseGpx } from '@/domain/trail/gpx';
+import { type ImportedRoute, MAX_GPX_BYTES, parseGpx } from '@/domain/trail';
+import { deviceFiles } from '@/lib/device/files';
 
 /** Returns null if the user closes the picker. */
 export async function importGpxFile(): Promise<ImportedRoute | null> {

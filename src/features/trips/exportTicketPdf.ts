@@ -1,14 +1,13 @@
 import { toString as renderQrCode } from 'qrcode';
-import { deviceFiles } from '@/lib/device/files';
-import type { Booking } from '@/domain/booking/booking';
+import { type Booking, describeFareLine } from '@/domain/booking';
 import { formatBookingId } from '@/domain/common/bookingId';
-import { describeFareLine } from '@/domain/booking/fare';
 import { formatRupees } from '@/domain/common/money';
 import { renderDocument, renderTable, renderText } from '@/domain/common/printDocument';
 import { formatPeople } from '@/domain/common/text';
 import { formatFullDateTime } from '@/domain/common/time';
-import { formatVehicle } from '@/domain/party/vehicle';
-import { describePassenger } from '@/features/party/describePassenger';
+import { formatVehicle } from '@/domain/party';
+import { describePassenger } from '@/features/party';
+import { deviceFiles } from '@/lib/device/files';
 
 export async function exportTicketPdf(booking: Booking): Promise<void> {
   const title = `Shola Pass ${formatBookingId(booking.id)}`;

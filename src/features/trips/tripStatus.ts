@@ -1,5 +1,5 @@
 import type { StatusStyle } from '@/components/StatusChip';
-import type { TripStatus } from '@/domain/booking/booking';
+import type { TripStatus } from '@/domain/booking';
 
 export const TRIP_STATUS_STYLES: Record<TripStatus, StatusStyle> = {
   pending_payment: { label: 'Awaiting payment', tone: 'warning', icon: 'timer-outline' },

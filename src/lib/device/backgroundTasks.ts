@@ -1,22 +1,25 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import * as Location from 'expo-location';
 import { defineTask, isTaskRegisteredAsync } from 'expo-task-manager';
+import { logError } from '../logger';
 import type { BackgroundTasks } from './contracts';
 import { toPosition } from './location';
 
-const NOTICE_TASK = 'check-notices';
+// The system keeps a task's registration across app updates, so these names must not change.
+const REFRESH_TASK = 'check-notices';
 const POSITION_TASK = 'share-position';
-const NOTICE_INTERVAL_MINUTES = 15;
+const REFRESH_INTERVAL_MINUTES = 15;
 // Shorter than the ping interval, because iOS ignores `timeInterval` and the handler throttles by timestamp.
 const POSITION_INTERVAL_MS = 60_000;
 
 export const backgroundTasks: BackgroundTasks = {
   define(loadHandlers) {
-    defineTask(NOTICE_TASK, async () => {
+    defineTask(REFRESH_TASK, async () => {
       try {
-        await (await loadHandlers()).checkNotices();
+        await (await loadHandlers()).refreshData();
         return BackgroundTaskResult.Success;
-      } catch {
+      } catch (error) {
+        logError('background_refresh_failed', error);
         return BackgroundTaskResult.Failed;
       }
     });
@@ -26,7 +29,7 @@ export const backgroundTasks: BackgroundTasks = {
     });
   },
 
-  scheduleNoticeCheck: () => registerTaskAsync(NOTICE_TASK, { minimumInterval: NOTICE_INTERVAL_MINUTES }),
+  scheduleRefresh: () => registerTaskAsync(REFRESH_TASK, { minimumInterval: REFRESH_INTERVAL_MINUTES }),
 
   async startPositionUpdates() {
     // Android would start the foreground service and then deliver nothing.

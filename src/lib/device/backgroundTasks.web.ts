@@ -20,7 +20,7 @@ export const backgroundTasks: BackgroundTasks = {
     loadBackgroundHandlers = loadHandlers;
   },
 
-  scheduleNoticeCheck: async () => {},
+  scheduleRefresh: async () => {},
 
   async startPositionUpdates() {
     clearInterval(positionTimer);

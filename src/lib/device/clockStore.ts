@@ -1,11 +1,14 @@
+import { createParser } from '../parser';
 import { createPersistedStore } from '../storage/persistence';
 
 // Smaller differences are network jitter.
 const MIN_CORRECTION_MS = 1000;
 
-export const useClockStore = createPersistedStore('clock', { offsetMs: 0 }, (data) => {
-  const { offsetMs } = data as { offsetMs: unknown };
-  return typeof offsetMs === 'number' ? { offsetMs } : undefined;
+export const useClockStore = createPersistedStore({
+  name: 'clock',
+  owner: 'device',
+  initialState: { offsetMs: 0 },
+  parse: createParser<{ offsetMs: number }>({ offsetMs: 'number' }),
 });
 
 export function toServerTime(deviceTime: number): number {

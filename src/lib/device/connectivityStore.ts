@@ -1,5 +1,4 @@
 import { create } from 'zustand';
-import { AppError } from '@/domain/common/errors';
 
 interface ConnectivityState {
   hasNetwork: boolean;
@@ -14,9 +13,4 @@ export const useConnectivityStore = create<ConnectivityState>(() => ({
 
 export function isOffline({ hasNetwork, isServerReachable }: ConnectivityState): boolean {
   return !hasNetwork || isServerReachable === false;
-}
-
-/** Firestore queues an offline write in memory only, where a restart would lose it. */
-export function assertOnline(): void {
-  if (isOffline(useConnectivityStore.getState())) throw new AppError('unreachable');
 }

@@ -1,6 +1,3 @@
-import type { AppNotification, NotificationSubject } from '@/domain/alert/notification';
-import type { Position } from '@/domain/sos/sos';
-
 // Each interface has a phone implementation, `name.ts`, and a browser implementation, `name.web.ts`.
 
 export type PermissionState = 'granted' | 'denied' | 'undetermined';
@@ -16,31 +13,29 @@ export interface DeviceFiles {
   exportPdf(fileName: string, html: string): Promise<void>;
 }
 
-export interface DeviceNotifications {
-  getPermission(): Promise<PermissionState>;
-  requestPermission(): Promise<PermissionState>;
-  show(notification: AppNotification): Promise<void>;
-  /** Schedules `notifications` for their `createdAt`, and cancels all others. Returns the scheduled IDs. */
-  replaceScheduled(notifications: readonly AppNotification[]): Promise<string[]>;
-  addTapListener(onTap: (subject: NotificationSubject) => void): () => void;
+export interface DevicePosition {
+  lat: number;
+  lon: number;
+  accuracyM: number | null;
+  /** In device time. */
+  at: number;
 }
 
-/** `Position.at` is in device time. */
 export interface DeviceLocation {
   getPermission(): Promise<PermissionState>;
   requestPermission(): Promise<PermissionState>;
-  watchPosition(onPosition: (position: Position) => void): Promise<() => void>;
+  watchPosition(onPosition: (position: DevicePosition) => void): Promise<() => void>;
 }
 
 export interface BackgroundHandlers {
-  checkNotices(): Promise<void>;
-  reportPosition(position: Position): Promise<void>;
+  refreshData(): Promise<void>;
+  reportPosition(position: DevicePosition): Promise<void>;
 }
 
 export interface BackgroundTasks {
   /** Must run while the entry module loads: the system can start the app only to run a task. */
   define(loadHandlers: () => Promise<BackgroundHandlers>): void;
-  scheduleNoticeCheck(): Promise<void>;
+  scheduleRefresh(): Promise<void>;
   startPositionUpdates(): Promise<void>;
   stopPositionUpdates(): Promise<void>;
 }

@@ -1,10 +1,10 @@
 import * as Location from 'expo-location';
-import { HOUR_MS } from '@/domain/common/time';
-import type { Position } from '@/domain/sos/sos';
-import type { DeviceLocation } from './contracts';
+import type { DeviceLocation, DevicePosition } from './contracts';
 import { toPermissionState } from './permissions';
 
-export function toPosition({ coords, timestamp }: Location.LocationObject): Position {
+const MAX_LAST_KNOWN_AGE_MS = 3_600_000;
+
+export function toPosition({ coords, timestamp }: Location.LocationObject): DevicePosition {
   // iOS reports a negative accuracy when it is unknown, and a fractional timestamp.
   const accuracyM = coords.accuracy !== null && coords.accuracy >= 0 ? coords.accuracy : null;
   return { lat: coords.latitude, lon: coords.longitude, accuracyM, at: Math.round(timestamp) };
@@ -17,7 +17,7 @@ export const deviceLocation: DeviceLocation = {
 
   async watchPosition(onPosition) {
     // Without a network, the first GPS fix can take minutes.
-    const lastKnown = await Location.getLastKnownPositionAsync({ maxAge: HOUR_MS });
+    const lastKnown = await Location.getLastKnownPositionAsync({ maxAge: MAX_LAST_KNOWN_AGE_MS });
     if (lastKnown) onPosition(toPosition(lastKnown));
 
     const startWatching = (mayShowUserSettingsDialog: boolean) =>

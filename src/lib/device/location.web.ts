@@ -1,7 +1,6 @@
-import type { Position } from '@/domain/sos/sos';
-import type { DeviceLocation } from './contracts';
+import type { DeviceLocation, DevicePosition } from './contracts';
 
-export function toPosition({ coords, timestamp }: GeolocationPosition): Position {
+export function toPosition({ coords, timestamp }: GeolocationPosition): DevicePosition {
   return {
     lat: coords.latitude,
     lon: coords.longitude,

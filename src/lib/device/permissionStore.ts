@@ -1,28 +1,25 @@
 import { create } from 'zustand';
-import { deviceNotifications } from '@/core/alert/deviceNotifications';
 import type { PermissionState } from './contracts';
 import { deviceLocation } from './location';
 
-const SOURCES = { notifications: deviceNotifications, location: deviceLocation };
-type PermissionName = keyof typeof SOURCES;
-
-/** A value is null until it has been read from the system. */
-export const usePermissionStore = create<Record<PermissionName, PermissionState | null>>(() => ({
-  notifications: null,
-  location: null,
-}));
-
-export async function refreshPermissions(): Promise<void> {
-  const [notifications, location] = await Promise.all([
-    deviceNotifications.getPermission(),
-    deviceLocation.getPermission(),
-  ]);
-  usePermissionStore.setState({ notifications, location });
+interface PermissionSource {
+  getPermission(): Promise<PermissionState>;
+  requestPermission(): Promise<PermissionState>;
 }
 
-export async function requestPermission(name: PermissionName): Promise<boolean> {
-  if (usePermissionStore.getState()[name] === 'granted') return true;
-  const state = await SOURCES[name].requestPermission();
-  usePermissionStore.setState({ [name]: state });
-  return state === 'granted';
+/** The state is null until `refresh` has read it. `getSource` keeps the native module from loading earlier. */
+export function createPermissionStore(getSource: () => PermissionSource) {
+  const useStore = create<PermissionState | null>(() => null);
+  return Object.assign(useStore, {
+    async refresh(): Promise<void> {
+      useStore.setState(await getSource().getPermission(), true);
+    },
+    /** Resolves with whether the permission is granted. */
+    async request(): Promise<boolean> {
+      if (useStore.getState() !== 'granted') useStore.setState(await getSource().requestPermission(), true);
+      return useStore.getState() === 'granted';
+    },
+  });
 }
+
+export const useLocationPermission = createPermissionStore(() => deviceLocation);

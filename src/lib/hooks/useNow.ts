@@ -1,14 +1,11 @@
-import { useEffect, useReducer } from 'react';
-import { SECOND_MS } from '@/domain/common/time';
+import { useReducer } from 'react';
 import { getNow, useClockStore } from '../device/clockStore';
+import { useInterval } from './useInterval';
 
 /** Returns the server's current time, and renders again every `intervalMs` and on a clock correction. */
-export function useNow(intervalMs = 5 * SECOND_MS): number {
+export function useNow(intervalMs = 5000): number {
   const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);
   useClockStore();
-  useEffect(() => {
-    const timer = setInterval(requestRender, intervalMs);
-    return () => clearInterval(timer);
-  }, [intervalMs]);
+  useInterval(requestRender, intervalMs);
   return getNow();
 }

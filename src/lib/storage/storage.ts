@@ -1,46 +1,101 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { logError } from '../logger';
+import type { Parser } from '../parser';
 
-/** The version of every stored entry. Changing a stored shape needs a new version and a migration. */
-const FORMAT_VERSION = 1;
+/** The version that is written. Entries of every version are read. */
+const FORMAT_VERSION = 2;
 const KEY_PREFIX = 'sholaPass/';
 
-/** Returns the validated value, or undefined if `data` is damaged. */
-export type EntryParser<Value> = (data: unknown) => Value | undefined;
+interface Entry {
+  version: number;
+  data: unknown;
+}
 
-function decodeEntry<Value>(text: string | null, parse: EntryParser<Value>): Value | undefined {
+// A copy of AsyncStorage. It lets a store read its entry synchronously, whenever its module is first used.
+const textsByKey = new Map<string, string>();
+
+function decodeEntry(key: string): Entry | undefined {
   try {
-    const { version, data } = JSON.parse(text ?? '') as { version: unknown; data: unknown };
-    return version === FORMAT_VERSION ? parse(data) : undefined;
-  } catch {
+    return JSON.parse(textsByKey.get(key) ?? 'null') ?? undefined;
+  } catch (error) {
+    logError('entry_damaged', error);
     return undefined;
   }
 }
 
-async function listKeys(keyPrefix: string): Promise<string[]> {
-  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX + keyPrefix));
+export async function loadEntries(): Promise<void> {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+  // One unreadable row fails Android's whole batch, so each key is then read on its own.
+  const readSingly = async (key: string) => [key, await AsyncStorage.getItem(key).catch(() => null)] as const;
+  const pairs =
+    keys.length === 0 ? [] : await AsyncStorage.multiGet(keys).catch(() => Promise.all(keys.map(readSingly)));
+  textsByKey.clear();
+  for (const [key, text] of pairs) if (text) textsByKey.set(key.slice(KEY_PREFIX.length), text);
 }
 
-export async function readEntry<Value>(key: string, parse: EntryParser<Value>): Promise<Value | undefined> {
-  return decodeEntry(await AsyncStorage.getItem(KEY_PREFIX + key).catch(() => null), parse);
+function listKeys(keyPrefix: string): string[] {
+  return [...textsByKey.keys()].filter((key) => key.startsWith(keyPrefix));
+}
+
+export function readEntry<Value>(key: string, parse: Parser<Value>): Value | undefined {
+  const entry = decodeEntry(key);
+  return entry?.data === undefined || entry.data === null ? undefined : parse(entry.data);
 }
 
 /** Reads every entry whose key starts with `keyPrefix`, skipping damaged ones. */
-export async function readEntries<Value>(keyPrefix: string, parse: EntryParser<Value>): Promise<Value[]> {
-  const keys = await listKeys(keyPrefix);
-  if (keys.length === 0) return [];
-  const values = (await AsyncStorage.multiGet(keys)).map(([, text]) => decodeEntry(text, parse));
-  return values.filter((value) => value !== undefined);
+export function readEntries<Value>(keyPrefix: string, parse: Parser<Value>): Value[] {
+  return listKeys(keyPrefix)
+    .map((key) => readEntry(key, parse))
+    .filter((value) => value !== undefined);
 }
 
 export function writeEntry(key: string, data: unknown): Promise<void> {
-  return AsyncStorage.setItem(KEY_PREFIX + key, JSON.stringify({ version: FORMAT_VERSION, data }));
+  const text = JSON.stringify({ version: FORMAT_VERSION, data });
+  textsByKey.set(key, text);
+  return AsyncStorage.setItem(KEY_PREFIX + key, text);
 }
 
 export function removeEntry(key: string): Promise<void> {
+  textsByKey.delete(key);
   return AsyncStorage.removeItem(KEY_PREFIX + key);
 }
 
 export async function removeEntries(keyPrefix: string): Promise<void> {
-  const keys = await listKeys(keyPrefix);
-  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+  await Promise.all(listKeys(keyPrefix).map(removeEntry));
+}
+
+/** Moves data between entries. A new field of one entry needs no migration: its parser supplies a default. */
+export interface StorageMigration {
+  fromVersion: number;
+  keyPattern: RegExp;
+  /** Returns the entries that replace this one. It can run again if the app is killed meanwhile. */
+  migrate(data: unknown, keyMatch: RegExpExecArray): [key: string, data: unknown][];
+}
+
+async function replaceEntry(key: string, replacements: [key: string, data: unknown][]): Promise<void> {
+  const ownReplacement = replacements.find(([otherKey]) => otherKey === key);
+  await Promise.all(
+    replacements.filter((pair) => pair !== ownReplacement).map((pair) => writeEntry(...pair)),
+  );
+  // Last, so that the data is in at least one entry at every moment.
+  await (ownReplacement ? writeEntry(...ownReplacement) : removeEntry(key));
+}
+
+/** Returns whether any entry needed a migration. */
+export async function migrateEntries(migrations: readonly StorageMigration[]): Promise<boolean> {
+  let hasMigrated = false;
+  for (const { fromVersion, keyPattern, migrate } of migrations) {
+    for (const key of listKeys('')) {
+      const keyMatch = keyPattern.exec(key);
+      const entry = keyMatch && decodeEntry(key);
+      if (!keyMatch || entry?.version !== fromVersion) continue;
+      hasMigrated = true;
+      try {
+        await replaceEntry(key, migrate(entry.data, keyMatch));
+      } catch (error) {
+        logError('migration_failed', error);
+      }
+    }
+  }
+  return hasMigrated;
 }

@@ -1,4 +1,4 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { expect, test as baseTest } from '@playwright/test';
 import { PORT_RANGE_SIZE } from '../../../dev/constants';
 import { type Actor, createActor } from '../../../dev/sample/Actor';
 import { installTrek } from '../../../dev/sample/installation';
@@ -6,6 +6,7 @@ import { type Stack, startStack } from '../../../dev/stack/startStack';
 import { TASK_QUEUES } from '../../../functions/src/tasks/outbox';
 import { NOW } from '../../support/builders';
 import { Phone } from '../../support/Phone';
+import { PhoneBrowser } from '../../support/PhoneBrowser';
 
 const FIRST_BASE_PORT = 8200;
 
@@ -14,7 +15,7 @@ interface TestFixtures {
   stack: Stack;
   /** Installs the sample trek, and returns accounts that call the handlers directly. */
   actors: { admin: Actor; gate: Actor; trekker: Actor };
-  /** Opens the app in a new browser profile, signed in if `account` is given. */
+  /** Opens the app in a new browser context, signed in if `account` is given, at the option `urlPath`. */
   openPhone: (account?: { contact: string }, contextOptions?: object) => Promise<Phone>;
 }
 
@@ -23,8 +24,9 @@ export const test = baseTest.extend<TestFixtures, { workerStack: Stack }>({
     // Playwright requires a destructuring pattern as the first parameter.
     async ({ browserName: _browserName }, provide, { parallelIndex }) => {
       const stack = await startStack({ basePort: FIRST_BASE_PORT + parallelIndex * PORT_RANGE_SIZE });
-      await provide(stack);
-      await stack.stop();
+      const browser = await new PhoneBrowser().start();
+      await provide({ ...stack, browser });
+      await Promise.all([browser.stop(), stack.stop()]);
     },
     { scope: 'worker', timeout: 240_000 },
   ],
@@ -32,6 +34,7 @@ export const test = baseTest.extend<TestFixtures, { workerStack: Stack }>({
   stack: async ({ workerStack }, provide) => {
     await workerStack.clearData();
     workerStack.clock.setTime(NOW);
+    workerStack.browser.clearCamera();
     await provide(workerStack);
     // A task that ran late would put its message in the next test's inbox.
     for (const collection of TASK_QUEUES) {
@@ -47,10 +50,10 @@ export const test = baseTest.extend<TestFixtures, { workerStack: Stack }>({
 
   openPhone: async ({ stack }, provide, testInfo) => {
     const phones: Phone[] = [];
-    await provide(async (account, contextOptions) => {
+    await provide(async (account, { urlPath = '/', ...contextOptions } = {}) => {
       const phone = await new Phone(stack, contextOptions).start();
       phones.push(phone);
-      await (account ? phone.signIn(account.contact) : phone.openPath('/'));
+      await (account ? phone.signIn(account.contact, urlPath) : phone.openPath(urlPath));
       return phone;
     });
     for (const [index, phone] of phones.entries()) {

@@ -49,9 +49,12 @@ jest.mock('expo-print');
 jest.mock('expo-sharing');
 jest.mock('expo-task-manager');
 
-jest.mock('@/lib/firebase/documents', () => jest.requireActual('./fakeDocuments'));
-jest.mock('@/lib/firebase/callables', () => ({ invokeCallable: jest.fn() }));
+jest.mock('@/lib/firebase/firestore', () => jest.requireActual('./fakeFirestore'));
+jest.mock('@/lib/firebase/callables', () => jest.requireActual('./fakeCallables'));
+jest.mock('@/lib/firebase/firebase', () => ({ setFirebaseSettings() {} }));
 jest.mock('@/lib/firebase/auth', () => ({
+  getIdToken: async () => ({ token: 'token', claimedRole: 'trekker' }),
+  signInWithToken: jest.fn(),
   subscribeToAuthUser: jest.fn(),
   clearCredentials: jest.fn(),
 }));

@@ -4,17 +4,17 @@ import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { ConfirmSheet } from '@/components/Sheet';
-import { useAction } from '@/lib/hooks/useAction';
-import { useRole } from '@/core/account/useSession';
+import { useRole } from '@/core/account';
+import { deleteAccount, signOut } from '@/core/flows';
+import { useQueuedMarks } from '@/core/gate';
+import { hasUnsentSos, useSosStore } from '@/core/sos';
 import { formatCount } from '@/domain/common/text';
-import { deleteAccount, signOut } from '@/core/flows/accountActions';
-import { useMarkQueue } from '@/core/gate/gateStore';
-import { hasUnsentSos, useSosStore } from '@/core/sos/sosStore';
+import { useAction } from '@/lib/hooks/useAction';
 
 function SignOutSheet({ onClose }: { onClose: () => void }) {
   const action = useAction(signOut);
   const removedData = useRole() === 'gate' ? 'The roster is' : 'Your tickets are';
-  const unsentMarkCount = useMarkQueue((state) => state.marks.length);
+  const unsentMarkCount = useQueuedMarks().length;
   const isSosUnsent = useSosStore(hasUnsentSos);
   return (
     <ConfirmSheet

@@ -4,9 +4,9 @@ import { ErrorBanner } from '@/components/Banner';
 import { Card } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { SwitchRow } from '@/components/Toggles';
-import { OPTIONAL_CATEGORIES, type OptionalCategory } from '@/domain/alert/notification';
-import { savePreferences, useProfileStore } from '@/core/account/profileStore';
-import { NotificationPrompt } from '@/features/alert/components/NotificationPrompt';
+import { savePreferences, useProfileStore } from '@/core/account';
+import { OPTIONAL_CATEGORIES, type OptionalCategory } from '@/domain/alert';
+import { NotificationPrompt } from '@/features/alert';
 
 const CATEGORY_LABELS: Record<OptionalCategory, string> = {
   notice: 'General notices',

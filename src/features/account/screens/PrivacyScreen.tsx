@@ -4,8 +4,8 @@ import { BulletList } from '@/components/BulletList';
 import { Button } from '@/components/Button';
 import { Section } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
+import { useTrailStore } from '@/core/trail';
 import { FILE_RETENTION_DAYS } from '@/domain/common/retention';
-import { useTrailStore } from '@/core/trail/trailStore';
 
 const SECTIONS = {
   'What we collect, and why': [

@@ -3,11 +3,11 @@ import { AppText } from '@/components/AppText';
 import { FormScreen } from '@/components/FormScreen';
 import { Section } from '@/components/Layout';
 import { NAME_INPUT_PROPS, TextField } from '@/components/TextField';
+import { savePreferences, useProfileStore } from '@/core/account';
+import { preferencesSchema } from '@/domain/account';
+import { type EmergencyContact, parseEmergencyContact } from '@/domain/common/contactFields';
+import { BLANK_EMERGENCY_CONTACT, EmergencyContactFields } from '@/features/party';
 import { useAction } from '@/lib/hooks/useAction';
-import { type EmergencyContact, parseEmergencyContact } from '@/domain/common/contact';
-import { preferencesSchema } from '@/domain/account/user';
-import { savePreferences, useProfileStore } from '@/core/account/profileStore';
-import { BLANK_EMERGENCY_CONTACT, EmergencyContactFields } from '@/features/party/EmergencyContactFields';
 
 export function ProfileDetailsScreen() {
   const preferences = useProfileStore((state) => state.preferences);

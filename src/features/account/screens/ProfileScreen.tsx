@@ -4,32 +4,33 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Card, Section } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
-import { OfflineBanner } from '@/features/shell/OfflineBanner';
 import { Screen } from '@/components/Screen';
 import { SwitchRow } from '@/components/Toggles';
-import { useAction } from '@/lib/hooks/useAction';
-import { useSession } from '@/core/account/useSession';
+import { savePreferences, useProfileStore, useSession } from '@/core/account';
+import { useSavedItems } from '@/core/party';
 import { formatContact } from '@/domain/common/contact';
-import { formatRegistration, VEHICLE_TYPE_LABELS } from '@/domain/party/vehicle';
-import { requestPermission } from '@/lib/device/permissionStore';
-import { savePreferences, useProfileStore } from '@/core/account/profileStore';
-import { PassengerRow } from '@/features/party/PassengerRow';
+import { formatRegistration, VEHICLE_TYPE_LABELS } from '@/domain/party';
+import { PassengerRow } from '@/features/party';
+import { OfflineBanner } from '@/features/shell';
+import { useLocationPermission } from '@/lib/device/permissionStore';
+import { useAction } from '@/lib/hooks/useAction';
 import { AccountActions } from '../components/AccountActions';
 
 const VEHICLE_ICONS = { 'two-wheeler': 'motorbike', car: 'car-outline', bus: 'bus' } as const;
 
 async function saveSharingDefault(shareLocationDefault: boolean): Promise<void> {
   await savePreferences({ shareLocationDefault });
-  if (shareLocationDefault) await requestPermission('location');
+  if (shareLocationDefault) await useLocationPermission.request();
 }
 
 function ProfileContent({ contact }: { contact: string }) {
   const navigation = useNavigation();
-  const { preferences, passengers, vehicles } = useProfileStore();
+  const preferences = useProfileStore((state) => state.preferences);
+  const { passengers, vehicles } = useSavedItems();
   const sharingUpdate = useAction(saveSharingDefault);
   return (
     <>
-      <OfflineBanner message="Connect to change your profile." />
+      <OfflineBanner message="Changes are sent when you are connected." />
       <Card>
         <ListRow
           icon="account-outline"

@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import type { StackScreenProps } from '@/app/routes';
+import type { RouteProps } from '@/components/RouteProps';
+import { deleteSavedItem, savePassenger, useSavedItems } from '@/core/party';
+import { PassengerForm } from '@/features/party';
 import { useAction } from '@/lib/hooks/useAction';
-import { deleteSavedItem, savePassenger, useProfileStore } from '@/core/account/profileStore';
-import { PassengerForm } from '@/features/party/PassengerForm';
 import { DeleteSavedItemButton } from '../components/DeleteSavedItemButton';
 
-export function SavedPassengerScreen({ route }: StackScreenProps<'SavedPassenger'>) {
-  const savedPassengers = useProfileStore((state) => state.passengers);
+export function SavedPassengerScreen({ route }: RouteProps<{ passengerId: string } | undefined>) {
+  const savedPassengers = useSavedItems().passengers;
   const [passenger] = useState(savedPassengers.find(({ id }) => id === route.params?.passengerId));
   const saving = useAction(savePassenger);
   const deletion = useAction(async () => passenger && deleteSavedItem('passengers', passenger.id));

@@ -1,14 +1,15 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import type { StackScreenProps } from '@/app/routes';
 import { FormScreen } from '@/components/FormScreen';
+import type { RouteProps } from '@/components/RouteProps';
+import { useProfileStore } from '@/core/account';
+import { deleteSavedItem, saveVehicle } from '@/core/party';
+import { formatRegistration, type Vehicle, vehicleSchema } from '@/domain/party';
+import { VehicleFields } from '@/features/party';
 import { useAction } from '@/lib/hooks/useAction';
-import { formatRegistration, type Vehicle, vehicleSchema } from '@/domain/party/vehicle';
-import { deleteSavedItem, saveVehicle, useProfileStore } from '@/core/account/profileStore';
-import { VehicleFields } from '@/features/party/VehicleFields';
 import { DeleteSavedItemButton } from '../components/DeleteSavedItemButton';
 
-export function SavedVehicleScreen({ route }: StackScreenProps<'SavedVehicle'>) {
+export function SavedVehicleScreen({ route }: RouteProps<{ vehicleId: string } | undefined>) {
   const savedVehicle = useProfileStore((state) =>
     state.vehicles.find(({ id }) => id === route.params?.vehicleId),
   );

@@ -3,24 +3,24 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import type { StackScreenProps } from '@/app/routes';
 import { AppText } from '@/components/AppText';
 import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormFields';
 import { Row } from '@/components/Layout';
 import { RidgeDrawing } from '@/components/RidgeDrawing';
+import type { RouteProps } from '@/components/RouteProps';
 import { Screen } from '@/components/Screen';
 import { CONTACT_INPUT_PROPS } from '@/components/TextField';
 import { COLORS } from '@/constants/colors';
 import { RADII } from '@/constants/layout';
-import { useAction, useOperation } from '@/lib/hooks/useAction';
-import { useNow } from '@/lib/hooks/useNow';
+import { signIn } from '@/core/account';
+import { callOperation, useOperation } from '@/core/server';
 import { formatContact } from '@/domain/common/contact';
-import { OPERATIONS } from '@/domain/contract/operations';
 import { formatCountdown, SECOND_MS } from '@/domain/common/time';
-import { signIn } from '@/core/flows/accountActions';
-import { callOperation } from '@/core/server/operations';
+import { OPERATIONS } from '@/domain/contract';
+import { useAction } from '@/lib/hooks/useAction';
+import { useNow } from '@/lib/hooks/useNow';
 
 interface CodeRequest {
   contact: string;
@@ -108,7 +108,7 @@ function CodeStep({ request, onSignedIn, onChangeContact }: CodeStepProps) {
   );
 }
 
-export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>) {
+export function SignInScreen({ navigation, route }: RouteProps<{ shouldReturn: boolean } | undefined>) {
   const [request, setRequest] = useState<CodeRequest | null>(null);
 
   function leaveScreen(): void {
@@ -117,7 +117,7 @@ export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>) 
   }
 
   return (
-    <Screen title="Sign in" hasAccountBanners={false}>
+    <Screen title="Sign in">
       {request ? (
         <CodeStep request={request} onSignedIn={leaveScreen} onChangeContact={() => setRequest(null)} />
       ) : (

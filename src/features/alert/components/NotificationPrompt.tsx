@@ -1,7 +1,7 @@
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { PermissionDeniedBanner } from '@/components/PermissionDeniedBanner';
-import { requestPermission, usePermissionStore } from '@/lib/device/permissionStore';
+import { useNotificationPermission } from '@/core/alert';
 
 interface NotificationPromptProps {
   message?: string;
@@ -13,7 +13,7 @@ export function NotificationPrompt({
   message = 'Get trek reminders, closures and wildlife warnings on this phone.',
   shouldExplainDenial,
 }: NotificationPromptProps) {
-  const permission = usePermissionStore((state) => state.notifications);
+  const permission = useNotificationPermission();
   if (permission === 'denied' && shouldExplainDenial) {
     return (
       <PermissionDeniedBanner
@@ -29,7 +29,7 @@ export function NotificationPrompt({
         label="Turn on notifications"
         variant="outlined"
         isCompact
-        onPress={() => requestPermission('notifications')}
+        onPress={() => useNotificationPermission.request()}
       />
     </Banner>
   );

@@ -1,59 +1,64 @@
 import { useState } from 'react';
-import { usePagedQuery } from '@/core/server/useServerData';
-import { useAuthenticatedUserId } from '@/core/account/useSession';
-import { createNoticeNotification, isUnread, mergeNotifications } from '@/domain/alert/notification';
-import { PAGE_SIZE, selectLatestAlerts, selectLatestNotices } from '@/domain/contract/queries';
-import { useAlertStore } from '@/core/alert/alertStore';
-import { useTrailStore } from '@/core/trail/trailStore';
+import { useAuthenticatedUserId } from '@/core/account';
+import { useAlertStore } from '@/core/alert';
+import { useNoticeStore } from '@/core/notice';
+import { usePagedQuery } from '@/core/server';
+import { isUnread, mergeNotifications, selectLatestAlerts } from '@/domain/alert';
+import { PAGE_SIZE, type QuerySpec } from '@/domain/common/query';
+import { createNoticeNotification, selectLatestNotices } from '@/domain/notice';
 
 export function useUnreadCount(): number {
-  const latestNotices = useTrailStore((state) => state.latestNotices);
+  const latestNotices = useNoticeStore((state) => state.latestNotices);
   const { personalAlerts, readMarks } = useAlertStore();
   return [...latestNotices.map(createNoticeNotification), ...personalAlerts].filter((item) =>
     isUnread(item, readMarks),
   ).length;
 }
 
-/**
- * Merges notices and personal alerts. The first page is stored and live. Both sources are paged together,
- * so the newest `pageCount` × PAGE_SIZE merged items have no gaps.
- */
-export function useAlertFeed() {
-  const userId = useAuthenticatedUserId();
-  const latestNotices = useTrailStore((state) => state.latestNotices);
-  const personalAlerts = useAlertStore((state) => state.personalAlerts);
-  const [pageCount, setPageCount] = useState(1);
-  // The first request repeats the PAGE_SIZE live items, so `limit` must be larger to return older ones.
-  const limit = 2 * PAGE_SIZE;
-  const olderNotices = usePagedQuery(pageCount > 1 ? { ...selectLatestNotices(), limit } : null);
-  const olderAlerts = usePagedQuery(
-    pageCount > 1 && userId ? { ...selectLatestAlerts(userId), limit } : null,
-  );
-  const sources = [olderNotices, olderAlerts];
+export type AlertFilter = 'all' | 'unread' | 'notice' | 'booking';
 
-  const noticesById = new Map(
-    [...(olderNotices.data ?? []), ...latestNotices].map((notice) => [notice.id, notice]),
-  );
-  const loadedItems = mergeNotifications([
-    ...[...noticesById.values()].map(createNoticeNotification),
-    ...(olderAlerts.data ?? []),
-    ...personalAlerts,
-  ]);
-  const error = olderNotices.error ?? olderAlerts.error;
-  const isFetching = sources.some((source) => source.isFetching);
-
-  function fetchNextPage(): void {
-    if (!error) setPageCount(pageCount + 1);
-    for (const source of sources) {
-      const needsItems = source.hasNextPage && (source.data?.length ?? 0) < (pageCount + 1) * PAGE_SIZE;
-      if (error ? source.isError : needsItems) void source.fetchNextPage();
-    }
-  }
-
-  const hasNextPage = isFetching || error !== null || loadedItems.length >= pageCount * PAGE_SIZE;
+/** Returns the stored first page of `spec`, and further pages on request. */
+function useFeedSource<Name extends 'notices' | 'alerts', Item>(
+  spec: QuerySpec<Name> | null,
+  storedItems: Item[],
+) {
+  const [isPaging, setIsPaging] = useState(false);
+  const pages = usePagedQuery(spec && isPaging ? { ...spec, limit: 2 * PAGE_SIZE } : null);
   return {
-    items: loadedItems.slice(0, pageCount * PAGE_SIZE),
-    noticesById,
-    pager: { hasNextPage, isFetching, error, fetchNextPage },
+    ...pages,
+    items: pages.data ?? storedItems,
+    hasNextPage: pages.data ? pages.hasNextPage : spec !== null && storedItems.length >= PAGE_SIZE,
+    fetchNextPage: isPaging ? pages.fetchNextPage : () => setIsPaging(true),
+  };
+}
+
+/** Merges the notices and personal alerts that `filter` selects, newest first and without gaps. */
+export function useAlertFeed(filter: AlertFilter) {
+  const userId = useAuthenticatedUserId();
+  const { personalAlerts, readMarks } = useAlertStore();
+  const notices = useFeedSource(
+    selectLatestNotices(),
+    useNoticeStore((state) => state.latestNotices),
+  );
+  const alerts = useFeedSource(userId ? selectLatestAlerts(userId) : null, personalAlerts);
+  const sources = [
+    ...(filter === 'booking' ? [] : [{ ...notices, items: notices.items.map(createNoticeNotification) }]),
+    ...(filter === 'notice' ? [] : [alerts]),
+  ];
+  const unfinishedSources = sources.filter((source) => source.hasNextPage);
+  // An item older than this may have unloaded items of the other source above it.
+  const completeFrom = Math.max(0, ...unfinishedSources.map(({ items }) => items.at(-1)?.createdAt ?? 0));
+  const loadedItems = mergeNotifications(sources.flatMap((source) => source.items));
+  return {
+    items: loadedItems.filter((item) =>
+      filter === 'unread' ? isUnread(item, readMarks) : item.createdAt >= completeFrom,
+    ),
+    noticesById: new Map(notices.items.map((notice) => [notice.id, notice])),
+    pager: {
+      hasNextPage: filter === 'unread' ? completeFrom > readMarks.allReadAt : unfinishedSources.length > 0,
+      isFetching: sources.some((source) => source.isFetching),
+      error: sources.find((source) => source.error)?.error ?? null,
+      fetchNextPage: () => unfinishedSources.forEach((source) => source.fetchNextPage()),
+    },
   };
 }

@@ -8,25 +8,24 @@ import { LoadMoreButton } from '@/components/DataView';
 import { EmptyState } from '@/components/EmptyState';
 import { IconDisc } from '@/components/Icon';
 import { Card, Column, Row } from '@/components/Layout';
-import { OfflineBanner } from '@/features/shell/OfflineBanner';
 import { LIST_PROPS, Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { Touchable } from '@/components/Touchable';
 import { COLORS, TONES } from '@/constants/colors';
+import { addReadMarks, useAlertStore } from '@/core/alert';
+import { useNoticeStore } from '@/core/notice';
+import { type AppNotification, isUnread } from '@/domain/alert';
+import { formatAge } from '@/domain/common/time';
+import { CATEGORY_STYLES, SEVERITY_STYLES } from '@/features/notice';
+import { OfflineBanner } from '@/features/shell';
+import { getNow } from '@/lib/device/clockStore';
 import { useIsOffline } from '@/lib/hooks/useIsOffline';
 import { useNow } from '@/lib/hooks/useNow';
-import { type AppNotification, isUnread } from '@/domain/alert/notification';
-import { formatAge } from '@/domain/common/time';
-import { addReadMarks, useAlertStore } from '@/core/alert/alertStore';
-import { useTrailStore } from '@/core/trail/trailStore';
-import { CATEGORY_STYLES, SEVERITY_STYLES } from '@/features/notice/noticeStyles';
 import { NotificationPrompt } from '../components/NotificationPrompt';
 import { createSubjectAction } from '../createSubjectAction';
-import { useAlertFeed, useUnreadCount } from '../hooks/useAlertFeed';
+import { type AlertFilter, useAlertFeed, useUnreadCount } from '../hooks/useAlertFeed';
 
 const FILTER_OPTIONS = toOptions({ all: 'All', unread: 'Unread', notice: 'Notices', booking: 'My trips' });
-type AlertFilter = (typeof FILTER_OPTIONS)[number]['value'];
-
 const ENDED_STYLE = { label: 'Ended', tone: 'neutral' } as const;
 
 interface AlertRowProps {
@@ -79,23 +78,18 @@ function AlertRow({ item, isItemUnread, hasEnded, now }: AlertRowProps) {
 export function AlertsScreen() {
   const now = useNow();
   const [filter, setFilter] = useState<AlertFilter>('all');
-  const { items, noticesById, pager } = useAlertFeed();
+  const { items, noticesById, pager } = useAlertFeed(filter);
   const unreadCount = useUnreadCount();
   const readMarks = useAlertStore((state) => state.readMarks);
   const isOffline = useIsOffline();
-  const isLoading = useTrailStore((state) => state.updatedAt === null) && !isOffline;
-  const visibleItems = items.filter(
-    (item) =>
-      filter === 'all' || (filter === 'unread' ? isUnread(item, readMarks) : item.subject.kind === filter),
-  );
-
+  const isLoading = useNoticeStore((state) => !state.hasServerResult) && !isOffline;
   const markAllButton = (
     <Button
       label="Mark all read"
       variant="text"
       isCompact
       isDisabled={unreadCount === 0}
-      onPress={() => addReadMarks({ allReadAt: items[0]?.createdAt ?? 0 })}
+      onPress={() => addReadMarks({ allReadAt: Math.max(getNow(), items[0]?.createdAt ?? 0) })}
     />
   );
   return (
@@ -116,7 +110,7 @@ export function AlertsScreen() {
     >
       <FlatList
         {...LIST_PROPS}
-        data={visibleItems}
+        data={items}
         renderItem={({ item }) => (
           <AlertRow
             item={item}
@@ -129,7 +123,7 @@ export function AlertsScreen() {
         ListEmptyComponent={
           isLoading ? (
             <Skeleton />
-          ) : (
+          ) : pager.hasNextPage ? null : (
             <EmptyState
               icon="bell-check-outline"
               title="No alerts"

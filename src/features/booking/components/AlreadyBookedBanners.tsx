@@ -1,11 +1,10 @@
 import { Banner } from '@/components/Banner';
-import { useBookings } from '@/core/booking/useBookings';
-import { hasUsableTicket } from '@/domain/booking/booking';
+import { useBookings, useDraftStore } from '@/core/booking';
+import { hasUsableTicket } from '@/domain/booking';
 import { formatBookingId } from '@/domain/common/bookingId';
-import { getIdentityKey } from '@/domain/party/passenger';
 import { formatList } from '@/domain/common/text';
 import { formatTime, toTrailDate } from '@/domain/common/time';
-import { useDraftStore } from '@/core/booking/draftStore';
+import { getIdentityKey } from '@/domain/party';
 
 /** Warns about each of the account's tickets that has a draft passenger on the held date. */
 export function AlreadyBookedBanners() {

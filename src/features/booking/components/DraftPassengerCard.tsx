@@ -5,13 +5,11 @@ import { Card, DashedRule } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { ConfirmSheet } from '@/components/Sheet';
 import { COLORS } from '@/constants/colors';
+import { removeDraftPassenger, setDraftIdDocument, useDraftStore } from '@/core/booking';
+import { useIdUpload } from '@/core/party';
+import { type Passenger, requiresIdDocument } from '@/domain/party';
+import { describePassenger, IdUploadRow } from '@/features/party';
 import { useAction } from '@/lib/hooks/useAction';
-import { useIdUpload } from '@/core/party/useIdFiles';
-import { type Passenger, requiresIdDocument } from '@/domain/party/passenger';
-import { useDraftStore } from '@/core/booking/draftStore';
-import { removeDraftPassenger, setDraftIdDocument } from '@/core/booking/holdActions';
-import { describePassenger } from '@/features/party/describePassenger';
-import { IdUploadRow } from '@/features/party/IdUploadRow';
 
 function RemovePassengerSheet({ passenger, onClose }: { passenger: Passenger; onClose: () => void }) {
   const navigation = useNavigation();

@@ -2,9 +2,9 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/Button';
 import { Row } from '@/components/Layout';
-import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
-import { MAX_PARTY_SIZE } from '@/domain/party/passenger';
 import { formatPeople } from '@/domain/common/text';
+import { MAX_PARTY_SIZE } from '@/domain/party';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 
 export function PartySizeField({ value, onChange }: { value: number; onChange: (count: number) => void }) {
   useAnnouncement(formatPeople(value));

@@ -1,14 +1,14 @@
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/Layout';
+import { useDraftStore } from '@/core/booking';
+import { useSavedItems } from '@/core/party';
+import type { Passenger } from '@/domain/party';
 import type { Action } from '@/lib/hooks/useAction';
-import type { Passenger } from '@/domain/party/passenger';
-import { useDraftStore } from '@/core/booking/draftStore';
-import { useProfileStore } from '@/core/account/profileStore';
 
 export function SavedPassengerPicker({ selection }: { selection: Action<[Passenger]> }) {
   const draftPassengers = useDraftStore((state) => state.passengers);
-  const candidates = useProfileStore((state) => state.passengers).filter(
+  const candidates = useSavedItems().passengers.filter(
     (saved) => !draftPassengers.some(({ id }) => id === saved.id),
   );
   if (candidates.length === 0) return null;

@@ -8,11 +8,11 @@ import { Card, Column, Row, Section } from '@/components/Layout';
 import { Touchable } from '@/components/Touchable';
 import { COLORS, TONES } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
-import { listTripNotices } from '@/domain/notice/notice';
-import { findSlotRestriction, getRemainingCount, type Slot } from '@/domain/trail/slot';
+import { useNoticeStore } from '@/core/notice';
 import { formatDate, formatTime, listBookingDates, toEpochMs, toTrailDate } from '@/domain/common/time';
-import { useTrailStore } from '@/core/trail/trailStore';
-import { NoticeLinks } from '@/features/notice/components/NoticeCard';
+import { listTripNotices } from '@/domain/notice';
+import { findSlotRestriction, getRemainingCount, type Slot } from '@/domain/trail';
+import { NoticeLinks } from '@/features/notice';
 
 const LOW_CAPACITY_COUNT = 5;
 
@@ -105,7 +105,7 @@ export function SlotPicker({
   heldSlotId,
   currentSlotId,
 }: SlotPickerProps) {
-  const notices = useTrailStore((state) => state.notices);
+  const notices = useNoticeStore((state) => state.notices);
   const [selectedDate, setSelectedDate] = useState(() => {
     const initialSlot =
       slots.find(({ id }) => id === selectedSlotId) ?? slots.find((slot) => isSelectable(slot, now));

@@ -1,19 +1,16 @@
-import { useAction } from '@/lib/hooks/useAction';
-import { parseEmergencyContact } from '@/domain/common/contact';
-import type { ParsedInput } from '@/domain/contract/operations';
+import { savePreferences } from '@/core/account';
+import { expireDraftHold, setDraftIdDocument, useDraftStore } from '@/core/booking';
+import { payOrder } from '@/core/payment';
+import { callOperation } from '@/core/server';
+import { useTrailStore } from '@/core/trail';
+import { calculateFare } from '@/domain/booking';
+import { parseEmergencyContact } from '@/domain/common/contactFields';
 import { AppError, hasErrorCode } from '@/domain/common/errors';
-import { calculateFare } from '@/domain/booking/fare';
-import { findPartyProblems } from '@/domain/party/passenger';
-import { parseOptionalVehicle } from '@/domain/party/vehicle';
-import { useDraftStore } from '@/core/booking/draftStore';
-import { expireDraftHold, setDraftIdDocument } from '@/core/booking/holdActions';
-import { callOperation } from '@/core/server/operations';
-import { payOrder } from '@/core/payment/paymentStore';
-import { savePreferences } from '@/core/account/profileStore';
-import { useTrailStore } from '@/core/trail/trailStore';
-import { describeDeclarationProblem } from '@/features/declaration/describeDeclaration';
-import { useDeclarationDraft } from '@/features/declaration/hooks/useDeclarationDraft';
-import { describePartyProblem } from '@/features/party/describePassenger';
+import type { ParsedInput } from '@/domain/contract';
+import { findPartyProblems, parseOptionalVehicle } from '@/domain/party';
+import { describeDeclarationProblem, useDeclarationDraft } from '@/features/declaration';
+import { describePartyProblem } from '@/features/party';
+import { useAction } from '@/lib/hooks/useAction';
 import type { StepName } from '../components/BookingStepScreen';
 
 interface MissingItem {
@@ -24,15 +21,14 @@ interface MissingItem {
 async function startCheckout(input: ParsedInput<'createOrder'>): Promise<void> {
   const { bookingId, emergencyContact } = input;
   try {
-    const order = await callOperation('createOrder', input);
+    const { order } = await callOperation('createOrder', input);
     await useDraftStore.update({ orderId: order.orderId });
-    // The booking has its own copy, so a failure only means typing the contact again next time.
-    if (emergencyContact) savePreferences({ emergencyContact }).catch(() => {});
+    if (emergencyContact) await savePreferences({ emergencyContact });
     await payOrder(bookingId, order);
   } catch (error) {
     if (hasErrorCode(error, 'hold_expired', 'slot_closed')) return expireDraftHold();
     if (error instanceof AppError && error.code === 'id_document_missing')
-      setDraftIdDocument(error.details.passengerId ?? '', null);
+      setDraftIdDocument(error.details.itemId ?? '', null);
     throw error;
   }
 }

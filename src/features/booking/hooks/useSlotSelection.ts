@@ -1,8 +1,8 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
+import { useNeedsSignIn } from '@/core/account';
+import { holdSlot } from '@/core/booking';
 import { useAction } from '@/lib/hooks/useAction';
-import { useNeedsSignIn } from '@/core/account/useSession';
-import { holdSlot } from '@/core/booking/holdActions';
 
 /** Holds the tapped slot. For a guest, the request waits until they return from signing in. */
 export function useSlotSelection() {

@@ -1,25 +1,26 @@
 import { useState } from 'react';
-import type { StackScreenProps } from '@/app/routes';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { DataView } from '@/components/DataView';
 import { Section } from '@/components/Layout';
+import type { RouteProps } from '@/components/RouteProps';
 import { SPACING } from '@/constants/layout';
-import { useDraftStore } from '@/core/booking/draftStore';
-import { parseEmergencyContact } from '@/domain/common/contact';
-import { findPartyProblems } from '@/domain/party/passenger';
-import { DeclarationCardList } from '@/features/declaration/components/DeclarationCardList';
-import { WaiverAcceptance } from '@/features/declaration/components/WaiverAcceptance';
-import { WaiverPanel } from '@/features/declaration/components/WaiverPanel';
-import { describeDeclarationProblem } from '@/features/declaration/describeDeclaration';
-import { useDeclarationDraft } from '@/features/declaration/hooks/useDeclarationDraft';
-import { describePartyProblem } from '@/features/party/describePassenger';
-import { EmergencyContactFields } from '@/features/party/EmergencyContactFields';
+import { useDraftStore } from '@/core/booking';
+import { parseEmergencyContact } from '@/domain/common/contactFields';
+import { findPartyProblems } from '@/domain/party';
+import {
+  DeclarationCardList,
+  describeDeclarationProblem,
+  useDeclarationDraft,
+  WaiverAcceptance,
+  WaiverPanel,
+} from '@/features/declaration';
+import { describePartyProblem, EmergencyContactFields } from '@/features/party';
 import { useScrollToEnd } from '@/lib/hooks/useScrollToEnd';
 import { BookingStepScreen, useReturnToStep } from '../components/BookingStepScreen';
 
-export function DeclarationsScreen({ navigation }: StackScreenProps<'Declarations'>) {
+export function DeclarationsScreen({ navigation }: RouteProps) {
   const returnToStep = useReturnToStep();
   const { passengers, hold } = useDraftStore();
   const { formSource, problems, emergencyContactFields } = useDeclarationDraft();

@@ -1,14 +1,12 @@
 import { useEffect, useState } from 'react';
-import type { StackScreenProps } from '@/app/routes';
 import { Banner } from '@/components/Banner';
+import type { RouteProps } from '@/components/RouteProps';
 import { Checkbox } from '@/components/Toggles';
+import { putDraftPassenger, useDraftStore } from '@/core/booking';
+import { savePassenger, useSavedItems } from '@/core/party';
+import { getIdentityKey, type Passenger, type PassengerInput } from '@/domain/party';
+import { PassengerForm } from '@/features/party';
 import { useAction } from '@/lib/hooks/useAction';
-import { useIsOffline } from '@/lib/hooks/useIsOffline';
-import { getIdentityKey, type Passenger, type PassengerInput } from '@/domain/party/passenger';
-import { useDraftStore } from '@/core/booking/draftStore';
-import { putDraftPassenger } from '@/core/booking/holdActions';
-import { savePassenger, useProfileStore } from '@/core/account/profileStore';
-import { PassengerForm } from '@/features/party/PassengerForm';
 import { HoldCountdown } from '../components/HoldStatus';
 import { SavedPassengerPicker } from '../components/SavedPassengerPicker';
 
@@ -29,18 +27,19 @@ function clearUnsavedPassenger(): void {
   void useDraftStore.update({ unsavedPassenger: null });
 }
 
-export function PassengerFormScreen({ route }: StackScreenProps<'PassengerForm'>) {
+export function PassengerFormScreen({
+  route,
+}: RouteProps<{ passengerId?: string; replacedId?: string } | undefined>) {
   const { passengerId, replacedId } = route.params ?? {};
   const { hold, passengers, unsavedPassenger, declarations } = useDraftStore();
   const passenger = passengers.find(({ id }) => id === passengerId);
   const hasHealthAnswers =
     passenger !== undefined && getIdentityKey(passenger) in declarations.statementsByIdentity;
-  const isSaved = useProfileStore((state) => state.passengers.some(({ id }) => id === passengerId));
-  const isOffline = useIsOffline();
+  const isSaved = useSavedItems().passengers.some(({ id }) => id === passengerId);
   const [shouldSave, setShouldSave] = useState(false);
 
   const submission = useAction(async (submitted: Passenger) => {
-    if (shouldSave && !isOffline) await savePassenger(submitted);
+    if (shouldSave) await savePassenger(submitted);
     await putDraftPassenger(submitted, replacedId);
   });
   // An app kill does not unmount, so only then do the typed fields remain for the next launch.
@@ -66,13 +65,11 @@ export function PassengerFormScreen({ route }: StackScreenProps<'PassengerForm'>
         </>
       }
     >
-      {!isOffline && (
-        <Checkbox
-          label={isSaved ? 'Also update in my profile' : 'Save to my profile for next time'}
-          value={shouldSave}
-          onChange={setShouldSave}
-        />
-      )}
+      <Checkbox
+        label={isSaved ? 'Also update in my profile' : 'Save to my profile for next time'}
+        value={shouldSave}
+        onChange={setShouldSave}
+      />
     </PassengerForm>
   );
 }

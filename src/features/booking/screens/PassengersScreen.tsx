@@ -1,27 +1,26 @@
-import type { StackScreenProps } from '@/app/routes';
 import { AppText } from '@/components/AppText';
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { Button, IconButton } from '@/components/Button';
 import { Card } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
+import type { RouteProps } from '@/components/RouteProps';
 import { COLORS } from '@/constants/colors';
-import { useAction } from '@/lib/hooks/useAction';
+import { putDraftPassenger, resizeHold, useDraftStore } from '@/core/booking';
+import { formatCount, formatList } from '@/domain/common/text';
 import {
   findPartyProblems,
   listPassengersWithSharedId,
   MAX_PARTY_SIZE,
   type Passenger,
-} from '@/domain/party/passenger';
-import { formatCount, formatList } from '@/domain/common/text';
-import { useDraftStore } from '@/core/booking/draftStore';
-import { putDraftPassenger, resizeHold } from '@/core/booking/holdActions';
-import { describePartyProblem } from '@/features/party/describePassenger';
+} from '@/domain/party';
+import { describePartyProblem } from '@/features/party';
+import { useAction } from '@/lib/hooks/useAction';
 import { AlreadyBookedBanners } from '../components/AlreadyBookedBanners';
 import { BookingStepScreen } from '../components/BookingStepScreen';
 import { DraftPassengerCard } from '../components/DraftPassengerCard';
 import { SavedPassengerPicker } from '../components/SavedPassengerPicker';
 
-export function PassengersScreen({ navigation }: StackScreenProps<'Passengers'>) {
+export function PassengersScreen({ navigation }: RouteProps) {
   const passengers = useDraftStore((state) => state.passengers);
   const heldCount = useDraftStore((state) => state.hold?.count ?? 0);
   const addition = useAction((passenger: Passenger) => putDraftPassenger(passenger));

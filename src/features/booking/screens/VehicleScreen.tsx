@@ -1,27 +1,27 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import type { StackScreenProps } from '@/app/routes';
 import { AppText } from '@/components/AppText';
 import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ChoiceGroup } from '@/components/Choices';
+import type { RouteProps } from '@/components/RouteProps';
 import { Checkbox } from '@/components/Toggles';
 import { COLORS } from '@/constants/colors';
-import { useAction } from '@/lib/hooks/useAction';
+import { type Draft, useDraftStore } from '@/core/booking';
+import { saveVehicle, useSavedItems } from '@/core/party';
 import { normalizeCode } from '@/domain/common/text';
-import { formatRegistration, parseOptionalVehicle, type Vehicle } from '@/domain/party/vehicle';
-import { type Draft, useDraftStore } from '@/core/booking/draftStore';
-import { saveVehicle, useProfileStore } from '@/core/account/profileStore';
-import { VehicleFields } from '@/features/party/VehicleFields';
+import { formatRegistration, parseOptionalVehicle, type Vehicle } from '@/domain/party';
+import { VehicleFields } from '@/features/party';
+import { useAction } from '@/lib/hooks/useAction';
 import { BookingStepScreen } from '../components/BookingStepScreen';
 
 function storeVehicleFields(vehicle: Draft['vehicle']): void {
   void useDraftStore.update({ vehicle });
 }
 
-export function VehicleScreen({ navigation }: StackScreenProps<'Vehicle'>) {
+export function VehicleScreen({ navigation }: RouteProps) {
   const fields = useDraftStore((state) => state.vehicle);
-  const savedVehicles = useProfileStore((state) => state.vehicles);
+  const savedVehicles = useSavedItems().vehicles;
   const [shouldSave, setShouldSave] = useState(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const openNextStep = () => navigation.navigate('Declarations');

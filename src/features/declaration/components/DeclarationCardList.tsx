@@ -3,12 +3,11 @@ import type { LayoutChangeEvent } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Layout';
 import { ProgressLine } from '@/components/ProgressLine';
-import type { DeclarationProblem } from '@/domain/declaration/declaration';
-import type { DeclarationForm } from '@/domain/declaration/declarationForm';
-import { calculateFare } from '@/domain/booking/fare';
+import { useDraftStore } from '@/core/booking';
+import { useTrailStore } from '@/core/trail';
+import { calculateFare } from '@/domain/booking';
 import { formatRupees } from '@/domain/common/money';
-import { useDraftStore } from '@/core/booking/draftStore';
-import { useTrailStore } from '@/core/trail/trailStore';
+import type { DeclarationForm, DeclarationProblem } from '@/domain/declaration';
 import { PassengerDeclarationCard } from './PassengerDeclarationCard';
 
 interface DeclarationCardListProps {

@@ -4,15 +4,15 @@ import { Button } from '@/components/Button';
 import { Disclosure } from '@/components/Disclosure';
 import { Card, Column, DashedRule, DetailRow, Row } from '@/components/Layout';
 import { StatusChip } from '@/components/StatusChip';
+import type { DeclarationRecord } from '@/core/declaration';
 import {
   type Declaration,
   hasBlockingAnswer,
   listAffirmedQuestions,
   listLatestRevisions,
   listRevisions,
-} from '@/domain/declaration/declaration';
-import type { Question } from '@/domain/declaration/declarationForm';
-import type { DeclarationRecord } from '@/core/declaration/declarationRecordStore';
+  type Question,
+} from '@/domain/declaration';
 import { describeAcceptance, describeResponsibleAdult, describeRevision } from '../describeDeclaration';
 import { WaiverPanel } from './WaiverPanel';
 

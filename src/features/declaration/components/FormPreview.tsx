@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { Card } from '@/components/Layout';
-import type { HealthStatement } from '@/domain/declaration/declaration';
-import type { FormContent } from '@/domain/declaration/declarationForm';
+import type { FormContent, HealthStatement } from '@/domain/declaration';
 import { HealthQuestions } from './HealthQuestions';
 import { WaiverPanel } from './WaiverPanel';
 

@@ -13,8 +13,8 @@ import {
   type HealthStatement,
   listAffirmedQuestions,
   MAX_NOTE_LENGTH,
-} from '@/domain/declaration/declaration';
-import type { Question } from '@/domain/declaration/declarationForm';
+  type Question,
+} from '@/domain/declaration';
 
 const ANSWER_OPTIONS = [
   { value: true, label: 'Yes' },

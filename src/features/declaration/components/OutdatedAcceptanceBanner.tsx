@@ -1,5 +1,5 @@
 import { Banner } from '@/components/Banner';
-import { useDraftStore } from '@/core/booking/draftStore';
+import { useDraftStore } from '@/core/booking';
 
 /** Rendered while the waiver is not accepted. Shows nothing unless it had been accepted before. */
 export function OutdatedAcceptanceBanner() {

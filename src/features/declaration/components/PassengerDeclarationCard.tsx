@@ -9,21 +9,18 @@ import { StatusChip, type StatusStyle } from '@/components/StatusChip';
 import { Touchable } from '@/components/Touchable';
 import { COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
-import { useAction } from '@/lib/hooks/useAction';
+import { removeDraftPassenger, updateStatement, useDraftStore, voidDraftOrder } from '@/core/booking';
 import {
   type DeclarationProblem,
-  type HealthStatement,
-  listAffirmedQuestions,
-} from '@/domain/declaration/declaration';
-import {
   fromHealthStatement,
   getDraftStatement,
+  type HealthStatement,
+  listAffirmedQuestions,
+  type Question,
   toHealthStatement,
-} from '@/domain/declaration/declarationDraft';
-import type { Question } from '@/domain/declaration/declarationForm';
-import { isMinor, type Passenger } from '@/domain/party/passenger';
-import { updateStatement, useDraftStore } from '@/core/booking/draftStore';
-import { removeDraftPassenger, voidDraftOrder } from '@/core/booking/holdActions';
+} from '@/domain/declaration';
+import { isMinor, type Passenger } from '@/domain/party';
+import { useAction } from '@/lib/hooks/useAction';
 import { HealthQuestions } from './HealthQuestions';
 import { ResponsibleAdultFields } from './ResponsibleAdultFields';
 

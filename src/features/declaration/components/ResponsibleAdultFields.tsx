@@ -1,9 +1,13 @@
 import { ChoiceGroup, toOptions } from '@/components/Choices';
 import { Checkbox } from '@/components/Toggles';
-import { RELATIONSHIP_LABELS, requiresParentalConsent } from '@/domain/declaration/declaration';
-import { type DraftStatement, findResponsibleAdult } from '@/domain/declaration/declarationDraft';
-import { getIdentityKey, listAdults, type Passenger } from '@/domain/party/passenger';
-import { updateStatement, useDraftStore } from '@/core/booking/draftStore';
+import { updateStatement, useDraftStore } from '@/core/booking';
+import {
+  type DraftStatement,
+  findResponsibleAdult,
+  RELATIONSHIP_LABELS,
+  requiresParentalConsent,
+} from '@/domain/declaration';
+import { getIdentityKey, listAdults, type Passenger } from '@/domain/party';
 
 export function ResponsibleAdultFields({
   minor,

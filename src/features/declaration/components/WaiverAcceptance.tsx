@@ -1,11 +1,10 @@
 import { Banner } from '@/components/Banner';
 import { ChoiceGroup } from '@/components/Choices';
 import { Checkbox } from '@/components/Toggles';
-import { findSigner, getAcceptanceKey } from '@/domain/declaration/declarationDraft';
-import type { DeclarationForm } from '@/domain/declaration/declarationForm';
-import { listAdults } from '@/domain/party/passenger';
+import { updateDeclarations, useDraftStore } from '@/core/booking';
 import { formatList } from '@/domain/common/text';
-import { updateDeclarations, useDraftStore } from '@/core/booking/draftStore';
+import { type DeclarationForm, findSigner, getAcceptanceKey } from '@/domain/declaration';
+import { listAdults } from '@/domain/party';
 import { OutdatedAcceptanceBanner } from './OutdatedAcceptanceBanner';
 
 export function WaiverAcceptance({ form }: { form: DeclarationForm }) {

@@ -3,8 +3,8 @@ import { AppText } from '@/components/AppText';
 import { BulletList } from '@/components/BulletList';
 import { Disclosure } from '@/components/Disclosure';
 import { Card, DashedRule, Section } from '@/components/Layout';
-import type { FormContent } from '@/domain/declaration/declarationForm';
 import { splitLines, splitListItems } from '@/domain/common/text';
+import type { FormContent } from '@/domain/declaration';
 
 /** Each paragraph is its own text element, so that a screen reader can move between them. */
 export function WaiverPanel({ form, children }: PropsWithChildren<{ form: FormContent }>) {

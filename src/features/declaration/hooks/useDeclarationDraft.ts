@@ -1,10 +1,8 @@
-import { useLiveDocument } from '@/core/server/useServerData';
-import { findDeclarationProblems } from '@/domain/declaration/declaration';
-import { buildSubmission } from '@/domain/declaration/declarationDraft';
-import { CURRENT_FORM_ID } from '@/domain/declaration/declarationForm';
-import { useDraftStore } from '@/core/booking/draftStore';
-import { useProfileStore } from '@/core/account/profileStore';
-import { BLANK_EMERGENCY_CONTACT } from '@/features/party/EmergencyContactFields';
+import { useProfileStore } from '@/core/account';
+import { useDraftStore } from '@/core/booking';
+import { useLiveDocument } from '@/core/server';
+import { buildSubmission, CURRENT_FORM_ID, findDeclarationProblems } from '@/domain/declaration';
+import { BLANK_EMERGENCY_CONTACT } from '@/features/party';
 
 /** Evaluates the draft against the live form, so a newly published version takes effect at once. */
 export function useDeclarationDraft() {

@@ -1,7 +1,7 @@
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { BookingIdForm } from '@/components/BookingIdForm';
 import { Screen } from '@/components/Screen';
-import { useOperation } from '@/lib/hooks/useAction';
+import { useOperation } from '@/core/server';
 import { DeclarationRecordView } from '../components/DeclarationRecordView';
 
 export function DeclarationLookupScreen() {

@@ -1,16 +1,16 @@
-import type { StackScreenProps } from '@/app/routes';
 import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { DataView } from '@/components/DataView';
+import type { BookingRouteProps } from '@/components/RouteProps';
 import { Screen } from '@/components/Screen';
+import { useDeclarationRecord } from '@/core/declaration';
+import { getTripStatus } from '@/domain/booking';
 import { useAction } from '@/lib/hooks/useAction';
 import { useNow } from '@/lib/hooks/useNow';
-import { getTripStatus } from '@/domain/booking/booking';
 import { DeclarationRecordView } from '../components/DeclarationRecordView';
 import { exportDeclarationPdf } from '../exportDeclarationPdf';
-import { useDeclarationRecord } from '../hooks/useDeclarationRecord';
 
-export function DeclarationRecordScreen({ navigation, route }: StackScreenProps<'DeclarationRecord'>) {
+export function DeclarationRecordScreen({ navigation, route }: BookingRouteProps) {
   const { bookingId } = route.params;
   const now = useNow();
   const { booking, record } = useDeclarationRecord(bookingId);

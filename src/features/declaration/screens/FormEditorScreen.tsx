@@ -13,8 +13,7 @@ import { Screen } from '@/components/Screen';
 import { Sheet } from '@/components/Sheet';
 import { StatusChip } from '@/components/StatusChip';
 import { COLORS } from '@/constants/colors';
-import { useOperation } from '@/lib/hooks/useAction';
-import { useLiveDocument } from '@/core/server/useServerData';
+import { useLiveDocument, useOperation } from '@/core/server';
 import {
   CURRENT_FORM_ID,
   type DeclarationForm,
@@ -22,7 +21,7 @@ import {
   formContentSchema,
   MANDATORY_QUESTION_IDS,
   MAX_QUESTION_COUNT,
-} from '@/domain/declaration/declarationForm';
+} from '@/domain/declaration';
 import { FormPreview } from '../components/FormPreview';
 
 const TITLE = 'Edit the form';

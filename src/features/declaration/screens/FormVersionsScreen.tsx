@@ -1,16 +1,16 @@
 import { useState } from 'react';
-import type { StackScreenProps } from '@/app/routes';
 import { AppText } from '@/components/AppText';
 import { Button, IconButton } from '@/components/Button';
 import { DataView } from '@/components/DataView';
 import { Column, Row } from '@/components/Layout';
+import type { RouteProps } from '@/components/RouteProps';
 import { Screen } from '@/components/Screen';
-import { useLiveDocument } from '@/core/server/useServerData';
-import { CURRENT_FORM_ID } from '@/domain/declaration/declarationForm';
+import { useLiveDocument } from '@/core/server';
 import { formatFullDateTime } from '@/domain/common/time';
+import { CURRENT_FORM_ID } from '@/domain/declaration';
 import { FormPreview } from '../components/FormPreview';
 
-export function FormVersionsScreen({ navigation }: StackScreenProps<'FormVersions'>) {
+export function FormVersionsScreen({ navigation }: RouteProps) {
   const [selectedVersion, setSelectedVersion] = useState<number | null>(null);
   const currentVersion = useLiveDocument('declarationForms', CURRENT_FORM_ID).data?.version;
   const source = useLiveDocument(

@@ -1,29 +1,28 @@
 import { useState } from 'react';
-import type { StackScreenProps } from '@/app/routes';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { DataView } from '@/components/DataView';
 import { FormScreen } from '@/components/FormScreen';
 import { Card } from '@/components/Layout';
-import { useOperation } from '@/lib/hooks/useAction';
-import { useBooking } from '@/core/booking/useBookings';
+import type { RouteProps } from '@/components/RouteProps';
+import { useBooking } from '@/core/booking';
+import { useDeclarationRecord } from '@/core/declaration';
+import { useOperation } from '@/core/server';
 import {
   hasBlockingAnswer,
   type HealthStatement,
   listNotClearedPassengers,
   listRevisions,
-} from '@/domain/declaration/declaration';
-import { omitHiddenNote } from '@/domain/declaration/declarationDraft';
-import { isMinor } from '@/domain/party/passenger';
-import { storeBooking } from '@/core/booking/bookingStore';
+  omitHiddenNote,
+} from '@/domain/declaration';
+import { isMinor } from '@/domain/party';
 import { HealthQuestions } from '../components/HealthQuestions';
-import { useDeclarationRecord } from '../hooks/useDeclarationRecord';
 
-export function HealthUpdateScreen({ route }: StackScreenProps<'HealthUpdate'>) {
+export function HealthUpdateScreen({ route }: RouteProps<{ bookingId: string; passengerId: string }>) {
   const { bookingId, passengerId } = route.params;
   const { record } = useDeclarationRecord(bookingId);
   const [editedStatement, setEditedStatement] = useState<HealthStatement>();
-  const update = useOperation('updateHealthAnswers', storeBooking);
+  const update = useOperation('updateHealthAnswers');
 
   const questions = record.data?.form.questions ?? [];
   const declarations = record.data?.declarations ?? [];

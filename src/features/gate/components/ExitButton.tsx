@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { AppText } from '@/components/AppText';
 import { Button, type ButtonProps } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
+import { queueMark } from '@/core/gate';
+import { type CheckedTicket, countPassengersOnTrail } from '@/domain/gate';
 import { useAction } from '@/lib/hooks/useAction';
-import type { CheckedTicket } from '@/domain/gate/gate';
-import { countPassengersOnTrail } from '@/domain/gate/roster';
-import { queueMark } from '@/core/gate/gateStore';
 
 interface ExitButtonProps extends Pick<ButtonProps, 'variant' | 'isCompact'> {
   ticket: CheckedTicket;

@@ -1,11 +1,10 @@
 import { Row } from '@/components/Layout';
 import { StatusChip } from '@/components/StatusChip';
-import { useIsOffline } from '@/lib/hooks/useIsOffline';
-import { useNow } from '@/lib/hooks/useNow';
+import { useQueuedMarks, useRosterStore } from '@/core/gate';
 import { formatCount } from '@/domain/common/text';
 import { formatAge, MINUTE_MS } from '@/domain/common/time';
-import { useMarkQueue } from '@/core/gate/gateStore';
-import { useRosterStore } from '@/core/gate/rosterStore';
+import { useIsOffline } from '@/lib/hooks/useIsOffline';
+import { useNow } from '@/lib/hooks/useNow';
 
 const STALE_AFTER_MS = 10 * MINUTE_MS;
 
@@ -13,7 +12,7 @@ export function GateSyncStatus() {
   const now = useNow();
   const isOffline = useIsOffline();
   const syncedAt = useRosterStore((state) => state.syncedAt);
-  const queuedCount = useMarkQueue((state) => state.marks.length);
+  const queuedCount = useQueuedMarks().length;
   const isFresh = syncedAt !== null && now - syncedAt < STALE_AFTER_MS;
   return (
     <Row canWrap>

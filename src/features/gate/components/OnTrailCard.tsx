@@ -5,15 +5,15 @@ import { ContactButton } from '@/components/ContactButton';
 import { Card, Row } from '@/components/Layout';
 import { StatusChip } from '@/components/StatusChip';
 import { formatBookingId } from '@/domain/common/bookingId';
+import { formatPeople } from '@/domain/common/text';
+import { formatDateTime, formatDuration } from '@/domain/common/time';
 import {
   countPassengersOnTrail,
   describePassengersOnTrail,
   isOverdue,
   isUnlisted,
   type RosterEntry,
-} from '@/domain/gate/roster';
-import { formatPeople } from '@/domain/common/text';
-import { formatDateTime, formatDuration } from '@/domain/common/time';
+} from '@/domain/gate';
 
 const CONFLICT_MESSAGES = {
   duplicate_entry: 'This ticket was admitted twice. Two groups may be out.',

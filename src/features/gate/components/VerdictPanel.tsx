@@ -8,19 +8,17 @@ import { ListRow } from '@/components/ListRow';
 import { COLORS } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
 import { PALETTE } from '@/constants/palette';
+import { useNoticeStore } from '@/core/notice';
+import { formatBookingId } from '@/domain/common/bookingId';
+import { formatDate, formatDateTime } from '@/domain/common/time';
+import { type CheckResult, isAdmission, isUnlisted, type RosterEntry } from '@/domain/gate';
+import { appliesToday } from '@/domain/notice';
+import { formatIdSummary, formatVehicle } from '@/domain/party';
+import { NotClearedChip } from '@/features/declaration';
+import { NoticeLinks } from '@/features/notice';
+import { IdFileSheet } from '@/features/party';
 import { useIsOffline } from '@/lib/hooks/useIsOffline';
 import { useNow } from '@/lib/hooks/useNow';
-import { formatBookingId } from '@/domain/common/bookingId';
-import { type CheckResult, isAdmission } from '@/domain/gate/gate';
-import { formatIdSummary } from '@/domain/party/idNumber';
-import { appliesToday } from '@/domain/notice/notice';
-import { isUnlisted, type RosterEntry } from '@/domain/gate/roster';
-import { formatDate, formatDateTime } from '@/domain/common/time';
-import { formatVehicle } from '@/domain/party/vehicle';
-import { useTrailStore } from '@/core/trail/trailStore';
-import { NotClearedChip } from '@/features/declaration/components/DeclarationRecordView';
-import { NoticeLinks } from '@/features/notice/components/NoticeCard';
-import { IdFileSheet } from '@/features/party/IdFileSheet';
 import { describeVerdict, getVerdictTone } from '../verdictText';
 
 const PANEL_STYLES = {
@@ -63,7 +61,7 @@ function PassengerRow({ passenger }: { passenger: RosterEntry['passengers'][numb
 
 function TodaysWarnings() {
   const now = useNow();
-  const warnings = useTrailStore((state) => state.notices).filter(
+  const warnings = useNoticeStore((state) => state.notices).filter(
     (notice) => (notice.severity !== 'info' || notice.type === 'closure') && appliesToday(notice, now),
   );
   return warnings.length > 0 ? (

@@ -4,19 +4,20 @@ import { AppText } from '@/components/AppText';
 import { EmptyState } from '@/components/EmptyState';
 import { Column } from '@/components/Layout';
 import { LIST_PROPS } from '@/components/Screen';
-import { useNow } from '@/lib/hooks/useNow';
-import { applyQueuedMarks, type GateMark, toCheckedTicket } from '@/domain/gate/gate';
+import { useQueuedMarks, useRosterStore } from '@/core/gate';
+import { formatCount, formatPeople } from '@/domain/common/text';
 import {
+  applyQueuedMarks,
   countPassengersOnTrail,
   createUnlistedEntry,
+  type GateMark,
   listOnTrail,
   type RosterEntry,
-} from '@/domain/gate/roster';
-import { formatCount, formatPeople } from '@/domain/common/text';
-import { useMarkQueue } from '@/core/gate/gateStore';
-import { useRosterStore } from '@/core/gate/rosterStore';
-import { StaffTabScreen } from '@/features/shell/StaffTabScreen';
-import { NotificationPrompt } from '@/features/alert/components/NotificationPrompt';
+  toCheckedTicket,
+} from '@/domain/gate';
+import { NotificationPrompt } from '@/features/alert';
+import { StaffTabScreen } from '@/features/shell';
+import { useNow } from '@/lib/hooks/useNow';
 import { ExitButton } from '../components/ExitButton';
 import { GateSyncStatus } from '../components/GateSyncStatus';
 import { OnTrailCard } from '../components/OnTrailCard';
@@ -38,7 +39,7 @@ function listGroupsOnTrail(
 export function OnTrailScreen() {
   const now = useNow();
   const entriesById = useRosterStore((state) => state.entriesById);
-  const marks = useMarkQueue((state) => state.marks);
+  const marks = useQueuedMarks();
   const groups = useMemo(() => listGroupsOnTrail(entriesById, marks), [entriesById, marks]);
   const headCount = groups.reduce((total, entry) => total + countPassengersOnTrail(entry), 0);
 

@@ -6,20 +6,19 @@ import { Column, Row } from '@/components/Layout';
 import { Touchable } from '@/components/Touchable';
 import { COLORS } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
-import { useBookings } from '@/core/booking/useBookings';
+import { useBookings } from '@/core/booking';
+import { useAcknowledgementStore, useNoticeStore } from '@/core/notice';
+import { affectsBooking, type Notice } from '@/domain/notice';
 import { useNow } from '@/lib/hooks/useNow';
-import { affectsBooking, type Notice } from '@/domain/notice/notice';
-import { useAlertStore } from '@/core/alert/alertStore';
-import { useTrailStore } from '@/core/trail/trailStore';
 
 function useUnacknowledgedCriticalNotice(): Notice | undefined {
   const now = useNow();
   const bookings = useBookings();
-  const acknowledgements = useAlertStore((state) => state.acknowledgementsByNotice);
-  return useTrailStore((state) => state.notices).find(
+  const { revisionsByNotice } = useAcknowledgementStore();
+  return useNoticeStore((state) => state.notices).find(
     (notice) =>
       notice.severity === 'critical' &&
-      (acknowledgements[notice.id]?.revision ?? 0) < notice.notifiedRevision &&
+      (revisionsByNotice[notice.id] ?? 0) < notice.notifiedRevision &&
       bookings.some((booking) => affectsBooking(notice, booking, now)),
   );
 }

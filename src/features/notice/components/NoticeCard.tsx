@@ -6,16 +6,16 @@ import { Column, Row } from '@/components/Layout';
 import { Touchable } from '@/components/Touchable';
 import { TONES } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
-import { useNow } from '@/lib/hooks/useNow';
+import { useNoticeStore } from '@/core/notice';
+import { formatAge } from '@/domain/common/time';
 import {
   formatNoticePeriod,
   getNoticePhase,
   listTripNotices,
   type Notice,
   type NoticeContent,
-} from '@/domain/notice/notice';
-import { formatAge } from '@/domain/common/time';
-import { useTrailStore } from '@/core/trail/trailStore';
+} from '@/domain/notice';
+import { useNow } from '@/lib/hooks/useNow';
 import { CATEGORY_STYLES, SEVERITY_STYLES } from '../noticeStyles';
 
 function describeNoticeKind({ severity, type }: NoticeContent): string {
@@ -85,7 +85,7 @@ export function NoticeLinks({ notices }: { notices: readonly Notice[] }) {
 }
 
 export function TripNotices({ startsAt }: { startsAt: number }) {
-  const notices = useTrailStore((state) => state.notices);
+  const notices = useNoticeStore((state) => state.notices);
   return <NoticeLinks notices={listTripNotices(notices, startsAt, useNow())} />;
 }
 

@@ -5,12 +5,11 @@ import { Card, Column, Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { StatusChip } from '@/components/StatusChip';
 import { COLORS } from '@/constants/colors';
-import { FIELD_GUIDE } from '@/domain/trail/fieldGuide';
-import { formatNoticePeriod, type Notice, type Sighting } from '@/domain/notice/notice';
 import { formatList, splitListItems } from '@/domain/common/text';
 import { formatAge, formatDateTime } from '@/domain/common/time';
-import type { MapMarker } from '@/features/map/mapStyle';
-import { RouteMap } from '@/features/map/RouteMap';
+import { formatNoticePeriod, type Notice, type Sighting } from '@/domain/notice';
+import { FIELD_GUIDE } from '@/domain/trail';
+import { type MapMarker, RouteMap } from '@/features/map';
 import { CATEGORY_STYLES, SEVERITY_STYLES } from '../noticeStyles';
 
 const FIELD_LABELS: Record<Notice['changedFields'][number], string> = {

@@ -5,13 +5,9 @@ import { Button } from '@/components/Button';
 import { ChoiceGroup, toOptions } from '@/components/Choices';
 import { DateTimeField } from '@/components/DateFields';
 import { TextField } from '@/components/TextField';
-import {
-  NOTICE_TYPE_LABELS,
-  type NoticeContent,
-  type NoticeType,
-  SEVERITY_LABELS,
-} from '@/domain/notice/notice';
+import { SEVERITY_LABELS } from '@/domain/alert';
 import { toTrailDate } from '@/domain/common/time';
+import { NOTICE_TYPE_LABELS, type NoticeContent, type NoticeType } from '@/domain/notice';
 import {
   applySighting,
   applyStart,

@@ -5,11 +5,11 @@ import { ContactButton } from '@/components/ContactButton';
 import { DataView } from '@/components/DataView';
 import { Facts } from '@/components/Facts';
 import { Card, Column, DashedRule, Section } from '@/components/Layout';
-import { useOperationQuery } from '@/core/server/useServerData';
+import { useOperationQuery } from '@/core/server';
 import { formatBookingId } from '@/domain/common/bookingId';
-import { isUrgent, type Notice, type NoticeReach } from '@/domain/notice/notice';
-import { PAGE_SIZE } from '@/domain/contract/queries';
+import { PAGE_SIZE } from '@/domain/common/query';
 import { formatDateTime } from '@/domain/common/time';
+import { isUrgent, type Notice, type NoticeReach } from '@/domain/notice';
 
 function UnacknowledgedList({ bookings }: { bookings: NoticeReach['unacknowledged'] }) {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);

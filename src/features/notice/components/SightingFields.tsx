@@ -2,14 +2,12 @@ import { ChoiceGroup } from '@/components/Choices';
 import { DateTimeField } from '@/components/DateFields';
 import { Card } from '@/components/Layout';
 import { TextField } from '@/components/TextField';
-import { FIELD_GUIDE, SPECIES } from '@/domain/trail/fieldGuide';
+import { useTrailStore } from '@/core/trail';
 import type { Coordinates } from '@/domain/common/fields';
-import type { Sighting } from '@/domain/notice/notice';
-import { decodeRoute, findNearestPoint } from '@/domain/trail/route';
 import { addDays, toTrailDate } from '@/domain/common/time';
-import type { Landmark } from '@/domain/trail/trek';
-import { useTrailStore } from '@/core/trail/trailStore';
-import { RouteMap } from '@/features/map/RouteMap';
+import type { Sighting } from '@/domain/notice';
+import { decodeRoute, FIELD_GUIDE, findNearestPoint, type Landmark, SPECIES } from '@/domain/trail';
+import { RouteMap } from '@/features/map';
 import { applyLocationName, listSeenPresets } from '../noticeTemplates';
 import { listSightingMarkers } from './NoticeDetails';
 

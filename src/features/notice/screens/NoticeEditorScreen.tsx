@@ -1,19 +1,19 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import type { StackScreenProps } from '@/app/routes';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { DataView } from '@/components/DataView';
 import { FormScreen } from '@/components/FormScreen';
 import { Column, Row, Section } from '@/components/Layout';
+import type { RouteProps } from '@/components/RouteProps';
 import { Screen } from '@/components/Screen';
 import { ConfirmSheet } from '@/components/Sheet';
 import { Checkbox } from '@/components/Toggles';
-import { useOperation } from '@/lib/hooks/useAction';
-import { useOperationQuery } from '@/core/server/useServerData';
+import { useOperation, useOperationQuery } from '@/core/server';
 import { hasErrorCode } from '@/domain/common/errors';
+import { formatCount } from '@/domain/common/text';
 import {
   getNoticePhase,
   isEscalation,
@@ -22,8 +22,7 @@ import {
   type Notice,
   type NoticeContent,
   noticeContentSchema,
-} from '@/domain/notice/notice';
-import { formatCount } from '@/domain/common/text';
+} from '@/domain/notice';
 import { getNow } from '@/lib/device/clockStore';
 import { NoticeSummary } from '../components/NoticeCard';
 import { NoticeDetails } from '../components/NoticeDetails';
@@ -178,7 +177,7 @@ function NoticeEditor({ publishedNotice }: { publishedNotice?: Notice }) {
   );
 }
 
-export function NoticeEditorScreen({ route }: StackScreenProps<'NoticeEditor'>) {
+export function NoticeEditorScreen({ route }: RouteProps<{ noticeId: string } | undefined>) {
   const source = useNotice(route.params?.noticeId);
   if (!route.params?.noticeId) return <NoticeEditor />;
   if (source.data) return <NoticeEditor publishedNotice={source.data} />;

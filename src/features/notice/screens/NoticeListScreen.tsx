@@ -1,28 +1,26 @@
-import { CommonActions, type RouteProp, useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import type { TabParamList } from '@/app/routes';
 import { Button } from '@/components/Button';
 import { ChoiceGroup, toOptions } from '@/components/Choices';
 import { DataView, LoadMoreButton } from '@/components/DataView';
 import { EmptyState } from '@/components/EmptyState';
-import { OfflineBanner } from '@/features/shell/OfflineBanner';
-import { useNow } from '@/lib/hooks/useNow';
-import { usePagedQuery } from '@/core/server/useServerData';
-import { getNoticePhase, type NoticePhase } from '@/domain/notice/notice';
-import { selectEndedNotices } from '@/domain/contract/queries';
+import type { RouteProps } from '@/components/RouteProps';
+import { useNoticeStore } from '@/core/notice';
+import { usePagedQuery } from '@/core/server';
+import { getNoticePhase, type NoticePhase, selectEndedNotices } from '@/domain/notice';
+import { OfflineBanner, StaffTabScreen } from '@/features/shell';
 import { getNow } from '@/lib/device/clockStore';
-import { useTrailStore } from '@/core/trail/trailStore';
-import { StaffTabScreen } from '@/features/shell/StaffTabScreen';
+import { useNow } from '@/lib/hooks/useNow';
 import { NoticeCard } from '../components/NoticeCard';
 
 const PHASE_OPTIONS = toOptions<NoticePhase>({ active: 'Active', coming: 'Coming', ended: 'Ended' });
 
-export function NoticeListScreen({ route }: { route: RouteProp<TabParamList, 'Notices'> }) {
+export function NoticeListScreen({ route }: RouteProps<{ phase: string } | undefined>) {
   const navigation = useNavigation();
   const now = useNow();
   const phase = PHASE_OPTIONS.find(({ value }) => value === route.params?.phase)?.value ?? 'active';
   const [selectedAt, setSelectedAt] = useState(now);
-  const { notices, updatedAt } = useTrailStore();
+  const { notices, hasServerResult } = useNoticeStore();
   const endedNotices = usePagedQuery(phase === 'ended' ? selectEndedNotices(selectedAt) : null);
   const currentNotices = notices
     .filter((notice) => getNoticePhase(notice, now) === phase)
@@ -52,7 +50,7 @@ export function NoticeListScreen({ route }: { route: RouteProp<TabParamList, 'No
         source={
           phase === 'ended'
             ? endedNotices
-            : { data: updatedAt === null ? undefined : currentNotices, error: null }
+            : { data: hasServerResult ? currentNotices : undefined, error: null }
         }
       >
         {(data) =>

@@ -1,20 +1,19 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import type { StackScreenProps } from '@/app/routes';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { DataView } from '@/components/DataView';
 import { Disclosure } from '@/components/Disclosure';
 import { Card, Column, DashedRule, Row } from '@/components/Layout';
+import type { RouteProps } from '@/components/RouteProps';
 import { Screen } from '@/components/Screen';
 import { ConfirmSheet } from '@/components/Sheet';
 import { Checkbox } from '@/components/Toggles';
-import { useOperation } from '@/lib/hooks/useAction';
-import { useNow } from '@/lib/hooks/useNow';
-import { useLiveQuery } from '@/core/server/useServerData';
-import { type Notice, SEVERITY_LABELS } from '@/domain/notice/notice';
-import { selectNoticeRevisions } from '@/domain/contract/queries';
+import { useLiveQuery, useOperation } from '@/core/server';
+import { SEVERITY_LABELS } from '@/domain/alert';
 import { formatDateTime, toTrailDate } from '@/domain/common/time';
+import { type Notice, selectNoticeRevisions } from '@/domain/notice';
+import { useNow } from '@/lib/hooks/useNow';
 import { NoticeDetails } from '../components/NoticeDetails';
 import { ReachSection } from '../components/ReachSection';
 import { useNotice } from '../useNotice';
@@ -64,7 +63,7 @@ function EndNoticeSheet({ notice, onClose }: { notice: Notice; onClose: () => vo
   );
 }
 
-export function NoticeReachScreen({ navigation, route }: StackScreenProps<'NoticeReach'>) {
+export function NoticeReachScreen({ navigation, route }: RouteProps<{ noticeId: string }>) {
   const now = useNow();
   const source = useNotice(route.params.noticeId);
   const [isEnding, setIsEnding] = useState(false);

@@ -1,26 +1,28 @@
 import { useEffect } from 'react';
-import type { StackScreenProps } from '@/app/routes';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { DataView } from '@/components/DataView';
+import type { RouteProps } from '@/components/RouteProps';
 import { Screen } from '@/components/Screen';
+import { useSession } from '@/core/account';
+import { ACKNOWLEDGEMENT_OUTBOX, acknowledgeNotice, useAcknowledgementStore } from '@/core/notice';
+import type { Notice } from '@/domain/notice';
+import { FieldGuideLink } from '@/features/trail';
 import { useNow } from '@/lib/hooks/useNow';
-import { useSession } from '@/core/account/useSession';
-import type { Notice } from '@/domain/notice/notice';
-import { acknowledgeNotice, useAlertStore } from '@/core/alert/alertStore';
-import { FieldGuideLink } from '@/features/trail/components/FieldGuideLink';
+import { usePendingPayloads } from '@/lib/outbox/outboxStore';
 import { NoticeDetails } from '../components/NoticeDetails';
 import { useNotice } from '../useNotice';
 
 function AcknowledgementFooter({ notice }: { notice: Notice }) {
-  const acknowledgement = useAlertStore((state) => state.acknowledgementsByNotice[notice.id]);
-  if (acknowledgement?.revision !== notice.notifiedRevision)
+  const revision = useAcknowledgementStore((state) => state.revisionsByNotice[notice.id]);
+  const isSent = usePendingPayloads(ACKNOWLEDGEMENT_OUTBOX).every(({ noticeId }) => noticeId !== notice.id);
+  if (revision !== notice.notifiedRevision)
     return <Button label="I have read this" onPress={() => acknowledgeNotice(notice)} />;
   return (
     <Banner
       tone="success"
       message={
-        acknowledgement.isSent
+        isSent
           ? 'The trail office knows that you have read this.'
           : 'Noted. We will tell the trail office once you are connected.'
       }
@@ -28,7 +30,7 @@ function AcknowledgementFooter({ notice }: { notice: Notice }) {
   );
 }
 
-export function NoticeScreen({ route }: StackScreenProps<'Notice'>) {
+export function NoticeScreen({ route }: RouteProps<{ noticeId: string }>) {
   const now = useNow();
   const session = useSession();
   const source = useNotice(route.params.noticeId);

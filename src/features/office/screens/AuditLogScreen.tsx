@@ -2,10 +2,9 @@ import { AppText } from '@/components/AppText';
 import { DataView, LoadMoreButton } from '@/components/DataView';
 import { Card } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
-import { usePagedQuery } from '@/core/server/useServerData';
-import { selectAuditLog } from '@/domain/contract/queries';
+import { usePagedQuery } from '@/core/server';
+import { AUDIT_ACTION_LABELS, selectAuditLog } from '@/domain/account';
 import { formatDateTime } from '@/domain/common/time';
-import { AUDIT_ACTION_LABELS } from '@/domain/account/user';
 
 /** The log is never empty: its first entry is the creation of the first administrator. */
 export function AuditLogScreen() {

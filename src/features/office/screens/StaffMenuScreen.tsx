@@ -1,12 +1,12 @@
-import type { StackScreenProps } from '@/app/routes';
 import { Card } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
+import type { RouteProps } from '@/components/RouteProps';
 import { Screen } from '@/components/Screen';
-import { useBookings } from '@/core/booking/useBookings';
-import { useSession } from '@/core/account/useSession';
+import { useSession } from '@/core/account';
+import { useBookings } from '@/core/booking';
+import { ROLE_LABELS } from '@/domain/account';
 import { formatContact } from '@/domain/common/contact';
-import { ROLE_LABELS } from '@/domain/account/user';
-import { AccountActions } from '@/features/account/components/AccountActions';
+import { AccountActions } from '@/features/account';
 
 const ADMIN_LINKS = [
   { screen: 'TrekEditor', icon: 'image-filter-hdr', title: 'Trek details and fares' },
@@ -19,7 +19,7 @@ const ADMIN_LINKS = [
   { screen: 'AuditLog', icon: 'history', title: 'Activity log' },
 ] as const;
 
-export function StaffMenuScreen({ navigation }: StackScreenProps<'StaffMenu'>) {
+export function StaffMenuScreen({ navigation }: RouteProps) {
   const session = useSession();
   const hasBookings = useBookings().length > 0;
   return (

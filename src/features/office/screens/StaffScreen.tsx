@@ -12,12 +12,10 @@ import { Screen } from '@/components/Screen';
 import { ConfirmSheet } from '@/components/Sheet';
 import { CONTACT_INPUT_PROPS } from '@/components/TextField';
 import { COLORS } from '@/constants/colors';
-import { useOperation } from '@/lib/hooks/useAction';
-import { useLiveQuery } from '@/core/server/useServerData';
+import { useLiveQuery, useOperation } from '@/core/server';
+import { getUserContact, ROLE_LABELS, selectStaff, type User } from '@/domain/account';
 import { formatContact } from '@/domain/common/contact';
-import { OPERATIONS } from '@/domain/contract/operations';
-import { selectStaff } from '@/domain/contract/queries';
-import { getUserContact, ROLE_LABELS, type User } from '@/domain/account/user';
+import { OPERATIONS } from '@/domain/contract';
 
 const STAFF_ROLE_OPTIONS = toOptions(ROLE_LABELS).filter(({ value }) => value !== 'trekker');
 

@@ -4,10 +4,10 @@ import { Row } from '@/components/Layout';
 import { StatusChip, type StatusStyle } from '@/components/StatusChip';
 import { COLORS } from '@/constants/colors';
 import { formatBookingId } from '@/domain/common/bookingId';
-import { formatPosition, getSosPosition, type SosEvent, type SosStatus } from '@/domain/sos/sos';
 import { formatPeople } from '@/domain/common/text';
 import { formatAge } from '@/domain/common/time';
-import type { MapMarker } from '@/features/map/mapStyle';
+import { formatPosition, getSosPosition, type SosEvent, type SosStatus } from '@/domain/sos';
+import type { MapMarker } from '@/features/map';
 
 const STATUS_STYLES: Record<SosStatus, StatusStyle> = {
   open: { label: 'Open', tone: 'danger', icon: 'alarm-light' },

@@ -9,21 +9,19 @@ import { Card, Column, Row } from '@/components/Layout';
 import { PermissionDeniedBanner } from '@/components/PermissionDeniedBanner';
 import type { StatusStyle } from '@/components/StatusChip';
 import { TONES } from '@/constants/colors';
+import { useAuthenticatedUserId } from '@/core/account';
+import { useLiveQuery } from '@/core/server';
+import { applyServerSosEvents, type LocalSos, raiseSos, usePositionStore, useSosStore } from '@/core/sos';
+import type { Booking } from '@/domain/booking';
+import { formatContact } from '@/domain/common/contact';
+import { SECOND_MS } from '@/domain/common/time';
+import { formatSosText, isApproximate, selectBookingSosEvents, type SosStatus } from '@/domain/sos';
 import { openSmsDraft } from '@/lib/device/links';
+import { useLocationPermission } from '@/lib/device/permissionStore';
 import { useAction } from '@/lib/hooks/useAction';
 import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { useIsOffline } from '@/lib/hooks/useIsOffline';
 import { useNow } from '@/lib/hooks/useNow';
-import { useLiveQuery } from '@/core/server/useServerData';
-import { useAuthenticatedUserId } from '@/core/account/useSession';
-import type { Booking } from '@/domain/booking/booking';
-import { formatContact } from '@/domain/common/contact';
-import { selectBookingSosEvents } from '@/domain/contract/queries';
-import { formatSosText, isApproximate, type SosStatus } from '@/domain/sos/sos';
-import { SECOND_MS } from '@/domain/common/time';
-import { usePositionStore } from '@/core/sos/locationStore';
-import { usePermissionStore } from '@/lib/device/permissionStore';
-import { applyServerSosEvents, type LocalSos, raiseSos, useSosStore } from '@/core/sos/sosStore';
 import { SosButton } from './SosButton';
 
 const SMS_FALLBACK_DELAY_MS = 5 * SECOND_MS;
@@ -110,7 +108,7 @@ function SosProgress({ sos, controlRoomPhone }: SosProgressProps) {
 export function SosPanel({ booking }: { booking: Booking }) {
   const userId = useAuthenticatedUserId();
   const sos = useSosStore((state) => state.sosByBooking[booking.id]);
-  const isLocationDenied = usePermissionStore((state) => state.location === 'denied');
+  const isLocationDenied = useLocationPermission() === 'denied';
   const isPositionApproximate = usePositionStore(
     ({ position }) => position !== null && isApproximate(position),
   );

@@ -1,6 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import type { StackScreenProps } from '@/app/routes';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Button, IconButton } from '@/components/Button';
@@ -8,31 +7,31 @@ import { DataView } from '@/components/DataView';
 import { EmptyState } from '@/components/EmptyState';
 import { Facts } from '@/components/Facts';
 import { Card, Section } from '@/components/Layout';
+import type { BookingRouteProps } from '@/components/RouteProps';
 import { Screen } from '@/components/Screen';
 import { SwitchRow } from '@/components/Toggles';
 import { TONES } from '@/constants/colors';
-import { useBooking } from '@/core/booking/useBookings';
-import { useNow } from '@/lib/hooks/useNow';
-import { type Booking, isSosAvailable } from '@/domain/booking/booking';
-import { formatPosition } from '@/domain/sos/sos';
+import { useProfileStore } from '@/core/account';
+import { useBooking } from '@/core/booking';
+import { trackPosition, usePositionStore, useSharingStore } from '@/core/sos';
+import { type Booking, isSosAvailable } from '@/domain/booking';
 import { formatAge, formatDuration, formatTime } from '@/domain/common/time';
-import { trackPosition, usePositionStore, useSharingStore } from '@/core/sos/locationStore';
-import { requestPermission, usePermissionStore } from '@/lib/device/permissionStore';
-import { useProfileStore } from '@/core/account/profileStore';
-import { FieldGuideLink } from '@/features/trail/components/FieldGuideLink';
-import { RouteMap } from '@/features/map/RouteMap';
-import { CriticalNoticeBanner } from '@/features/notice/components/CriticalNoticeBanner';
-import { TripNotices } from '@/features/notice/components/NoticeCard';
+import { formatPosition } from '@/domain/sos';
+import { RouteMap } from '@/features/map';
+import { CriticalNoticeBanner, TripNotices } from '@/features/notice';
+import { FieldGuideLink } from '@/features/trail';
+import { useLocationPermission } from '@/lib/device/permissionStore';
+import { useNow } from '@/lib/hooks/useNow';
 import { SosPanel } from '../components/SosPanel';
 
 function SharingToggle({ bookingId }: { bookingId: string }) {
   const { isEnabledByBooking } = useSharingStore();
   const isEnabledByDefault = useProfileStore((state) => state.preferences.shareLocationDefault);
-  const isGranted = usePermissionStore((state) => state.location === 'granted');
+  const isGranted = useLocationPermission() === 'granted';
   const hasFailed = usePositionStore((state) => state.hasSharingFailed);
 
   async function setSharing(isEnabled: boolean): Promise<void> {
-    if (isEnabled && !(await requestPermission('location'))) return;
+    if (isEnabled && !(await useLocationPermission.request())) return;
     await useSharingStore.update({ isEnabledByBooking: { ...isEnabledByBooking, [bookingId]: isEnabled } });
   }
 
@@ -52,7 +51,7 @@ function SharingToggle({ bookingId }: { bookingId: string }) {
 }
 
 function PositionSection({ now }: { now: number }) {
-  const permission = usePermissionStore((state) => state.location);
+  const permission = useLocationPermission();
   const position = usePositionStore((state) => state.position);
   useFocusEffect(useCallback(() => (permission === 'granted' ? trackPosition() : undefined), [permission]));
   return (
@@ -68,7 +67,7 @@ function PositionSection({ now }: { now: number }) {
 }
 
 function ActiveTrek({ booking, now }: { booking: Booking; now: number }) {
-  const permission = usePermissionStore((state) => state.location);
+  const permission = useLocationPermission();
   const enteredAt = booking.status === 'entered' ? booking.enteredAt : null;
   return (
     <>
@@ -89,7 +88,7 @@ function ActiveTrek({ booking, now }: { booking: Booking; now: number }) {
           icon="crosshairs-gps"
           message="Allow location now, so that an SOS can say where you are."
         >
-          <Button label="Allow location" isCompact onPress={() => requestPermission('location')} />
+          <Button label="Allow location" isCompact onPress={() => useLocationPermission.request()} />
         </Banner>
       )}
       <SosPanel booking={booking} />
@@ -101,7 +100,7 @@ function ActiveTrek({ booking, now }: { booking: Booking; now: number }) {
   );
 }
 
-export function ActiveTrekScreen({ navigation, route }: StackScreenProps<'ActiveTrek'>) {
+export function ActiveTrekScreen({ navigation, route }: BookingRouteProps) {
   const now = useNow();
   const source = useBooking(route.params.bookingId);
   return (

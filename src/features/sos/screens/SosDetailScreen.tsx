@@ -1,24 +1,22 @@
 import { useState } from 'react';
-import type { StackScreenProps } from '@/app/routes';
 import { AppText } from '@/components/AppText';
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ContactButton } from '@/components/ContactButton';
 import { DataView } from '@/components/DataView';
 import { Card, Column, DashedRule, DetailRow, Row, Section } from '@/components/Layout';
+import type { RouteProps } from '@/components/RouteProps';
 import { Screen } from '@/components/Screen';
 import { ConfirmSheet } from '@/components/Sheet';
 import { TONES } from '@/constants/colors';
-import { useOperation } from '@/lib/hooks/useAction';
-import { useNow } from '@/lib/hooks/useNow';
-import { useLiveDocument, useLiveQuery } from '@/core/server/useServerData';
-import { listLatestRevisions } from '@/domain/declaration/declaration';
-import { selectLatestPings } from '@/domain/contract/queries';
-import { describePassengersOnTrail } from '@/domain/gate/roster';
-import { formatPosition, type SosEvent } from '@/domain/sos/sos';
+import { useLiveDocument, useLiveQuery, useOperation } from '@/core/server';
 import { formatDateTime, formatTime } from '@/domain/common/time';
-import { HealthSummary } from '@/features/declaration/components/DeclarationRecordView';
-import { RouteMap } from '@/features/map/RouteMap';
+import { listLatestRevisions } from '@/domain/declaration';
+import { describePassengersOnTrail } from '@/domain/gate';
+import { formatPosition, selectLatestPings, type SosEvent } from '@/domain/sos';
+import { HealthSummary } from '@/features/declaration';
+import { RouteMap } from '@/features/map';
+import { useNow } from '@/lib/hooks/useNow';
 import { listSosMarkers, SosEventSummary } from '../components/SosEventSummary';
 
 function RescueNotes({ bookingId }: { bookingId: string }) {
@@ -89,7 +87,7 @@ function SosDetail({ event }: { event: SosEvent }) {
   );
 }
 
-export function SosDetailScreen({ route }: StackScreenProps<'SosDetail'>) {
+export function SosDetailScreen({ route }: RouteProps<{ sosId: string }>) {
   const { sosId } = route.params;
   const source = useLiveDocument('sosEvents', sosId);
   const [isResolving, setIsResolving] = useState(false);

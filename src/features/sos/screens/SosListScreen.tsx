@@ -4,18 +4,16 @@ import { DataView, LoadMoreButton } from '@/components/DataView';
 import { Disclosure } from '@/components/Disclosure';
 import { EmptyState } from '@/components/EmptyState';
 import { Card, Section } from '@/components/Layout';
-import { OfflineBanner } from '@/features/shell/OfflineBanner';
 import { Touchable } from '@/components/Touchable';
+import { usePagedQuery } from '@/core/server';
+import { useControlRoomStore } from '@/core/sos';
+import { listOnTrail } from '@/domain/gate';
+import { selectResolvedSosEvents, type SosEvent } from '@/domain/sos';
+import { NotificationPrompt } from '@/features/alert';
+import { OnTrailCard } from '@/features/gate';
+import { RouteMap } from '@/features/map';
+import { OfflineBanner, StaffTabScreen } from '@/features/shell';
 import { useNow } from '@/lib/hooks/useNow';
-import { usePagedQuery } from '@/core/server/useServerData';
-import { selectResolvedSosEvents } from '@/domain/contract/queries';
-import { listOnTrail } from '@/domain/gate/roster';
-import type { SosEvent } from '@/domain/sos/sos';
-import { useControlRoomStore } from '@/core/sos/controlRoomStore';
-import { StaffTabScreen } from '@/features/shell/StaffTabScreen';
-import { NotificationPrompt } from '@/features/alert/components/NotificationPrompt';
-import { OnTrailCard } from '@/features/gate/components/OnTrailCard';
-import { RouteMap } from '@/features/map/RouteMap';
 import { listSosMarkers, SosEventSummary } from '../components/SosEventSummary';
 
 function compareByUrgency(first: SosEvent, second: SosEvent): number {

@@ -3,7 +3,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Card } from '@/components/Layout';
 import { Stepper } from '@/components/Stepper';
-import { useTrailStore } from '@/core/trail/trailStore';
+import { useTrailStore } from '@/core/trail';
 
 const STEPS = [
   { label: 'Trek details', icon: 'image-filter-hdr' },

@@ -4,10 +4,10 @@ import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormFields';
 import { Sheet } from '@/components/Sheet';
-import { useOperation } from '@/lib/hooks/useAction';
-import { OPERATIONS } from '@/domain/contract/operations';
-import type { Slot } from '@/domain/trail/slot';
+import { useOperation } from '@/core/server';
 import { formatDateTime, formatShortDate } from '@/domain/common/time';
+import { OPERATIONS } from '@/domain/contract';
+import type { Slot } from '@/domain/trail';
 import { StartTimeField } from './StartTimeField';
 
 export function QuotaSheet({ slot, onClose }: { slot: Slot; onClose: () => void }) {

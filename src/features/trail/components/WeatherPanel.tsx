@@ -6,11 +6,12 @@ import { Card, Column, Row } from '@/components/Layout';
 import { Skeleton } from '@/components/Skeleton';
 import { COLORS, TONES } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
-import { useIsOffline } from '@/lib/hooks/useIsOffline';
-import { useOperationQuery } from '@/core/server/useServerData';
+import { useOperationQuery } from '@/core/server';
+import { useTrailStore } from '@/core/trail';
 import { formatAge, formatDate, formatDateTime, MINUTE_MS, toTrailDate } from '@/domain/common/time';
-import { isWeatherStale, type Weather, type WeatherCondition } from '@/domain/trail/weather';
-import { useTrailStore } from '@/core/trail/trailStore';
+import { isWeatherStale, type Weather, type WeatherCondition } from '@/domain/trail';
+import { useInterval } from '@/lib/hooks/useInterval';
+import { useIsOffline } from '@/lib/hooks/useIsOffline';
 
 const REFRESH_RETRY_MS = 3 * MINUTE_MS;
 
@@ -49,9 +50,10 @@ export function WeatherPanel({ now }: { now: number }) {
   const isOffline = useIsOffline();
   const isStale = isWeatherStale(weather, now);
   // The refreshed cache document arrives through its listener.
-  const refresh = useOperationQuery('refreshWeather', isStale && !isOffline ? {} : null, REFRESH_RETRY_MS);
+  const refresh = useOperationQuery('refreshWeather', isStale && !isOffline ? {} : null);
+  useInterval(refresh.refetch, REFRESH_RETRY_MS);
   if (!weather)
-    return refresh.isLoading ? (
+    return refresh.isFetching ? (
       <Skeleton cardCount={1} />
     ) : (
       <Banner tone="neutral" icon="cloud-off-outline" message="The weather is not available right now." />

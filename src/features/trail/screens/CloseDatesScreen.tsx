@@ -1,21 +1,21 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import type { StackScreenProps } from '@/app/routes';
 import { AppText } from '@/components/AppText';
 import { DateField } from '@/components/DateFields';
 import { FormScreen } from '@/components/FormScreen';
 import { Card, DetailRow } from '@/components/Layout';
+import type { RouteProps } from '@/components/RouteProps';
 import { ConfirmSheet } from '@/components/Sheet';
 import { TextField } from '@/components/TextField';
 import { COLORS } from '@/constants/colors';
-import { useOperation } from '@/lib/hooks/useAction';
-import { useNow } from '@/lib/hooks/useNow';
-import { closureReasonSchema } from '@/domain/contract/staff';
+import { useOperation } from '@/core/server';
 import { dateSchema } from '@/domain/common/fields';
 import { formatRupees } from '@/domain/common/money';
 import { formatDateRange, toTrailDate } from '@/domain/common/time';
+import { closureReasonSchema } from '@/domain/trail';
+import { useNow } from '@/lib/hooks/useNow';
 
-export function CloseDatesScreen({ route }: StackScreenProps<'CloseDates'>) {
+export function CloseDatesScreen({ route }: RouteProps<{ date: string } | undefined>) {
   const today = toTrailDate(useNow());
   const initialDate = dateSchema.safeParse(route.params?.date).data ?? today;
   const [range, setRange] = useState({ firstDate: initialDate, lastDate: initialDate });

@@ -8,10 +8,8 @@ import { FormScreen } from '@/components/FormScreen';
 import { Card, Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { COLORS } from '@/constants/colors';
-import { useOperation } from '@/lib/hooks/useAction';
-import { useLiveDocument } from '@/core/server/useServerData';
-import { dailyPatternSchema, MAX_SLOTS_PER_DATE, type SlotTemplate } from '@/domain/trail/slot';
-import { TREK_ID } from '@/domain/trail/trek';
+import { useLiveDocument, useOperation } from '@/core/server';
+import { dailyPatternSchema, MAX_SLOTS_PER_DATE, type SlotTemplate, TREK_ID } from '@/domain/trail';
 import { StartTimeField } from '../components/StartTimeField';
 
 const TITLE = 'Daily pattern';

@@ -3,7 +3,7 @@ import type { IconName } from '@/components/Icon';
 import { Card } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
-import { FIELD_GUIDE } from '@/domain/trail/fieldGuide';
+import { FIELD_GUIDE } from '@/domain/trail';
 
 const TOPIC_ICONS: Record<string, IconName> = {
   elephant: 'elephant',

@@ -1,7 +1,5 @@
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import type { TabParamList } from '@/app/routes';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Calendar, type DayStatus } from '@/components/Calendar';
@@ -9,9 +7,10 @@ import { DataView } from '@/components/DataView';
 import { Card, Row, Section } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { ProgressLine } from '@/components/ProgressLine';
+import type { RouteProps } from '@/components/RouteProps';
 import { ConfirmSheet } from '@/components/Sheet';
-import { useLiveDocument } from '@/core/server/useServerData';
-import { useSlots } from '@/core/trail/useSlots';
+import { useLiveDocument, useOperation } from '@/core/server';
+import { useSlots } from '@/core/trail';
 import { dateSchema } from '@/domain/common/fields';
 import {
   BOOKING_WINDOW_DAYS,
@@ -22,11 +21,8 @@ import {
   listDates,
   toTrailDate,
 } from '@/domain/common/time';
-import type { Closure, Schedule, Slot } from '@/domain/trail/slot';
-import { TREK_ID } from '@/domain/trail/trek';
-import { OfflineBanner } from '@/features/shell/OfflineBanner';
-import { StaffTabScreen } from '@/features/shell/StaffTabScreen';
-import { useOperation } from '@/lib/hooks/useAction';
+import { type Closure, type Schedule, type Slot, TREK_ID } from '@/domain/trail';
+import { OfflineBanner, StaffTabScreen } from '@/features/shell';
 import { useNow } from '@/lib/hooks/useNow';
 import { SetupChecklist } from '../components/SetupChecklist';
 import { AddSlotSheet, QuotaSheet } from '../components/SlotSheets';
@@ -131,7 +127,7 @@ function SlotCalendar({ slots, schedule, today, selectedDate, onSelectDate }: Sl
   );
 }
 
-export function SlotsScreen({ navigation, route }: BottomTabScreenProps<TabParamList, 'Slots'>) {
+export function SlotsScreen({ navigation, route }: RouteProps<{ date: string } | undefined>) {
   const now = useNow();
   const today = toTrailDate(now);
   const slots = useSlots(now);

@@ -11,14 +11,21 @@ import { FormChoiceGroup, FormTextField } from '@/components/FormFields';
 import { FormScreen } from '@/components/FormScreen';
 import { Card, Section } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
-import { useAction, useOperation } from '@/lib/hooks/useAction';
-import { useLiveDocument } from '@/core/server/useServerData';
+import { useLiveDocument, useOperation } from '@/core/server';
 import { createNumberSchema } from '@/domain/common/fields';
-import type { ImportedRoute } from '@/domain/trail/gpx';
 import { PAISE_PER_RUPEE } from '@/domain/common/money';
-import { decodeRoute, getBounds } from '@/domain/trail/route';
-import { DIFFICULTY_LABELS, type Landmark, type Trek, TREK_ID, trekSchema } from '@/domain/trail/trek';
-import { RouteSketch } from '@/features/map/RouteSketch';
+import {
+  decodeRoute,
+  DIFFICULTY_LABELS,
+  getBounds,
+  type ImportedRoute,
+  type Landmark,
+  type Trek,
+  TREK_ID,
+  trekSchema,
+} from '@/domain/trail';
+import { RouteSketch } from '@/features/map';
+import { useAction } from '@/lib/hooks/useAction';
 import { importGpxFile } from '../importGpxFile';
 
 const TITLE = 'Trek details';

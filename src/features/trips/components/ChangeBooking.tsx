@@ -4,21 +4,20 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card, DetailRow, Row, Section } from '@/components/Layout';
 import { ConfirmSheet } from '@/components/Sheet';
-import { useOperation } from '@/lib/hooks/useAction';
-import { useIsOffline } from '@/lib/hooks/useIsOffline';
-import type { Booking } from '@/domain/booking/booking';
+import { useOperation } from '@/core/server';
 import {
+  type Booking,
   calculateRefund,
   findCancelRestriction,
   findRescheduleRestriction,
   getRefundPercent,
-} from '@/domain/booking/bookingChanges';
-import { RESTRICTION_MESSAGES } from '@/domain/common/errorMessages';
+  RESTRICTION_MESSAGES,
+} from '@/domain/booking';
 import { formatRupees } from '@/domain/common/money';
-import { storeBooking } from '@/core/booking/bookingStore';
+import { useIsOffline } from '@/lib/hooks/useIsOffline';
 
 function CancelSheet({ booking, now, onClose }: { booking: Booking; now: number; onClose: () => void }) {
-  const cancellation = useOperation('cancelBooking', storeBooking);
+  const cancellation = useOperation('cancelBooking');
   const expectedRefund = calculateRefund(booking, now);
   return (
     <ConfirmSheet

@@ -4,12 +4,12 @@ import { Button } from '@/components/Button';
 import { Card, Column, DashedRule, Row, Section } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { type Step, Stepper } from '@/components/Stepper';
-import type { Booking, BookingStatus } from '@/domain/booking/booking';
+import type { Booking, BookingStatus } from '@/domain/booking';
 import { formatDateTime } from '@/domain/common/time';
-import { formatVehicle } from '@/domain/party/vehicle';
-import { FareSummary } from '@/features/payment/FareSummary';
-import { NotClearedChip } from '@/features/declaration/components/DeclarationRecordView';
-import { PassengerRow } from '@/features/party/PassengerRow';
+import { formatVehicle } from '@/domain/party';
+import { NotClearedChip } from '@/features/declaration';
+import { PassengerRow } from '@/features/party';
+import { FareSummary } from '@/features/payment';
 
 const TRACKER_STEPS: (Step & { status: BookingStatus })[] = [
   { status: 'pending_payment', label: 'Booked', icon: 'credit-card-outline' },

@@ -1,14 +1,16 @@
-// Drawn at start-up, before the runtime loads. It must not import icons, Paper, navigation or zod.
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { AppText } from '@/components/AppText';
 import { COLORS } from '@/constants/colors';
 import { RADII, SHADOWS, SPACING } from '@/constants/layout';
 import { PALETTE } from '@/constants/palette';
-import { type Booking, hasUsableTicket } from '@/domain/booking/booking';
+import type { Booking } from '@/domain/booking';
+import { hasUsableTicket } from '@/domain/booking/boot';
 import { formatBookingId } from '@/domain/common/bookingId';
 import { formatPeople } from '@/domain/common/text';
 import { formatDate, formatTime } from '@/domain/common/time';
+
+// Drawn at start-up, before the runtime loads. It must not import icons, Paper, navigation or zod.
 
 const MAX_QR_SIZE = 320;
 // The QR standard requires a margin of four modules. A ticket's code is at least 41 modules wide.

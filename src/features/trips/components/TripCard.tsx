@@ -4,7 +4,7 @@ import { Card, DashedRule, Row } from '@/components/Layout';
 import { StatusChip } from '@/components/StatusChip';
 import { Touchable } from '@/components/Touchable';
 import { COLORS } from '@/constants/colors';
-import { type Booking, getTripStatus, hasUsableTicket, isPaid } from '@/domain/booking/booking';
+import { type Booking, getTripStatus, hasUsableTicket, isPaid } from '@/domain/booking';
 import { formatBookingId } from '@/domain/common/bookingId';
 import { formatRupees } from '@/domain/common/money';
 import { formatPeople } from '@/domain/common/text';

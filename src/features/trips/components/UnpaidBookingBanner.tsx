@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { releaseHold, useDraftStore } from '@/core/booking';
+import { useReturnToStep } from '@/features/booking';
 import { useAction } from '@/lib/hooks/useAction';
-import { useDraftStore } from '@/core/booking/draftStore';
-import { releaseHold } from '@/core/booking/holdActions';
-import { useReturnToStep } from '@/features/booking/components/BookingStepScreen';
 
 /** For a held booking whose draft is on another device, or was removed by a sign-out. */
 function MissingDraftBanner({ bookingId }: { bookingId: string }) {

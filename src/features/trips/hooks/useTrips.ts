@@ -1,12 +1,9 @@
 import { useEffect } from 'react';
-import { useBookings } from '@/core/booking/useBookings';
-import { usePagedQuery } from '@/core/server/useServerData';
-import { useAuthenticatedUserId } from '@/core/account/useSession';
-import { isUpcoming } from '@/domain/booking/booking';
-import { selectBookingsBefore } from '@/domain/contract/queries';
+import { useAuthenticatedUserId } from '@/core/account';
+import { getHistoryCutoff, storeBooking, useBookings, useBookingStore } from '@/core/booking';
+import { usePagedQuery } from '@/core/server';
+import { isUpcoming, selectBookingsBefore } from '@/domain/booking';
 import { toTrailDate } from '@/domain/common/time';
-import { storeBooking, useBookingStore } from '@/core/booking/bookingStore';
-import { getHistoryCutoff } from '@/core/booking/bookingSync';
 
 export type TripFilter = 'upcoming' | 'past';
 

@@ -1,40 +1,37 @@
 import { useEffect, useState } from 'react';
-import type { StackScreenProps } from '@/app/routes';
 import { AppText } from '@/components/AppText';
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { DataView } from '@/components/DataView';
+import type { BookingRouteProps } from '@/components/RouteProps';
 import { Screen } from '@/components/Screen';
-import { useAction } from '@/lib/hooks/useAction';
-import { useBooking } from '@/core/booking/useBookings';
-import { useIsOffline } from '@/lib/hooks/useIsOffline';
-import { useNow } from '@/lib/hooks/useNow';
-import { useScrollToEnd } from '@/lib/hooks/useScrollToEnd';
-import { useSlots } from '@/core/trail/useSlots';
-import type { Booking } from '@/domain/booking/booking';
+import { useBooking } from '@/core/booking';
+import { payOrder, useIsCheckingPayment } from '@/core/payment';
+import { callOperation } from '@/core/server';
+import { useSlots, useTrailStore } from '@/core/trail';
 import {
+  type Booking,
   findRescheduleRestriction,
   getRefundPercent,
   quoteReschedule,
-} from '@/domain/booking/bookingChanges';
-import { RESTRICTION_MESSAGES } from '@/domain/common/errorMessages';
+  RESTRICTION_MESSAGES,
+} from '@/domain/booking';
 import { formatRupees } from '@/domain/common/money';
-import type { Slot } from '@/domain/trail/slot';
 import { formatPeople } from '@/domain/common/text';
 import { formatDateTime, formatFullDateTime } from '@/domain/common/time';
-import { storeBooking } from '@/core/booking/bookingStore';
-import { callOperation } from '@/core/server/operations';
-import { payOrder } from '@/core/payment/paymentStore';
-import { useTrailStore } from '@/core/trail/trailStore';
-import { ConnectToBook } from '@/features/booking/components/ConnectToBook';
-import { CheckingPayment, PaymentResultBanner, useIsCheckingPayment } from '@/features/payment/PaymentStatus';
-import { SlotPicker } from '@/features/booking/components/SlotPicker';
+import type { Slot } from '@/domain/trail';
+import { ConnectToBook, SlotPicker } from '@/features/booking';
+import { CheckingPayment, PaymentResultBanner } from '@/features/payment';
+import { useAction } from '@/lib/hooks/useAction';
+import { useIsOffline } from '@/lib/hooks/useIsOffline';
+import { useNow } from '@/lib/hooks/useNow';
+import { useScrollToEnd } from '@/lib/hooks/useScrollToEnd';
 
 const TITLE = 'Reschedule';
 
 async function moveBooking(bookingId: string, slotId: string, expectedAmount: number): Promise<void> {
-  const { booking, order } = await callOperation('rescheduleBooking', { bookingId, slotId, expectedAmount });
-  await storeBooking(booking);
+  const { order } = await callOperation('rescheduleBooking', { bookingId, slotId, expectedAmount });
+
   if (order) await payOrder(bookingId, order);
 }
 
@@ -66,7 +63,7 @@ function MoveConfirmation({ booking, slot, now }: { booking: Booking; slot: Slot
   );
 }
 
-export function RescheduleScreen({ navigation, route }: StackScreenProps<'Reschedule'>) {
+export function RescheduleScreen({ navigation, route }: BookingRouteProps) {
   const { bookingId } = route.params;
   const now = useNow();
   const source = useBooking(bookingId);

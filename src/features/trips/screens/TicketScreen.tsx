@@ -1,26 +1,25 @@
-import type { StackScreenProps } from '@/app/routes';
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { Button, IconButton } from '@/components/Button';
 import { DataView } from '@/components/DataView';
+import { Deferred } from '@/components/Deferred';
 import { Row } from '@/components/Layout';
+import type { BookingRouteProps } from '@/components/RouteProps';
 import { Screen } from '@/components/Screen';
 import { StatusChip } from '@/components/StatusChip';
-import { useNeedsSignIn } from '@/core/account/useSession';
-import { storeBooking, useBookingStore } from '@/core/booking/bookingStore';
-import { useBooking } from '@/core/booking/useBookings';
+import { useNeedsSignIn } from '@/core/account';
+import { storeBooking, useBooking, useBookingStore } from '@/core/booking';
 import {
   type Booking,
+  findCancelRestriction,
   getTripStatus,
   hasUsableTicket,
   isPaid,
   isSosAvailable,
   isUpcoming,
-} from '@/domain/booking/booking';
-import { findCancelRestriction } from '@/domain/booking/bookingChanges';
-import { NotificationPrompt } from '@/features/alert/components/NotificationPrompt';
-import { CriticalNoticeBanner } from '@/features/notice/components/CriticalNoticeBanner';
-import { TripNotices } from '@/features/notice/components/NoticeCard';
-import { RefundList } from '@/features/payment/RefundList';
+} from '@/domain/booking';
+import { NotificationPrompt } from '@/features/alert';
+import { CriticalNoticeBanner, TripNotices } from '@/features/notice';
+import { RefundList } from '@/features/payment';
 import { useAction } from '@/lib/hooks/useAction';
 import { useNow } from '@/lib/hooks/useNow';
 import { useScrollToEnd } from '@/lib/hooks/useScrollToEnd';
@@ -72,7 +71,7 @@ function TicketStatus({ booking, now }: { booking: Booking; now: number }) {
   );
 }
 
-export function TicketScreen({ navigation, route }: StackScreenProps<'Ticket'>) {
+export function TicketScreen({ navigation, route }: BookingRouteProps) {
   const { bookingId } = route.params;
   const now = useNow();
   const source = useBooking(bookingId);
@@ -128,16 +127,22 @@ export function TicketScreen({ navigation, route }: StackScreenProps<'Ticket'>) 
       <TicketPass booking={booking} />
       <TicketStatus booking={booking} now={now} />
       <CriticalNoticeBanner />
-      <RefundList booking={booking} />
-      {isUpcoming(booking, now) && <TripNotices startsAt={Math.max(booking.startsAt, now)} />}
-      {isConfirmed && <NotificationPrompt />}
-      {isPaid(booking) && (
-        <TicketDetails
-          booking={booking}
-          onShowChanges={findCancelRestriction(booking, now) ? undefined : scrollToEnd}
-        />
-      )}
-      {isConfirmed && <ChangeBooking booking={booking} now={now} />}
+      <Deferred>
+        {() => (
+          <>
+            <RefundList booking={booking} />
+            {isUpcoming(booking, now) && <TripNotices startsAt={Math.max(booking.startsAt, now)} />}
+            {isConfirmed && <NotificationPrompt />}
+            {isPaid(booking) && (
+              <TicketDetails
+                booking={booking}
+                onShowChanges={findCancelRestriction(booking, now) ? undefined : scrollToEnd}
+              />
+            )}
+            {isConfirmed && <ChangeBooking booking={booking} now={now} />}
+          </>
+        )}
+      </Deferred>
     </Screen>
   );
 }

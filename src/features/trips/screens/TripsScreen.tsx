@@ -5,15 +5,14 @@ import { Button } from '@/components/Button';
 import { ChoiceGroup, toOptions } from '@/components/Choices';
 import { LoadMoreButton } from '@/components/DataView';
 import { EmptyState } from '@/components/EmptyState';
-import { OfflineBanner } from '@/features/shell/OfflineBanner';
 import { LIST_PROPS, Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
+import { useNeedsSignIn, useRole } from '@/core/account';
+import { useBookingStore, useDraftStore } from '@/core/booking';
+import { type Booking, isPaid } from '@/domain/booking';
+import { OfflineBanner } from '@/features/shell';
 import { useIsOffline } from '@/lib/hooks/useIsOffline';
 import { useNow } from '@/lib/hooks/useNow';
-import { useNeedsSignIn, useRole } from '@/core/account/useSession';
-import { type Booking, isPaid } from '@/domain/booking/booking';
-import { useBookingStore } from '@/core/booking/bookingStore';
-import { useDraftStore } from '@/core/booking/draftStore';
 import { TripCard } from '../components/TripCard';
 import { type TripFilter, useTrips } from '../hooks/useTrips';
 
@@ -51,7 +50,7 @@ export function TripsScreen() {
   const needsSignIn = useNeedsSignIn();
   const hasServerResult = useBookingStore((state) => state.hasServerResult);
   const draftBookingId = useDraftStore((state) => state.hold?.bookingId);
-  const isLoading = !isOffline && !needsSignIn && (!hasServerResult || history.isLoading);
+  const isLoading = !isOffline && !needsSignIn && (!hasServerResult || history.isFetching);
 
   function openTrip(booking: Booking): void {
     if (booking.id === draftBookingId && !isPaid(booking)) navigation.navigate('Passengers');
@@ -79,7 +78,9 @@ export function TripsScreen() {
         ListEmptyComponent={isLoading ? <Skeleton /> : <NoTrips filter={filter} />}
         ListFooterComponent={
           isOffline ? null : (
-            <LoadMoreButton pager={{ ...history, hasNextPage: history.hasNextPage || history.isError }} />
+            <LoadMoreButton
+              pager={{ ...history, hasNextPage: history.hasNextPage || history.error !== null }}
+            />
           )
         }
       />

@@ -1,0 +1,46 @@
+import { onDocumentCreated } from 'firebase-functions/firestore';
+import { onCall, onRequest } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { FUNCTIONS_REGION, type OperationName } from '@/domain/contract';
+import { handleWebhookRequest } from '../checkout';
+import { handleIdFileRequest } from '../party';
+import type { ServerContext } from '../runtime/context';
+import { handleCallable } from './callables';
+import { runDailyJobs, runMinuteJobs } from './jobs';
+import { createTaskRunner } from './taskHandlers';
+
+/** Defines the deployed functions. `secrets` names the settings that Secret Manager supplies. */
+export function buildFunctions(context: ServerContext, secrets: string[]) {
+  const options = { region: FUNCTIONS_REGION, memory: '512MiB' as const, maxInstances: 10, secrets };
+  const backgroundOptions = { ...options, timeoutSeconds: 540 };
+  const jobOptions = { ...backgroundOptions, timeZone: 'Asia/Kolkata' };
+
+  const createDedicatedCallable = (operation: OperationName) =>
+    onCall(options, (request) => handleCallable(context, request, { operation, input: request.data }));
+
+  return {
+    api: onCall(options, (request) => handleCallable(context, request, request.data)),
+    requestCode: createDedicatedCallable('requestCode'),
+    verifyCode: createDedicatedCallable('verifyCode'),
+    raiseSos: createDedicatedCallable('raiseSos'),
+    // A request holds several copies of a 5 MB file in memory, hence the low concurrency.
+    idFiles: onRequest({ ...options, cors: true, concurrency: 10 }, (request, response) =>
+      handleIdFileRequest(context, request, response),
+    ),
+    paymentWebhook: onRequest(options, (request, response) =>
+      handleWebhookRequest(context, request, response),
+    ),
+    // The limits cap concurrent connections to the mail server and the SMS gateway at 30.
+    onTaskCreated: onDocumentCreated(
+      { ...backgroundOptions, document: 'tasks/{taskId}', concurrency: 10, maxInstances: 3 },
+      (event) => createTaskRunner(context).runTask('tasks', event.params.taskId),
+    ),
+    onUrgentTaskCreated: onDocumentCreated({ ...options, document: 'urgentTasks/{taskId}' }, (event) =>
+      createTaskRunner(context).runTask('urgentTasks', event.params.taskId),
+    ),
+    minuteJobs: onSchedule({ ...jobOptions, schedule: '* * * * *' }, () => runMinuteJobs(context)),
+    dailyJobs: onSchedule({ ...jobOptions, schedule: '0 0 * * *', retryCount: 3 }, () =>
+      runDailyJobs(context),
+    ),
+  };
+}

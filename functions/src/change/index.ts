@@ -1,0 +1,2 @@
+export { cancelBooking, refundForClosure } from './cancellation';
+export { getRescheduleChanges, rescheduleBooking } from './reschedule';

@@ -1,0 +1,2 @@
+export { processClosureTask } from './closureProcessing';
+export { closeDates, previewClosure, reopenDate } from './closures';

@@ -1,0 +1,2 @@
+export { createInitialForm, publishForm } from './forms';
+export { readDeclarations, recordDeclarations, updateHealthAnswers } from './records';

@@ -1,0 +1,2 @@
+export { syncGateMarks } from './gateMarks';
+export { flagOverdueBookings } from './overdue';

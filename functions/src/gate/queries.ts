@@ -1,0 +1,15 @@
+import type { ServerQuery } from '../database/collections';
+import { BATCH_SIZE } from '../database/dueQuery';
+
+export function selectNewlyOverdueBookings(enteredBefore: number): ServerQuery<'bookings'> {
+  return {
+    collection: 'bookings',
+    filters: [
+      ['status', '==', 'entered'],
+      ['overdueAt', '==', null],
+      ['enteredAt', '<=', enteredBefore],
+    ],
+    orderBy: ['enteredAt', 'asc'],
+    limit: BATCH_SIZE,
+  };
+}

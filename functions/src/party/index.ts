@@ -1,0 +1,4 @@
+export type { IdDocument } from './documents';
+export { handleIdFileRequest } from './idFileEndpoint';
+export { deleteIdFile } from './idFileStorage';
+export { deleteSavedItem, savePassenger, saveVehicle } from './savedItems';

@@ -1,0 +1,2 @@
+export { deleteAccount, deleteUserDataTask } from './deleteAccount';
+export { purgeExpiredData } from './purge';

@@ -1,0 +1,2 @@
+export { reportError } from './errorReports';
+export { createAdministrator } from './installation';

@@ -1,0 +1,1 @@
+export { type DeclarationRecord, startDeclarationSync, useDeclarationRecord } from './declarationRecordStore';

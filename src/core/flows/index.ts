@@ -1,0 +1,5 @@
+export { refreshData, reportPosition } from './background';
+export { storeOutputDocuments } from './operationOutputs';
+export { describeOutboxItem, startOutbox } from './outbox';
+export { deleteAccount, signOut } from './signOut';
+export { STORAGE_MIGRATIONS } from './storageMigrations';

@@ -1,0 +1,10 @@
+export {
+  checkBookingId,
+  checkPayload,
+  GATE_MARK_OUTBOX,
+  listQueuedMarks,
+  queueMark,
+  useQueuedMarks,
+} from './gateStore';
+export { announceOverdueGroups, startGateSync } from './gateSync';
+export { clearRoster, upsertRosterEntries, useRosterStore } from './rosterStore';

@@ -1,0 +1,8 @@
+export {
+  ACKNOWLEDGEMENT_OUTBOX,
+  acknowledgeNotice,
+  startAcknowledgementSync,
+  useAcknowledgementStore,
+} from './acknowledgements';
+export { useNoticeStore } from './noticeStore';
+export { refreshNotices, startNoticeSync } from './noticeSync';

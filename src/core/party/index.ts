@@ -1,0 +1,10 @@
+export { type LocalFile, pickFile } from './idFilePreparation';
+export {
+  deleteSavedItem,
+  listSavedPassengers,
+  SAVED_ITEM_OUTBOX,
+  savePassenger,
+  saveVehicle,
+  useSavedItems,
+} from './savedItems';
+export { type IdUpload, useIdFile, useIdUpload } from './useIdFiles';

@@ -1,0 +1,8 @@
+export {
+  PAYMENT_OUTBOX,
+  payOrder,
+  type PendingPayment,
+  useIsCheckingPayment,
+  usePaymentProgress,
+} from './paymentStore';
+export { razorpaySheet } from './razorpaySheet';

@@ -1,0 +1,29 @@
+export interface AuditEntry {
+  id: string;
+  actorId: string;
+  actorContact: string;
+  action: AuditAction;
+  subject: string;
+  createdAt: number;
+}
+
+export const AUDIT_ACTION_LABELS = {
+  role_set: 'Changed a role',
+  trek_saved: 'Saved trek details',
+  pattern_saved: 'Saved the daily pattern',
+  slot_added: 'Added a slot',
+  quota_set: 'Changed a quota',
+  dates_closed: 'Closed dates',
+  date_reopened: 'Reopened a date',
+  notice_published: 'Published a notice',
+  notice_edited: 'Edited a notice',
+  notice_ended: 'Ended a notice',
+  form_published: 'Published the declaration form',
+  declarations_read: 'Read declarations',
+  id_document_read: 'Opened an ID file',
+  refund_retried: 'Retried a refund',
+  refund_marked_paid: 'Marked a refund as paid another way',
+  sos_updated: 'Updated an SOS',
+} as const;
+
+export type AuditAction = keyof typeof AUDIT_ACTION_LABELS;

@@ -1,0 +1,12 @@
+export { AUDIT_ACTION_LABELS, type AuditAction, type AuditEntry } from './audit';
+export { ACCOUNT_OPERATIONS, type AccountOutputs } from './operations';
+export { selectAuditLog, selectStaff } from './queries';
+export { type Preferences, preferencesSchema, type Role } from './schemas';
+export {
+  DEFAULT_PREFERENCES,
+  getEffectiveRole,
+  getUserContact,
+  parsePreferences,
+  ROLE_LABELS,
+  type User,
+} from './user';

@@ -1,0 +1,98 @@
+import { z } from 'zod';
+import { emergencyContactSchema } from '@/domain/common/contactFields';
+import { idSchema } from '@/domain/common/fields';
+import { bookingIdSchema, type OperationSpec } from '@/domain/common/operation';
+import { declarationSubmissionSchema, healthStatementSchema } from '@/domain/declaration';
+import { MAX_PARTY_SIZE, passengerSchema, vehicleSchema } from '@/domain/party';
+import { type PaymentOrder, type PaymentOutcome, paymentReceiptSchema } from '@/domain/payment';
+import type { Booking } from './booking';
+
+const partySizeSchema = z.int().min(1).max(MAX_PARTY_SIZE);
+
+const amountSchema = z.int().min(0);
+
+export const BOOKING_OPERATIONS = {
+  createHold: {
+    access: 'user',
+    input: z.object({ requestId: idSchema, slotId: idSchema, count: partySizeSchema }),
+    errors: ['slot_closed', 'slot_started', 'slot_outside_window', 'insufficient_capacity', 'rate_limited'],
+  },
+  updateHold: {
+    access: 'user',
+    input: z.object({
+      bookingId: bookingIdSchema,
+      count: partySizeSchema,
+      outdatedOrderId: idSchema.nullable(),
+    }),
+    errors: ['hold_expired', 'already_paid', 'slot_closed', 'slot_started', 'insufficient_capacity'],
+  },
+  releaseHold: { access: 'user', input: z.object({ bookingId: bookingIdSchema }), errors: ['already_paid'] },
+  createOrder: {
+    access: 'user',
+    input: z.object({
+      bookingId: bookingIdSchema,
+      passengers: z.array(passengerSchema).min(1).max(MAX_PARTY_SIZE),
+      vehicle: vehicleSchema.nullable(),
+      emergencyContact: emergencyContactSchema.nullable(),
+      declarations: declarationSubmissionSchema,
+      expectedAmount: amountSchema,
+    }),
+    errors: [
+      'hold_expired',
+      'already_paid',
+      'slot_closed',
+      'party_invalid',
+      'id_document_missing',
+      'declarations_invalid',
+      'form_outdated',
+      'fare_changed',
+      'payment_unavailable',
+      'rate_limited',
+    ],
+  },
+  verifyPayment: {
+    access: 'user',
+    input: z.object({ orderId: idSchema, receipt: paymentReceiptSchema.nullable() }),
+    errors: ['signature_invalid', 'payment_unavailable', 'rate_limited'],
+  },
+  cancelBooking: {
+    access: 'user',
+    input: z.object({ bookingId: bookingIdSchema, expectedRefund: amountSchema }),
+    errors: ['change_not_allowed', 'refund_changed'],
+  },
+  rescheduleBooking: {
+    access: 'user',
+    input: z.object({ bookingId: bookingIdSchema, slotId: idSchema, expectedAmount: amountSchema }),
+    errors: [
+      'change_not_allowed',
+      'fare_changed',
+      'slot_closed',
+      'slot_started',
+      'slot_outside_window',
+      'insufficient_capacity',
+      'payment_unavailable',
+      'rate_limited',
+    ],
+  },
+  updateHealthAnswers: {
+    access: 'user',
+    input: healthStatementSchema.extend({ bookingId: bookingIdSchema, passengerId: idSchema }),
+    errors: ['declarations_invalid', 'declarations_locked', 'rate_limited'],
+  },
+} satisfies Record<string, OperationSpec>;
+
+interface BookingOutput {
+  booking: Booking;
+}
+
+export interface BookingOutputs {
+  createHold: BookingOutput;
+  updateHold: BookingOutput;
+  releaseHold: BookingOutput;
+  createOrder: BookingOutput & { order: PaymentOrder };
+  verifyPayment: BookingOutput & { outcome: PaymentOutcome };
+  cancelBooking: BookingOutput;
+  /** `order` is null when no fare difference is due and the booking has been moved. */
+  rescheduleBooking: BookingOutput & { order: PaymentOrder | null };
+  updateHealthAnswers: BookingOutput;
+}

@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { parseContact, parsePhone } from './contact';
+import { createLineSchema, createParsedSchema } from './fields';
+
+export const contactSchema = createParsedSchema(parseContact, 'Enter a mobile number or an e-mail address');
+
+export const emergencyContactSchema = z.object({
+  name: createLineSchema(80, 'Enter their name'),
+  phone: createParsedSchema(parsePhone, 'Enter a phone number, with + and the country code if outside India'),
+});
+
+export type EmergencyContact = z.infer<typeof emergencyContactSchema>;
+
+/** Parses the fields of an optional emergency contact. Two blank fields give null. */
+export function parseEmergencyContact(fields: EmergencyContact) {
+  const isBlank = !fields.name.trim() && !fields.phone.trim();
+  return emergencyContactSchema.nullable().safeParse(isBlank ? null : fields);
+}

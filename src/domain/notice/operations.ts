@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { epochMsSchema, idSchema } from '@/domain/common/fields';
+import type { OperationSpec } from '@/domain/common/operation';
+import type { Notice, NoticeReach } from './notice';
+import { noticeContentSchema } from './noticeSchema';
+
+/** `baseRevision` is the revision that the administrator edited, or 0 for a new notice. */
+const noticeEditSchema = z.object({ requestId: idSchema, noticeId: idSchema, baseRevision: z.int().min(0) });
+
+export const NOTICE_OPERATIONS = {
+  previewNotice: {
+    access: 'admin',
+    input: z.object({ startsAt: epochMsSchema, endsAt: epochMsSchema }),
+    errors: [],
+  },
+  saveNotice: {
+    access: 'admin',
+    input: noticeEditSchema.extend({ content: noticeContentSchema, shouldNotify: z.boolean() }),
+    errors: ['edit_conflict', 'notice_ended', 'notice_has_closed_dates'],
+  },
+  endNotice: {
+    access: 'admin',
+    input: noticeEditSchema.extend({ shouldSendAllClear: z.boolean() }),
+    errors: ['edit_conflict', 'notice_ended', 'notice_has_closed_dates'],
+  },
+  getNoticeReach: { access: 'admin', input: z.object({ noticeId: idSchema }), errors: [] },
+} satisfies Record<string, OperationSpec>;
+
+export interface NoticeOutputs {
+  previewNotice: { bookingCount: number };
+  saveNotice: Notice;
+  endNotice: Notice;
+  getNoticeReach: NoticeReach;
+}

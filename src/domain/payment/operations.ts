@@ -1,0 +1,8 @@
+import { z } from 'zod';
+import { idSchema } from '@/domain/common/fields';
+import type { OperationSpec } from '@/domain/common/operation';
+
+export const PAYMENT_OPERATIONS = {
+  retryRefund: { access: 'admin', input: z.object({ refundId: idSchema }), errors: [] },
+  markRefundPaid: { access: 'admin', input: z.object({ refundId: idSchema }), errors: ['edit_conflict'] },
+} satisfies Record<string, OperationSpec>;

@@ -1,0 +1,2 @@
+export { SYSTEM_OPERATIONS } from './operations';
+export type { Fault } from './system';

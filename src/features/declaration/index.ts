@@ -1,0 +1,12 @@
+export { DeclarationCardList } from './components/DeclarationCardList';
+export { HealthSummary, NotClearedChip } from './components/DeclarationRecordView';
+export { OutdatedAcceptanceBanner } from './components/OutdatedAcceptanceBanner';
+export { WaiverAcceptance } from './components/WaiverAcceptance';
+export { WaiverPanel } from './components/WaiverPanel';
+export { describeDeclarationProblem } from './describeDeclaration';
+export { useDeclarationDraft } from './hooks/useDeclarationDraft';
+export { DeclarationLookupScreen } from './screens/DeclarationLookupScreen';
+export { DeclarationRecordScreen } from './screens/DeclarationRecordScreen';
+export { FormEditorScreen } from './screens/FormEditorScreen';
+export { FormVersionsScreen } from './screens/FormVersionsScreen';
+export { HealthUpdateScreen } from './screens/HealthUpdateScreen';

@@ -1,0 +1,3 @@
+export { OnTrailCard } from './components/OnTrailCard';
+export { OnTrailScreen } from './screens/OnTrailScreen';
+export { ScanScreen } from './screens/ScanScreen';

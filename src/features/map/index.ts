@@ -1,0 +1,3 @@
+export type { MapMarker } from './mapStyle';
+export { RouteMap } from './RouteMap';
+export { RouteSketch } from './RouteSketch';

@@ -1,0 +1,3 @@
+export { AuditLogScreen } from './screens/AuditLogScreen';
+export { StaffMenuScreen } from './screens/StaffMenuScreen';
+export { StaffScreen } from './screens/StaffScreen';

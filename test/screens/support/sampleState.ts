@@ -1,0 +1,96 @@
+import { createPendingBooking } from '@/domain/booking/bookingFormat';
+import { toRosterEntry } from '@/domain/gate/roster';
+import { NEGATIVE_ANSWERS } from '../../../dev/sample/party';
+import { SAMPLE_PATTERN, SAMPLE_TREK } from '../../../dev/sample/trek';
+import { createBooking, createNotice, FORM, FUTURE_SLOT, NOW, TODAY_SLOT } from '../../support/builders';
+import { collections } from './fakeFirestore';
+
+export const BOOKING = createBooking({ declarationIds: ['declaration-1'] });
+
+export const ACTIVE_BOOKING = createBooking(
+  { id: 'ACDEFHJK', status: 'entered', enteredAt: NOW },
+  TODAY_SLOT,
+);
+
+export const NOTICE = createNotice({
+  type: 'wildlife',
+  notifiedAt: NOW - 1,
+  sighting: { species: 'gaur', seenAt: NOW, locationName: 'Summit', coordinates: { lat: 10.09, lon: 77.2 } },
+});
+
+export const HELD_BOOKING_ID = 'HJKMNPRT';
+
+/** The least that a server must answer for the screens to render. */
+export function createOperationHandlers() {
+  let heldBooking;
+  return {
+    createHold({ slotId, count }) {
+      const slot = Object.values(collections.slots).find(({ id }) => id === slotId);
+      heldBooking = {
+        ...createPendingBooking(HELD_BOOKING_ID, 'user-1', slot, count, Date.now()),
+        version: 1,
+      };
+      return { booking: heldBooking };
+    },
+    updateHold({ count }) {
+      heldBooking = { ...heldBooking, count, version: heldBooking.version + 1 };
+      return { booking: heldBooking };
+    },
+    raiseSos: () => ({ status: 'open' }),
+    previewNotice: () => ({ bookingCount: 1 }),
+    getNoticeReach: () => ({ bookingCount: 1, unacknowledged: [] }),
+  };
+}
+
+export function createCollections() {
+  const declaration = {
+    id: 'declaration-1',
+    bookingId: BOOKING.id,
+    userId: 'user-1',
+    passengerId: 'passenger-0',
+    passengerName: 'Asha Nair',
+    revision: 1,
+    answers: NEGATIVE_ANSWERS,
+    rescuerNote: '',
+    signer: { name: 'Asha Nair' },
+    acceptedAt: NOW,
+    erasedAt: null,
+  };
+  const sosEvent = {
+    ...ACTIVE_BOOKING,
+    id: 'sos-1',
+    userId: 'other',
+    bookingId: 'ACDEFHJK',
+    status: 'open',
+    lat: 10.09,
+    lon: 77.2,
+    accuracyM: 9,
+    locatedAt: NOW,
+    requestedAt: NOW,
+  };
+  return {
+    treks: { main: SAMPLE_TREK },
+    schedules: { main: { pattern: SAMPLE_PATTERN, closuresByDate: {} } },
+    slots: { today: TODAY_SLOT, future: FUTURE_SLOT },
+    bookings: { booking: BOOKING, activeBooking: ACTIVE_BOOKING },
+    roster: { entry: toRosterEntry(ACTIVE_BOOKING) },
+    notices: { notice: NOTICE },
+    alerts: {
+      alert: {
+        id: 'a',
+        userId: 'user-1',
+        category: 'booking',
+        severity: 'info',
+        title: 'Booking confirmed',
+        body: '',
+        subject: { kind: 'booking' },
+        createdAt: NOW - 1,
+      },
+    },
+    declarationForms: { 1: FORM, current: FORM },
+    declarations: { declaration },
+    sosEvents: { 'sos-1': sosEvent },
+    users: { gate: { id: 'gate', role: 'gate', email: 'gate@example.com' } },
+    auditLog: { entry: { id: 'entry', action: 'notice_published', createdAt: NOW } },
+  };
+}

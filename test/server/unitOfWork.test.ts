@@ -1,0 +1,66 @@
+import { describe, expect } from 'vitest';
+import { HOLD_DURATION_MS } from '@/domain/booking/booking';
+import { FUTURE_SLOT } from '../support/builders';
+import { runBeforeCommitTo } from '../support/commitHooks';
+import { expectRejection, test } from '../support/serverFixture';
+
+/** Runs a unit that guards `locks/guarded`. `interfere` runs between its first read and its commit. */
+async function countAttempts(server, interfere) {
+  let attemptCount = 0;
+  await server.context.database.runAtomic(async (unit) => {
+    await unit.findGuarded('locks', 'guarded');
+    if (attemptCount++ === 0) await interfere(server.firestore.doc('locks/guarded'));
+    unit.set('locks', 'result', { acquiredAt: 1 });
+  });
+  return attemptCount;
+}
+
+test('two merges to one document both apply', async ({ server }) => {
+  await server.context.database.runAtomic((unit) => {
+    unit.merge('rateLimits', 'counter', { count: 1 });
+    unit.merge('rateLimits', 'counter', { expiresAt: 2 });
+  });
+  expect(await server.getDocument('rateLimits', 'counter')).toEqual({ count: 1, expiresAt: 2 });
+});
+
+test('a merge after a set keeps the other fields', async ({ server }) => {
+  await server.context.database.runAtomic((unit) => {
+    unit.set('rateLimits', 'counter', { count: 1, expiresAt: 1 });
+    unit.merge('rateLimits', 'counter', { expiresAt: 2 });
+  });
+  expect(await server.getDocument('rateLimits', 'counter')).toEqual({ count: 1, expiresAt: 2 });
+});
+
+test('a unit repeats when a guarded document is deleted', async ({ server }) => {
+  await server.firestore.doc('locks/guarded').set({ acquiredAt: 1 });
+  expect(await countAttempts(server, (reference) => reference.delete())).toBe(2);
+});
+
+test('a unit repeats when a guarded missing document is created', async ({ server }) => {
+  expect(await countAttempts(server, (reference) => reference.set({ acquiredAt: 1 }))).toBe(2);
+});
+
+test('two units that guard one document do not conflict', async ({ server }) => {
+  await server.firestore.doc('locks/guarded').set({ acquiredAt: 1 });
+  expect(await countAttempts(server, () => countAttempts(server, () => {}))).toBe(1);
+});
+
+describe('a late payment that races deleteAccount', () => {
+  async function createLapsedOrder(server) {
+    const { orderId } = await server.trekker.createOrder(FUTURE_SLOT.id);
+    await server.advanceTime(HOLD_DURATION_MS);
+    return orderId;
+  }
+
+  test('is refunded if the deletion commits first', async ({ server }) => {
+    const orderId = await createLapsedOrder(server);
+    runBeforeCommitTo('payments', () => server.trekker.call('deleteAccount', {}));
+    expect((await server.trekker.payOrder(orderId)).outcome).toBe('refunded');
+  });
+
+  test('stops the deletion if it commits first', async ({ server }) => {
+    const orderId = await createLapsedOrder(server);
+    runBeforeCommitTo('accounts', () => server.trekker.payOrder(orderId));
+    await expectRejection(server.trekker.call('deleteAccount', {}), 'account_in_use');
+  });
+});
