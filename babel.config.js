@@ -1,5 +1,9 @@
+// These install globals and asset resolvers on import.
+const EAGER_PACKAGES = ['expo', 'expo-asset', 'expo-task-manager'];
+
 module.exports = {
-  presets: ['babel-preset-expo'],
+  // A module is evaluated at its first use, so a launch runs only the code that its first screen needs.
+  presets: [['babel-preset-expo', { lazyImports: (specifier) => !EAGER_PACKAGES.includes(specifier) }]],
   env: {
     production: { plugins: ['react-native-paper/babel'] },
     // Metro implements import(); Jest needs it compiled to require().

@@ -4,9 +4,9 @@ module.exports = function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   // The browser's QR decoder is a WebAssembly asset.
   config.resolver.assetExts.push('wasm');
-  // A module is evaluated at its first use, so a launch runs only the code that its first screen needs.
+  // Leaves imports to Babel's `lazyImports`. Metro's own inline requires evaluate default imports eagerly.
   config.transformer.getTransformOptions = async () => ({
-    transform: { experimentalImportSupport: true, inlineRequires: true },
+    transform: { experimentalImportSupport: false, inlineRequires: true },
   });
   return config;
 };

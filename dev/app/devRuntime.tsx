@@ -2,6 +2,7 @@ import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { createRuntime, type Runtime } from '@/app/createRuntime';
 import type { Launch } from '@/app/launch';
+import { Deferred } from '@/components/Deferred';
 import { FUNCTIONS_REGION } from '@/domain/contract/protocol';
 import { DEV_PROJECT_ID, DEV_PUBLIC_KEY } from '../constants';
 import { createHttpPushChannel } from '../fakes/httpPushChannel';
@@ -29,8 +30,14 @@ export async function createDevRuntime(): Promise<Runtime> {
     return (
       <>
         <runtime.MainApp launch={launch} />
-        <TestPaymentSheetHost />
-        <DevPanel />
+        <Deferred>
+          {() => (
+            <>
+              <TestPaymentSheetHost />
+              <DevPanel />
+            </>
+          )}
+        </Deferred>
       </>
     );
   }

@@ -1,15 +1,15 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { type PropsWithChildren, useMemo, useState } from 'react';
+import { type PropsWithChildren, startTransition, useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
-import { Deferred } from '@/components/Deferred';
 import { ShellContext } from '@/components/ShellContext';
 import { COLORS } from '@/constants/colors';
+import { runAfterPaint } from '@/lib/afterPaint';
 import { useIsOffline } from '@/lib/hooks/useIsOffline';
 import { BootScreen } from './BootScreen';
 import type { Launch } from './launch';
-import { createTicketState, LINKING } from './linking';
+import { createInitialState, LINKING } from './linking';
 import { navigationRef, useNavigationEffects } from './navigationEffects';
 import { RootNavigator } from './RootNavigator';
 import { ScreenBanners } from './ScreenBanners';
@@ -30,29 +30,34 @@ function AppEffects() {
   return null;
 }
 
-function ShellProvider({ children }: PropsWithChildren) {
+function ShellProvider({ hasStarted, children }: PropsWithChildren<{ hasStarted: boolean }>) {
   const isOffline = useIsOffline();
-  const shell = useMemo(() => ({ isOffline, screenBanners: <ScreenBanners /> }), [isOffline]);
+  const shell = useMemo(
+    () => ({ hasStarted, isOffline, screenBanners: hasStarted && <ScreenBanners /> }),
+    [hasStarted, isOffline],
+  );
   return <ShellContext value={shell}>{children}</ShellContext>;
 }
 
 export function MainApp({ launch }: { launch: Launch }) {
-  const [isNavigationReady, setIsNavigationReady] = useState(false);
+  const [hasStarted, setHasStarted] = useState(false);
+  const [initialState] = useState(() => createInitialState(launch));
   return (
-    <ShellProvider>
+    <ShellProvider hasStarted={hasStarted}>
       <StatusBar style="dark" />
       <NavigationContainer
         ref={navigationRef}
         theme={NAVIGATION_THEME}
-        linking={LINKING}
-        initialState={launch.ticket && createTicketState(launch.ticket.id)}
+        // Compiling the link patterns is slow, so a launch that needs none does it after the first frame.
+        linking={hasStarted || !initialState ? LINKING : undefined}
+        initialState={initialState}
         fallback={<BootScreen ticket={launch.ticket} />}
         documentTitle={{ enabled: false }}
-        onReady={() => setIsNavigationReady(true)}
+        onReady={() => runAfterPaint(() => startTransition(() => setHasStarted(true)))}
       >
         <RootNavigator />
       </NavigationContainer>
-      {isNavigationReady && <Deferred>{() => <AppEffects />}</Deferred>}
+      {hasStarted && <AppEffects />}
     </ShellProvider>
   );
 }

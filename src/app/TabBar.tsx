@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from 'react-native-paper';
 import { AppText } from '@/components/AppText';
+import { Deferred } from '@/components/Deferred';
 import { Icon } from '@/components/Icon';
 import { PAPER_THEME } from '@/components/paperTheme';
 import { Touchable } from '@/components/Touchable';
@@ -10,20 +11,56 @@ import { CONTENT_COLUMN, SPACING } from '@/constants/layout';
 import { useControlRoomStore } from '@/core/sos';
 import { useUnreadCount } from '@/features/alert';
 import { CriticalNoticeBanner } from '@/features/notice';
-import { ROUTES, type TabParamList, type TabRoute } from './routes';
+import { ROUTES, type TabRoute } from './routes';
 
-type TabName = keyof TabParamList;
-
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+function useTabBadge(routeName: string): { count: number; unit: string } | undefined {
   const unreadCount = useUnreadCount();
   const incidentCount = useControlRoomStore(
     (room) => (room.unresolvedEvents?.length ?? 0) + room.overdueEntries.length,
   );
-  const badges: Partial<Record<TabName, { count: number; unit: string }>> = {
-    Alerts: { count: unreadCount, unit: 'unread' },
-    Sos: { count: incidentCount, unit: 'active' },
-  };
+  if (routeName === 'Alerts' && unreadCount > 0) return { count: unreadCount, unit: 'unread' };
+  return routeName === 'Sos' && incidentCount > 0 ? { count: incidentCount, unit: 'active' } : undefined;
+}
 
+function TabButton({
+  routeName,
+  isSelected,
+  onPress,
+}: {
+  routeName: string;
+  isSelected: boolean;
+  onPress: () => void;
+}) {
+  const { label, icon } = (ROUTES[routeName] as TabRoute).tab;
+  const badge = useTabBadge(routeName);
+  return (
+    <Touchable
+      role="tab"
+      label={badge ? `${label}, ${badge.count} ${badge.unit}` : label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <View style={[styles.pill, { backgroundColor: isSelected ? COLORS.primary : COLORS.surface }]}>
+        <Icon name={icon} size={24} color={isSelected ? COLORS.onPrimary : COLORS.text} />
+        {badge && (
+          <Deferred>
+            {() => (
+              <Badge theme={PAPER_THEME} size={18} style={styles.badge}>
+                {badge.count}
+              </Badge>
+            )}
+          </Deferred>
+        )}
+      </View>
+      <AppText variant="tiny" color={isSelected ? COLORS.primary : COLORS.text} isScaleLimited>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View>
       <View style={CONTENT_COLUMN}>
@@ -31,35 +68,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       </View>
       <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
         <View role="tablist" style={styles.tabs}>
-          {state.routes.map((route, index) => {
-            const { label, icon } = (ROUTES[route.name] as TabRoute).tab;
-            const badge = badges[route.name as TabName];
-            const isSelected = index === state.index;
-            return (
-              <Touchable
-                key={route.key}
-                role="tab"
-                label={badge?.count ? `${label}, ${badge.count} ${badge.unit}` : label}
-                aria-selected={isSelected}
-                onPress={() => navigation.navigate(route.name)}
-                style={styles.tab}
-              >
-                <View
-                  style={[styles.pill, { backgroundColor: isSelected ? COLORS.primary : COLORS.surface }]}
-                >
-                  <Icon name={icon} size={24} color={isSelected ? COLORS.onPrimary : COLORS.text} />
-                  {badge?.count ? (
-                    <Badge theme={PAPER_THEME} size={18} style={styles.badge}>
-                      {badge.count}
-                    </Badge>
-                  ) : null}
-                </View>
-                <AppText variant="tiny" color={isSelected ? COLORS.primary : COLORS.text} isScaleLimited>
-                  {label}
-                </AppText>
-              </Touchable>
-            );
-          })}
+          {state.routes.map(({ key, name }, index) => (
+            <TabButton
+              key={key}
+              routeName={name}
+              isSelected={index === state.index}
+              onPress={() => navigation.navigate(name)}
+            />
+          ))}
         </View>
       </View>
     </View>

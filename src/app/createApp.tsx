@@ -26,13 +26,16 @@ export function createApp(importRuntime: () => Promise<Runtime>): ComponentType 
     const [error, setError] = useState<Error>();
 
     useEffect(() => {
-      sessionRestored.then(readLaunch).then(setLaunch, setError);
+      sessionRestored.then(readLaunch).then((result) => {
+        setLaunch(result);
+        if (!result.ticket) loadRuntime().then(setRuntime, setError);
+      }, setError);
     }, []);
-
     useEffect(() => {
-      const startRuntime = () => void loadRuntime().then(setRuntime, setError);
-      if (launch?.ticket) runAfterPaint(startRuntime);
-      else if (launch) startRuntime();
+      if (!launch?.ticket) return undefined;
+      // The runtime loads while the ticket is being painted, but renders only afterwards.
+      const loading = loadRuntime();
+      return runAfterPaint(() => loading.then(setRuntime, setError));
     }, [launch]);
 
     return (
@@ -40,7 +43,7 @@ export function createApp(importRuntime: () => Promise<Runtime>): ComponentType 
         {runtime && launch ? (
           <runtime.MainApp launch={launch} />
         ) : (
-          <BootScreen ticket={launch?.ticket} error={error} />
+          (launch ?? error) && <BootScreen ticket={launch?.ticket} error={error} />
         )}
       </SafeAreaProvider>
     );

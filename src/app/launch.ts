@@ -13,6 +13,7 @@ const PATH_PATTERN = new RegExp(`^(?:https?://[^/]+|${URL_SCHEME}:/)/+([^?#]*)`)
 export interface Launch {
   /** The stored ticket that the app opens on. */
   ticket: Booking | undefined;
+  hasLink: boolean;
 }
 
 /** Selects the ticket that the launch link names or, without a link, the ticket for today. */
@@ -20,7 +21,7 @@ export async function readLaunch(): Promise<Launch> {
   const url = await Linking.getInitialURL();
   const path = PATH_PATTERN.exec(url ?? '')?.[1];
   const tickets = listBookings().filter(hasUsableTicket);
-  if (path) return { ticket: tickets.find((booking) => path === `ticket/${booking.id}`) };
+  if (path) return { hasLink: true, ticket: tickets.find((booking) => path === `ticket/${booking.id}`) };
   const isTrekker = useSessionStore.getState().session?.role === 'trekker';
-  return { ticket: isTrekker ? findTrekDayTicket(tickets, getNow()) : undefined };
+  return { hasLink: false, ticket: isTrekker ? findTrekDayTicket(tickets, getNow()) : undefined };
 }

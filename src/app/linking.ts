@@ -4,7 +4,7 @@ import {
   type NavigationState,
   type PartialState,
 } from '@react-navigation/native';
-import { URL_SCHEME } from './launch';
+import { type Launch, URL_SCHEME } from './launch';
 import { ROUTES, type StackParamList } from './routes';
 
 type LinkState = PartialState<NavigationState>;
@@ -43,3 +43,9 @@ export const LINKING: LinkingOptions<StackParamList> = {
     return !route || route.name === 'Tabs' ? state : createStackState(route);
   },
 };
+
+/** Returns undefined if the launch link must be parsed. Otherwise the first screen does not wait for that. */
+export function createInitialState({ ticket, hasLink }: Launch): LinkState | undefined {
+  if (ticket) return createTicketState(ticket.id);
+  return hasLink ? undefined : { routes: [{ name: 'Tabs' }] };
+}

@@ -1,6 +1,8 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { use } from 'react';
 import { View } from 'react-native';
 import { COLORS, type Tone, TONES } from '@/constants/colors';
+import { ShellContext } from './ShellContext';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
@@ -14,9 +16,11 @@ export function Icon({
   size?: number;
   color?: string;
 }) {
+  // The font loads asynchronously in any case, so the first screen does not wait for its module either.
+  const { hasStarted } = use(ShellContext);
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      <MaterialCommunityIcons name={name} size={size} color={color} />
+      {hasStarted && <MaterialCommunityIcons name={name} size={size} color={color} />}
     </View>
   );
 }

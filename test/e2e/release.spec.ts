@@ -99,7 +99,7 @@ test.describe('accessibility and layout', { tag: '@release' }, () => {
   test('an unsent SOS', async ({ actors, openPhone }) => {
     await enterTrail(actors);
     const phone = await openPhone(actors.trekker, LOCATION_OPTIONS);
-    await phone.tapButton('Active trek and SOS');
+    await phone.tapButton(/^You are on the trail/);
     await phone.setOffline(true);
     await holdSosButton(phone);
     await auditWhenVisible(phone, 'SosNotSent', 'Not sent');

@@ -7,7 +7,7 @@ import { enterTrail, holdSosButton, LOCATION_OPTIONS } from './support/sosSteps'
 async function openActiveTrek(openPhone, actors, contextOptions: object = LOCATION_OPTIONS) {
   const booking = await enterTrail(actors);
   const phone = await openPhone(actors.trekker, contextOptions);
-  await phone.tapButton('Active trek and SOS');
+  await phone.tapButton(/^You are on the trail/);
   return { phone, booking };
 }
 

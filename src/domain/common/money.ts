@@ -1,12 +1,9 @@
+import { formatNumber } from './text';
+
 export const PAISE_PER_RUPEE = 100;
 
 export function formatRupees(paise: number): string {
-  const fractionDigits = paise % PAISE_PER_RUPEE === 0 ? 0 : 2;
-  const rupees = (paise / PAISE_PER_RUPEE).toLocaleString('en-IN', {
-    minimumFractionDigits: fractionDigits,
-    maximumFractionDigits: fractionDigits,
-  });
-  return `₹${rupees}`;
+  return `₹${formatNumber(paise / PAISE_PER_RUPEE, paise % PAISE_PER_RUPEE === 0 ? 0 : 2)}`;
 }
 
 export function sumAmounts(items: readonly { amount: number }[]): number {

@@ -40,3 +40,8 @@ export function splitLines(text: string): string[] {
 export function splitListItems(text: string): string[] {
   return splitLines(text).map((line) => line.replace(/^(?:• ?|(?:[-–*]|\d{1,2}[.)]) )/, ''));
 }
+
+/** Uses Indian digit grouping. Intl is avoided because loading its locale data delays the first screen. */
+export function formatNumber(value: number, fractionDigits = 0): string {
+  return value.toFixed(fractionDigits).replace(/\d(?=(\d{2})*\d{3}(\.|$))/g, '$&,');
+}

@@ -8,6 +8,8 @@ export const BOOKING_WINDOW_DAYS = 30;
 
 // A fixed offset and the en-US locale keep luxon from calling Intl, which is incomplete on Hermes.
 const IST = { zone: FixedOffsetZone.instance(330), locale: 'en-US' };
+Settings.defaultLocale = IST.locale;
+import { Settings } from 'luxon';
 
 export function toTrailDate(epochMs: number): string {
   return DateTime.fromMillis(epochMs, IST).toFormat('yyyy-MM-dd');
@@ -102,10 +104,14 @@ export function formatCountdown(durationMs: number): string {
 }
 
 export function formatDuration(durationMs: number): string {
-  const duration = Duration.fromMillis(Math.max(0, durationMs), IST);
-  if (durationMs >= 2 * DAY_MS) return duration.toFormat("d 'days'");
-  if (durationMs < HOUR_MS) return duration.toFormat("m 'min'");
-  return duration.toFormat(durationMs % HOUR_MS < MINUTE_MS ? "h 'h'" : "h 'h' m 'min'");
+  const { hours, minutes } = Duration.fromMillis(Math.max(0, durationMs), IST).shiftTo(
+    'hours',
+    'minutes',
+    'seconds',
+  );
+  if (hours >= 48) return `${Math.floor(hours / 24)} days`;
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
 
 export function formatAge(epochMs: number, now: number): string {

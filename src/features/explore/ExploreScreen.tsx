@@ -18,6 +18,7 @@ import { useNoticeStore } from '@/core/notice';
 import { useTrailStore } from '@/core/trail';
 import { findTrekDayTicket } from '@/domain/booking';
 import { formatRupees } from '@/domain/common/money';
+import { formatNumber } from '@/domain/common/text';
 import { listExploreNotices } from '@/domain/notice';
 import { DIFFICULTY_LABELS, type Trek } from '@/domain/trail';
 import { RouteMap } from '@/features/map';
@@ -46,7 +47,7 @@ function TrekCard({ trek }: { trek: Trek }) {
             {
               icon: 'image-filter-hdr',
               label: 'Altitude',
-              value: `${trek.altitudeM.toLocaleString('en-IN')} m`,
+              value: `${formatNumber(trek.altitudeM)} m`,
             },
             { icon: 'map-marker-distance', label: 'Distance', value: `${trek.distanceKm} km` },
             { icon: 'clock-outline', label: 'Duration', value: `${trek.durationH} h` },
@@ -123,17 +124,23 @@ export function ExploreScreen() {
           {(data) => (
             <>
               <TrekCard trek={data} />
-              <Section title="Weather at the summit">
-                <WeatherPanel now={now} />
-              </Section>
-              <Section title="Route">
-                <Deferred>{() => <RouteMap />}</Deferred>
-              </Section>
+              <Deferred>
+                {() => (
+                  <>
+                    <Section title="Weather at the summit">
+                      <WeatherPanel now={now} />
+                    </Section>
+                    <Section title="Route">
+                      <RouteMap />
+                    </Section>
+                  </>
+                )}
+              </Deferred>
             </>
           )}
         </DataView>
       )}
-      <FieldGuideLink />
+      <Deferred>{() => <FieldGuideLink />}</Deferred>
     </Screen>
   );
 }

@@ -82,7 +82,7 @@ export async function startRuntime(role: string | null = 'trekker') {
 export async function renderApp(urlPath: string, role: string | null = 'trekker') {
   const runtime = await startRuntime(role);
   jest.mocked(Linking.getInitialURL).mockResolvedValue(`sholapass:/${urlPath}`);
-  render(<runtime.MainApp launch={{ ticket: undefined }} />);
+  render(<runtime.MainApp launch={{ ticket: undefined, hasLink: true }} />);
   // The link, the first frame, and the content that is deferred until after it.
   for (let stepIndex = 0; stepIndex < 3; stepIndex++) await advanceTimers();
   return runtime;

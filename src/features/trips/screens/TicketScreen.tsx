@@ -20,6 +20,7 @@ import {
 import { NotificationPrompt } from '@/features/alert';
 import { CriticalNoticeBanner, TripNotices } from '@/features/notice';
 import { RefundList } from '@/features/payment';
+import { useHasPainted } from '@/lib/afterPaint';
 import { useAction } from '@/lib/hooks/useAction';
 import { useNow } from '@/lib/hooks/useNow';
 import { useScrollToEnd } from '@/lib/hooks/useScrollToEnd';
@@ -79,7 +80,9 @@ export function TicketScreen({ navigation, route }: BookingRouteProps) {
   const pdfExport = useAction(exportTicketPdf);
   const { scrollRef, scrollToEnd } = useScrollToEnd();
   const booking = source.data;
-  useTicketDisplay(booking !== undefined && hasUsableTicket(booking) && isUpcoming(booking, now));
+  useTicketDisplay(
+    useHasPainted() && booking !== undefined && hasUsableTicket(booking) && isUpcoming(booking, now),
+  );
 
   if (!booking) {
     return (
