@@ -20,6 +20,7 @@ module.exports = function createConfig({ projectRoot }) {
     ios: {
       bundleIdentifier: APPLICATION_ID,
       supportsTablet: true,
+      entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
       infoPlist: {
         // The payment sheet checks which UPI apps are installed.
         LSApplicationQueriesSchemes: ['tez', 'phonepe', 'paytmmp'],

@@ -1,9 +1,14 @@
 // These install globals and asset resolvers on import.
 const EAGER_PACKAGES = ['expo', 'expo-asset', 'expo-task-manager'];
 
+// The test library registers its hooks on import too.
+function isLazy(specifier) {
+  return !EAGER_PACKAGES.includes(specifier) && !/^@testing-library|\/support\//.test(specifier);
+}
+
 module.exports = {
   // A module is evaluated at its first use, so a launch runs only the code that its first screen needs.
-  presets: [['babel-preset-expo', { lazyImports: (specifier) => !EAGER_PACKAGES.includes(specifier) }]],
+  presets: [['babel-preset-expo', { lazyImports: isLazy }]],
   env: {
     production: { plugins: ['react-native-paper/babel'] },
     // Metro implements import(); Jest needs it compiled to require().

@@ -35,6 +35,7 @@ const LAYERS = {
   ],
   'src/features': [
     'shell',
+    'system',
     'map',
     'party',
     'trail',
@@ -70,6 +71,7 @@ const LAYERS = {
     'checkout',
     'closure',
     'retention',
+    'migration',
     'system',
     'api',
   ],

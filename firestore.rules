@@ -62,6 +62,9 @@ service cloud.firestore {
     match /pings/{id} { allow read: if isOwner() || hasRole(['admin']); }
     match /roster/{id} { allow read: if hasRole(['gate', 'admin']); }
     match /noticeRevisions/{id} { allow read: if hasRole(['admin']); }
+    match /messages/{id} { allow read: if hasRole(['admin']); }
+    match /channelStatuses/{id} { allow read: if hasRole(['admin']); }
+    match /jobRuns/{id} { allow read: if hasRole(['admin']); }
     match /faults/{id} { allow read: if hasRole(['admin']); }
     match /auditLog/{id} { allow read: if hasRole(['admin']); }
 

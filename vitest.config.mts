@@ -1,6 +1,18 @@
 import path from 'node:path';
 import { defineConfig } from 'vitest/config';
 
+function createEmulatorProject(name: string, pattern: string) {
+  return {
+    extends: true,
+    test: {
+      name,
+      include: [pattern],
+      globalSetup: 'test/support/emulatorSetup.ts',
+      setupFiles: 'test/support/captureLogs.ts',
+    },
+  };
+}
+
 export default defineConfig({
   resolve: { alias: { '@': path.resolve('src') } },
   test: {
@@ -13,15 +25,8 @@ export default defineConfig({
     projects: [
       { extends: true, test: { name: 'models', include: ['test/{models,project}/**/*.test.ts'] } },
       { extends: true, test: { name: 'build', include: ['test/build/*.test.ts'] } },
-      {
-        extends: true,
-        test: {
-          name: 'server',
-          include: ['test/{server,rules}/**/*.test.ts'],
-          globalSetup: 'test/support/emulatorSetup.ts',
-          setupFiles: 'test/support/captureLogs.ts',
-        },
-      },
+      createEmulatorProject('server', 'test/{server,rules}/**/*.test.ts'),
+      createEmulatorProject('integration', 'test/integration/*.test.ts'),
     ],
   },
 });

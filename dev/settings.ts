@@ -1,5 +1,7 @@
-import { DEV_SIGNING_KEY } from './constants';
+import { FUNCTIONS_REGION } from '@/domain/contract/protocol';
+import { DEV_PROJECT_ID, DEV_SIGNING_KEY } from './constants';
 
+export const SMS_PASSWORD = 'local-sms-password';
 export const PAYMENT_CREDENTIALS = {
   keyId: 'rzp_test_local',
   keySecret: 'local-key-secret',
@@ -7,7 +9,11 @@ export const PAYMENT_CREDENTIALS = {
 };
 
 /** The functions' settings, pointing every adapter at the loopback fakes. */
-export function createDevSettings(ports: { fakes: number; smtp: number }): Record<string, string> {
+export function createDevSettings(ports: {
+  fakes: number;
+  smtp: number;
+  functions?: number;
+}): Record<string, string> {
   const fakesUrl = `http://127.0.0.1:${ports.fakes}`;
   return {
     TICKET_SIGNING_KEY: DEV_SIGNING_KEY,
@@ -20,9 +26,11 @@ export function createDevSettings(ports: { fakes: number; smtp: number }): Recor
     RAZORPAY_WEBHOOK_SECRET: PAYMENT_CREDENTIALS.webhookSecret,
     SMTP_URL: `smtp://127.0.0.1:${ports.smtp}`,
     MAIL_FROM: 'Shola Pass <passes@example.com>',
+    BULK_MAIL_PER_MINUTE: '100000',
+    FUNCTIONS_URL: `http://127.0.0.1:${ports.functions ?? ports.fakes}/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}`,
     SMS_GATEWAY_URL: `${fakesUrl}/sms`,
     SMS_USERNAME: 'local',
-    SMS_PASSWORD: 'local-sms-password',
+    SMS_PASSWORD,
     SMS_SENDER: 'SHOLAP',
     WEATHER_URL: `${fakesUrl}/weather`,
     WEATHER_CREDIT: 'Sample weather data',

@@ -18,6 +18,10 @@ export const {
   raiseSos,
   idFiles,
   paymentWebhook,
-  onTaskCreated,
+  smsReports,
   onUrgentTaskCreated,
+  onUrgentMailTaskCreated,
+  onPaymentTaskCreated,
+  onMailTaskCreated,
+  onTaskCreated,
 } = buildFunctions(context, []);

@@ -1,7 +1,7 @@
 import './disableCloudDetection';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { FUNCTIONS_REGION } from '@/domain/contract/protocol';
-import { runDailyJobs, runMinuteJobs } from '../../functions/src/api/jobs';
+import { runDailyJobs, runMinuteJobs, runRetryJobs } from '../../functions/src/api/jobs';
 import { DEV_PROJECT_ID, getPorts } from '../constants';
 import { startFakes } from '../fakes/startFakes';
 import { createControlRoutes } from './controlRoutes';
@@ -28,6 +28,7 @@ export async function startStack(options: Omit<EmulatorOptions, 'hasFunctions'>)
   async function runJobs(): Promise<void> {
     await runDailyJobs(context);
     await runMinuteJobs(context);
+    await runRetryJobs(context);
   }
   fakes.processor.webhooks.deliverTo(`${functionsUrl}/paymentWebhook`);
   fakes.app.use('/control', createControlRoutes(fakes, clock, runJobs));

@@ -1,6 +1,6 @@
 import { useIsFocused, useRoute } from '@react-navigation/native';
 import { AccountBanners, RefusedItemBanner } from '@/features/shell';
-import { UnsentSosBanner } from '@/features/sos';
+import { OpenSosBanner } from '@/features/sos';
 
 /** What every screen shows above its footer. */
 export function ScreenBanners() {
@@ -8,7 +8,7 @@ export function ScreenBanners() {
   if (!useIsFocused()) return null;
   return (
     <>
-      {name !== 'ActiveTrek' && <UnsentSosBanner />}
+      {name !== 'ActiveTrek' && <OpenSosBanner />}
       <RefusedItemBanner />
       {name !== 'SignIn' && <AccountBanners />}
     </>

@@ -34,6 +34,7 @@ import { NoticeEditorScreen, NoticeListScreen, NoticeReachScreen, NoticeScreen }
 import { AuditLogScreen, StaffMenuScreen, StaffScreen } from '@/features/office';
 import { RefundsScreen } from '@/features/payment';
 import { ActiveTrekScreen, SosDetailScreen, SosListScreen } from '@/features/sos';
+import { SystemStatusScreen } from '@/features/system';
 import {
   CloseDatesScreen,
   DailyPatternScreen,
@@ -91,7 +92,8 @@ const ROUTE_TABLE = {
   DeclarationRecord: { path: 'ticket/:bookingId/declarations', getScreen: () => DeclarationRecordScreen, access: 'user', parent: 'Ticket' },
   HealthUpdate: { path: 'ticket/:bookingId/health/:passengerId', getScreen: () => HealthUpdateScreen, access: 'user', parent: 'DeclarationRecord' },
   Reschedule: { path: 'ticket/:bookingId/reschedule', getScreen: () => RescheduleScreen, access: 'user', parent: 'Ticket' },
-  ActiveTrek: { path: 'ticket/:bookingId/trek', getScreen: () => ActiveTrekScreen, access: 'user' },
+  // From iOS 26 the back swipe starts anywhere on the screen, and would cancel the SOS hold.
+  ActiveTrek: { path: 'ticket/:bookingId/trek', getScreen: () => ActiveTrekScreen, access: 'user', options: { fullScreenGestureEnabled: false } },
 
   ProfileDetails: { path: 'profile/details', getScreen: () => ProfileDetailsScreen, access: 'user', parent: 'Profile' },
   SavedPassenger: { path: 'profile/passenger', getScreen: () => SavedPassengerScreen, access: 'user', parent: 'Profile' },
@@ -109,6 +111,7 @@ const ROUTE_TABLE = {
   SosDetail: { path: 'admin/sos/:sosId', getScreen: () => SosDetailScreen, access: 'admin', parent: 'Sos' },
   Refunds: { path: 'admin/refunds', getScreen: () => RefundsScreen, access: 'admin' },
   Staff: { path: 'admin/staff', getScreen: () => StaffScreen, access: 'admin' },
+  SystemStatus: { path: 'admin/status', getScreen: () => SystemStatusScreen, access: 'admin' },
   AuditLog: { path: 'admin/log', getScreen: () => AuditLogScreen, access: 'admin' },
   FormVersions: { path: 'admin/form', getScreen: () => FormVersionsScreen, access: 'admin' },
   FormEditor: { path: 'admin/form-editor', getScreen: () => FormEditorScreen, access: 'admin' },

@@ -8,7 +8,7 @@ import { startOutbox } from '@/core/flows';
 import { clearRoster, startGateSync } from '@/core/gate';
 import { startAcknowledgementSync, startNoticeSync, useNoticeStore } from '@/core/notice';
 import { startDeviceSync } from '@/core/server';
-import { startControlRoomSync, startLocationSharing, startSosSync } from '@/core/sos';
+import { startControlRoomSync, startLocationSharing, startSosRefinement, startSosSync } from '@/core/sos';
 import { startTrailSync } from '@/core/trail';
 import { MINUTE_MS, toTrailDate } from '@/domain/common/time';
 import { useNow } from '@/lib/hooks/useNow';
@@ -33,7 +33,7 @@ export function useAppSync(): void {
         startTrailSync(),
         startReminderSync(),
         startLocationSharing(),
-        startSosSync(),
+        startSosRefinement(),
       ]),
     [],
   );
@@ -43,7 +43,12 @@ export function useAppSync(): void {
   useEffect(
     () =>
       userId
-        ? combineDisposers([startProfileSync(userId), startAlertSync(userId), startDeclarationSync()])
+        ? combineDisposers([
+            startProfileSync(userId),
+            startAlertSync(userId),
+            startDeclarationSync(),
+            startSosSync(userId),
+          ])
         : undefined,
     [userId],
   );

@@ -92,7 +92,7 @@ test.describe('the trekker', { tag: '@changes' }, () => {
     await advanceTime(stack, toEpochMs('2030-01-14', '18:00') - NOW);
     const phone = await openPhone(actors.trekker);
     await phone.tapTab('Alerts');
-    await phone.tapButton(/Your trek is tomorrow/);
+    await phone.tapButton(/Your trek is on Tue, 15 Jan/);
     expect(await readQrCode(phone)).toBe(booking.qrPayload);
   });
 

@@ -151,6 +151,7 @@ test.describe('the stored ticket', { tag: '@ticket' }, () => {
 
   test('is not described as saved when the save fails', async ({ actors, openPhone }) => {
     const phone = await openPhone(actors.trekker);
+    await phone.findText('Meesapulimala').waitFor();
     await phone.page.evaluate(() => {
       Storage.prototype.setItem = () => {
         throw new DOMException('Quota exceeded', 'QuotaExceededError');

@@ -69,7 +69,8 @@ test.each([
   ['after a closure cancelled the booking', 'cancelled', HOUR_MS, true],
   ['48 hours on without an entry', 'confirmed', 48 * HOUR_MS, false],
   ['days after entry', 'entered', 100 * HOUR_MS, true],
-  ['after exit', 'exited', HOUR_MS, false],
+  ['after exit on the same day', 'exited', HOUR_MS, true],
+  ['on the day after exit', 'exited', DAY_MS, false],
 ])('SOS availability %s', (_description, status, sinceStartMs, expected) => {
   expect(isSosAvailable(createBooking({ status }), FUTURE_SLOT.startsAt + sinceStartMs)).toBe(expected);
 });

@@ -1,4 +1,5 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { TASK_QUEUES } from '../../functions/src/tasks/outbox';
 import { CALLER_NAMES, isAllowed, OWNER_DOCUMENTS, startRulesEnvironment } from './rulesEnvironment';
 
 function allowReads(...callers) {
@@ -24,6 +25,9 @@ const EXPECTED_ACCESS = {
   acknowledgements: { ...allowReads('owner'), create: OWNER, update: OWNER },
   pings: allowReads('owner', 'admin'),
   faults: allowReads('admin'),
+  messages: allowReads('admin'),
+  channelStatuses: allowReads('admin'),
+  jobRuns: allowReads('admin'),
   bookings: allowReads('owner'),
   alerts: allowReads('owner'),
   declarations: allowReads('owner'),
@@ -43,8 +47,9 @@ const EXPECTED_ACCESS = {
   idFileChunks: SERVER_ONLY,
   noticeDeliveries: SERVER_ONLY,
   gateMarks: SERVER_ONLY,
-  tasks: SERVER_ONLY,
-  urgentTasks: SERVER_ONLY,
+  sosWithdrawals: SERVER_ONLY,
+  migrations: SERVER_ONLY,
+  ...Object.fromEntries(TASK_QUEUES.map((queue) => [queue, SERVER_ONLY])),
 };
 
 const METHODS = {

@@ -65,7 +65,7 @@ describe('SOS', () => {
   });
 
   test('is shown to the gate on the On trail list', async () => {
-    collections.roster = { entry: toRosterEntry({ ...ACTIVE_BOOKING, hasSos: true }) };
+    collections.roster = { entry: toRosterEntry({ ...ACTIVE_BOOKING, openSosIds: ['sos-1'] }) };
     await renderApp('/gate/on-trail', 'gate');
     expect(screen.getByText('This group has sent an SOS.')).toBeOnTheScreen();
   });

@@ -32,7 +32,7 @@ beforeAll(async () => {
     server[role] = await server.createUser(contact);
   smsTrekker = await server.createUser(SMS_CONTACT);
   server.now = fixture.savedAt;
-  await server.advanceTime(MINUTE_MS);
+  for (let runIndex = 0; runIndex < 2; runIndex++) await server.advanceTime(MINUTE_MS);
 });
 afterAll(() => server.stop());
 

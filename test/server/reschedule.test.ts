@@ -93,8 +93,8 @@ describe('reminders', () => {
       await server.advanceTime(time - server.now);
     }
     expect(await listReminderTitles(server)).toEqual([
-      'Your trek is tomorrow',
-      'Your trek starts in an hour',
+      'Your trek is on Tue, 15 Jan',
+      'Your trek starts at 6:00 AM on Tue, 15 Jan',
     ]);
   });
 

@@ -41,6 +41,7 @@ describe('the daily deletions', () => {
 
   test('spare a booking with an SOS', async ({ server }) => {
     const { id } = await bookWithFileAndPing(server);
+    server.now = FUTURE_SLOT.startsAt;
     await server.trekker.call('raiseSos', {
       sosId: 'sos-1',
       bookingId: id,

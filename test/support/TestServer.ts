@@ -5,7 +5,8 @@ import { startFakes } from '../../dev/fakes/startFakes';
 import { Actor, createActor } from '../../dev/sample/Actor';
 import { installTrek } from '../../dev/sample/installation';
 import { createDevSettings } from '../../dev/settings';
-import { runMinuteJobs } from '../../functions/src/api/jobs';
+import { processSmsReport } from '../../functions/src/alert/smsReports';
+import { runMinuteJobs, runRetryJobs } from '../../functions/src/api/jobs';
 import { createTaskRunner } from '../../functions/src/api/taskHandlers';
 import { processWebhook } from '../../functions/src/checkout/webhook';
 import { createSettingReader } from '../../functions/src/common/settings';
@@ -34,6 +35,8 @@ export class TestServer {
     this.fakes = await startFakes(this.clock);
     this.context = this.createInstance().context;
     const { webhooks } = this.fakes.processor;
+    this.fakes.inbox.sendReport = (url) =>
+      processSmsReport(this.context, Object.fromEntries(new URL(url).searchParams));
     webhooks.mode = 'drop';
     webhooks.deliver = ({ body, signature }) => processWebhook(this.context, Buffer.from(body), signature);
 
@@ -83,6 +86,7 @@ export class TestServer {
   async advanceTime(durationMs) {
     this.now += durationMs;
     await runMinuteJobs(this.context);
+    await runRetryJobs(this.context);
     await this.drainTasks();
   }
 
@@ -98,6 +102,14 @@ export class TestServer {
   async markAtGate(kind, booking, markedAt = this.now) {
     return (await this.gate.call('syncGateMarks', { marks: [createMark(kind, booking, markedAt)] }))
       .rosterEntries;
+  }
+
+  listTexts(recipient) {
+    return this.fakes.inbox.listMessages(recipient).map(({ text }) => text);
+  }
+
+  listSubjects(recipient) {
+    return this.fakes.inbox.listMessages(recipient).map(({ subject }) => subject);
   }
 
   listRefundedAmounts() {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createPendingBooking } from '@/domain/booking/bookingFormat';
 import { calculateFare } from '@/domain/booking/fare';
 import { DAY_MS, toEpochMs } from '@/domain/common/time';
+import { applyGateMark } from '@/domain/gate/gate';
 import { createSlot } from '@/domain/trail/slot';
 import { createParty } from '../../dev/sample/party';
 import { SAMPLE_TREK } from '../../dev/sample/trek';
@@ -70,4 +71,12 @@ export function createPdfBytes(byteCount = 1000) {
   const bytes = Buffer.alloc(byteCount, 'content ');
   bytes.write('%PDF-1.7\n');
   return bytes;
+}
+
+export const CONTROL_ROOM_PHONE = '+919000000000';
+export const CONTROL_ROOM_EMAIL = 'control-room@example.com';
+export const MOBILE_NUMBER = '+919847012345';
+
+export function markBooking(booking, kind, markedAt) {
+  return applyGateMark(booking, createMark(kind, booking, markedAt));
 }

@@ -3,7 +3,15 @@ import { APP_VERSION_HEADER } from '@/domain/contract/protocol';
 import { startHttpServer } from '../../dev/stack/httpServer';
 import packageInfo from '../../package.json';
 
-const HTTP_FUNCTION_NAMES = ['api', 'requestCode', 'verifyCode', 'raiseSos', 'idFiles', 'paymentWebhook'];
+const HTTP_FUNCTION_NAMES = [
+  'api',
+  'requestCode',
+  'verifyCode',
+  'raiseSos',
+  'idFiles',
+  'paymentWebhook',
+  'smsReports',
+];
 
 /** Serves HTTP functions with the body parsing and `rawBody` that the Cloud Functions runtime provides. */
 export async function startFunctionsHost(functions) {

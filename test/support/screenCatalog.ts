@@ -49,6 +49,7 @@ export function listScreens({ bookingId, activeBookingId, noticeId, sosId }) {
       ['SosDetail', `/admin/sos/${sosId}`, 'For rescuers'],
       ['Refunds', '/admin/refunds', 'No failed refunds'],
       ['Staff', '/admin/staff', 'gate@example.com'],
+      ['SystemStatus', '/admin/status', 'No message has failed'],
       ['AuditLog', '/admin/log', 'Published a notice'],
       ['FormVersions', '/admin/form', 'Version '],
       ['FormEditor', '/admin/form-editor', 'Question 1'],

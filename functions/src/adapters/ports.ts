@@ -17,6 +17,8 @@ export interface Sms {
   text: string;
   /** DLT entity and template IDs, keyed by the gateway's parameter names. */
   metadata: Record<string, string>;
+  /** Receives delivery reports. It must have a query string, to which the gateway's `status` is appended. */
+  reportUrl: string;
 }
 
 export interface SmsSender {

@@ -7,7 +7,18 @@ const SMTP_TIMEOUT_MS = 8000;
 
 interface SmtpError {
   code?: string;
+  command?: string;
+  response?: string;
   responseCode?: number;
+}
+
+/** A 5xx reply to RCPT TO is also used for quotas and relaying, which have other enhanced status codes. */
+function isRecipientRejected({ command, response = '', responseCode = 0 }: SmtpError): boolean {
+  return (
+    command === 'RCPT TO' &&
+    [550, 551, 553].includes(responseCode) &&
+    !/\b5\.[2-7]\.\d|quota|limit|relay/i.test(response)
+  );
 }
 
 export function createSmtpSender(getSetting: SettingReader): MailSender {
@@ -19,15 +30,17 @@ export function createSmtpSender(getSetting: SettingReader): MailSender {
       for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
         url.searchParams.set(option, String(SMTP_TIMEOUT_MS));
       }
+      // Otherwise nodemailer greets as [127.0.0.1], which some relays refuse.
+      if (!url.searchParams.has('name')) url.searchParams.set('name', from.replace(/^.*@|>.*$/g, ''));
       try {
         await createTransport(url.href).sendMail({ ...mail, from });
       } catch (error) {
         const { code, responseCode = 0 } = error as SmtpError;
-        const isRecipientRejected = code === 'EENVELOPE' && responseCode >= 500;
+
         throw new ServiceError(
           'mail',
           `send failed with code=${code} status=${responseCode}`,
-          isRecipientRejected,
+          isRecipientRejected(error as SmtpError),
         );
       }
     },

@@ -1,11 +1,14 @@
+export { deliverMessageTask } from './messageDelivery';
 export {
-  alertControlRoomTask,
   enqueueMessage,
-  enqueuePush,
   notifyControlRoom,
-  notifyUser,
-  sendMessageTask,
-  sendPushTask,
-} from './messageTasks';
+  retryMessages,
+  sendTestAlert,
+  withdrawMessages,
+} from './messageStore';
+export { enqueuePush, notifyUser, sendPushTask } from './push';
+export { selectNoticeMessages } from './queries';
 export { type Message, sendMessage } from './sendMessage';
+export { flagUnconfirmedMessages, handleSmsReport } from './smsReports';
 export type { SmsContent } from './smsTemplates';
+export { toSmsAmount, toSmsDate, toSmsPhone, toSmsPosition, toSmsTime } from './smsValues';

@@ -1,43 +1,97 @@
+import { AppError } from '@/domain/common/errors';
 import type { Sms } from '../adapters/ports';
+import { fitsOneSegment } from '../adapters/smsSegments';
 import type { SettingReader } from '../common/settings';
 
-/** The SMS_TEMPLATES setting overrides these with the operator's DLT-registered texts. */
-const DEFAULT_TEXTS = {
+/** Each variable's DLT type and longest value. Spaces and punctuation belong in the fixed text. */
+export const SMS_VARIABLES = {
+  code: { type: 'numeric', maxLength: 6 },
+  bookingId: { type: 'alphanumeric', maxLength: 8 },
+  count: { type: 'numeric', maxLength: 2 },
+  date: { type: 'alphanumeric', maxLength: 5 },
+  time: { type: 'numeric', maxLength: 4 },
+  untilDate: { type: 'alphanumeric', maxLength: 5 },
+  rupees: { type: 'numeric', maxLength: 7 },
+  paise: { type: 'numeric', maxLength: 2 },
+  species: { type: 'alphanumeric', maxLength: 9 },
+  subject: { type: 'alphanumeric', maxLength: 8 },
+  phone: { type: 'alphanumeric', maxLength: 15 },
+  latDegrees: { type: 'numeric', maxLength: 2 },
+  latFraction: { type: 'alphanumeric', maxLength: 6 },
+  lonDegrees: { type: 'numeric', maxLength: 3 },
+  lonFraction: { type: 'alphanumeric', maxLength: 6 },
+  fixTime: { type: 'numeric', maxLength: 4 },
+  minutes: { type: 'numeric', maxLength: 6 },
+} as const;
+
+const POSITION = '{latDegrees}.{latFraction} {lonDegrees}.{lonFraction}';
+
+/** The instruction comes first, and no text is a person's own, so none is ever cut. */
+export const SMS_TEXTS = {
   signInCode: '{code} is your Shola Pass code. It lasts 10 minutes. Do not share it.',
-  ticket:
-    'Shola Pass: booking {bookingId} is confirmed for {people} on {startsAt}. Your ticket is in the app.',
-  refund: 'Shola Pass: a refund of {amount} for booking {bookingId} has been started.',
-  notice: 'Shola Pass: {title}. {period}. Open the app to see what to do.',
-  sighting: 'Shola Pass: {title}. Sighting: {species}, {location}, {seenAt}. Open the app to see what to do.',
-  turnBack: 'Shola Pass: {title}. If you are already on the trail, turn back now.',
-  allClear: 'Shola Pass: all clear. {title} no longer applies.',
-  sos: 'Shola Pass SOS: booking {bookingId}, {people}, contact {contact}, position {position} as of {locatedAt}.',
-  overdue:
-    'Shola Pass: booking {bookingId}, {people}, entered {enteredAt} and is overdue. Contact {contact}.',
+  ticketIssued:
+    'Report at {time} hrs on {date}. Booking {bookingId} is confirmed for a party of {count}. Your ticket is in the Shola Pass app.',
+  bookingCancelled:
+    'Booking {bookingId} for {date} is cancelled. A refund of Rs {rupees}.{paise} has been started. Shola Pass',
+  refundStarted: 'A refund of Rs {rupees}.{paise} for booking {bookingId} has been started. Shola Pass',
+  closedTurnBack:
+    'Turn back now if you are on the trail. It is closed today. Booking {bookingId} is cancelled with a full refund. Shola Pass',
+  closedDate:
+    'Do not travel. The trail is closed on {date}. Booking {bookingId} is cancelled with a full refund. Shola Pass',
+  closureToday:
+    'Turn back now if you are on the trail. A closure notice applies today, {date}. Details are in the Shola Pass app.',
+  wildlifeToday:
+    'Stay with your guide and keep far from animals. Critical warning for today, {date}: {species} reported. Details are in the Shola Pass app.',
+  weatherToday:
+    'Stay with your guide and be ready to go down. Critical weather warning for today, {date}. Details are in the Shola Pass app.',
+  safetyToday:
+    'Ask your guide or trail staff before you go on. Critical safety warning for today, {date}. Details are in the Shola Pass app.',
+  noticeAhead:
+    'Read the Shola Pass app before you travel. An urgent {subject} notice applies to your trek on {date}.',
+  noticeLowered:
+    'Read the new advice in the Shola Pass app. The {subject} notice for your trek on {date} is no longer critical.',
+  noticeLifted:
+    'The {subject} notice that we sent no longer applies to booking {bookingId}. Any other notices are in the Shola Pass app.',
+  sosLocated: `SOS: help a party of {count} at ${POSITION} (fix {fixTime} hrs). Asked {minutes} min ago. Booking {bookingId}, phone {phone}. Shola Pass`,
+  sosUnlocated:
+    'SOS: help a party of {count}, position unknown. Asked {minutes} min ago. Booking {bookingId}, phone {phone}. Shola Pass',
+  sosAfterExit:
+    'Check an SOS asked {minutes} min ago. The gate has since marked booking {bookingId} as exited, at {time} hrs. Phone {phone}. Shola Pass',
+  sosSafe:
+    'Confirm and resolve the SOS of booking {bookingId}. They said at {time} hrs that they are safe now. Phone {phone}. Shola Pass',
+  overdueLocated: `Find an overdue party of {count}, last at ${POSITION} (fix {fixTime} hrs). In at {time} hrs. Booking {bookingId}, phone {phone}. Shola Pass`,
+  overdueUnlocated:
+    'Find an overdue party of {count}, position unknown. In at {time} hrs on {date}. Booking {bookingId}, phone {phone}. Shola Pass',
+  overdueEnded:
+    'Stop looking for booking {bookingId}. Nobody in that overdue party is still on the trail. Shola Pass',
+  testAlert: 'No action is needed. This is a test of the control room alert, sent at {time} hrs. Shola Pass',
 };
 
 export interface SmsContent {
-  template: keyof typeof DEFAULT_TEXTS;
-  values: Record<string, string>;
+  template: keyof typeof SMS_TEXTS;
+  values: Partial<Record<keyof typeof SMS_VARIABLES, string>>;
 }
 
-// Operators block a message in which a DLT template variable is longer than this.
-const MAX_VALUE_LENGTH = 30;
-
-function truncateValue(value: string): string {
-  const characters = [...value];
-  return characters.length > MAX_VALUE_LENGTH
-    ? `${characters.slice(0, MAX_VALUE_LENGTH - 2).join('')}..`
-    : value;
+function fillTemplate(text: string, values: Record<string, string>): string {
+  return text.replace(/\{(\w+)\}/g, (placeholder, name: string) => values[name] ?? placeholder);
 }
 
-export function renderSms(getSetting: SettingReader, to: string, { template, values }: SmsContent): Sms {
-  const { text = DEFAULT_TEXTS[template], metadata = {} } = getSetting('SMS_TEMPLATES')[template] ?? {};
-  return {
-    to,
-    metadata,
-    text: text.replace(/\{(\w+)\}/g, (placeholder, name: string) =>
-      truncateValue(values[name] ?? placeholder),
-    ),
-  };
+/** True if `text` uses only the variables of `template`, and fits one segment with their longest values. */
+export function isValidSmsText(template: SmsContent['template'], text: string): boolean {
+  const longestValues = Object.entries(SMS_VARIABLES)
+    .filter(([name]) => SMS_TEXTS[template].includes(`{${name}}`))
+    .map(([name, { maxLength }]) => [name, '0'.repeat(maxLength)]);
+  const longestText = fillTemplate(text, Object.fromEntries(longestValues));
+  return !longestText.includes('{') && fitsOneSegment(longestText);
+}
+
+/** Applies the operator's registered wording from SMS_TEMPLATES. A wording that would be cut is refused. */
+export function renderSms(
+  getSetting: SettingReader,
+  { template, values }: SmsContent,
+): Pick<Sms, 'text' | 'metadata'> {
+  const { text = SMS_TEXTS[template], metadata = {} } = getSetting('SMS_TEMPLATES')[template] ?? {};
+  if (!isValidSmsText(template, text))
+    throw new AppError('not_configured', { field: `SMS_TEMPLATES.${template}`, reason: 'invalid' });
+  return { metadata, text: fillTemplate(text, values) };
 }

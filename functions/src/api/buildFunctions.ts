@@ -2,11 +2,13 @@ import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onCall, onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { FUNCTIONS_REGION, type OperationName } from '@/domain/contract';
+import { handleSmsReport } from '../alert';
 import { handleWebhookRequest } from '../checkout';
 import { handleIdFileRequest } from '../party';
 import type { ServerContext } from '../runtime/context';
+import { QUEUE_OPTIONS, type TaskQueue } from '../tasks/outbox';
 import { handleCallable } from './callables';
-import { runDailyJobs, runMinuteJobs } from './jobs';
+import { runDailyJobs, runMinuteJobs, runRetryJobs } from './jobs';
 import { createTaskRunner } from './taskHandlers';
 
 /** Defines the deployed functions. `secrets` names the settings that Secret Manager supplies. */
@@ -17,6 +19,14 @@ export function buildFunctions(context: ServerContext, secrets: string[]) {
 
   const createDedicatedCallable = (operation: OperationName) =>
     onCall(options, (request) => handleCallable(context, request, { operation, input: request.data }));
+
+  const createQueueTrigger = (queue: TaskQueue) => {
+    const { concurrency, maxInstances } = QUEUE_OPTIONS[queue];
+    return onDocumentCreated(
+      { ...backgroundOptions, document: `${queue}/{taskId}` as const, concurrency, maxInstances },
+      (event) => createTaskRunner(context).runTask(queue, event.params.taskId),
+    );
+  };
 
   return {
     api: onCall(options, (request) => handleCallable(context, request, request.data)),
@@ -30,14 +40,13 @@ export function buildFunctions(context: ServerContext, secrets: string[]) {
     paymentWebhook: onRequest(options, (request, response) =>
       handleWebhookRequest(context, request, response),
     ),
-    // The limits cap concurrent connections to the mail server and the SMS gateway at 30.
-    onTaskCreated: onDocumentCreated(
-      { ...backgroundOptions, document: 'tasks/{taskId}', concurrency: 10, maxInstances: 3 },
-      (event) => createTaskRunner(context).runTask('tasks', event.params.taskId),
-    ),
-    onUrgentTaskCreated: onDocumentCreated({ ...options, document: 'urgentTasks/{taskId}' }, (event) =>
-      createTaskRunner(context).runTask('urgentTasks', event.params.taskId),
-    ),
+    smsReports: onRequest(options, (request, response) => handleSmsReport(context, request, response)),
+    onUrgentTaskCreated: createQueueTrigger('urgentTasks'),
+    onUrgentMailTaskCreated: createQueueTrigger('urgentMailTasks'),
+    onPaymentTaskCreated: createQueueTrigger('paymentTasks'),
+    onMailTaskCreated: createQueueTrigger('mailTasks'),
+    onTaskCreated: createQueueTrigger('tasks'),
+    retryJobs: onSchedule({ ...jobOptions, schedule: '* * * * *' }, () => runRetryJobs(context)),
     minuteJobs: onSchedule({ ...jobOptions, schedule: '* * * * *' }, () => runMinuteJobs(context)),
     dailyJobs: onSchedule({ ...jobOptions, schedule: '0 0 * * *', retryCount: 3 }, () =>
       runDailyJobs(context),

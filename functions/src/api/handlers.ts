@@ -1,11 +1,12 @@
 import type { OperationName } from '@/domain/contract';
 import { requestCode, setRole, verifyCode } from '../account';
+import { retryMessages, sendTestAlert } from '../alert';
 import { createHold, releaseHold, updateHold } from '../booking';
 import { cancelBooking, rescheduleBooking } from '../change';
 import { createOrder, verifyPayment } from '../checkout';
 import { closeDates, previewClosure, reopenDate } from '../closure';
 import { publishForm, readDeclarations, updateHealthAnswers } from '../declaration';
-import { syncGateMarks } from '../gate';
+import { acknowledgeOverdue, syncGateMarks } from '../gate';
 import { endNotice, getNoticeReach, previewNotice, saveNotice } from '../notice';
 import { deleteSavedItem, savePassenger, saveVehicle } from '../party';
 import { markRefundPaid, retryRefund } from '../payment';
@@ -18,6 +19,7 @@ import { addSlot, refreshWeather, saveDailyPattern, saveTrek, setQuota } from '.
 export const HANDLERS: { [Name in OperationName]: Handler<Name> } = {
   // Every response carries `serverTime`, so this operation has no work of its own.
   getServerTime: async () => {},
+  acknowledgeOverdue,
   addSlot,
   cancelBooking,
   closeDates,
@@ -40,12 +42,14 @@ export const HANDLERS: { [Name in OperationName]: Handler<Name> } = {
   reportError,
   requestCode,
   rescheduleBooking,
+  retryMessages,
   retryRefund,
   saveDailyPattern,
   saveNotice,
   savePassenger,
   saveTrek,
   saveVehicle,
+  sendTestAlert,
   setQuota,
   setRole,
   setSosStatus,

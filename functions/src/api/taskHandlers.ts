@@ -1,22 +1,26 @@
-import { alertControlRoomTask, sendMessageTask, sendPushTask } from '../alert';
+import { deliverMessageTask, sendPushTask } from '../alert';
 import { processPaymentEventTask } from '../checkout';
 import { processClosureTask } from '../closure';
-import { distributeNoticeTask } from '../notice';
+import { FORMAT_1_TASK_HANDLERS } from '../migration';
+import { distributeNoticeTask, syncBookingNoticesTask } from '../notice';
 import { processRefundTask } from '../payment';
 import { deleteUserDataTask } from '../retention';
 import type { ServerContext } from '../runtime/context';
+import { deletePingsAfterExitTask } from '../sos';
 import type { TaskHandler } from '../tasks/outbox';
 import { TaskRunner } from '../tasks/TaskRunner';
 
-const TASK_HANDLERS: TaskHandler<unknown>[] = [
-  alertControlRoomTask,
+export const TASK_HANDLERS: TaskHandler<unknown>[] = [
+  ...FORMAT_1_TASK_HANDLERS,
+  deletePingsAfterExitTask,
   deleteUserDataTask,
   distributeNoticeTask,
   processClosureTask,
   processPaymentEventTask,
   processRefundTask,
-  sendMessageTask,
+  deliverMessageTask,
   sendPushTask,
+  syncBookingNoticesTask,
 ];
 
 export function createTaskRunner(context: ServerContext): TaskRunner {

@@ -2,6 +2,7 @@ import {
   type Booking,
   createPendingBooking,
   getNextReminderTime,
+  hasUsableTicket,
   isPaid,
   listCapacityChanges,
   STATUS_TRANSITIONS,
@@ -13,7 +14,9 @@ import { toRosterEntry } from '@/domain/gate';
 import { DamagedDocumentError } from '../database/faults';
 import type { Reader } from '../database/Reader';
 import type { UnitOfWork } from '../database/UnitOfWork';
+import { enqueueTask } from '../tasks/outbox';
 import { changeCapacity } from '../trail';
+import { SYNC_BOOKING_NOTICES } from './recipients';
 
 /** Another user's booking is reported as `not_found`, so that its existence is not revealed. */
 export async function getOwnBooking(reader: Reader, bookingId: string, userId: string): Promise<Booking> {
@@ -45,6 +48,7 @@ function saveBooking(unit: UnitOfWork, previous: Booking | null, next: Booking):
   if (previous?.status !== booking.status || previous.slotId !== booking.slotId) {
     booking.nextReminderAt = getNextReminderTime(booking, unit.now);
     booking.purgeAt = getFileExpiry(booking.startsAt);
+    if (hasUsableTicket(booking)) enqueueTask(unit, SYNC_BOOKING_NOTICES, { bookingId: booking.id });
   }
   unit.set('bookings', booking.id, booking);
   for (const change of listCapacityChanges(previous, booking)) changeCapacity(unit, change);
@@ -83,4 +87,11 @@ export async function readBookingForAlarm(
       isDamaged: true,
     };
   }
+}
+
+/** Returns null for a damaged booking too, so that work on many bookings skips it. The read reports it. */
+export function findIntactBooking(reader: Reader, bookingId: string): Promise<Booking | null> {
+  return reader
+    .find('bookings', bookingId)
+    .catch((error: unknown) => (error instanceof DamagedDocumentError ? null : Promise.reject(error)));
 }

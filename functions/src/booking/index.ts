@@ -1,4 +1,4 @@
-export { getOwnBooking, readBookingForAlarm, updateBooking } from './bookingStore';
+export { findIntactBooking, getOwnBooking, readBookingForAlarm, updateBooking } from './bookingStore';
 export { expireHolds, reclaimCapacity } from './holdExpiry';
 export { assertHoldActive, createHold, releaseHold, updateHold } from './holds';
 export {
@@ -9,5 +9,6 @@ export {
   selectNewerBooking,
   selectUserBookings,
 } from './queries';
+export { listRecipients, SYNC_BOOKING_NOTICES } from './recipients';
 export { sendDueReminders } from './reminders';
-export { issueTicket } from './tickets';
+export { createTicketMessage, issueTicket } from './tickets';

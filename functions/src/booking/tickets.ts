@@ -4,9 +4,9 @@ import { type Booking, encodeTicket, type TicketClaims } from '@/domain/booking'
 import { formatBookingId } from '@/domain/common/bookingId';
 import { formatRupees } from '@/domain/common/money';
 import { formatPeople } from '@/domain/common/text';
-import { formatDateTime, formatFullDateTime } from '@/domain/common/time';
+import { formatFullDateTime } from '@/domain/common/time';
 import { formatVehicle } from '@/domain/party';
-import { enqueueMessage, type Message, notifyUser } from '../alert';
+import { enqueueMessage, type Message, notifyUser, toSmsDate, toSmsTime } from '../alert';
 import type { UnitOfWork } from '../database/UnitOfWork';
 import type { ServerContext } from '../runtime/context';
 import { updateBooking } from './bookingStore';
@@ -23,7 +23,11 @@ export function signTicket(claims: TicketClaims, signingKey: string): string {
   return encodeTicket(claims, (message) => sign(null, message, key));
 }
 
-function createTicketMessage(booking: Booking, title: string): Message {
+export function getTicketTopic(bookingId: string): string {
+  return `ticket-${bookingId}`;
+}
+
+export function createTicketMessage(booking: Booking, title: string): Message {
   const bookingId = formatBookingId(booking.id);
   return {
     subject: `${title}: ${booking.trekName}, ${bookingId}`,
@@ -37,8 +41,13 @@ function createTicketMessage(booking: Booking, title: string): Message {
     ],
     qrPayload: booking.qrPayload,
     sms: {
-      template: 'ticket',
-      values: { bookingId, people: formatPeople(booking.count), startsAt: formatDateTime(booking.startsAt) },
+      template: 'ticketIssued',
+      values: {
+        bookingId: booking.id,
+        count: String(booking.count),
+        date: toSmsDate(booking.startsAt),
+        time: toSmsTime(booking.startsAt),
+      },
     },
   };
 }
@@ -65,6 +74,9 @@ export function issueTicket(
     createdAt: unit.now,
   });
   notifyUser(context, unit, ticket.userId, notification);
-  enqueueMessage(unit, ticket.leadContact, createTicketMessage(ticket, title));
+  enqueueMessage(unit, ticket.leadContact, createTicketMessage(ticket, title), {
+    topic: getTicketTopic(bookingId),
+    bookingId,
+  });
   return ticket;
 }

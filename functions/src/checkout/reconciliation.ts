@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/common/time';
 import { logFailure } from '../common/logging';
 import { processEach } from '../database/batchProcessing';
 import type { Order } from '../payment';
+import { trackChannel } from '../runtime/channelStatus';
 import type { ServerContext } from '../runtime/context';
 import { selectOrdersToReconcile } from './queries';
 import { settleOrder } from './settlement';
@@ -29,7 +30,8 @@ async function reconcileOrder(context: ServerContext, order: Order): Promise<voi
   const now = context.clock.getTime();
   let nextCheckAt = getRetryTime(order, now);
   try {
-    nextCheckAt = getNextCheckTime(order, (await settleOrder(context, order)) === 'applied', now);
+    const outcome = await trackChannel(context.database, 'payment', () => settleOrder(context, order));
+    nextCheckAt = getNextCheckTime(order, outcome === 'applied', now);
   } catch (error) {
     logFailure(nextCheckAt === null ? 'reconciliation_abandoned' : 'reconciliation_failed', error, {
       orderId: order.id,
@@ -39,8 +41,11 @@ async function reconcileOrder(context: ServerContext, order: Order): Promise<voi
 }
 
 /** Settles payments that neither the client nor the webhook reported. */
-export function reconcileOrders(context: ServerContext): Promise<void> {
-  return processEach(context.database, selectOrdersToReconcile(context.clock.getTime()), (order) =>
-    reconcileOrder(context, order),
+export function reconcileOrders(context: ServerContext, signal?: AbortSignal): Promise<void> {
+  return processEach(
+    context.database,
+    selectOrdersToReconcile(context.clock.getTime()),
+    (order) => reconcileOrder(context, order),
+    signal,
   );
 }

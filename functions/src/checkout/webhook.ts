@@ -12,7 +12,7 @@ import { settleOrder } from './settlement';
 /** An event only selects what to re-read from the processor, so duplicates and reordering are harmless. */
 export const processPaymentEventTask: TaskHandler<PaymentEvent> = {
   kind: 'processPaymentEvent',
-  queue: 'tasks',
+  queue: 'paymentTasks',
   maxFailureCount: 30,
   async run(context, event) {
     if ('refundReference' in event) {

@@ -38,7 +38,7 @@ function closeBooking(context: ServerContext, bookingId: string, date: string): 
 
 export const processClosureTask: TaskHandler<{ date: string }> = {
   kind: 'processClosure',
-  queue: 'tasks',
+  queue: 'urgentTasks',
   maxFailureCount: Infinity,
   async run(context, { date }) {
     const { database } = context;

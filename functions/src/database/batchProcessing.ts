@@ -8,29 +8,45 @@ export async function awaitAll<Result>(promises: readonly Promise<Result>[]): Pr
   return Promise.all(promises);
 }
 
-/**
- * Calls `processDocument` for every match of `spec`. A document whose data fails it is reported once and
- * skipped. The first transient failure is thrown after the last page.
- */
+type DocumentProcessor<Name extends CollectionName> = (document: ServerCollections[Name]) => Promise<unknown>;
+
+/** A document whose data fails `processDocument` is reported once and skipped. Other failures are thrown at the end. */
+export async function processDocuments<Name extends IdentifiedCollection>(
+  database: Database,
+  collection: Name,
+  documents: ServerCollections[Name][],
+  processDocument: DocumentProcessor<Name>,
+): Promise<void> {
+  await awaitAll(
+    documents.map(async (document) => {
+      try {
+        await processDocument(document);
+      } catch (error) {
+        if (!isDataFault(error)) throw error;
+        await database.reportFault(`${collection}/${document.id}`, error);
+      }
+    }),
+  );
+}
+
+/** Processes every match of `spec`, and throws the first failure after the last page. No page starts once `signal` aborts. */
 export async function processEach<Name extends IdentifiedCollection>(
   database: Database,
   spec: ServerQuery<Name>,
-  processDocument: (document: ServerCollections[Name]) => Promise<unknown>,
+  processDocument: DocumentProcessor<Name>,
+  signal?: AbortSignal,
 ): Promise<void> {
-  const transientErrors: unknown[] = [];
-  async function processIsolated(document: ServerCollections[Name]): Promise<void> {
-    try {
-      await processDocument(document);
-    } catch (error) {
-      if (isDataFault(error)) await database.reportFault(`${spec.collection}/${document.id}`, error);
-      else transientErrors.push(error);
-    }
+  const errors: unknown[] = [];
+  for await (const page of database.listPages(spec)) {
+    await processDocuments(database, spec.collection, page, processDocument).catch((error) =>
+      errors.push(error),
+    );
+    if (signal?.aborted) break;
   }
-  for await (const page of database.listPages(spec)) await Promise.all(page.map(processIsolated));
-  if (transientErrors.length > 0) throw transientErrors[0];
+  if (errors.length > 0) throw errors[0];
 }
 
-type IdentifiedCollection = {
+export type IdentifiedCollection = {
   [Name in CollectionName]: ServerCollections[Name] extends { id: string } ? Name : never;
 }[CollectionName];
 

@@ -1,2 +1,2 @@
 export { syncGateMarks } from './gateMarks';
-export { flagOverdueBookings } from './overdue';
+export { acknowledgeOverdue, alertOverdueGroups } from './overdue';

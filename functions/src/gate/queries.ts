@@ -1,5 +1,5 @@
 import type { ServerQuery } from '../database/collections';
-import { BATCH_SIZE } from '../database/dueQuery';
+import { BATCH_SIZE, selectDue } from '../database/dueQuery';
 
 export function selectNewlyOverdueBookings(enteredBefore: number): ServerQuery<'bookings'> {
   return {
@@ -12,4 +12,8 @@ export function selectNewlyOverdueBookings(enteredBefore: number): ServerQuery<'
     orderBy: ['enteredAt', 'asc'],
     limit: BATCH_SIZE,
   };
+}
+
+export function selectOverdueAlertsToRepeat(now: number): ServerQuery<'bookings'> {
+  return selectDue('bookings', 'nextOverdueAlertAt', now);
 }

@@ -1,3 +1,4 @@
+import { UNREACHED_STATUSES } from '@/domain/alert';
 import { type Booking, isPaid } from '@/domain/booking';
 import { getEndOfDay, getStartOfDay } from '@/domain/common/time';
 import {
@@ -7,11 +8,11 @@ import {
   mayBeOnTrail,
   type NoticeScope,
 } from '@/domain/notice';
+import { selectNoticeMessages } from '../alert';
 import { selectBookingsClosedBy, selectBookingsStarting, selectEnteredBookings } from '../booking';
 import type { Database } from '../database/Database';
 import type { Handler } from '../runtime/handler';
-import type { NoticeDelivery } from './documents';
-import { selectAcknowledgements, selectDeliveries } from './queries';
+import { selectAcknowledgements } from './queries';
 
 function selectCancelledToday(now: number) {
   return selectBookingsStarting('cancelled', { from: getStartOfDay(now), until: getEndOfDay(now) });
@@ -73,15 +74,14 @@ export const previewNotice: Handler<'previewNotice'> = async ({ database, clock 
 
 export const getNoticeReach: Handler<'getNoticeReach'> = async ({ database, clock }, { noticeId }) => {
   const notice = await database.get('notices', noticeId);
-  const countDeliveries = (status: NoticeDelivery['status']) =>
-    database.count(selectDeliveries(noticeId, notice.notifiedRevision, status));
-  const [bookings, acknowledgements, sentCount, failedCount, pendingCount] = await Promise.all([
+  const [bookings, acknowledgements, messages] = await Promise.all([
     listAudience(database, notice, clock.getTime()),
     database.list(selectAcknowledgements(noticeId, notice.notifiedRevision)),
-    countDeliveries('sent'),
-    countDeliveries('failed'),
-    countDeliveries('pending'),
+    database.list(selectNoticeMessages(noticeId)),
   ]);
+  const failedCount = messages.filter(({ status }) => UNREACHED_STATUSES.includes(status)).length;
+  const sentCount = messages.filter(({ status }) => status === 'sent' || status === 'delivered').length;
+  const pendingCount = messages.length - failedCount - sentCount;
 
   const acknowledgedUserIds = new Set(acknowledgements.map(({ userId }) => userId));
   const unacknowledged = bookings

@@ -1,88 +1,125 @@
-import type { Booking } from '@/domain/booking';
-import { formatBookingId } from '@/domain/common/bookingId';
-import { formatDateRange, formatDateTime, formatShortDate, toTrailDate } from '@/domain/common/time';
-import {
-  appliesToday,
-  formatNoticePeriod,
-  formatSighting,
-  NO_END,
-  type Notice,
-  type NoticeScope,
-} from '@/domain/notice';
-import { FIELD_GUIDE } from '@/domain/trail';
-import { type Message, sendMessageTask, type SmsContent } from '../alert';
+import { type Booking, isUpcoming } from '@/domain/booking';
+import { getFileExpiry } from '@/domain/common/retention';
+import { DAY_MS, toTrailDate } from '@/domain/common/time';
+import { affectsBooking, isUrgent, type Notice, selectCurrentNotices } from '@/domain/notice';
+import { enqueueMessage } from '../alert';
+import { findIntactBooking, listRecipients, SYNC_BOOKING_NOTICES } from '../booking';
+import { awaitAll } from '../database/batchProcessing';
+import type { Database } from '../database/Database';
 import type { UnitOfWork } from '../database/UnitOfWork';
-import { enqueueTask, type TaskHandler } from '../tasks/outbox';
+import type { TaskHandler } from '../tasks/outbox';
 import { listAudiencePages } from './audience';
+import type { NoticeDelivery } from './documents';
+import { createInstructionMessage, createLiftedMessage } from './noticeMessages';
+import { selectDeliveries } from './queries';
 
-function createNoticeSms(notice: Notice, mustTurnBack: boolean): SmsContent {
-  const { title, sighting } = notice;
-  if (sighting) {
-    const species = FIELD_GUIDE[sighting.species].name;
-    const seenAt = formatDateTime(sighting.seenAt);
-    return { template: 'sighting', values: { title, species, location: sighting.locationName, seenAt } };
+// One rule: whoever is affected has been told the current instruction, and whoever was told and is no
+// longer affected has been told that. It is applied again after every change of a notice or of a booking.
+
+/** A booking that moves within the notice's period is told again, because its message names the date. */
+export function getInstructionKey(revision: number, booking: Booking): string {
+  return `${revision}|${booking.date}`;
+}
+
+export function saveDelivery(
+  unit: UnitOfWork,
+  noticeId: string,
+  booking: Booking,
+  fields: Pick<NoticeDelivery, 'instructionKey' | 'toldUserIds'>,
+): void {
+  const id = `${booking.id}.${noticeId}`;
+  unit.set('noticeDeliveries', id, {
+    ...fields,
+    id,
+    noticeId,
+    bookingId: booking.id,
+    expiresAt: getFileExpiry(booking.startsAt),
+  });
+}
+
+/** False once the trip is over, or its owner has cancelled it. Nobody then needs to hear of a change. */
+function isTripRelevant(booking: Booking, now: number): boolean {
+  return (
+    isUpcoming(booking, now) ||
+    (booking.status === 'cancelled' && booking.closureNoticeId !== null && booking.date >= toTrailDate(now))
+  );
+}
+
+async function syncDelivery(unit: UnitOfWork, notice: Notice, bookingId: string): Promise<void> {
+  const [booking, delivery] = await Promise.all([
+    findIntactBooking(unit, bookingId),
+    unit.find('noticeDeliveries', `${bookingId}.${notice.id}`),
+  ]);
+  if (!booking) return;
+  const wasTold = Boolean(delivery?.instructionKey);
+  const isAffected = affectsBooking(notice, booking, unit.now);
+  const needsMessage = isAffected
+    ? isUrgent(notice) || wasTold
+    : wasTold && isTripRelevant(booking, unit.now);
+  if (!needsMessage) return;
+
+  const instructionKey = isAffected ? getInstructionKey(notice.notifiedRevision, booking) : null;
+  const toldUserIds = delivery?.instructionKey === instructionKey ? delivery.toldUserIds : [];
+  const recipients = (await listRecipients(unit, booking)).filter(
+    ({ userId }) => !toldUserIds.includes(userId),
+  );
+  if (recipients.length === 0) return;
+
+  const message = isAffected
+    ? createInstructionMessage(notice, booking, unit.now)
+    : createLiftedMessage(notice, booking);
+  const isTripNear = booking.startsAt < unit.now + DAY_MS;
+  for (const { userId, contact } of recipients) {
+    enqueueMessage(unit, contact, message, {
+      topic: `${bookingId}.${notice.id}.${userId}`,
+      isUrgent: isTripNear,
+      bookingId,
+      noticeId: notice.id,
+    });
   }
-  const firstDate = toTrailDate(notice.startsAt);
-  const period =
-    notice.endsAt === NO_END
-      ? `From ${formatShortDate(firstDate)}`
-      : formatDateRange(firstDate, toTrailDate(notice.endsAt - 1));
-  return { template: mustTurnBack ? 'turnBack' : 'notice', values: { title, period } };
+  saveDelivery(unit, notice.id, booking, {
+    instructionKey,
+    toldUserIds: [...toldUserIds, ...recipients.map(({ userId }) => userId)],
+  });
+  // A later change of either one has its own task, which may already have found nothing to correct.
+  unit.guard('notices', notice.id);
+  unit.guard('bookings', bookingId);
 }
 
-function createNoticeMessage(notice: Notice, booking: Booking, now: number): Message {
-  const { title } = notice;
-  const reference = `This concerns your booking ${formatBookingId(booking.id)}.`;
-  if (notice.isAllClear) {
-    return {
-      subject: `All clear: ${title}`,
-      paragraphs: ['This notice no longer applies.', reference],
-      sms: { template: 'allClear', values: { title } },
-    };
-  }
-  // An offline gate may not have reported an entry, so every booking for today is told to turn back.
-  const mayBeOnTrail = booking.status === 'entered' || booking.date === toTrailDate(now);
-  const mustTurnBack = notice.type === 'closure' && appliesToday(notice, now) && mayBeOnTrail;
-  return {
-    subject: title,
-    paragraphs: [
-      mustTurnBack ? 'If you are already on the trail, turn back now.' : '',
-      notice.sighting ? formatSighting(notice.sighting) : '',
-      formatNoticePeriod(notice),
-      notice.body,
-      notice.advice && `What to do:\n${notice.advice}`,
-      reference,
-    ],
-    sms: createNoticeSms(notice, mustTurnBack),
-  };
+function syncDeliveries(database: Database, noticeId: string, bookingIds: readonly string[]) {
+  return database.runAtomic(async (unit) => {
+    const notice = await unit.get('notices', noticeId);
+    await Promise.all(bookingIds.map((bookingId) => syncDelivery(unit, notice, bookingId)));
+  });
 }
 
-/** The delivery document commits with its message, so a resumed distribution skips this booking. */
-async function enqueueDelivery(unit: UnitOfWork, notice: Notice, booking: Booking): Promise<void> {
-  const revision = notice.notifiedRevision;
-  const id = `${booking.id}.${notice.id}.${revision}`;
-  if (await unit.find('noticeDeliveries', id)) return;
-  unit.set('noticeDeliveries', id, { id, noticeId: notice.id, revision, status: 'pending' });
-  const message = createNoticeMessage(notice, booking, unit.now);
-  enqueueTask(unit, sendMessageTask, { to: booking.leadContact, message, deliveryId: id });
-}
-
-export const distributeNoticeTask: TaskHandler<{
-  revisionId: string;
-  scopes: NoticeScope[];
-  audienceAt: number;
-}> = {
+export const distributeNoticeTask: TaskHandler<{ revisionId: string }> = {
   kind: 'distributeNotice',
-  queue: 'tasks',
+  queue: 'urgentTasks',
   maxFailureCount: Infinity,
-  async run({ database }, { revisionId, scopes, audienceAt }) {
+  async run({ database, clock }, { revisionId }) {
     const notice = await database.get('noticeRevisions', revisionId);
-    for (const scope of scopes) {
-      for await (const bookings of listAudiencePages(database, scope, audienceAt)) {
-        await database.runAtomic((unit) =>
-          Promise.all(bookings.map((booking) => enqueueDelivery(unit, notice, booking))),
-        );
-      }
+    const syncedIds = new Set<string>();
+    async function syncOnce(bookingIds: string[]): Promise<void> {
+      const newIds = bookingIds.filter((id) => id && !syncedIds.has(id));
+      for (const id of newIds) syncedIds.add(id);
+      if (newIds.length > 0) await syncDeliveries(database, notice.id, newIds);
     }
+
+    if (isUrgent(notice)) {
+      for await (const bookings of listAudiencePages(database, notice, clock.getTime()))
+        await syncOnce(bookings.map(({ id }) => id));
+    }
+    for await (const deliveries of database.listPages(selectDeliveries(notice.id)))
+      await syncOnce(deliveries.map(({ bookingId }) => bookingId));
+  },
+};
+
+export const syncBookingNoticesTask: TaskHandler<{ bookingId: string }> = {
+  ...SYNC_BOOKING_NOTICES,
+  maxFailureCount: Infinity,
+  async run({ database, clock }, { bookingId }) {
+    const notices = await database.list(selectCurrentNotices(clock.getTime()));
+    await awaitAll(notices.map(({ id }) => syncDeliveries(database, id, [bookingId])));
   },
 };

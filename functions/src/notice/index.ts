@@ -1,4 +1,11 @@
 export { getNoticeReach, previewNotice } from './audience';
-export { distributeNoticeTask } from './distribution';
+export {
+  distributeNoticeTask,
+  getInstructionKey,
+  saveDelivery,
+  syncBookingNoticesTask,
+} from './distribution';
+export type { NoticeDelivery } from './documents';
+export { createInstructionMessage, createLiftedMessage } from './noticeMessages';
 export { insertNotice, reviseNotice } from './noticeStore';
 export { endNotice, saveNotice } from './publishing';

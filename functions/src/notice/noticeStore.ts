@@ -1,12 +1,10 @@
 import { NOTICES_TOPIC } from '@/domain/alert';
 import {
   createNoticeNotification,
-  isPeriodExtended,
   isUrgent,
   listChangedFields,
   type Notice,
   type NoticeContent,
-  type NoticeScope,
 } from '@/domain/notice';
 import { enqueuePush } from '../alert';
 import type { UnitOfWork } from '../database/UnitOfWork';
@@ -14,33 +12,13 @@ import type { ServerContext } from '../runtime/context';
 import { enqueueTask } from '../tasks/outbox';
 import { distributeNoticeTask } from './distribution';
 
-function toScope({ id, startsAt, endsAt, closedDates }: Notice): NoticeScope {
-  return { id, startsAt, endsAt, closedDates };
-}
-
-function saveRevision(
-  context: ServerContext,
-  unit: UnitOfWork,
-  notice: Notice,
-  previous: Notice | null,
-): Notice {
+function saveRevision(context: ServerContext, unit: UnitOfWork, notice: Notice): Notice {
   const revisionId = `${notice.id}.${notice.revision}`;
   unit.set('notices', notice.id, notice);
   unit.set('noticeRevisions', revisionId, notice);
-
-  const distributeTo = (revisions: Notice[]) => {
-    const scopes = revisions.filter(isUrgent).map(toScope);
-    if (scopes.length > 0)
-      enqueueTask(unit, distributeNoticeTask, { revisionId, scopes, audienceAt: unit.now });
-  };
-  if (notice.notifiedRevision === notice.revision) {
+  if (notice.notifiedRevision === notice.revision)
     enqueuePush(context, unit, NOTICES_TOPIC, createNoticeNotification(notice));
-    // The audience of the previous revision is included, so it learns of a shorter period or an all-clear.
-    distributeTo(previous ? [notice, previous] : [notice]);
-  } else if (previous && isPeriodExtended(previous, notice)) {
-    // Reaches only the bookings that have no delivery for `notifiedRevision` yet.
-    distributeTo([notice]);
-  }
+  if (isUrgent(notice) || notice.revision > 1) enqueueTask(unit, distributeNoticeTask, { revisionId });
   return notice;
 }
 
@@ -59,7 +37,7 @@ export function insertNotice(
     publishedAt: unit.now,
     updatedAt: unit.now,
   };
-  return saveRevision(context, unit, notice, null);
+  return saveRevision(context, unit, notice);
 }
 
 export function reviseNotice(
@@ -78,5 +56,5 @@ export function reviseNotice(
     changedFields: listChangedFields(previous, { ...previous, ...changes }),
     updatedAt: unit.now,
   };
-  return saveRevision(context, unit, notice, previous);
+  return saveRevision(context, unit, notice);
 }

@@ -1,5 +1,5 @@
 import type { ServerQuery } from '../database/collections';
-import type { NoticeDelivery } from './documents';
+import { BATCH_SIZE } from '../database/dueQuery';
 
 export function selectAcknowledgements(noticeId: string, revision: number): ServerQuery<'acknowledgements'> {
   return {
@@ -11,17 +11,6 @@ export function selectAcknowledgements(noticeId: string, revision: number): Serv
   };
 }
 
-export function selectDeliveries(
-  noticeId: string,
-  revision: number,
-  status: NoticeDelivery['status'],
-): ServerQuery<'noticeDeliveries'> {
-  return {
-    collection: 'noticeDeliveries',
-    filters: [
-      ['noticeId', '==', noticeId],
-      ['revision', '==', revision],
-      ['status', '==', status],
-    ],
-  };
+export function selectDeliveries(noticeId: string): ServerQuery<'noticeDeliveries'> {
+  return { collection: 'noticeDeliveries', filters: [['noticeId', '==', noticeId]], limit: BATCH_SIZE };
 }

@@ -8,6 +8,7 @@ import { recordAudit } from '../account';
 import type { ProcessorRefund } from '../adapters/ports';
 import { notifyUser } from '../alert';
 import type { UnitOfWork } from '../database/UnitOfWork';
+import { trackChannel } from '../runtime/channelStatus';
 import type { ServerContext } from '../runtime/context';
 import type { Handler } from '../runtime/handler';
 import { enqueueTask, type TaskHandler } from '../tasks/outbox';
@@ -84,11 +85,11 @@ export function synchronizeRefund(context: ServerContext, refundId: string): Pro
 
 export const processRefundTask: TaskHandler<{ refundId: string }> = {
   kind: 'processRefund',
-  queue: 'tasks',
+  queue: 'paymentTasks',
   // About 20 hours of retries.
   maxFailureCount: 30,
   async run(context, { refundId }) {
-    const status = await submitRefund(context, refundId);
+    const status = await trackChannel(context.database, 'payment', () => submitRefund(context, refundId));
     return status === 'pending' ? { repeatAfterMs: HOUR_MS } : undefined;
   },
   async recordOutcome(_context, unit, { refundId }, error) {

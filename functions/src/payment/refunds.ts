@@ -4,7 +4,7 @@ import { formatBookingId } from '@/domain/common/bookingId';
 import { formatRupees, sumAmounts } from '@/domain/common/money';
 import { type Refund, REFUND_REASON_LABELS, type RefundReason } from '@/domain/payment';
 import type { ProcessorPayment } from '../adapters/ports';
-import { enqueueMessage, notifyUser } from '../alert';
+import { enqueueMessage, notifyUser, toSmsAmount } from '../alert';
 import type { UnitOfWork } from '../database/UnitOfWork';
 import type { ServerContext } from '../runtime/context';
 import { enqueueTask } from '../tasks/outbox';
@@ -64,13 +64,18 @@ export function refundUnappliedPayment(
     createdAt: unit.now,
   });
   notifyUser(context, unit, booking.userId, notification);
-  enqueueMessage(unit, booking.leadContact, {
-    subject: title,
-    paragraphs: [
-      `Booking ID: ${formatBookingId(booking.id)}`,
-      body,
-      'Refunds usually arrive in 5 to 7 working days.',
-    ],
-    sms: { template: 'refund', values: { amount, bookingId: formatBookingId(booking.id) } },
-  });
+  enqueueMessage(
+    unit,
+    booking.leadContact,
+    {
+      subject: title,
+      paragraphs: [
+        `Booking ID: ${formatBookingId(booking.id)}`,
+        body,
+        'Refunds usually arrive in 5 to 7 working days.',
+      ],
+      sms: { template: 'refundStarted', values: { ...toSmsAmount(payment.amount), bookingId: booking.id } },
+    },
+    { bookingId: booking.id, isUrgent: true },
+  );
 }

@@ -21,7 +21,14 @@ export function selectIdDocumentsToPurge(now: number): ServerQuery<'idDocuments'
 }
 
 /** The collections whose documents are deleted at their `expiresAt`. */
-export const EXPIRING_COLLECTIONS = ['signInCodes', 'rateLimits', 'faults'] as const;
+export const EXPIRING_COLLECTIONS = [
+  'signInCodes',
+  'rateLimits',
+  'faults',
+  'messages',
+  'noticeDeliveries',
+  'sosWithdrawals',
+] as const;
 type ExpiringCollection = (typeof EXPIRING_COLLECTIONS)[number];
 
 export function selectExpiredDocuments(

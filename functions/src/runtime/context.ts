@@ -2,6 +2,7 @@ import type { App } from 'firebase-admin/app';
 import { type Auth, getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import type { PushChannel } from '@/domain/alert';
+import { getFunctionsUrl } from '@/domain/contract';
 import { createKannelSender } from '../adapters/kannel';
 import { createOpenMeteoSource } from '../adapters/openMeteo';
 import type { MailSender, PaymentProcessor, SmsSender, WeatherSource } from '../adapters/ports';
@@ -19,6 +20,8 @@ export interface ContextOptions {
 }
 
 export interface ServerContext extends Omit<ContextOptions, 'app'> {
+  /** The public base URL of the HTTP functions. */
+  getFunctionsUrl(): string;
   database: Database;
 
   auth: Auth;
@@ -37,6 +40,7 @@ export function createContext({ app, getSetting, clock, push }: ContextOptions):
     clock,
     push,
     database: new Database(getFirestore(app), clock),
+    getFunctionsUrl: () => getSetting('FUNCTIONS_URL') ?? getFunctionsUrl(app.options.projectId ?? ''),
     auth: getAuth(app),
     mail: createSmtpSender(getSetting),
     sms: smsGatewayUrl ? createKannelSender(smsGatewayUrl, getSetting) : null,

@@ -1,3 +1,5 @@
-export { recordPings } from './pings';
+export { deletePingsAfterExitTask, recordPings } from './pings';
 export { selectBookingPings } from './queries';
-export { raiseSos, repeatSosAlerts, setSosStatus } from './sos';
+export { raiseSos } from './raiseSos';
+export { ALARM_INTERVAL_MS, ALARM_REPEAT_NOTE } from './sosMessage';
+export { repeatSosAlerts, setSosStatus } from './sosStore';

@@ -2,6 +2,8 @@ import { MINUTE_MS } from '@/domain/common/time';
 import { wasOnTrail } from '@/domain/sos';
 import { getOwnBooking } from '../booking';
 import type { Handler } from '../runtime/handler';
+import type { TaskHandler } from '../tasks/outbox';
+import { selectBookingPings } from './queries';
 
 /** Stores the positions that were taken between entry and exit, however late they arrive. */
 export const recordPings: Handler<'recordPings'> = ({ database }, { bookingId, positions }, { userId }) =>
@@ -15,3 +17,18 @@ export const recordPings: Handler<'recordPings'> = ({ database }, { bookingId, p
       if (wasOnTrail(booking, at)) unit.set('pings', id, { ...position, at, id, bookingId, userId });
     }
   });
+
+/** A phone keeps sharing until it learns of the exit, which an offline gate may report hours late. */
+export const deletePingsAfterExitTask: TaskHandler<{ bookingId: string }> = {
+  kind: 'deletePingsAfterExit',
+  queue: 'tasks',
+  maxFailureCount: Infinity,
+  async run({ database }, { bookingId }) {
+    const booking = await database.get('bookings', bookingId);
+    for await (const pings of database.listPages(selectBookingPings(bookingId))) {
+      await database.runAtomic((unit) => {
+        for (const ping of pings) if (!wasOnTrail(booking, ping.at)) unit.delete('pings', ping.id);
+      });
+    }
+  },
+};

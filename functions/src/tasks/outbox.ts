@@ -1,9 +1,29 @@
+import { HOUR_MS, MINUTE_MS } from '@/domain/common/time';
 import type { UnitOfWork } from '../database/UnitOfWork';
 import type { ServerContext } from '../runtime/context';
 
-/** Each queue has its own workers, so a backlog or a hanging service in one delays no other. */
-export const TASK_QUEUES = ['urgentTasks', 'tasks'] as const;
-export type TaskQueue = (typeof TASK_QUEUES)[number];
+/**
+ * Each queue has its own workers, so a backlog or a hanging service in one delays no other.
+ * `concurrency` and `maxInstances` limit a queue's trigger. The retry job runs as one more instance.
+ */
+export const QUEUE_OPTIONS = {
+  /** Safety SMS, and database work that people are waiting for. */
+  urgentTasks: { concurrency: 20, maxInstances: 10, maxBackoffMs: MINUTE_MS },
+  urgentMailTasks: { concurrency: 2, maxInstances: 1, maxBackoffMs: MINUTE_MS },
+  paymentTasks: { concurrency: 10, maxInstances: 1, maxBackoffMs: HOUR_MS },
+  /** One connection, because mail servers allow few and sign-in codes need one too. */
+  mailTasks: { concurrency: 1, maxInstances: 1, maxBackoffMs: HOUR_MS },
+  tasks: { concurrency: 10, maxInstances: 3, maxBackoffMs: HOUR_MS },
+};
+
+export type TaskQueue = keyof typeof QUEUE_OPTIONS;
+export const TASK_QUEUES = Object.keys(QUEUE_OPTIONS) as TaskQueue[];
+
+export interface TaskDeferral {
+  repeatAfterMs: number;
+  /** Set if the other tasks of the queue would be deferred too. The current run then leaves them. */
+  isQueueBlocked?: boolean;
+}
 
 export interface Task {
   id: string;
@@ -25,13 +45,13 @@ declare module '../database/collections' {
 export interface TaskType<Payload> {
   kind: string;
   queue: TaskQueue;
-  /** Converts the payload of a task that an earlier release stored. */
-  upgradePayload?(stored: unknown): Payload;
+  /** Never set. It carries the payload's type. */
+  payload?: Payload;
 }
 
 export interface TaskHandler<Payload> extends TaskType<Payload> {
-  /** Must be idempotent. Returning `repeatAfterMs` reschedules the task without counting a failure. */
-  run(context: ServerContext, payload: Payload): Promise<{ repeatAfterMs: number } | void>;
+  /** Must be idempotent. Returning a deferral reschedules the task without counting a failure. */
+  run(context: ServerContext, payload: Payload): Promise<TaskDeferral | void>;
   maxFailureCount: number;
   /** Records the final outcome in the commit that deletes the task. `error` is null on success. */
   recordOutcome?(

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@/domain/common/time';
 import { isWeatherStale, TREK_ID } from '@/domain/trail';
 import { logFailure } from '../common/logging';
+import { trackChannel } from '../runtime/channelStatus';
 import type { Handler } from '../runtime/handler';
 
 const RETRY_INTERVAL_MS = 2 * MINUTE_MS;
@@ -22,7 +23,7 @@ export const refreshWeather: Handler<'refreshWeather'> = async ({ database, weat
   if (!trek) return;
 
   try {
-    const reading = await source.fetchWeather(trek);
+    const reading = await trackChannel(database, 'weather', () => source.fetchWeather(trek));
     await database.runAtomic((unit) => unit.set('weather', TREK_ID, { ...reading, fetchedAt: unit.now }));
   } catch (error) {
     logFailure('weather_refresh_failed', error);

@@ -28,12 +28,19 @@ async function createChannels(): Promise<void> {
 }
 
 function scheduleNotification(
-  { id, title, body, subject }: AppNotification,
+  { id, title, body, subject, severity }: AppNotification,
   trigger: Notifications.NotificationTriggerInput,
 ) {
   return Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, data: { ...subject }, sound: true },
+    content: {
+      title,
+      body,
+      data: { ...subject },
+      sound: true,
+      // iOS lets only time-sensitive notifications through a Focus.
+      interruptionLevel: severity === 'critical' ? 'timeSensitive' : 'active',
+    },
     trigger,
   });
 }

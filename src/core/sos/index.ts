@@ -1,12 +1,16 @@
 export { startControlRoomSync, useControlRoomStore } from './controlRoomStore';
 export { PING_OUTBOX, trackPosition, usePositionStore, useSharingStore } from './locationStore';
 export {
-  applyServerSosEvents,
-  findUnsentSos,
+  findCallForHelp,
   hasUnsentSos,
+  isCallingForHelp,
+  isSendingPositions,
   type LocalSos,
   raiseSos,
+  reportSafe,
   SOS_OUTBOX,
+  storeSosEvent,
+  useIsSosOffered,
   useSosStore,
 } from './sosStore';
-export { queuePosition, startLocationSharing, startSosSync } from './sosSync';
+export { queuePosition, startLocationSharing, startSosRefinement, startSosSync } from './sosSync';

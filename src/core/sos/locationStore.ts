@@ -5,7 +5,7 @@ import { sendOperation } from '@/core/server';
 import type { Booking } from '@/domain/booking';
 import { MINUTE_MS } from '@/domain/common/time';
 import { MAX_PINGS_PER_REQUEST, PING_INTERVAL_MS, type Position } from '@/domain/sos';
-import { toServerTime } from '@/lib/device/clockStore';
+import { getNow, toServerTime } from '@/lib/device/clockStore';
 import { deviceLocation } from '@/lib/device/location';
 import { enqueueItem, type OutboxKind } from '@/lib/outbox/outboxStore';
 import { createParser } from '@/lib/parser';
@@ -33,7 +33,8 @@ export const usePositionStore = create<{ position: Position | null; hasSharingFa
 }));
 
 export function storePosition(devicePosition: Position): Position {
-  const position = { ...devicePosition, at: toServerTime(devicePosition.at) };
+  // A time in the future would outrank every later position.
+  const position = { ...devicePosition, at: Math.min(toServerTime(devicePosition.at), getNow()) };
   usePositionStore.setState({ position });
   return position;
 }
@@ -45,11 +46,11 @@ export function trackPosition(): () => void {
   return () => void subscription.then((stopWatching) => stopWatching?.());
 }
 
-/** Returns the entered booking for which location sharing is on. */
-export function findSharedBooking(): Booking | undefined {
+/** Returns the entered bookings for which location sharing is on. */
+export function listSharedBookings(): Booking[] {
   const { isEnabledByBooking } = useSharingStore.getState();
   const { shareLocationDefault } = useProfileStore.getState().preferences;
-  return listBookings().find(
+  return listBookings().filter(
     ({ id, status }) => status === 'entered' && (isEnabledByBooking[id] ?? shareLocationDefault),
   );
 }
@@ -67,10 +68,14 @@ export const PING_OUTBOX: OutboxKind<{ bookingId: string; position: Position }> 
   },
 };
 
-/** Queues a ping for `booking` unless one was queued within PING_INTERVAL_MS. */
-export async function queuePingIfDue(booking: Booking, position: Position): Promise<void> {
-  if (Math.abs(position.at - useSharingStore.getState().lastPingAt) < PING_INTERVAL_MS - PING_TOLERANCE_MS)
-    return;
+/** Queues a ping for each shared booking, unless they were queued within PING_INTERVAL_MS. */
+export async function queuePingsIfDue(position: Position): Promise<void> {
+  const bookings = listSharedBookings();
+  const isDue =
+    Math.abs(position.at - useSharingStore.getState().lastPingAt) >= PING_INTERVAL_MS - PING_TOLERANCE_MS;
+  if (bookings.length === 0 || !isDue) return;
   await useSharingStore.update({ lastPingAt: position.at });
-  await enqueueItem(PING_OUTBOX, `${booking.id}.${position.at}`, { bookingId: booking.id, position });
+  await Promise.all(
+    bookings.map(({ id }) => enqueueItem(PING_OUTBOX, `${id}.${position.at}`, { bookingId: id, position })),
+  );
 }

@@ -1,35 +1,55 @@
 import { useProfileStore } from '@/core/account';
 import { useBookingStore } from '@/core/booking';
+import { subscribeToQuery } from '@/core/server';
+import { DAY_MS } from '@/domain/common/time';
+import { selectOwnSosEvents } from '@/domain/sos';
 import { backgroundTasks } from '@/lib/device/backgroundTasks';
+import { getNow } from '@/lib/device/clockStore';
 import type { DevicePosition } from '@/lib/device/contracts';
 import { foregroundEvents } from '@/lib/device/foregroundEvents';
 import { useLocationPermission } from '@/lib/device/permissionStore';
 import { type Disposer, startWorker } from '@/lib/worker';
 import {
-  findSharedBooking,
-  queuePingIfDue,
+  listSharedBookings,
+  queuePingsIfDue,
   storePosition,
   usePositionStore,
   useSharingStore,
 } from './locationStore';
-import { hasUnsentSos, refineSosPositions, useSosStore } from './sosStore';
+import {
+  hasUnsentSos,
+  listSosSendingPositions,
+  refineSosPositions,
+  storeSosEvent,
+  useSosStore,
+} from './sosStore';
 
-export function startSosSync(): Disposer {
-  return usePositionStore.subscribe(({ position }) => position && refineSosPositions(position));
+export function startSosSync(userId: string): Disposer {
+  const unresolvedTimes = Object.values(useSosStore.getState().sosByBooking)
+    .filter(({ status }) => status !== 'resolved')
+    .map(({ request }) => request.requestedAt - DAY_MS);
+  const requestedFrom = Math.min(getNow() - 7 * DAY_MS, ...unresolvedTimes);
+  return subscribeToQuery(selectOwnSosEvents(userId, requestedFrom), (events) =>
+    events.forEach(storeSosEvent),
+  );
 }
 
 /** Position updates keep the app running in the background, so an unsent SOS needs them for its retries. */
 function needsPositionUpdates(): boolean {
-  return findSharedBooking() !== undefined || hasUnsentSos();
+  return listSharedBookings().length > 0 || listSosSendingPositions().length > 0 || hasUnsentSos();
 }
 
 /** Queues a background position update for whatever needs it. */
 export async function queuePosition(devicePosition: DevicePosition): Promise<void> {
   if (!needsPositionUpdates()) return backgroundTasks.stopPositionUpdates();
   const position = storePosition(devicePosition);
-  const booking = findSharedBooking();
+
   refineSosPositions(position);
-  if (booking) await queuePingIfDue(booking, position);
+  await queuePingsIfDue(position);
+}
+
+export function startSosRefinement(): Disposer {
+  return usePositionStore.subscribe(({ position }) => position && refineSosPositions(position));
 }
 
 export function startLocationSharing(): Disposer {

@@ -23,6 +23,7 @@ export const AUDIT_ACTION_LABELS = {
   id_document_read: 'Opened an ID file',
   refund_retried: 'Retried a refund',
   refund_marked_paid: 'Marked a refund as paid another way',
+  overdue_acknowledged: 'Acknowledged an overdue group',
   sos_updated: 'Updated an SOS',
 } as const;
 

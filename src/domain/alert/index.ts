@@ -1,4 +1,11 @@
 export {
+  MESSAGE_STATUS_LABELS,
+  type MessageChannel,
+  type MessageRecord,
+  type MessageStatus,
+  UNREACHED_STATUSES,
+} from './message';
+export {
   type AppNotification,
   createBookingNotification,
   createStaffNotification,
@@ -18,6 +25,7 @@ export {
   type PersonalAlert,
   type ReadMarks,
 } from './notification';
+export { ALERT_OPERATIONS, type AlertOutputs } from './operations';
 export type { PushChannel } from './PushChannel';
-export { selectLatestAlerts } from './queries';
+export { selectLatestAlerts, selectUnreachedMessages } from './queries';
 export { SEVERITIES, type Severity, SEVERITY_LABELS } from './severity';

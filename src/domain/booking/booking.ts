@@ -71,8 +71,11 @@ export interface Booking extends Fare, GateState {
   rescheduleCount: number;
   closureNoticeId: string | null;
   hasSos: boolean;
+  openSosIds: string[];
   nextReminderAt: number | null;
   overdueAt: number | null;
+  /** Null until the group is overdue, and again once an administrator has acknowledged that. */
+  nextOverdueAlertAt: number | null;
   purgeAt: number | null;
   confirmedAt: number | null;
   createdAt: number;
@@ -117,11 +120,14 @@ export function findTrekDayTicket(bookings: readonly Booking[], now: number): Bo
   );
 }
 
-/** An offline gate cannot report an entry, so SOS does not require the status `entered`. */
+/** An offline gate cannot report an entry, and an exit can be a mistake, so SOS depends mostly on the date. */
 export function isSosAvailable(booking: Booking, now: number): boolean {
-  if (!isPaid(booking) || booking.status === 'exited') return false;
+  if (!isPaid(booking)) return false;
   if (booking.status === 'entered') return true;
-  return getStartOfDay(booking.startsAt) <= now && now < booking.startsAt + SOS_WINDOW_MS;
+  const from = getStartOfDay(Math.min(booking.startsAt, booking.enteredAt ?? Infinity));
+  const until =
+    booking.status === 'exited' ? getEndOfDay(booking.exitedAt ?? from) : booking.startsAt + SOS_WINDOW_MS;
+  return from <= now && now < until;
 }
 
 /** Ignores the date, so that a wrong device clock can never hide a QR code. The gate checks the date. */

@@ -25,6 +25,8 @@ const OPTIONAL_FIELDS = {
   rescheduleCount: 0,
   closureNoticeId: null,
   hasSos: false,
+  openSosIds: [],
+  nextOverdueAlertAt: null,
   nextReminderAt: null,
   overdueAt: null,
   purgeAt: null,

@@ -48,6 +48,7 @@ export type ErrorCode =
   | 'last_administrator'
   | 'own_role'
   | 'account_in_use'
+  | 'sos_outside_trek'
   | 'already_saved'
   | 'file_too_large'
   | 'file_type_unsupported'

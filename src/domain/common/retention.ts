@@ -11,3 +11,5 @@ export function getFileExpiry(startsAt: number): number {
 export function getHealthExpiry(startsAt: number): number {
   return getEndOfDay(startsAt) + HEALTH_RETENTION_DAYS * DAY_MS;
 }
+
+export const MESSAGE_RETENTION_DAYS = 90;

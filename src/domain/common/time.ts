@@ -85,8 +85,8 @@ export function formatDateRange(firstDate: string, lastDate: string): string {
     : `${formatDate(firstDate, 'd LLL')} to ${formatDate(lastDate, 'd LLL')}`;
 }
 
-export function formatTime(epochMs: number): string {
-  return DateTime.fromMillis(epochMs, IST).toFormat('h:mm a');
+export function formatTime(epochMs: number, format = 'h:mm a'): string {
+  return DateTime.fromMillis(epochMs, IST).toFormat(format);
 }
 
 export function formatDateTime(epochMs: number): string {

@@ -1,13 +1,13 @@
 import type { AuditEntry, User } from '@/domain/account';
-import type { PersonalAlert, ReadMarks } from '@/domain/alert';
+import type { MessageRecord, PersonalAlert, ReadMarks } from '@/domain/alert';
 import { type Booking, parseBooking } from '@/domain/booking';
 import type { Declaration, DeclarationForm } from '@/domain/declaration';
 import { parseRosterEntry, type RosterEntry } from '@/domain/gate';
 import { type Acknowledgement, type Notice, parseNotice } from '@/domain/notice';
 import type { SavedPassenger, SavedVehicle } from '@/domain/party';
 import type { Refund } from '@/domain/payment';
-import type { LocationPing, SosEvent } from '@/domain/sos';
-import type { Fault } from '@/domain/system';
+import { type LocationPing, parseSosEvent, type SosEvent } from '@/domain/sos';
+import type { ChannelStatus, Fault, JobRun } from '@/domain/system';
 import { parseTrek, parseWeather, type Schedule, type Slot, type Trek, type Weather } from '@/domain/trail';
 import type { Parser } from '@/lib/parser';
 
@@ -33,6 +33,9 @@ export interface AppCollections {
   sosEvents: SosEvent;
   pings: LocationPing;
   auditLog: AuditEntry;
+  messages: MessageRecord;
+  channelStatuses: ChannelStatus;
+  jobRuns: JobRun;
   faults: Fault;
 }
 
@@ -41,6 +44,7 @@ const PARSERS: { [Name in keyof AppCollections]?: Parser<AppCollections[Name]> }
   notices: parseNotice,
   noticeRevisions: parseNotice,
   roster: parseRosterEntry,
+  sosEvents: parseSosEvent,
   treks: parseTrek,
   weather: parseWeather,
 };

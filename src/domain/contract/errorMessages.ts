@@ -20,6 +20,7 @@ const MESSAGES: Record<ErrorCode, string | ((details: ErrorDetails) => string)> 
   not_configured: ({ field, reason }) =>
     `Shola Pass is not fully set up. Tell the trail office that ${field} is ${reason}.`,
   update_required: 'Update Shola Pass to do this. Your saved tickets and SOS still work.',
+  sos_outside_trek: 'SOS works only during the trek on your ticket. In any emergency, call 112.',
   already_saved: ({ reason }) => `${reason} is already saved in your profile.`,
   record_damaged: 'This record cannot be read. The trail office has been told.',
   unreachable: 'Could not reach Shola Pass. Check your connection and try again.',

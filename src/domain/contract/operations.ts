@@ -1,17 +1,19 @@
 import type { z } from 'zod';
 import { ACCOUNT_OPERATIONS, type AccountOutputs } from '@/domain/account';
+import { ALERT_OPERATIONS, type AlertOutputs } from '@/domain/alert';
 import { type Booking, BOOKING_OPERATIONS, type BookingOutputs } from '@/domain/booking';
 import { DECLARATION_OPERATIONS, type DeclarationOutputs } from '@/domain/declaration';
 import { GATE_OPERATIONS, type GateOutputs, type RosterEntry } from '@/domain/gate';
 import { NOTICE_OPERATIONS, type NoticeOutputs } from '@/domain/notice';
 import { PARTY_OPERATIONS } from '@/domain/party';
 import { PAYMENT_OPERATIONS } from '@/domain/payment';
-import { SOS_OPERATIONS, type SosOutputs } from '@/domain/sos';
+import { SOS_OPERATIONS, type SosEvent, type SosOutputs } from '@/domain/sos';
 import { SYSTEM_OPERATIONS } from '@/domain/system';
 import { TRAIL_OPERATIONS, type TrailOutputs } from '@/domain/trail';
 
 export const OPERATIONS = {
   ...SYSTEM_OPERATIONS,
+  ...ALERT_OPERATIONS,
   ...ACCOUNT_OPERATIONS,
   ...PARTY_OPERATIONS,
   ...TRAIL_OPERATIONS,
@@ -24,7 +26,8 @@ export const OPERATIONS = {
 };
 
 /** An operation that is not listed has no output. */
-type Outputs = AccountOutputs &
+type Outputs = AlertOutputs &
+  AccountOutputs &
   TrailOutputs &
   DeclarationOutputs &
   BookingOutputs &
@@ -40,5 +43,6 @@ export type OperationOutput<Name extends OperationName> = Name extends keyof Out
 /** The output fields that hold stored documents. The app passes them to their stores after every call. */
 export interface OutputDocuments {
   booking?: Booking;
+  sosEvent?: SosEvent | null;
   rosterEntries?: RosterEntry[];
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { OperationSpec } from '@/domain/common/operation';
+import { bookingIdSchema, type OperationSpec } from '@/domain/common/operation';
 import { MAX_MARKS_PER_SYNC } from './gate';
 import { gateMarkSchema } from './markSchema';
 import type { RosterEntry } from './roster';
@@ -11,6 +11,7 @@ export const GATE_OPERATIONS = {
     input: z.object({ marks: z.array(gateMarkSchema).min(1).max(MAX_MARKS_PER_SYNC) }),
     errors: [],
   },
+  acknowledgeOverdue: { access: 'admin', input: z.object({ bookingId: bookingIdSchema }), errors: [] },
 } satisfies Record<string, OperationSpec>;
 
 export interface GateOutputs {

@@ -28,31 +28,39 @@ const COPIED_FIELDS = [
   'exitedAt',
   'cancelledAt',
   'overdueAt',
-  'hasSos',
+  'nextOverdueAlertAt',
   'entryConflict',
 ] as const;
 
 /** The projection of a booking that staff may read. It has no full ID number, payment or health answer. */
 export interface RosterEntry extends Pick<Booking, (typeof COPIED_FIELDS)[number]> {
   startsAt: number | null;
+  hasOpenSos: boolean;
   passengers: RosterPassenger[];
 }
 
-export const parseRosterEntry = createParser<RosterEntry>({
-  id: 'string',
-  version: 'number',
-  status: 'string',
-  slotId: 'string',
-  date: 'string',
-  ticketDates: 'array',
-  count: 'number',
-  passengers: 'array',
-});
+export const parseRosterEntry = createParser<RosterEntry>(
+  {
+    id: 'string',
+    version: 'number',
+    status: 'string',
+    slotId: 'string',
+    date: 'string',
+    ticketDates: 'array',
+    count: 'number',
+    passengers: 'array',
+  },
+  (stored: RosterEntry & { hasSos?: boolean }) => ({
+    hasOpenSos: Boolean(stored.hasSos),
+    nextOverdueAlertAt: null,
+  }),
+);
 
 export function toRosterEntry(booking: Booking): RosterEntry {
   return {
     ...pickFields(booking, COPIED_FIELDS),
     startsAt: booking.startsAt,
+    hasOpenSos: booking.openSosIds.length > 0,
     passengers: booking.passengers.map((passenger) => ({
       ...pickFields(passenger, ['name', 'age', 'idType', 'idDocumentId']),
       idLastFour: passenger.idNumber.slice(-4),
@@ -81,7 +89,8 @@ export function createUnlistedEntry(claims: TicketClaims): RosterEntry {
     exitedAt: null,
     cancelledAt: null,
     overdueAt: null,
-    hasSos: false,
+    nextOverdueAlertAt: null,
+    hasOpenSos: false,
     entryConflict: null,
   };
 }

@@ -5,6 +5,7 @@ export {
   formatNoticePeriod,
   formatSighting,
   getCoveredStartRange,
+  getDatedTitle,
   getNoticePhase,
   isEscalation,
   isPeriodExtended,

@@ -6,6 +6,7 @@ import {
   formatDateRange,
   formatDateRuns,
   formatDateTime,
+  formatShortDate,
   getEndOfDay,
   getStartOfDay,
   MAX_EPOCH_MS,
@@ -169,4 +170,12 @@ export interface Acknowledgement {
   userId: string;
   noticeId: string;
   revision: number;
+}
+
+/** Puts the start before the title of a notice that has not begun, so that it never reads as present. */
+export function getDatedTitle(notice: Notice, now: number): string {
+  // The title of a notice that closed dates already names them.
+  if (notice.startsAt <= now || notice.closedDates.length > 0) return notice.title;
+  const isWholeDay = notice.startsAt === getStartOfDay(notice.startsAt);
+  return `From ${isWholeDay ? formatShortDate(toTrailDate(notice.startsAt)) : formatDateTime(notice.startsAt)}: ${notice.title}`;
 }

@@ -2,14 +2,14 @@ import { z } from 'zod';
 import { idSchema } from '@/domain/common/fields';
 import type { OperationSpec } from '@/domain/common/operation';
 import { positionSchema, sosRequestSchema } from './schemas';
-import { MAX_PINGS_PER_REQUEST, type SosStatus } from './sos';
+import { MAX_PINGS_PER_REQUEST, type SosEvent, type SosStatus } from './sos';
 
 export const SOS_OPERATIONS = {
   raiseSos: {
     access: 'user',
     isOpenToOldApps: true,
     input: sosRequestSchema,
-    errors: ['rate_limited'],
+    errors: ['rate_limited', 'sos_outside_trek'],
   },
   recordPings: {
     access: 'user',
@@ -28,5 +28,6 @@ export const SOS_OPERATIONS = {
 } satisfies Record<string, OperationSpec>;
 
 export interface SosOutputs {
-  raiseSos: { status: SosStatus };
+  /** `sosEvent` is null for a request that was withdrawn before it arrived. Release 1.0.0 reads `status`. */
+  raiseSos: { status: SosStatus; sosEvent: SosEvent | null };
 }

@@ -35,3 +35,17 @@ export function selectLatestPings(bookingId: string): QuerySpec<'pings', keyof L
     limit: 12,
   };
 }
+
+export function selectOwnSosEvents(
+  userId: string,
+  requestedFrom: number,
+): QuerySpec<'sosEvents', keyof SosEvent> {
+  return {
+    collection: 'sosEvents',
+    filters: [
+      ['userId', '==', userId],
+      ['requestedAt', '>=', requestedFrom],
+    ],
+    orderBy: ['requestedAt', 'asc'],
+  };
+}

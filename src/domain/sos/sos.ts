@@ -2,6 +2,7 @@ import type { GateState } from '@/domain/booking';
 import { formatBookingId } from '@/domain/common/bookingId';
 import type { Coordinates } from '@/domain/common/fields';
 import { formatDateTime, getStartOfDay, MINUTE_MS } from '@/domain/common/time';
+import { createParser } from '@/lib/parser';
 import type { Position, SosRequest } from './schemas';
 
 export const PING_INTERVAL_MS = 5 * MINUTE_MS;
@@ -12,6 +13,10 @@ export type SosStatus = 'open' | 'acknowledged' | 'resolved';
 
 export interface SosEvent {
   id: string;
+  /** Incremented on every write, so that a phone can discard an older copy. */
+  version: number;
+  /** Every request that this event stands for, oldest first. A person has one open event per booking. */
+  requestIds: string[];
   bookingId: string;
   userId: string;
   leadName: string;
@@ -21,6 +26,12 @@ export interface SosEvent {
   lon: number | null;
   accuracyM: number | null;
   locatedAt: number | null;
+  /** Where help was asked for. The fields above have the latest position. */
+  firstPosition: Position | null;
+  /** When the person said that they are safe. Only an administrator resolves the event. */
+  safeAt: number | null;
+  /** When a better position last caused an alert. */
+  positionAlertedAt: number | null;
   status: SosStatus;
   /** When the control room is alerted again. Null once the event is acknowledged. */
   nextAlertAt: number | null;
@@ -37,6 +48,27 @@ export interface LocationPing extends Position {
 
 export function getSosPosition({ lat, lon, accuracyM, locatedAt }: SosEvent): Position | null {
   return lat === null || lon === null || locatedAt === null ? null : { lat, lon, accuracyM, at: locatedAt };
+}
+
+export const parseSosEvent = createParser<SosEvent>(
+  { id: 'string', bookingId: 'string', status: 'string' },
+  (stored) => ({
+    version: 0,
+    requestIds: [stored.id],
+    firstPosition: null,
+    safeAt: null,
+    positionAlertedAt: null,
+  }),
+);
+
+/** Returns the group's exit if it came after help was asked for. Positions end there. */
+export function findExitAfter({ status, exitedAt }: GateState, requestedAt: number): number | null {
+  return status === 'exited' && exitedAt !== null && exitedAt > requestedAt ? exitedAt : null;
+}
+
+/** True if `position` is missing, or was already old when help was asked for. */
+export function isStalePosition(position: Position | null, requestedAt: number): boolean {
+  return !position || position.at < requestedAt - MINUTE_MS;
 }
 
 export function isApproximate({ accuracyM }: Position): boolean {

@@ -1,2 +1,13 @@
 export { SYSTEM_OPERATIONS } from './operations';
-export type { Fault } from './system';
+export { selectChannelStatuses, selectFaults, selectJobRuns } from './queries';
+export {
+  type Channel,
+  CHANNEL_LABELS,
+  type ChannelStatus,
+  type Fault,
+  hasJobStopped,
+  type JobName,
+  type JobRun,
+  JOBS,
+  SAFETY_CHANNELS,
+} from './system';

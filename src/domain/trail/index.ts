@@ -1,4 +1,4 @@
-export { FIELD_GUIDE, getGuideAdvice, SPECIES, type Species } from './fieldGuide';
+export { FIELD_GUIDE, getGuideAdvice, type Species, SPECIES } from './fieldGuide';
 export { type ImportedRoute, MAX_GPX_BYTES, parseGpx } from './gpx';
 export { closureReasonSchema, TRAIL_OPERATIONS, type TrailOutputs } from './operations';
 export { selectSlots } from './queries';

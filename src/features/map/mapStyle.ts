@@ -8,6 +8,8 @@ export const MAP_PADDING = { top: 20, right: 20, bottom: 20, left: 20 };
 
 export interface MapMarker extends Coordinates {
   name: string;
+  /** One or two characters that are drawn on the marker. */
+  label?: string;
   color: string;
 }
 

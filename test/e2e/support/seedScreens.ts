@@ -1,6 +1,7 @@
+import { createActor } from '../../../dev/sample/Actor';
 import { createParty } from '../../../dev/sample/party';
 import { seedInstallation } from '../../../dev/sample/seedSampleData';
-import { FUTURE_SLOT, NOW } from '../../support/builders';
+import { FUTURE_SLOT, MOBILE_NUMBER, NOW, TODAY_SLOT } from '../../support/builders';
 import { listScreens } from '../../support/screenCatalog';
 import { enterTrail } from './sosSteps';
 
@@ -11,9 +12,10 @@ export async function seedScreens(stack, actors) {
   await seedInstallation(stack, NOW);
   const booking = await actors.trekker.bookSlot(FUTURE_SLOT.id, createParty(3));
   const activeBooking = await enterTrail(actors);
-  await actors.trekker.call('raiseSos', {
+  const sosSender = await createActor(stack, MOBILE_NUMBER);
+  await sosSender.call('raiseSos', {
     sosId: 'sos-1',
-    bookingId: booking.id,
+    bookingId: (await sosSender.bookSlot(TODAY_SLOT.id, createParty(2))).id,
     requestedAt: NOW,
     position: POSITION,
   });

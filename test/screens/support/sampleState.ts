@@ -1,5 +1,7 @@
 import { createPendingBooking } from '@/domain/booking/bookingFormat';
 import { toRosterEntry } from '@/domain/gate/roster';
+import { parseSosEvent } from '@/domain/sos/sos';
+import { getStorageAccountId } from '@/lib/storage/persistence';
 import { NEGATIVE_ANSWERS } from '../../../dev/sample/party';
 import { SAMPLE_PATTERN, SAMPLE_TREK } from '../../../dev/sample/trek';
 import { createBooking, createNotice, FORM, FUTURE_SLOT, NOW, TODAY_SLOT } from '../../support/builders';
@@ -17,6 +19,22 @@ export const NOTICE = createNotice({
   notifiedAt: NOW - 1,
   sighting: { species: 'gaur', seenAt: NOW, locationName: 'Summit', coordinates: { lat: 10.09, lon: 77.2 } },
 });
+
+export function createSosEvent({ sosId, position, ...request }, overrides = {}) {
+  const { lat = null, lon = null, at = null } = position ?? {};
+  return parseSosEvent({
+    ...request,
+    id: sosId,
+    userId: getStorageAccountId(),
+    version: 1,
+    status: 'open',
+    lat,
+    lon,
+    accuracyM: 5,
+    locatedAt: at,
+    ...overrides,
+  });
+}
 
 export const HELD_BOOKING_ID = 'HJKMNPRT';
 
@@ -36,7 +54,7 @@ export function createOperationHandlers() {
       heldBooking = { ...heldBooking, count, version: heldBooking.version + 1 };
       return { booking: heldBooking };
     },
-    raiseSos: () => ({ status: 'open' }),
+    raiseSos: (request) => ({ sosEvent: createSosEvent(request) }),
     previewNotice: () => ({ bookingCount: 1 }),
     getNoticeReach: () => ({ bookingCount: 1, unacknowledged: [] }),
   };

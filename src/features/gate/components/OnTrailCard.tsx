@@ -39,7 +39,7 @@ export function OnTrailCard({
       <AppText variant="caption">
         Entered {formatDateTime(enteredAt)} · out for {formatDuration(now - enteredAt)}
       </AppText>
-      {entry.hasSos && <Banner tone="warning" icon="lifebuoy" message="This group has sent an SOS." />}
+      {entry.hasOpenSos && <Banner tone="warning" icon="lifebuoy" message="This group has sent an SOS." />}
       {entry.entryConflict && <Banner tone="warning" message={CONFLICT_MESSAGES[entry.entryConflict]} />}
       <Row canWrap>
         {entry.leadContact ? <ContactButton contact={entry.leadContact} /> : null}

@@ -16,6 +16,7 @@ const ADMIN_LINKS = [
   { screen: 'FormVersions', icon: 'clipboard-edit-outline', title: 'Declaration form' },
   { screen: 'DeclarationLookup', icon: 'clipboard-search-outline', title: 'Find declarations' },
   { screen: 'Staff', icon: 'account-key-outline', title: 'Staff' },
+  { screen: 'SystemStatus', icon: 'heart-pulse', title: 'System status' },
   { screen: 'AuditLog', icon: 'history', title: 'Activity log' },
 ] as const;
 

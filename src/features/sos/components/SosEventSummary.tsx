@@ -1,4 +1,5 @@
 import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Layout';
 import { StatusChip, type StatusStyle } from '@/components/StatusChip';
@@ -15,17 +16,26 @@ const STATUS_STYLES: Record<SosStatus, StatusStyle> = {
   resolved: { label: 'Resolved', tone: 'success', icon: 'check-circle-outline' },
 };
 
-export function listSosMarkers(event: SosEvent): MapMarker[] {
+/** `label` is drawn on the pin, to tell several events apart. */
+export function listSosMarkers(event: SosEvent, label?: string): MapMarker[] {
   const position = getSosPosition(event);
-  return position ? [{ ...position, name: `SOS pin: ${event.leadName}`, color: COLORS.danger }] : [];
+  return position ? [{ ...position, name: `SOS pin: ${event.leadName}`, label, color: COLORS.danger }] : [];
 }
 
-export function SosEventSummary({ event, now }: { event: SosEvent; now: number }) {
+export function SosEventSummary({
+  event,
+  now,
+  pinLabel,
+}: {
+  event: SosEvent;
+  now: number;
+  pinLabel?: string;
+}) {
   const position = getSosPosition(event);
   return (
     <>
       <Row isSpread canWrap>
-        <AppText variant="subheading">{event.leadName}</AppText>
+        <AppText variant="subheading">{pinLabel ? `${pinLabel}. ${event.leadName}` : event.leadName}</AppText>
         <StatusChip {...STATUS_STYLES[event.status]} />
       </Row>
       <AppText>
@@ -39,6 +49,12 @@ export function SosEventSummary({ event, now }: { event: SosEvent; now: number }
             : 'No position was sent'}
         </AppText>
       </Row>
+      {event.safeAt !== null && event.status !== 'resolved' && (
+        <Banner
+          tone="success"
+          message={`They said that they are safe ${formatAge(event.safeAt, now)}. Confirm it, then resolve.`}
+        />
+      )}
     </>
   );
 }

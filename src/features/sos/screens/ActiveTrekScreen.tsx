@@ -13,8 +13,8 @@ import { SwitchRow } from '@/components/Toggles';
 import { TONES } from '@/constants/colors';
 import { useProfileStore } from '@/core/account';
 import { useBooking } from '@/core/booking';
-import { trackPosition, usePositionStore, useSharingStore } from '@/core/sos';
-import { type Booking, isSosAvailable } from '@/domain/booking';
+import { trackPosition, useIsSosOffered, usePositionStore, useSharingStore } from '@/core/sos';
+import { type Booking, hasUsableTicket } from '@/domain/booking';
 import { formatAge, formatDuration, formatTime } from '@/domain/common/time';
 import { formatPosition } from '@/domain/sos';
 import { RouteMap } from '@/features/map';
@@ -24,7 +24,7 @@ import { useLocationPermission } from '@/lib/device/permissionStore';
 import { useNow } from '@/lib/hooks/useNow';
 import { SosPanel } from '../components/SosPanel';
 
-function SharingToggle({ bookingId }: { bookingId: string }) {
+function SharingToggle({ bookingId, hasEntered }: { bookingId: string; hasEntered: boolean }) {
   const { isEnabledByBooking } = useSharingStore();
   const isEnabledByDefault = useProfileStore((state) => state.preferences.shareLocationDefault);
   const isGranted = useLocationPermission() === 'granted';
@@ -39,7 +39,11 @@ function SharingToggle({ bookingId }: { bookingId: string }) {
     <Card>
       <SwitchRow
         label="Share my location"
-        description="With the control room, every 5 minutes, until you exit."
+        description={
+          hasEntered
+            ? 'With the control room, every 5 minutes, until you exit.'
+            : "Sharing starts when the gate's record of your entry reaches this phone. Both need signal for that."
+        }
         value={isGranted && (isEnabledByBooking[bookingId] ?? isEnabledByDefault)}
         onChange={setSharing}
       />
@@ -82,6 +86,14 @@ function ActiveTrek({ booking, now }: { booking: Booking; now: number }) {
           />
         </Card>
       )}
+      {booking.status === 'exited' && (
+        <Banner
+          tone="success"
+          icon="flag-checkered"
+          title="Your exit is recorded"
+          message="Routine location sharing has stopped. If you still need help, SOS is below."
+        />
+      )}
       {permission === 'undetermined' && (
         <Banner
           tone="info"
@@ -92,7 +104,7 @@ function ActiveTrek({ booking, now }: { booking: Booking; now: number }) {
         </Banner>
       )}
       <SosPanel booking={booking} />
-      {enteredAt !== null && <SharingToggle bookingId={booking.id} />}
+      {hasUsableTicket(booking) && <SharingToggle bookingId={booking.id} hasEntered={enteredAt !== null} />}
       <TripNotices startsAt={now} />
       <PositionSection now={now} />
       <FieldGuideLink />
@@ -103,6 +115,7 @@ function ActiveTrek({ booking, now }: { booking: Booking; now: number }) {
 export function ActiveTrekScreen({ navigation, route }: BookingRouteProps) {
   const now = useNow();
   const source = useBooking(route.params.bookingId);
+  const isSosOffered = useIsSosOffered(source.data, now);
   return (
     <Screen
       title="Active trek"
@@ -116,7 +129,7 @@ export function ActiveTrekScreen({ navigation, route }: BookingRouteProps) {
     >
       <DataView source={source}>
         {(booking) => {
-          if (isSosAvailable(booking, now)) return <ActiveTrek booking={booking} now={now} />;
+          if (isSosOffered) return <ActiveTrek booking={booking} now={now} />;
           if (booking.status === 'exited')
             return (
               <EmptyState

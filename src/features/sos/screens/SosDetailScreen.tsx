@@ -57,7 +57,11 @@ function SosDetail({ event }: { event: SosEvent }) {
   const { data: pings = [] } = useLiveQuery(selectLatestPings(event.bookingId));
   const { data: rosterEntry } = useLiveDocument('roster', event.bookingId);
   const exitedAt = rosterEntry?.status === 'exited' ? rosterEntry.exitedAt : null;
+  const firstPosition = event.firstPosition?.at === event.locatedAt ? null : event.firstPosition;
   const markers = [
+    ...(firstPosition
+      ? [{ ...firstPosition, name: 'Where help was asked for', color: TONES.warning.text }]
+      : []),
     ...pings.map((ping) => ({ ...ping, name: 'Shared positions', color: TONES.info.text })),
     ...listSosMarkers(event),
   ];
@@ -65,6 +69,11 @@ function SosDetail({ event }: { event: SosEvent }) {
     <>
       <Card gap="sm">
         <SosEventSummary event={event} now={now} />
+        {firstPosition && (
+          <AppText variant="caption" selectable>
+            First position: {formatPosition(firstPosition)}, {formatDateTime(firstPosition.at)}
+          </AppText>
+        )}
         <ContactButton contact={event.leadContact} />
       </Card>
       {exitedAt !== null && (

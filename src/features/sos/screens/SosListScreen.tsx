@@ -10,9 +10,10 @@ import { useControlRoomStore } from '@/core/sos';
 import { listOnTrail } from '@/domain/gate';
 import { selectResolvedSosEvents, type SosEvent } from '@/domain/sos';
 import { NotificationPrompt } from '@/features/alert';
-import { OnTrailCard } from '@/features/gate';
+import { AcknowledgeOverdueButton, OnTrailCard } from '@/features/gate';
 import { RouteMap } from '@/features/map';
 import { OfflineBanner, StaffTabScreen } from '@/features/shell';
+import { AlarmChannelBanner } from '@/features/system';
 import { useNow } from '@/lib/hooks/useNow';
 import { listSosMarkers, SosEventSummary } from '../components/SosEventSummary';
 
@@ -22,7 +23,15 @@ function compareByUrgency(first: SosEvent, second: SosEvent): number {
   );
 }
 
-function SosEventCards({ events, now }: { events: readonly SosEvent[]; now: number }) {
+function SosEventCards({
+  events,
+  now,
+  getPinLabel,
+}: {
+  events: readonly SosEvent[];
+  now: number;
+  getPinLabel?: (event: SosEvent) => string | undefined;
+}) {
   const navigation = useNavigation();
   return events.map((event) => (
     <Touchable
@@ -31,7 +40,7 @@ function SosEventCards({ events, now }: { events: readonly SosEvent[]; now: numb
       onPress={() => navigation.navigate('SosDetail', { sosId: event.id })}
     >
       <Card gap="sm">
-        <SosEventSummary event={event} now={now} />
+        <SosEventSummary event={event} now={now} pinLabel={getPinLabel?.(event)} />
       </Card>
     </Touchable>
   ));
@@ -58,10 +67,17 @@ function ResolvedEvents({ now }: { now: number }) {
 export function SosListScreen() {
   const now = useNow();
   const { unresolvedEvents, overdueEntries } = useControlRoomStore();
-  const markers = unresolvedEvents?.flatMap(listSosMarkers) ?? [];
+  // Numbered by age, so that a number does not move to another event when one is acknowledged.
+  const eventsByAge = [...(unresolvedEvents ?? [])].sort(
+    (first, second) => first.createdAt - second.createdAt,
+  );
+  const getPinLabel = (event: SosEvent) =>
+    eventsByAge.length > 1 ? String(eventsByAge.indexOf(event) + 1) : undefined;
+  const markers = eventsByAge.flatMap((event) => listSosMarkers(event, getPinLabel(event)));
   return (
     <StaffTabScreen title="SOS">
       <OfflineBanner message="A new SOS will not appear here until you are connected." />
+      <AlarmChannelBanner />
       <NotificationPrompt message="Get an alert on this phone for each SOS while the app is open." />
       <DataView source={{ data: unresolvedEvents, error: null }}>
         {(events) =>
@@ -72,7 +88,7 @@ export function SosListScreen() {
               message="Requests for help and overdue groups appear here at once."
             />
           ) : (
-            <SosEventCards events={[...events].sort(compareByUrgency)} now={now} />
+            <SosEventCards events={[...events].sort(compareByUrgency)} now={now} getPinLabel={getPinLabel} />
           )
         }
       </DataView>
@@ -80,7 +96,9 @@ export function SosListScreen() {
       {overdueEntries.length > 0 && (
         <Section title="Overdue groups">
           {listOnTrail(overdueEntries).map((entry) => (
-            <OnTrailCard key={entry.id} entry={entry} now={now} />
+            <OnTrailCard key={entry.id} entry={entry} now={now}>
+              <AcknowledgeOverdueButton entry={entry} />
+            </OnTrailCard>
           ))}
         </Section>
       )}

@@ -8,13 +8,13 @@ import { Screen } from '@/components/Screen';
 import { StatusChip } from '@/components/StatusChip';
 import { useNeedsSignIn } from '@/core/account';
 import { storeBooking, useBooking, useBookingStore } from '@/core/booking';
+import { useIsSosOffered } from '@/core/sos';
 import {
   type Booking,
   findCancelRestriction,
   getTripStatus,
   hasUsableTicket,
   isPaid,
-  isSosAvailable,
   isUpcoming,
 } from '@/domain/booking';
 import { NotificationPrompt } from '@/features/alert';
@@ -80,6 +80,7 @@ export function TicketScreen({ navigation, route }: BookingRouteProps) {
   const pdfExport = useAction(exportTicketPdf);
   const { scrollRef, scrollToEnd } = useScrollToEnd();
   const booking = source.data;
+  const isSosOffered = useIsSosOffered(booking, now);
   useTicketDisplay(
     useHasPainted() && booking !== undefined && hasUsableTicket(booking) && isUpcoming(booking, now),
   );
@@ -101,7 +102,7 @@ export function TicketScreen({ navigation, route }: BookingRouteProps) {
 
   const isEntered = booking.status === 'entered';
   const isConfirmed = getTripStatus(booking, now) === 'confirmed';
-  const footer = isSosAvailable(booking, now) && (
+  const footer = isSosOffered && (
     <Button
       label={isEntered ? 'Active trek and SOS' : 'Trail map and SOS'}
       icon="lifebuoy"

@@ -1,0 +1,61 @@
+import type { SosEvent } from '@/domain/sos';
+import { updateBooking } from '../booking';
+import { type IdentifiedCollection, processDocuments } from '../database/batchProcessing';
+import type { ServerCollections } from '../database/collections';
+import { BATCH_SIZE } from '../database/dueQuery';
+import type { UnitOfWork } from '../database/UnitOfWork';
+import { getInstructionKey, type NoticeDelivery, saveDelivery } from '../notice';
+import type { ServerContext } from '../runtime/context';
+
+/** Migrates one page after `cursor`. Returns the next cursor, or null at the end. It must be idempotent. */
+type MigrationStep = (context: ServerContext, cursor: string) => Promise<string | null>;
+
+function createCollectionStep<Name extends IdentifiedCollection>(
+  collection: Name,
+  migrate: (unit: UnitOfWork, document: ServerCollections[Name]) => Promise<unknown> | unknown,
+): MigrationStep {
+  return async ({ database }, cursor) => {
+    const page = await database.list<Name>({
+      collection,
+      filters: [['id', '>', cursor]],
+      orderBy: ['id', 'asc'],
+      limit: BATCH_SIZE,
+    });
+    await processDocuments(database, collection, page, ({ id }) =>
+      database.runAtomic(async (unit) => {
+        const document = await unit.find(collection, id);
+        if (document) await migrate(unit, document);
+      }),
+    );
+    return page.at(-1)?.id ?? null;
+  };
+}
+
+async function listOpenSosOnBooking(unit: UnitOfWork, event: SosEvent): Promise<void> {
+  const booking = await unit.get('bookings', event.bookingId);
+  if (event.status === 'resolved' || booking.openSosIds.includes(event.id)) return;
+  unit.guard('sosEvents', event.id);
+  updateBooking(unit, booking, { openSosIds: [...booking.openSosIds, event.id] });
+}
+
+/** Format 1 has one document per revision, with the ID `bookingId.noticeId.revision`. */
+async function mergeDelivery(unit: UnitOfWork, { id }: NoticeDelivery): Promise<void> {
+  const [bookingId = '', noticeId = '', revision] = id.split('.');
+  if (!revision) return;
+  const [booking, notice, merged] = await Promise.all([
+    unit.get('bookings', bookingId),
+    unit.get('notices', noticeId),
+    unit.find('noticeDeliveries', `${bookingId}.${noticeId}`),
+  ]);
+  unit.delete('noticeDeliveries', id);
+  if (notice.endsAt <= unit.now || (merged && Number(revision) !== notice.notifiedRevision)) return;
+  saveDelivery(unit, noticeId, booking, {
+    instructionKey: getInstructionKey(Number(revision), booking),
+    toldUserIds: [booking.userId],
+  });
+}
+
+export const MIGRATION_STEPS: Record<string, MigrationStep> = {
+  openSosEvents: createCollectionStep('sosEvents', listOpenSosOnBooking),
+  noticeDeliveries: createCollectionStep('noticeDeliveries', mergeDelivery),
+};

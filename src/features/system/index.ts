@@ -1,0 +1,2 @@
+export { AlarmChannelBanner } from './AlarmChannelBanner';
+export { SystemStatusScreen } from './SystemStatusScreen';
