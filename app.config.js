@@ -2,6 +2,7 @@ const path = require('node:path');
 const { version } = require('./package.json');
 
 const PRIMARY_COLOR = '#2E7D32';
+const CAMERA_PURPOSE = 'Shola Pass uses the camera to photograph an ID and to scan tickets at the gate.';
 const APPLICATION_ID = process.env.APPLICATION_ID || 'app.sholapass';
 
 /** @type {(context: import('expo/config').ConfigContext) => import('expo/config').ExpoConfig} */
@@ -34,6 +35,8 @@ module.exports = function createConfig({ projectRoot }) {
       // Without this permission, Android 12 and later may deliver a reminder late.
       permissions: ['SCHEDULE_EXACT_ALARM'],
       blockedPermissions: [
+        'READ_CALENDAR',
+        'WRITE_CALENDAR',
         'READ_EXTERNAL_STORAGE',
         'WRITE_EXTERNAL_STORAGE',
         'SYSTEM_ALERT_WINDOW',
@@ -44,11 +47,23 @@ module.exports = function createConfig({ projectRoot }) {
       '@maplibre/maplibre-react-native',
       'expo-background-task',
       [
-        'expo-camera',
+        'expo-calendar',
         {
-          cameraPermission: 'Shola Pass uses the camera to photograph an ID and to scan tickets at the gate.',
+          calendarPermission: 'Shola Pass adds your trek to your calendar when you ask it to.',
+          // expo-calendar checks this permission when it loads, so the text must exist. It is never requested.
+          remindersPermission: 'Shola Pass does not read your reminders.',
+        },
+      ],
+      [
+        'expo-camera',
+        { cameraPermission: CAMERA_PURPOSE, microphonePermission: false, recordAudioAndroid: false },
+      ],
+      [
+        'expo-image-picker',
+        {
+          cameraPermission: CAMERA_PURPOSE,
           microphonePermission: false,
-          recordAudioAndroid: false,
+          photosPermission: 'Shola Pass reads only the photo of an ID that you choose.',
         },
       ],
       [

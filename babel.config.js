@@ -3,7 +3,7 @@ const EAGER_PACKAGES = ['expo', 'expo-asset', 'expo-task-manager'];
 
 // The test library registers its hooks on import too.
 function isLazy(specifier) {
-  return !EAGER_PACKAGES.includes(specifier) && !/^@testing-library|\/support\//.test(specifier);
+  return !EAGER_PACKAGES.includes(specifier) && !specifier.startsWith('@testing-library');
 }
 
 module.exports = {

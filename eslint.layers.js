@@ -46,6 +46,7 @@ const LAYERS = {
     'booking',
     'gate',
     'sos',
+    'change',
     'trips',
     'explore',
     'account',

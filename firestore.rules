@@ -76,8 +76,9 @@ service cloud.firestore {
 
       function isValidProfile(data) {
         return data.diff(resource.data).affectedKeys()
-            .hasOnly(['displayName', 'shareLocationDefault', 'emergencyContact', 'mutedCategories'])
+            .hasOnly(['displayName', 'shareLocationDefault', 'emergencyContact', 'mobileNumber', 'mutedCategories'])
           && isText(data.displayName, 80)
+          && (data.get('mobileNumber', null) == null || isText(data.mobileNumber, 20))
           && data.shareLocationDefault is bool
           && isValidEmergencyContact(data.emergencyContact)
           && data.mutedCategories.size() <= 6
@@ -113,7 +114,5 @@ service cloud.firestore {
       allow read: if isOwner();
       allow create, update: if isOwnerWrite() && isValidAcknowledgement(request.resource.data);
     }
-
-    
   }
 }

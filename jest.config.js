@@ -8,7 +8,10 @@ module.exports = {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/screens/*.test.tsx'],
-    setupFilesAfterEnv: ['<rootDir>/test/screens/support/setup.tsx'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/screens/support/setup.tsx',
+      '<rootDir>/test/screens/support/renderApp.tsx',
+    ],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES})`],
     clearMocks: true,

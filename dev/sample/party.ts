@@ -65,6 +65,7 @@ export function createOrderInput(bookingId: string, passengers: Passenger[]) {
     bookingId,
     passengers,
     vehicle: null,
+    leadPhone: null,
     emergencyContact: { name: 'Meera Nair', phone: '+919000000001' },
     declarations: createSubmission(passengers),
     expectedAmount: calculateFare(SAMPLE_TREK, passengers).amount,

@@ -23,6 +23,13 @@ export const SAMPLE_TREK: Trek = {
   farePerAdult: 100_000,
   farePerChild: 50_000,
   childMaxAge: 14,
+  meetingPoint: 'Base camp ticket counter',
+  directions: 'From Munnar, take the Mattupetty road and turn off for Silent Valley. Allow 90 minutes.',
+  reportMinutes: 30,
+  packingList:
+    'The ID on your ticket\nTwo litres of water\nA rain jacket and a warm layer\nShoes with a good grip',
+  fareIncludes: 'The forest entry fee and a guide',
+  helpPhone: '+919000000002',
   operatorName: 'Sample Trail Office',
   privacyContact: 'privacy@example.com',
 };

@@ -34,8 +34,8 @@ export function createApp(importRuntime: () => Promise<Runtime>): ComponentType 
     useEffect(() => {
       if (!launch?.ticket) return undefined;
       // The runtime loads while the ticket is being painted, but renders only afterwards.
-      const loading = loadRuntime();
-      return runAfterPaint(() => loading.then(setRuntime, setError));
+      loadRuntime().catch(setError);
+      return runAfterPaint(() => loadRuntime().then(setRuntime, setError));
     }, [launch]);
 
     return (

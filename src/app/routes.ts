@@ -22,6 +22,13 @@ import {
   VehicleScreen,
 } from '@/features/booking';
 import {
+  CorrectPassengerScreen,
+  RemovePassengersScreen,
+  ReplacePassengerScreen,
+  RescheduleScreen,
+  TripDetailsScreen,
+} from '@/features/change';
+import {
   DeclarationLookupScreen,
   DeclarationRecordScreen,
   FormEditorScreen,
@@ -42,7 +49,7 @@ import {
   SlotsScreen,
   TrekEditorScreen,
 } from '@/features/trail';
-import { RescheduleScreen, TicketScreen, TripsScreen } from '@/features/trips';
+import { TicketScreen, TripsScreen } from '@/features/trips';
 
 interface RouteBase {
   path: string;
@@ -92,6 +99,10 @@ const ROUTE_TABLE = {
   DeclarationRecord: { path: 'ticket/:bookingId/declarations', getScreen: () => DeclarationRecordScreen, access: 'user', parent: 'Ticket' },
   HealthUpdate: { path: 'ticket/:bookingId/health/:passengerId', getScreen: () => HealthUpdateScreen, access: 'user', parent: 'DeclarationRecord' },
   Reschedule: { path: 'ticket/:bookingId/reschedule', getScreen: () => RescheduleScreen, access: 'user', parent: 'Ticket' },
+  RemovePassengers: { path: 'ticket/:bookingId/remove', getScreen: () => RemovePassengersScreen, access: 'user', parent: 'Ticket' },
+  ReplacePassenger: { path: 'ticket/:bookingId/replace/:passengerId', getScreen: () => ReplacePassengerScreen, access: 'user', parent: 'Ticket' },
+  CorrectPassenger: { path: 'ticket/:bookingId/correct/:passengerId', getScreen: () => CorrectPassengerScreen, access: 'user', parent: 'Ticket' },
+  TripDetails: { path: 'ticket/:bookingId/details', getScreen: () => TripDetailsScreen, access: 'user', parent: 'Ticket' },
   // From iOS 26 the back swipe starts anywhere on the screen, and would cancel the SOS hold.
   ActiveTrek: { path: 'ticket/:bookingId/trek', getScreen: () => ActiveTrekScreen, access: 'user', options: { fullScreenGestureEnabled: false } },
 

@@ -4,7 +4,7 @@ import { startAuthSync, startProfileSync, useAuthenticatedUserId, useRole } from
 import { startAlertSync, startNotificationBaseline, startPushSync } from '@/core/alert';
 import { startBookingSync, startReminderSync } from '@/core/booking';
 import { startDeclarationSync } from '@/core/declaration';
-import { startOutbox } from '@/core/flows';
+import { startCheckoutRecovery, startOutbox } from '@/core/flows';
 import { clearRoster, startGateSync } from '@/core/gate';
 import { startAcknowledgementSync, startNoticeSync, useNoticeStore } from '@/core/notice';
 import { startDeviceSync } from '@/core/server';
@@ -46,6 +46,7 @@ export function useAppSync(): void {
         ? combineDisposers([
             startProfileSync(userId),
             startAlertSync(userId),
+            startCheckoutRecovery(),
             startDeclarationSync(),
             startSosSync(userId),
           ])

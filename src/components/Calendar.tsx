@@ -19,10 +19,19 @@ export interface DayStatus {
 interface DayCellProps extends DayStatus {
   date: string;
   isSelected: boolean;
+  startsMonth: boolean;
   onPress: () => void;
 }
 
-function DayCell({ date, caption, isUnavailable, hasNotice, isSelected, onPress }: DayCellProps) {
+function DayCell({
+  date,
+  caption,
+  isUnavailable,
+  hasNotice,
+  isSelected,
+  startsMonth,
+  onPress,
+}: DayCellProps) {
   const label = [formatDate(date, 'cccc d LLLL'), caption, hasNotice && 'has a notice']
     .filter(Boolean)
     .join(', ');
@@ -42,6 +51,16 @@ function DayCell({ date, caption, isUnavailable, hasNotice, isSelected, onPress 
           isSelected && { backgroundColor: selectedColor },
         ]}
       >
+        {startsMonth && (
+          <AppText
+            {...GRID_TEXT_PROPS}
+            variant="tiny"
+            color={getTextColor(COLORS.primary)}
+            style={styles.month}
+          >
+            {formatDate(date, 'LLL')}
+          </AppText>
+        )}
         <AppText
           {...GRID_TEXT_PROPS}
           variant={isUnavailable ? 'body' : 'strong'}
@@ -51,7 +70,7 @@ function DayCell({ date, caption, isUnavailable, hasNotice, isSelected, onPress 
           {formatDate(date, 'd')}
         </AppText>
         {caption ? (
-          <AppText {...GRID_TEXT_PROPS} variant="tiny" color={getTextColor(COLORS.primary)}>
+          <AppText {...GRID_TEXT_PROPS} variant="tiny" color={getTextColor(TONES.warning.text)}>
             {caption}
           </AppText>
         ) : null}
@@ -108,6 +127,7 @@ export function Calendar({ dates, selectedDate, onSelect, getDayStatus, headerAc
                   {...getDayStatus?.(date)}
                   date={date}
                   isSelected={date === selectedDate}
+                  startsMonth={date === dates[0] || date.endsWith('-01')}
                   onPress={() => onSelect(date)}
                 />
               );
@@ -127,10 +147,11 @@ const styles = StyleSheet.create({
   day: {
     flexGrow: 1,
     margin: 1,
-    paddingVertical: SPACING.xs,
+    paddingVertical: 2,
     borderRadius: RADII.input,
     justifyContent: 'center',
   },
+  month: { fontWeight: '700', textTransform: 'uppercase' },
   dayNumber: { lineHeight: 22 },
   unavailableDay: { backgroundColor: COLORS.surfaceMuted },
   noticeDot: {

@@ -9,6 +9,7 @@ import { Touchable } from './Touchable';
 export interface Option<Value> {
   value: Value;
   label: string;
+  accessibleLabel?: string;
 }
 
 export function toOptions<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
@@ -18,6 +19,8 @@ export function toOptions<Value extends string>(labels: Record<Value, string>): 
 export interface ChoiceGroupProps<Value> {
   label: string;
   isLabelHidden?: boolean;
+  /** For labels of one or two characters. */
+  isDense?: boolean;
   options: readonly Option<Value>[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
@@ -28,6 +31,7 @@ export interface ChoiceGroupProps<Value> {
 export function ChoiceGroup<Value>({
   label,
   isLabelHidden,
+  isDense,
   options,
   value,
   onChange,
@@ -43,11 +47,11 @@ export function ChoiceGroup<Value>({
             <Touchable
               key={index}
               role="radio"
-              label={option.label}
+              label={option.accessibleLabel ?? option.label}
               accessibilityHint={label}
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
-              style={[styles.pill, isSelected && styles.selectedPill]}
+              style={[styles.pill, isDense && styles.densePill, isSelected && styles.selectedPill]}
             >
               <AppText variant="label" color={isSelected ? COLORS.onPrimary : COLORS.text} isCentered>
                 {option.label}
@@ -71,5 +75,6 @@ const styles = StyleSheet.create({
     borderColor: COLORS.border,
     backgroundColor: COLORS.surfaceMuted,
   },
+  densePill: { paddingHorizontal: SPACING.xs },
   selectedPill: { borderColor: COLORS.primary, backgroundColor: COLORS.primary },
 });

@@ -1,6 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { addUnloadWarning } from '@/lib/device/unloadWarning';
+import { AppText } from './AppText';
 import { Banner, ErrorBanner } from './Banner';
 import { Button } from './Button';
 import { Screen, type ScreenProps } from './Screen';
@@ -13,6 +14,8 @@ interface FormScreenProps extends ScreenProps {
   onSaved?: () => void;
   isDirty: boolean;
   hasFieldErrors?: boolean;
+  /** Disables the submit button, and says why. */
+  disabledReason?: string | null;
   status: { isPending: boolean; isSuccess: boolean; error: unknown };
 }
 
@@ -23,6 +26,7 @@ export function FormScreen({
   onSaved,
   isDirty,
   hasFieldErrors,
+  disabledReason,
   status,
   footer,
   children,
@@ -47,7 +51,17 @@ export function FormScreen({
       ) : (
         <ErrorBanner error={status.error} />
       )}
-      <Button label={submitLabel} isLoading={status.isPending} onPress={onSubmit} />
+      {disabledReason ? (
+        <AppText variant="caption" isCentered isScaleLimited>
+          {disabledReason}
+        </AppText>
+      ) : null}
+      <Button
+        label={submitLabel}
+        isDisabled={Boolean(disabledReason)}
+        isLoading={status.isPending}
+        onPress={onSubmit}
+      />
     </>
   );
   return (

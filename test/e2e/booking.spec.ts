@@ -120,12 +120,12 @@ test.describe('booking', { tag: '@booking' }, () => {
     await expect(phone.findText('1 of 1 declared')).toBeVisible();
   });
 
-  test('a hold can be released from a device that lacks its draft', async ({ stack, actors, openPhone }) => {
-    const { id } = await actors.trekker.createHold(FUTURE_SLOT.id);
-    const phone = await openPhone(actors.trekker);
-    await phone.openPath(`/ticket/${id}`);
-    await phone.tapButton('Release and start again');
-    await phone.findText('Party size').waitFor();
+  test('a hold from another device can be released', async ({ stack, actors, openPhone }) => {
+    await actors.trekker.createHold(FUTURE_SLOT.id);
+    const phone = await openPhone(actors.trekker, { urlPath: '/book' });
+    await phone.tapButton('Discard');
+    await phone.tapButton('Discard booking');
+    await phone.findText('Booking in progress').waitFor({ state: 'hidden' });
     expect((await stack.context.database.get('slots', FUTURE_SLOT.id)).held).toBe(0);
   });
 

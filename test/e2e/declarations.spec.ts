@@ -58,7 +58,7 @@ test.describe('the record', { tag: '@declarations' }, () => {
     await phone.openPath(`/ticket/${booking.id}/declarations`);
     await phone.tapButton('Save as PDF');
     await expect(findPrintedDocument(phone)).toContainText(
-      /7\. Responsibility[^]*Accepted by Asha Nair for Asha Nair and Ravi Menon/,
+      /7\. Responsibility[^]*Accepted by Asha Nair on .* for Asha Nair and Ravi Menon/,
     );
   });
 

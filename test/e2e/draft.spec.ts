@@ -3,7 +3,7 @@ import { HOLD_DURATION_MS } from '@/domain/booking/booking';
 import { createPdfBytes, FUTURE_SLOT, OTHER_SLOT } from '../support/builders';
 import {
   acceptWaiverAndContinue,
-  addPassenger,
+  addPassengers,
   ADULT,
   chooseFile,
   continueToDeclarations,
@@ -114,7 +114,7 @@ test.describe('the draft', { tag: '@ticket' }, () => {
     Object.assign(phone.proxy, { latencyMs: 400, bytesPerSecond: 50_000 });
 
     await selectSlot(phone, 10);
-    for (const passenger of passengers) await addPassenger(phone, passenger);
+    await addPassengers(phone, ...passengers);
     await chooseFile(phone, 'Choose file', {
       name: 'passport.pdf',
       mimeType: 'application/pdf',

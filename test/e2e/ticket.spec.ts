@@ -171,7 +171,7 @@ test.describe('copies of the ticket', { tag: '@ticket' }, () => {
     ]);
     const phone = await openPhone(actors.trekker);
     await openTicket(phone, booking);
-    await phone.tapButton('Save or share as PDF');
+    await phone.tapButton('Save as PDF');
     await expect(findPrintedDocument(phone)).toContainText('<b>ലക്ഷ്മി</b>');
   });
 

@@ -16,12 +16,18 @@ describe('parseContact', () => {
     '098470 12345',
     '91 98470 12345',
     '0091 9847012345',
+    '९८४७०१२३४५',
+    '൯൮൪൭൦൧൨൩൪൫',
+    '(+91) 98470.12345',
     '\u202A+91 98470 12345\u202C',
   ])('normalizes the mobile number %j', (text) => expect(parseContact(text)).toBe('+919847012345'));
 
-  test('trims and lowercases an e-mail address', () => {
-    expect(parseContact(' Asha@Example.COM ')).toBe('asha@example.com');
-  });
+  test.each([' Asha@Example.COM ', 'Asha <asha@example.com>', 'mailto:asha@example.com'])(
+    'normalizes the e-mail address %j',
+    (text) => {
+      expect(parseContact(text)).toBe('asha@example.com');
+    },
+  );
 
   test.each([
     '',
@@ -42,6 +48,10 @@ describe('vehicle registration', () => {
     ['KL.6.A.12', 'KL 6 A 12'],
     ['22 BH 1234 AA', '22 BH 1234 AA'],
     ['dl11caa1111', 'DL 11 CAA 1111'],
+    ['KRE 1234', 'KRE 1234'],
+    ['T0126KL1234A', 'T0126 KL 1234 A'],
+    ['77 CD 12', '77 CD 12'],
+    ['KL ०६ AB १२३४', 'KL 06 AB 1234'],
   ])('reads %j as %j', (regNumber, expected) => {
     expect(formatRegistration(vehicleSchema.parse({ id: 'v', type: 'car', regNumber }).regNumber)).toBe(
       expected,
@@ -60,6 +70,7 @@ describe('parseTime', () => {
     ['6.30 P.M.', '18:30'],
     ['6 30 am', '06:30'],
     ['0630', '06:30'],
+    ['६:३०', '06:30'],
     ['12 am', '00:00'],
     ['14:05', '14:05'],
   ])('reads %j as %j', (text, expected) => expect(parseTime(text)).toBe(expected));
@@ -72,7 +83,7 @@ describe('parseTime', () => {
 describe('typed numbers', () => {
   const schema = createIntegerSchema(0, 1_000_000);
 
-  test.each(['1000', ' 1,000 ', '₹1,000', 'Rs. 1000/-', '1000.00'])('reads %j as 1000', (text) => {
+  test.each(['1000', '௧௦௦௦', ' 1,000 ', '₹1,000', 'Rs. 1000/-', '1000.00'])('reads %j as 1000', (text) => {
     expect(schema.parse(text)).toBe(1000);
   });
 

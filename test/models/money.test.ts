@@ -10,6 +10,7 @@ import {
 import { calculateFare } from '@/domain/booking/fare';
 import { formatRupees, sumAmounts } from '@/domain/common/money';
 import { HOUR_MS } from '@/domain/common/time';
+import { createPassenger } from '../../dev/sample/party';
 import { SAMPLE_TREK } from '../../dev/sample/trek';
 import { createBooking, NOW, PROPERTY_OPTIONS } from '../support/builders';
 
@@ -28,7 +29,7 @@ test('the fare is the sum of individual fares', () => {
     expect(
       calculateFare(
         SAMPLE_TREK,
-        values.map((age) => ({ age })),
+        values.map((age, index) => createPassenger(index, { age })),
       ).amount,
     ).toBe(expected);
   });
@@ -53,7 +54,7 @@ test.each([
 
 test('an odd paisa goes to the customer', () => {
   const payments = [{ id: 'pay_1', amount: 1001, refundedAmount: 0 }];
-  expect(calculateRefund({ payments, startsAt: NOW + 30 * HOUR_MS }, NOW)).toBe(501);
+  expect(calculateRefund({ payments, amount: 1001, startsAt: NOW + 30 * HOUR_MS }, NOW)).toBe(501);
 });
 
 const paymentLists = fc

@@ -1,8 +1,9 @@
 import { describe, expect, test } from 'vitest';
+import { isIdFileApplicable } from '@/domain/party/idDocument';
 import { hasAadhaarChecksumError } from '@/domain/party/idNumber';
 import { findPartyProblems, requiresIdDocument } from '@/domain/party/passenger';
 import { createPassengerFormSchema, passengerSchema } from '@/domain/party/passengerSchema';
-import { createPassenger } from '../../dev/sample/party';
+import { createParty, createPassenger } from '../../dev/sample/party';
 
 function parsePassenger(overrides) {
   return passengerSchema.safeParse(createPassenger(0, overrides));
@@ -94,4 +95,31 @@ describe('findPartyProblems', () => {
   test('requires as many passengers as are held', () => {
     expect(listProblemCodes([createPassenger(0)], 2)).toEqual(['count_mismatch']);
   });
+});
+
+describe('an uploaded ID file', () => {
+  const OWNER = { name: 'Asha Nair', idType: 'voter', idNumber: 'ABC1234567' };
+
+  test.each([
+    ['a corrected spelling', { name: 'Asha Nayar' }, true],
+    ['another name', { name: 'Ravi Menon' }, false],
+    ['another number', { idNumber: 'ABC7654321' }, false],
+    ['another type', { idType: 'passport' }, false],
+  ])('after %s', (_, changes, expected) => {
+    expect(isIdFileApplicable(OWNER, { ...OWNER, ...changes })).toBe(expected);
+  });
+});
+
+test('one passport cannot be booked twice in a party', () => {
+  const party = createParty(2).map((passenger) => ({
+    ...passenger,
+    idType: 'passport',
+    idNumber: 'Z1234567',
+  }));
+  expect(findPartyProblems(party, 2)).toMatchObject([{ code: 'duplicate_passenger' }]);
+});
+
+test('a foreign national cannot use a voter ID', () => {
+  const passenger = createPassenger(0, { nationality: 'DE', idType: 'voter', idDocumentId: 'file-1' });
+  expect(findPartyProblems([passenger], 1)).toMatchObject([{ code: 'id_type_not_allowed' }]);
 });

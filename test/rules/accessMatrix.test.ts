@@ -42,6 +42,7 @@ const EXPECTED_ACCESS = {
   locks: SERVER_ONLY,
   holds: SERVER_ONLY,
   orders: SERVER_ONLY,
+  pendingReplacements: SERVER_ONLY,
   payments: SERVER_ONLY,
   idDocuments: SERVER_ONLY,
   idFileChunks: SERVER_ONLY,

@@ -58,5 +58,5 @@ test('the countdown warns when two minutes are left', async () => {
   await openBookingStep('/book/passengers', [PASSENGER]);
   jest.setSystemTime(NOW + 13 * MINUTE_MS);
   await advanceTimers(3000);
-  expectText(/Hurry: your hold ends in 1:/);
+  expectText(/Hurry: hold ends in 1:/);
 });

@@ -7,12 +7,17 @@ import { listReminders } from '@/domain/booking/reminders';
 import { HOUR_MS, toEpochMs } from '@/domain/common/time';
 import { createNoticeNotification } from '@/domain/notice/noticeNotification';
 import { backgroundTasks } from '@/lib/device/backgroundTasks';
-import { createNotice } from '../support/builders';
+import { createNotice, NOW } from '../support/builders';
 import { collections } from './support/fakeFirestore';
 import { advanceTimers, renderApp, startRuntime } from './support/renderApp';
 import { BOOKING } from './support/sampleState';
 
-const NEW_NOTICE = createNotice({ id: 'new-notice', severity: 'critical', title: 'Wildfire' });
+const NEW_NOTICE = createNotice({
+  id: 'new-notice',
+  notifiedAt: NOW + 1000,
+  severity: 'critical',
+  title: 'Wildfire',
+});
 
 function listRequests() {
   return jest.mocked(Notifications.scheduleNotificationAsync).mock.calls.map(([request]) => request);

@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { AppError } from '@/domain/common/errors';
 import { createPassenger } from '../../dev/sample/party';
+import { MOBILE_NUMBER } from '../support/builders';
 import { listCalls, operationHandlers } from './support/fakeCallables';
 import { collections } from './support/fakeFirestore';
 import { expectText, fillField, setOnline, tap } from './support/interactions';
 import { renderApp, restartApp } from './support/renderApp';
+import { BOOKING } from './support/sampleState';
 
 const VEHICLE_ROW = '22 BH 1234 AA, Car';
 
@@ -58,4 +60,14 @@ describe('a vehicle that is saved offline', () => {
     expectText('The vehicle 22 BH 1234 AA was not accepted');
     expect(screen.queryByLabelText(VEHICLE_ROW)).toBeNull();
   });
+});
+
+test('a new emergency contact is sent to the upcoming trip', async () => {
+  await renderApp('/profile/details');
+  fillField("Contact's name", 'Leela');
+  fillField("Contact's phone", '98470 12345');
+  await tap('Save');
+  expect(listCalls('updateTripDetails')).toEqual([
+    { bookingId: BOOKING.id, emergencyContact: { name: 'Leela', phone: MOBILE_NUMBER } },
+  ]);
 });

@@ -136,7 +136,7 @@ describe('updateHealthAnswers', () => {
 
   test.for([
     ['no other adult', [30, 15], ['passenger-0', 'passenger-1']],
-    ['another adult', [30, 15, 18], ['passenger-0']],
+    ['another adult', [30, 15, 18], ['passenger-0', 'passenger-1']],
   ])("decides a minor's clearance when a blocked adult leaves %s", async ([, ages, expected], { server }) => {
     const booking = await server.trekker.bookSlot(
       slotId,

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+import { decode as decodeJpeg } from 'jpeg-js';
 import { describe, expect } from 'vitest';
 import { MAX_ID_FILE_BYTES } from '@/domain/party/idDocument';
 import { createPassenger } from '../../dev/sample/party';
@@ -45,9 +47,24 @@ describe('idFiles', () => {
   test.for([
     ['an oversized PDF', createPdfBytes(MAX_ID_FILE_BYTES + 1), 'file_too_large'],
     ['a text file', Buffer.from('This is not an image.'), 'file_type_unsupported'],
+    ['a PDF that needs a password', readFileSync('test/fixtures/id/password.pdf'), 'file_needs_password'],
+    ['a truncated PDF', createPdfBytes().subarray(0, 800), 'file_damaged'],
+    ['a truncated JPEG', readFileSync('test/fixtures/id/truncated.jpg'), 'file_damaged'],
     ['an empty body', Buffer.alloc(0), 'file_type_unsupported'],
   ])('refuses %s', async ([, bytes, expected], { server, host }) => {
     expect((await (await host.uploadFile(server.trekker, bytes)).json()).code).toBe(expected);
+  });
+
+  test('accepts a restricted PDF that opens', async ({ server, host }) => {
+    expect(
+      (await host.uploadFile(server.trekker, readFileSync('test/fixtures/id/restricted.pdf'))).status,
+    ).toBe(200);
+  });
+
+  test('stores a transparent image on white', async ({ server, host }) => {
+    await host.uploadFile(server.trekker, readFileSync('test/fixtures/id/transparent.png'));
+    const image = decodeJpeg(await (await host.downloadFile(server.trekker)).arrayBuffer());
+    expect([...image.data.subarray(0, 3)]).toEqual([255, 255, 255]);
   });
 
   test('refuses a guest', async ({ server, host }) => {

@@ -2,8 +2,16 @@ import * as fc from 'fast-check';
 import { write as writeLog } from 'firebase-functions/logger';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { OPERATIONS } from '@/domain/contract/operations';
-import { createOrderInput, createParty, NEGATIVE_ANSWERS } from '../../dev/sample/party';
-import { FUTURE_SLOT, NOW, OTHER_SLOT, PROPERTY_OPTIONS } from '../support/builders';
+import { createOrderInput, createParty, createPassenger, NEGATIVE_ANSWERS } from '../../dev/sample/party';
+import {
+  createRemoval,
+  createReplacement,
+  FUTURE_SLOT,
+  NOW,
+  OTHER_SLOT,
+  PROPERTY_OPTIONS,
+  VEHICLE,
+} from '../support/builders';
 import { expectRejection } from '../support/serverFixture';
 import { TestServer } from '../support/TestServer';
 
@@ -38,6 +46,11 @@ beforeAll(async () => {
   inputsWithForeignIds = {
     updateHold: { bookingId, count: 2, outdatedOrderId: null },
     releaseHold: { bookingId },
+    renewHold: { bookingId, count: 1 },
+    removePassengers: createRemoval(paid.id, 'passenger-0'),
+    replacePassenger: createReplacement(paid.id, 'passenger-0'),
+    correctPassenger: { bookingId: paid.id, passenger: createPassenger(0, { name: 'Other' }) },
+    updateTripDetails: { bookingId: paid.id, vehicle: VEHICLE },
     createOrder: createOrderInput(bookingId, createParty(1)),
     verifyPayment: { orderId, receipt: server.fakes.processor.createPayment(orderId) },
     cancelBooking: { bookingId: paid.id, expectedRefund: 0 },

@@ -1,4 +1,5 @@
 import { describe, expect } from 'vitest';
+import { HOLD_DURATION_MS } from '@/domain/booking/booking';
 import { HOUR_MS, toEpochMs } from '@/domain/common/time';
 import { SAMPLE_TREK } from '../../dev/sample/trek';
 import { FUTURE_SLOT, OTHER_SLOT } from '../support/builders';
@@ -61,8 +62,14 @@ describe('rescheduleBooking', () => {
     });
   });
 
-  test('refunds the difference if the new slot fills first', async ({ server }) => {
+  test('holds the new capacity while the difference is paid', async ({ server }) => {
+    await rescheduleNewBooking(server, 20_000);
+    expect((await server.getDocument('slots', OTHER_SLOT.id)).held).toBe(1);
+  });
+
+  test('refunds the difference if the new slot fills after its hold has expired', async ({ server }) => {
     const { order } = await rescheduleNewBooking(server, 20_000);
+    await server.advanceTime(HOLD_DURATION_MS);
     await server.admin.call('setQuota', { slotId: OTHER_SLOT.id, quota: 0 });
     await server.trekker.payOrder(order.orderId);
     await server.drainTasks();

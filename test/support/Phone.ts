@@ -6,7 +6,8 @@ import type { PhoneBrowser } from './PhoneBrowser';
 import { createStoredCredentials } from './storedCredentials';
 
 // The browser and the Firestore SDK log every failed request. Tests cause those on purpose.
-const NETWORK_ERROR_PATTERN = /Failed to load resource|Could not reach Cloud Firestore|Failed to fetch/;
+const NETWORK_ERROR_PATTERN =
+  /Failed to load resource|Could not reach Cloud Firestore|Failed to fetch|when fetching the script/;
 
 /** A Chromium profile with a phone's viewport. Its storage survives `restart`. */
 export class Phone {

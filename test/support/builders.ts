@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { createPendingBooking } from '@/domain/booking/bookingFormat';
 import { calculateFare } from '@/domain/booking/fare';
+import { getPartyFields } from '@/domain/booking/partyChanges';
 import { DAY_MS, toEpochMs } from '@/domain/common/time';
 import { applyGateMark } from '@/domain/gate/gate';
 import { createSlot } from '@/domain/trail/slot';
-import { createParty } from '../../dev/sample/party';
+import { createParty, createPassenger, createSubmission } from '../../dev/sample/party';
 import { SAMPLE_TREK } from '../../dev/sample/trek';
 import { INITIAL_FORM } from '../../functions/src/declaration/initialForm';
 
@@ -25,7 +26,9 @@ export function createBooking(overrides = {}, slot = FUTURE_SLOT) {
     version: 3,
     status: 'confirmed' as const,
     trekName: SAMPLE_TREK.name,
-    passengers,
+    ...getPartyFields(passengers),
+    signerId: 'passenger-0',
+    initialCount: 2,
     leadName: 'Asha Nair',
     leadContact: '+919847012345',
     controlRoomPhone: '+919000000000',
@@ -67,10 +70,15 @@ export function createMark(kind, booking, markedAt) {
   return { id: randomUUID(), kind, markedAt, ticket: { bookingId, date, slotId, count } };
 }
 
+/** Returns a PDF of one blank page, padded to `byteCount` by a comment. */
 export function createPdfBytes(byteCount = 1000) {
-  const bytes = Buffer.alloc(byteCount, 'content ');
-  bytes.write('%PDF-1.7\n');
-  return bytes;
+  const body = `
+1 0 obj <</Type /Catalog /Pages 2 0 R>> endobj
+2 0 obj <</Type /Pages /Kids [3 0 R] /Count 1>> endobj
+3 0 obj <</Type /Page /Parent 2 0 R /MediaBox [0 0 99 99]>> endobj
+trailer <</Root 1 0 R>>
+%%EOF`;
+  return Buffer.from('%PDF-1.7\n%'.padEnd(byteCount - body.length, 'x') + body);
 }
 
 export const CONTROL_ROOM_PHONE = '+919000000000';
@@ -80,3 +88,27 @@ export const MOBILE_NUMBER = '+919847012345';
 export function markBooking(booking, kind, markedAt) {
   return applyGateMark(booking, createMark(kind, booking, markedAt));
 }
+
+/** A valid `replacePassenger` input. A minor gets the first passenger as their responsible adult. */
+export function createReplacement(bookingId, replacedId, passenger = createPassenger(9), expectedAmount = 0) {
+  const [, statement] = createSubmission([createPassenger(0), passenger]).statements;
+  return {
+    bookingId,
+    replacedId,
+    passenger,
+    statement,
+    formVersion: 1,
+    waiverAccepted: true as const,
+    responsibleAdults: {},
+    expectedAmount,
+  };
+}
+
+export function createRemoval(bookingId, ...passengerIds) {
+  return { bookingId, passengerIds, responsibleAdults: {}, expectedRefund: 0 };
+}
+
+export const VEHICLE = { id: 'KL06AB1234', regNumber: 'KL06AB1234', type: 'car' as const };
+
+/** A mother, her child and two other adults. */
+export const FAMILY = [34, 12, 36, 38].map((age, index) => createPassenger(index, { age }));

@@ -21,6 +21,10 @@ export function listScreens({ bookingId, activeBookingId, noticeId, sosId }) {
       ['DeclarationRecord', `/ticket/${bookingId}/declarations`, 'Accepted by'],
       ['HealthUpdate', `/ticket/${bookingId}/health/passenger-0`, 'A heart condition?'],
       ['Reschedule', `/ticket/${bookingId}/reschedule`, 'of 50 left'],
+      ['RemovePassengers', `/ticket/${bookingId}/remove?passengerId=passenger-1`, '100% refund'],
+      ['ReplacePassenger', `/ticket/${bookingId}/replace/passenger-1`, 'Who takes the place'],
+      ['CorrectPassenger', `/ticket/${bookingId}/correct/passenger-1`, 'On the ticket'],
+      ['TripDetails', `/ticket/${bookingId}/details`, 'Registration number'],
       ['ActiveTrek', `/ticket/${activeBookingId}/trek`, 'Entered at'],
     ],
     // These need a hold, which only the app itself can put in the draft.

@@ -20,13 +20,14 @@ export function enqueuePush(
   if (context.push) enqueueTask(unit, { ...sendPushTask, queue }, { topic, notification });
 }
 
-/** Adds `notification` to the user's Alerts feed and pushes it. */
+/** Adds `notification` to the user's Alerts feed, in place of any with the same `topic`, and pushes it. */
 export function notifyUser(
   context: ServerContext,
   unit: UnitOfWork,
   userId: string,
   notification: AppNotification,
+  topic = notification.id,
 ) {
-  unit.set('alerts', notification.id, { ...notification, userId });
+  unit.set('alerts', `${userId}.${topic}`, { ...notification, userId });
   enqueuePush(context, unit, getUserTopic(userId), notification);
 }

@@ -33,7 +33,13 @@ export const SMS_TEXTS = {
     'Report at {time} hrs on {date}. Booking {bookingId} is confirmed for a party of {count}. Your ticket is in the Shola Pass app.',
   bookingCancelled:
     'Booking {bookingId} for {date} is cancelled. A refund of Rs {rupees}.{paise} has been started. Shola Pass',
+  tripEnded:
+    'Do not travel. You no longer have a place on booking {bookingId} for {date}. Details are in the Shola Pass app.',
   refundStarted: 'A refund of Rs {rupees}.{paise} for booking {bookingId} has been started. Shola Pass',
+  refundSent:
+    'Your refund of Rs {rupees}.{paise} for booking {bookingId} has been paid. Details are in the Shola Pass app.',
+  refundFailed:
+    'Your refund of Rs {rupees}.{paise} for booking {bookingId} failed. The trail office has been told, and will send it again or contact you. Shola Pass',
   closedTurnBack:
     'Turn back now if you are on the trail. It is closed today. Booking {bookingId} is cancelled with a full refund. Shola Pass',
   closedDate:

@@ -33,8 +33,8 @@ export function buildFunctions(context: ServerContext, secrets: string[]) {
     requestCode: createDedicatedCallable('requestCode'),
     verifyCode: createDedicatedCallable('verifyCode'),
     raiseSos: createDedicatedCallable('raiseSos'),
-    // A request holds several copies of a 5 MB file in memory, hence the low concurrency.
-    idFiles: onRequest({ ...options, cors: true, concurrency: 10 }, (request, response) =>
+    // A request decodes an image in memory, hence the low concurrency.
+    idFiles: onRequest({ ...options, cors: true, memory: '1GiB', concurrency: 5 }, (request, response) =>
       handleIdFileRequest(context, request, response),
     ),
     paymentWebhook: onRequest(options, (request, response) =>

@@ -1,8 +1,15 @@
 import type { OperationName } from '@/domain/contract';
 import { requestCode, setRole, verifyCode } from '../account';
 import { retryMessages, sendTestAlert } from '../alert';
-import { createHold, releaseHold, updateHold } from '../booking';
-import { cancelBooking, rescheduleBooking } from '../change';
+import { createHold, releaseHold, renewHold, updateHold } from '../booking';
+import {
+  cancelBooking,
+  correctPassenger,
+  removePassengers,
+  replacePassenger,
+  rescheduleBooking,
+  updateTripDetails,
+} from '../change';
 import { createOrder, verifyPayment } from '../checkout';
 import { closeDates, previewClosure, reopenDate } from '../closure';
 import { publishForm, readDeclarations, updateHealthAnswers } from '../declaration';
@@ -23,6 +30,7 @@ export const HANDLERS: { [Name in OperationName]: Handler<Name> } = {
   addSlot,
   cancelBooking,
   closeDates,
+  correctPassenger,
   createHold,
   createOrder,
   deleteAccount,
@@ -38,7 +46,10 @@ export const HANDLERS: { [Name in OperationName]: Handler<Name> } = {
   recordPings,
   refreshWeather,
   releaseHold,
+  removePassengers,
+  renewHold,
   reopenDate,
+  replacePassenger,
   reportError,
   requestCode,
   rescheduleBooking,
@@ -56,6 +67,7 @@ export const HANDLERS: { [Name in OperationName]: Handler<Name> } = {
   syncGateMarks,
   updateHealthAnswers,
   updateHold,
+  updateTripDetails,
   verifyCode,
   verifyPayment,
 };

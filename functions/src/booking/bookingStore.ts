@@ -16,6 +16,7 @@ import type { Reader } from '../database/Reader';
 import type { UnitOfWork } from '../database/UnitOfWork';
 import { enqueueTask } from '../tasks/outbox';
 import { changeCapacity } from '../trail';
+import type { Hold } from './documents';
 import { SYNC_BOOKING_NOTICES } from './recipients';
 
 /** Another user's booking is reported as `not_found`, so that its existence is not revealed. */
@@ -25,26 +26,26 @@ export async function getOwnBooking(reader: Reader, bookingId: string, userId: s
   return booking;
 }
 
-// The hold's document ID is the user ID, which limits an account to one hold.
+/** An unpaid booking's hold has the user's ID, which limits an account to one. */
+function findHold({ id: bookingId, userId, count, ...booking }: Booking): Hold | null {
+  if (booking.pendingMove)
+    return { ...booking.pendingMove, id: `move-${bookingId}`, bookingId, userId, count };
+  if (booking.status !== 'pending_payment') return null;
+  return { id: userId, bookingId, userId, count, slotId: booking.slotId, expiresAt: booking.holdExpiresAt };
+}
+
 function saveHold(unit: UnitOfWork, previous: Booking | null, booking: Booking): void {
-  const { userId, slotId, count } = booking;
-  if (booking.status === 'pending_payment') {
-    unit.set('holds', userId, {
-      id: userId,
-      userId,
-      slotId,
-      count,
-      bookingId: booking.id,
-      expiresAt: booking.holdExpiresAt,
-    });
-  } else if (previous?.status === 'pending_payment') {
-    unit.delete('holds', userId);
-  }
+  const hold = findHold(booking);
+  const previousHold = previous && findHold(previous);
+  if (hold) unit.set('holds', hold.id, hold);
+  else if (previousHold) unit.delete('holds', previousHold.id);
 }
 
 /** Writes `next` together with everything derived from it: hold, slot counters, roster entry and timers. */
 function saveBooking(unit: UnitOfWork, previous: Booking | null, next: Booking): Booking {
   const booking = { ...next, version: next.version + 1 };
+  if (booking.pendingPayment?.orderId !== booking.openOrderId) booking.pendingPayment = null;
+  if (booking.openOrderId === null || booking.status !== 'confirmed') booking.pendingMove = null;
   if (previous?.status !== booking.status || previous.slotId !== booking.slotId) {
     booking.nextReminderAt = getNextReminderTime(booking, unit.now);
     booking.purgeAt = getFileExpiry(booking.startsAt);

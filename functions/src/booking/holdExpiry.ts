@@ -6,13 +6,19 @@ import type { ServerContext } from '../runtime/context';
 import { updateBooking } from './bookingStore';
 import { selectExpiredHolds, selectExpiredSlotHolds } from './queries';
 
+/** Frees the capacity of the booking's hold if that has expired. */
+export function expireHold(database: Database, bookingId: string): Promise<void> {
+  return database.runAtomic(async (unit) => {
+    const booking = await unit.get('bookings', bookingId);
+    if (booking.status === 'pending_payment' && booking.holdExpiresAt <= unit.now)
+      updateBooking(unit, booking, { status: 'expired' });
+    if (booking.pendingMove && booking.pendingMove.expiresAt <= unit.now)
+      updateBooking(unit, booking, { pendingMove: null });
+  });
+}
+
 function expireMatchingHolds(database: Database, spec: ServerQuery<'holds'>): Promise<void> {
-  return processEach(database, spec, (hold) =>
-    database.runAtomic(async (unit) => {
-      const booking = await unit.get('bookings', hold.bookingId);
-      if (booking.status === 'pending_payment') updateBooking(unit, booking, { status: 'expired' });
-    }),
-  );
+  return processEach(database, spec, ({ bookingId }) => expireHold(database, bookingId));
 }
 
 export function expireHolds({ database, clock }: ServerContext): Promise<void> {

@@ -1,4 +1,10 @@
-import { type Booking, createPendingBooking, getTripStatus, isPaid } from '@/domain/booking';
+import {
+  type Booking,
+  createPendingBooking,
+  getTripStatus,
+  HOLD_DURATION_MS,
+  isPaid,
+} from '@/domain/booking';
 import { encodeBookingId } from '@/domain/common/bookingId';
 import { AppError } from '@/domain/common/errors';
 import { assertSlotBookable } from '@/domain/trail';
@@ -8,7 +14,8 @@ import type { UnitOfWork } from '../database/UnitOfWork';
 import type { Handler } from '../runtime/handler';
 import { consumeRateLimit, RATE_LIMITS } from '../runtime/rateLimit';
 import { getOwnBooking, insertBooking, updateBooking } from './bookingStore';
-import { reclaimCapacity } from './holdExpiry';
+import type { Hold } from './documents';
+import { expireHold, reclaimCapacity } from './holdExpiry';
 
 export function assertHoldActive(booking: Booking, now: number): void {
   if (isPaid(booking)) throw new AppError('already_paid');
@@ -18,6 +25,11 @@ export function assertHoldActive(booking: Booking, now: number): void {
 
 function discardBooking(unit: UnitOfWork, booking: Booking): Booking {
   return updateBooking(unit, booking, { status: 'expired', isDiscarded: true, openOrderId: null });
+}
+
+async function discardHeldBooking(unit: UnitOfWork, hold: Hold | null): Promise<void> {
+  const booking = hold && (await unit.get('bookings', hold.bookingId));
+  if (booking?.status === 'pending_payment') discardBooking(unit, booking);
 }
 
 export const createHold: Handler<'createHold'> = (context, { requestId, slotId, count }, { userId }) => {
@@ -42,9 +54,36 @@ export const createHold: Handler<'createHold'> = (context, { requestId, slotId, 
     // Rejects without queueing for the ledger. A hold on the same slot frees capacity, so it must queue.
     if (previousHold?.slotId !== slotId) assertSlotBookable(slot, count, unit.now);
 
-    const previousBooking = previousHold && (await unit.get('bookings', previousHold.bookingId));
-    if (previousBooking?.status === 'pending_payment') discardBooking(unit, previousBooking);
+    await discardHeldBooking(unit, previousHold);
     return { booking: insertBooking(unit, createPendingBooking(bookingId, userId, slot, count, unit.now)) };
+  });
+};
+
+/** Holds an expired booking's capacity again. It keeps its order, so a late payment still becomes its ticket. */
+export const renewHold: Handler<'renewHold'> = async (context, { bookingId, count }, { userId }) => {
+  const { database } = context;
+  await getOwnBooking(database, bookingId, userId);
+  await expireHold(database, bookingId);
+  return database.runAtomic(async (unit) => {
+    const [booking, otherHold] = await Promise.all([
+      unit.get('bookings', bookingId),
+      unit.findGuarded('holds', userId),
+      getActiveUser(unit, userId),
+    ]);
+    if (booking.status !== 'expired') return { booking };
+    if (booking.isDiscarded || booking.closureNoticeId !== null) throw new AppError('hold_expired');
+    await consumeRateLimit(database, unit, RATE_LIMITS.holds, userId);
+    await reclaimCapacity(context, await unit.get('slots', booking.slotId), count);
+    await discardHeldBooking(unit, otherHold);
+    const openOrderId = count === booking.count ? booking.openOrderId : null;
+    return {
+      booking: updateBooking(unit, booking, {
+        status: 'pending_payment',
+        holdExpiresAt: unit.now + HOLD_DURATION_MS,
+        count,
+        openOrderId,
+      }),
+    };
   });
 };
 

@@ -1,6 +1,6 @@
 export { findIntactBooking, getOwnBooking, readBookingForAlarm, updateBooking } from './bookingStore';
 export { expireHolds, reclaimCapacity } from './holdExpiry';
-export { assertHoldActive, createHold, releaseHold, updateHold } from './holds';
+export { assertHoldActive, createHold, releaseHold, renewHold, updateHold } from './holds';
 export {
   selectBookingsClosedBy,
   selectBookingsStarting,
@@ -9,6 +9,6 @@ export {
   selectNewerBooking,
   selectUserBookings,
 } from './queries';
-export { listRecipients, SYNC_BOOKING_NOTICES } from './recipients';
+export { getTicketTopic, listRecipients, notifyRecipients, SYNC_BOOKING_NOTICES } from './recipients';
 export { sendDueReminders } from './reminders';
-export { createTicketMessage, issueTicket } from './tickets';
+export { createTicketMessage, issueTicket, sendTicket } from './tickets';

@@ -1,15 +1,16 @@
 import { createPrivateKey, sign } from 'node:crypto';
 import { createBookingNotification } from '@/domain/alert';
-import { type Booking, encodeTicket, type TicketClaims } from '@/domain/booking';
+import { type Booking, encodeTicket, listReceiptRows, type TicketClaims } from '@/domain/booking';
 import { formatBookingId } from '@/domain/common/bookingId';
-import { formatRupees } from '@/domain/common/money';
 import { formatPeople } from '@/domain/common/text';
 import { formatFullDateTime } from '@/domain/common/time';
 import { formatVehicle } from '@/domain/party';
-import { enqueueMessage, type Message, notifyUser, toSmsDate, toSmsTime } from '../alert';
+import { getReportingTime, listBriefingItems, type Trek, TREK_ID } from '@/domain/trail';
+import { type Message, toSmsDate, toSmsTime } from '../alert';
 import type { UnitOfWork } from '../database/UnitOfWork';
 import type { ServerContext } from '../runtime/context';
 import { updateBooking } from './bookingStore';
+import { notifyRecipients } from './recipients';
 
 // The PKCS #8 header of a raw Ed25519 private key (RFC 8410).
 const PKCS8_PREFIX = Buffer.from('302e020100300506032b657004220420', 'hex');
@@ -23,20 +24,26 @@ export function signTicket(claims: TicketClaims, signingKey: string): string {
   return encodeTicket(claims, (message) => sign(null, message, key));
 }
 
-export function getTicketTopic(bookingId: string): string {
-  return `ticket-${bookingId}`;
-}
-
-export function createTicketMessage(booking: Booking, title: string): Message {
-  const bookingId = formatBookingId(booking.id);
+export function createTicketMessage(
+  booking: Booking,
+  trek: Trek | null,
+  title: string,
+  isPayer: boolean,
+): Message {
+  const reportAt = getReportingTime(trek, booking.startsAt);
   return {
-    subject: `${title}: ${booking.trekName}, ${bookingId}`,
+    subject: `${title}: ${booking.trekName}, ${formatBookingId(booking.id)}`,
     paragraphs: [
       `${booking.trekName}, ${formatFullDateTime(booking.startsAt)} IST`,
-      `Booking ID: ${bookingId}`,
+      `Booking ID: ${formatBookingId(booking.id)}`,
+      ...listBriefingItems(trek, booking.startsAt).map(({ label, text }) => `${label}: ${text}`),
       `Passengers:\n${booking.passengers.map((passenger) => passenger.name).join('\n')}`,
       `Vehicle: ${formatVehicle(booking.vehicle)}`,
-      `Paid: ${formatRupees(booking.amount)}`,
+      isPayer
+        ? listReceiptRows(booking, trek)
+            .map((row) => row.join(': '))
+            .join('\n')
+        : '',
       `Show this QR code and everyone's ID at the gate. Control room: ${booking.controlRoomPhone}.`,
     ],
     qrPayload: booking.qrPayload,
@@ -45,38 +52,46 @@ export function createTicketMessage(booking: Booking, title: string): Message {
       values: {
         bookingId: booking.id,
         count: String(booking.count),
-        date: toSmsDate(booking.startsAt),
-        time: toSmsTime(booking.startsAt),
+        date: toSmsDate(reportAt),
+        time: toSmsTime(reportAt),
       },
     },
   };
 }
 
-/** Applies `changes`, signs the ticket for the resulting slot, and sends it to the lead booker. */
-export function issueTicket(
+export async function sendTicket(
   context: ServerContext,
   unit: UnitOfWork,
   booking: Booking,
+  title: string,
+): Promise<void> {
+  const trek = await unit.find('treks', TREK_ID);
+  const notification = createBookingNotification(booking.id, {
+    id: `ticket-${booking.id}-v${booking.version}`,
+    title,
+    body: `${formatPeople(booking.count)}, ${formatFullDateTime(booking.startsAt)}.`,
+    createdAt: unit.now,
+  });
+  await notifyRecipients(context, unit, booking, notification, (isPayer) =>
+    createTicketMessage(booking, trek, title, isPayer),
+  );
+}
+
+/** Applies `changes`, signs the ticket for the resulting slot and count, and sends it under `title`. */
+export async function issueTicket(
+  context: ServerContext,
+  unit: UnitOfWork,
+  booking: Booking,
+  title: string,
   changes: Partial<Booking>,
-) {
+): Promise<Booking> {
   const { id: bookingId, date, slotId, count } = { ...booking, ...changes };
   const ticket = updateBooking(unit, booking, {
     ...changes,
+    openOrderId: null,
     qrPayload: signTicket({ bookingId, date, slotId, count }, context.getSetting('TICKET_SIGNING_KEY')),
     ticketDates: [...new Set([...booking.ticketDates, date])],
   });
-
-  const title = ticket.rescheduleCount > 0 ? 'Booking rescheduled' : 'Booking confirmed';
-  const notification = createBookingNotification(bookingId, {
-    id: `ticket-${bookingId}-${ticket.rescheduleCount}`,
-    title,
-    body: `${formatPeople(count)}, ${formatFullDateTime(ticket.startsAt)}.`,
-    createdAt: unit.now,
-  });
-  notifyUser(context, unit, ticket.userId, notification);
-  enqueueMessage(unit, ticket.leadContact, createTicketMessage(ticket, title), {
-    topic: getTicketTopic(bookingId),
-    bookingId,
-  });
+  await sendTicket(context, unit, ticket, title);
   return ticket;
 }

@@ -1,31 +1,70 @@
 import { createBookingNotification } from '@/domain/alert';
-import { type Booking, calculateRefund, findCancelRestriction, getRefundableAmount } from '@/domain/booking';
+import { type Booking, calculateFullRefund, calculateRefund, findCancelRestriction } from '@/domain/booking';
+import { formatBookingId } from '@/domain/common/bookingId';
 import { AppError, hasErrorCode } from '@/domain/common/errors';
 import { formatRupees } from '@/domain/common/money';
 import { formatDate } from '@/domain/common/time';
-import { notifyUser } from '../alert';
-import { getOwnBooking, updateBooking } from '../booking';
+import { type Message, toSmsAmount, toSmsDate, withdrawMessages } from '../alert';
+import { getOwnBooking, getTicketTopic, notifyRecipients, updateBooking } from '../booking';
 import type { UnitOfWork } from '../database/UnitOfWork';
 import { refundBooking } from '../payment';
 import type { ServerContext } from '../runtime/context';
 import type { Handler } from '../runtime/handler';
 import { readSchedule } from '../trail';
+import { assertUnrestricted } from './restrictions';
 
-function applyRefund(
+function announceCancellation(
+  context: ServerContext,
+  unit: UnitOfWork,
+  booking: Booking,
+  refundAmount: number,
+  cause: string,
+): Promise<void> {
+  const body =
+    `Booking ${formatBookingId(booking.id)} for ${formatDate(booking.date)} is cancelled, and its ticket no longer works. ${cause}`.trim();
+  const notification = createBookingNotification(booking.id, {
+    id: `cancelled-${booking.id}`,
+    title: 'Booking cancelled',
+    body,
+    createdAt: unit.now,
+  });
+  const values = { bookingId: booking.id, date: toSmsDate(booking.startsAt), ...toSmsAmount(refundAmount) };
+  const createMessage = (isPayer: boolean): Message => ({
+    subject: `Booking cancelled: ${booking.trekName}, ${formatBookingId(booking.id)}`,
+    paragraphs: [
+      body,
+      isPayer && refundAmount > 0 ? `A refund of ${formatRupees(refundAmount)} has been started.` : '',
+    ],
+    sms: { template: isPayer && refundAmount > 0 ? 'bookingCancelled' : 'tripEnded', values },
+  });
+  return notifyRecipients(context, unit, booking, notification, createMessage);
+}
+
+/** `cause` is a sentence for the trekker, or empty if they cancelled themselves. */
+export async function cancelWithRefund(
   context: ServerContext,
   unit: UnitOfWork,
   booking: Booking,
   amount: number,
-  closureNoticeId: string | null,
-): Booking {
-  const notification = createBookingNotification(booking.id, {
-    id: `cancelled-${booking.id}`,
-    title: closureNoticeId ? 'Trail closed: your fare is being refunded' : 'Booking cancelled',
-    body: `${formatRupees(amount)} for ${formatDate(booking.date)} is on its way back to you.`,
-    createdAt: unit.now,
+  cause = '',
+): Promise<Booking> {
+  await announceCancellation(context, unit, booking, amount, cause);
+  return updateBooking(unit, booking, {
+    status: 'cancelled',
+    cancelledAt: unit.now,
+    openOrderId: null,
+    ...refundBooking(context, unit, booking, amount, 'cancellation'),
   });
-  notifyUser(context, unit, booking.userId, notification);
+}
 
+/** The closure's notice tells the booking's recipients. */
+export async function refundForClosure(
+  context: ServerContext,
+  unit: UnitOfWork,
+  booking: Booking,
+  closureNoticeId: string,
+): Promise<Booking> {
+  await withdrawMessages(unit, getTicketTopic(booking.id, booking.userId));
   // A group that has entered keeps its status, so that the gate still waits for its exit.
   const cancellation = booking.status === 'confirmed' && {
     status: 'cancelled' as const,
@@ -35,17 +74,8 @@ function applyRefund(
     ...cancellation,
     closureNoticeId,
     openOrderId: null,
-    payments: refundBooking(unit, booking, amount, closureNoticeId ? 'closure' : 'cancellation'),
+    ...refundBooking(context, unit, booking, calculateFullRefund(booking), 'closure'),
   });
-}
-
-export function refundForClosure(
-  context: ServerContext,
-  unit: UnitOfWork,
-  booking: Booking,
-  noticeId: string,
-) {
-  return applyRefund(context, unit, booking, getRefundableAmount(booking.payments), noticeId);
 }
 
 export const cancelBooking: Handler<'cancelBooking'> = async (context, input, caller) => {
@@ -58,13 +88,12 @@ export const cancelBooking: Handler<'cancelBooking'> = async (context, input, ca
       if (booking.status === 'cancelled') return { booking };
       const closure = schedule.closuresByDate[booking.date];
       if (closure && booking.status === 'confirmed')
-        return { booking: refundForClosure(context, unit, booking, closure.noticeId) };
+        return { booking: await refundForClosure(context, unit, booking, closure.noticeId) };
 
-      const restriction = findCancelRestriction(booking, unit.now);
-      if (restriction) throw new AppError('change_not_allowed', { reason: restriction });
+      assertUnrestricted(findCancelRestriction(booking, unit.now));
       const amount = calculateRefund(booking, unit.now);
       if (amount < input.expectedRefund) throw new AppError('refund_changed', { amount });
-      return { booking: applyRefund(context, unit, booking, amount, null) };
+      return { booking: await cancelWithRefund(context, unit, booking, amount) };
     });
   } catch (error) {
     // The date was closed between the read and the commit. The next attempt gives the full refund.

@@ -2,8 +2,9 @@ import { type Booking, findRescheduleRestriction, HOLD_DURATION_MS, quoteResched
 import { AppError } from '@/domain/common/errors';
 import { assertSlotBookable, type Slot, TREK_ID } from '@/domain/trail';
 import { getOwnBooking, issueTicket, reclaimCapacity, updateBooking } from '../booking';
-import { findOpenOrder, insertOrder, toPaymentOrder } from '../payment';
+import { findOrInsertChangeOrder, toPaymentOrder } from '../payment';
 import type { Handler } from '../runtime/handler';
+import { assertUnrestricted } from './restrictions';
 
 export function getRescheduleChanges(booking: Booking, slot: Slot): Partial<Booking> {
   return {
@@ -11,7 +12,6 @@ export function getRescheduleChanges(booking: Booking, slot: Slot): Partial<Book
     date: slot.date,
     startsAt: slot.startsAt,
     rescheduleCount: booking.rescheduleCount + 1,
-    openOrderId: null,
   };
 }
 
@@ -24,29 +24,29 @@ export const rescheduleBooking: Handler<'rescheduleBooking'> = (context, input, 
     ]);
     if (booking.status === 'confirmed' && booking.slotId === slot.id) return { booking, order: null };
 
-    const restriction = findRescheduleRestriction(booking, unit.now);
-    if (restriction) throw new AppError('change_not_allowed', { reason: restriction });
+    assertUnrestricted(findRescheduleRestriction(booking, unit.now));
     const { fare, amountDue } = quoteReschedule(booking, trek);
     if (amountDue !== input.expectedAmount) throw new AppError('fare_changed', { amount: amountDue });
-    assertSlotBookable(await reclaimCapacity(context, slot, booking.count), booking.count, unit.now);
+    if (booking.pendingMove?.slotId !== slot.id)
+      assertSlotBookable(await reclaimCapacity(context, slot, booking.count), booking.count, unit.now);
 
     if (amountDue === 0) {
       return {
-        booking: issueTicket(context, unit, booking, getRescheduleChanges(booking, slot)),
+        booking: await issueTicket(
+          context,
+          unit,
+          booking,
+          'Booking rescheduled',
+          getRescheduleChanges(booking, slot),
+        ),
         order: null,
       };
     }
 
-    const openOrder = await findOpenOrder(unit, booking);
-    const isReusable =
-      openOrder?.reschedule?.slotId === slot.id &&
-      openOrder.amount === amountDue &&
-      unit.now < openOrder.createdAt + HOLD_DURATION_MS;
-    const order = isReusable
-      ? openOrder
-      : await insertOrder(context, unit, booking, amountDue, { slotId: slot.id, fare });
+    const order = await findOrInsertChangeOrder(context, unit, booking, amountDue, { slotId: slot.id, fare });
+    const pendingMove = { slotId: slot.id, expiresAt: order.createdAt + HOLD_DURATION_MS };
     return {
-      booking: updateBooking(unit, booking, { openOrderId: order.id }),
+      booking: updateBooking(unit, booking, { openOrderId: order.id, pendingMove }),
       order: toPaymentOrder(context, order, booking, trek),
     };
   });

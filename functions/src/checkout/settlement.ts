@@ -1,9 +1,16 @@
-import { type Booking, findRescheduleRestriction, HOLD_DURATION_MS } from '@/domain/booking';
+import {
+  type Booking,
+  findCancelRestriction,
+  findRescheduleRestriction,
+  HOLD_DURATION_MS,
+  isPaid,
+} from '@/domain/booking';
 import { hasErrorCode } from '@/domain/common/errors';
 import type { PaymentOutcome, RefundReason } from '@/domain/payment';
 import type { ProcessorPayment } from '../adapters/ports';
-import { issueTicket, reclaimCapacity, selectNewerBooking } from '../booking';
-import { getRescheduleChanges } from '../change';
+import { issueTicket, reclaimCapacity, selectNewerBooking, updateBooking } from '../booking';
+import { applyPaidReplacement, getRescheduleChanges } from '../change';
+import type { Database } from '../database/Database';
 import type { UnitOfWork } from '../database/UnitOfWork';
 import { type Order, refundUnappliedPayment, type Settlement } from '../payment';
 import type { ServerContext } from '../runtime/context';
@@ -20,10 +27,11 @@ async function findRefundReason(
   if (payment.amount !== order.amount || payment.currency !== 'INR') return 'amount_mismatch';
   if (booking.openOrderId !== order.id) return 'order_outdated';
 
-  if (order.reschedule) {
+  if (isPaid(booking)) {
     // A payment inside the order's time limit is judged by the time at which it was started.
     const effectiveTime = unit.now <= order.createdAt + HOLD_DURATION_MS ? order.createdAt : unit.now;
-    return findRescheduleRestriction(booking, effectiveTime) ? 'order_outdated' : null;
+    const findRestriction = order.reschedule ? findRescheduleRestriction : findCancelRestriction;
+    return findRestriction(booking, effectiveTime) ? 'order_outdated' : null;
   }
   if (booking.status === 'pending_payment' && unit.now < booking.holdExpiresAt) return null;
 
@@ -42,27 +50,33 @@ async function applyPayment(
   context: ServerContext,
   unit: UnitOfWork,
   booking: Booking,
-  { reschedule }: Order,
+  order: Order,
   payment: ProcessorPayment,
 ): Promise<void> {
-  const payments = [...booking.payments, { id: payment.id, amount: payment.amount, refundedAmount: 0 }];
+  const payments = [
+    ...booking.payments,
+    { id: payment.id, amount: payment.amount, refundedAmount: 0, paidAt: unit.now },
+  ];
+  const { reschedule } = order;
   if (reschedule) {
     const slot = await reclaimCapacity(context, await unit.get('slots', reschedule.slotId), booking.count);
-    issueTicket(context, unit, booking, {
+    await issueTicket(context, unit, booking, 'Booking rescheduled', {
       ...getRescheduleChanges(booking, slot),
       ...reschedule.fare,
       payments,
     });
     return;
   }
+  if (isPaid(booking)) return applyPaidReplacement(context, unit, booking, order, payments);
   if (booking.status === 'expired') {
     await reclaimCapacity(context, await unit.get('slots', booking.slotId), booking.count);
   }
-  issueTicket(context, unit, booking, {
+  await issueTicket(context, unit, booking, 'Booking confirmed', {
     status: 'confirmed',
+    initialCount: booking.count,
     confirmedAt: unit.now,
     paymentRef: payment.id,
-    openOrderId: null,
+
     payments,
   });
 }
@@ -107,13 +121,40 @@ async function settlePayment(
   if (payment.status === 'failed') return 'unpaid';
   if (payment.status === 'refunded')
     return (await context.database.find('payments', payment.id))?.outcome ?? 'refunded';
-  if (payment.status !== 'captured') return 'pending';
+  if (payment.status !== 'captured')
+    return order.abandonedPaymentIds?.includes(payment.id) ? 'unpaid' : 'pending';
   try {
     return await recordSettlement(context, order, payment);
   } catch (error) {
+    if (
+      hasErrorCode(
+        error,
+        'change_not_allowed',
+        'party_invalid',
+        'declarations_invalid',
+        'id_document_missing',
+      )
+    )
+      return recordSettlement(context, order, payment, 'order_outdated');
     if (!hasErrorCode(error, 'slot_closed', 'slot_started', 'insufficient_capacity')) throw error;
     return recordSettlement(context, order, payment, 'slot_unavailable');
   }
+}
+
+/** Lets each of the user's devices know that a payment is being checked, even after a sign-out. */
+function recordPendingPayment(database: Database, order: Order, isPending: boolean): Promise<void> {
+  return database.runAtomic(async (unit) => {
+    const [booking, currentOrder] = await Promise.all([
+      unit.find('bookings', order.bookingId),
+      unit.findGuarded('orders', order.id),
+    ]);
+    if (booking?.openOrderId !== order.id || (booking.pendingPayment !== null) === isPending) return;
+    // The user abandoned an attempt during this check, so its result is outdated.
+    if (currentOrder?.abandonedPaymentIds?.length !== order.abandonedPaymentIds?.length) return;
+    updateBooking(unit, booking, {
+      pendingPayment: isPending ? { orderId: order.id, amount: order.amount } : null,
+    });
+  });
 }
 
 /**
@@ -125,5 +166,7 @@ export async function settleOrder(context: ServerContext, order: Order): Promise
   for (const payment of await context.payments.listPayments(order.id)) {
     outcomes.push(await settlePayment(context, order, payment));
   }
-  return OUTCOME_PRECEDENCE.find((outcome) => outcomes.includes(outcome)) ?? 'unpaid';
+  const outcome = OUTCOME_PRECEDENCE.find((candidate) => outcomes.includes(candidate)) ?? 'unpaid';
+  if (outcome !== 'applied') await recordPendingPayment(context.database, order, outcome === 'pending');
+  return outcome;
 }

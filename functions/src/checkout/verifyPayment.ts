@@ -1,9 +1,21 @@
 import { AppError } from '@/domain/common/errors';
+import type { Order } from '../payment';
+import type { ServerContext } from '../runtime/context';
 import type { Handler } from '../runtime/handler';
 import { consumeRateLimit, RATE_LIMITS } from '../runtime/rateLimit';
 import { settleOrder } from './settlement';
 
-export const verifyPayment: Handler<'verifyPayment'> = async (context, { orderId, receipt }, { userId }) => {
+async function abandonAttempts({ database, payments }: ServerContext, order: Order): Promise<Order> {
+  const abandonedPaymentIds = (await payments.listPayments(order.id)).map(({ id }) => id);
+  await database.runAtomic((unit) => unit.merge('orders', order.id, { abandonedPaymentIds }));
+  return { ...order, abandonedPaymentIds };
+}
+
+export const verifyPayment: Handler<'verifyPayment'> = async (
+  context,
+  { orderId, receipt, isAbandoned },
+  { userId },
+) => {
   const { database, payments } = context;
   const order = await database.runAtomic(async (unit) => {
     const [storedOrder] = await Promise.all([
@@ -16,6 +28,6 @@ export const verifyPayment: Handler<'verifyPayment'> = async (context, { orderId
     }
     return storedOrder;
   });
-  const outcome = await settleOrder(context, order);
+  const outcome = await settleOrder(context, isAbandoned ? await abandonAttempts(context, order) : order);
   return { outcome, booking: await database.get('bookings', order.bookingId) };
 };

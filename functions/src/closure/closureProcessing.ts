@@ -31,7 +31,7 @@ function closeBooking(context: ServerContext, bookingId: string, date: string): 
     if (booking.status === 'pending_payment') {
       updateBooking(unit, booking, { status: 'expired', closureNoticeId: closure.noticeId });
     } else {
-      refundForClosure(context, unit, booking, closure.noticeId);
+      await refundForClosure(context, unit, booking, closure.noticeId);
     }
   });
 }

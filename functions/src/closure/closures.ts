@@ -1,5 +1,6 @@
-import { type Booking, getRefundableAmount } from '@/domain/booking';
+import { type Booking, calculateFullRefund } from '@/domain/booking';
 import { AppError } from '@/domain/common/errors';
+import { sumBy } from '@/domain/common/objects';
 import {
   countDates,
   formatDateRange,
@@ -65,7 +66,7 @@ export const previewClosure: Handler<'previewClosure'> = async ({ database }, { 
     bookingCount: bookings.length,
     passengerCount: countPassengers(bookings),
     onTrailCount: countPassengers(entered),
-    refundAmount: getRefundableAmount(bookings.flatMap(({ payments }) => payments)),
+    refundAmount: sumBy(bookings, calculateFullRefund),
   };
 };
 

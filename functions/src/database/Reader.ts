@@ -69,6 +69,11 @@ export class Reader {
     }
   }
 
+  async listIds<Name extends CollectionName>(spec: ServerQuery<Name>): Promise<string[]> {
+    const { docs } = await this.buildQuery(spec).select().get();
+    return docs.map(({ id }) => id);
+  }
+
   async count<Name extends CollectionName>(spec: ServerQuery<Name>): Promise<number> {
     const snapshot = await this.buildQuery({ ...spec, limit: undefined })
       .count()

@@ -50,13 +50,13 @@ export type IdentifiedCollection = {
   [Name in CollectionName]: ServerCollections[Name] extends { id: string } ? Name : never;
 }[CollectionName];
 
-export async function deleteMatches<Name extends IdentifiedCollection>(
+export async function deleteMatches<Name extends CollectionName>(
   database: Database,
   spec: ServerQuery<Name>,
 ) {
-  for await (const page of database.listPages(spec)) {
+  for (let ids = await database.listIds(spec); ids.length > 0; ids = await database.listIds(spec)) {
     await database.runAtomic((unit) => {
-      for (const { id } of page) unit.delete(spec.collection, id);
+      for (const id of ids) unit.delete(spec.collection, id);
     });
   }
 }

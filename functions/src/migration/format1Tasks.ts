@@ -3,6 +3,7 @@ import { PAISE_PER_RUPEE } from '@/domain/common/money';
 import { normalizeCode } from '@/domain/common/text';
 import { affectsBooking } from '@/domain/notice';
 import { selectBookingSosEvents } from '@/domain/sos';
+import { TREK_ID } from '@/domain/trail';
 import { enqueueMessage, type Message, toSmsAmount } from '../alert';
 import { createTicketMessage, updateBooking } from '../booking';
 import { createInstructionMessage, createLiftedMessage } from '../notice';
@@ -48,7 +49,12 @@ const requeueMessageTask: TaskHandler<{ to: string; message: Format1Message; del
           options,
         );
       } else if (hasUsableTicket(booking)) {
-        enqueueMessage(unit, to, createTicketMessage(booking, 'Booking confirmed'), options);
+        enqueueMessage(
+          unit,
+          to,
+          createTicketMessage(booking, await unit.find('treks', TREK_ID), 'Booking confirmed', true),
+          options,
+        );
       }
     }),
 };

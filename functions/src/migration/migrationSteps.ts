@@ -1,10 +1,15 @@
+import type { Booking } from '@/domain/booking';
+import { getFileExpiry } from '@/domain/common/retention';
+import { selectBookingRefunds } from '@/domain/payment';
 import type { SosEvent } from '@/domain/sos';
 import { updateBooking } from '../booking';
 import { type IdentifiedCollection, processDocuments } from '../database/batchProcessing';
 import type { ServerCollections } from '../database/collections';
 import { BATCH_SIZE } from '../database/dueQuery';
 import type { UnitOfWork } from '../database/UnitOfWork';
+import { getDeclarationFields, getDeclarations, getForms } from '../declaration';
 import { getInstructionKey, type NoticeDelivery, saveDelivery } from '../notice';
+import { withRefund } from '../payment';
 import type { ServerContext } from '../runtime/context';
 
 /** Migrates one page after `cursor`. Returns the next cursor, or null at the end. It must be idempotent. */
@@ -55,7 +60,27 @@ async function mergeDelivery(unit: UnitOfWork, { id }: NoticeDelivery): Promise<
   });
 }
 
+/** Copies what format 1 kept only in declarations and refunds. Saving also rewrites the booking's projections. */
+async function completeBooking(unit: UnitOfWork, booking: Booking): Promise<void> {
+  if (booking.signerId !== null) return;
+  const [declarations, refunds] = await Promise.all([
+    getDeclarations(unit, booking),
+    unit.list(selectBookingRefunds(booking.userId, booking.id)),
+  ]);
+  const fields = getDeclarationFields(booking.passengers, declarations, await getForms(unit, declarations));
+  // A group that has already been admitted keeps the clearance that the gate saw.
+  const { notClearedPassengerIds } = booking.status === 'confirmed' ? fields : booking;
+  updateBooking(unit, booking, {
+    ...fields,
+    notClearedPassengerIds,
+    refunds: refunds.reduce(withRefund, booking.refunds),
+  });
+  if (booking.status !== 'entered' && getFileExpiry(booking.startsAt) <= unit.now && !booking.hasSos)
+    unit.delete('roster', booking.id);
+}
+
 export const MIGRATION_STEPS: Record<string, MigrationStep> = {
+  bookings: createCollectionStep('bookings', completeBooking),
   openSosEvents: createCollectionStep('sosEvents', listOpenSosOnBooking),
   noticeDeliveries: createCollectionStep('noticeDeliveries', mergeDelivery),
 };

@@ -1,36 +1,26 @@
-import { fileTypeFromBuffer } from 'file-type';
 import { AppError } from '@/domain/common/errors';
 import { getFileExpiry } from '@/domain/common/retention';
-import { getIdFileUrl, ID_FILE_MIME_TYPES, MAX_ID_FILE_BYTES } from '@/domain/party';
+import { getIdFileUrl } from '@/domain/party';
 import { computeSha256 } from '../common/hashing';
 import type { Database } from '../database/Database';
 import type { UnitOfWork } from '../database/UnitOfWork';
 import { consumeRateLimit, RATE_LIMITS } from '../runtime/rateLimit';
 import type { IdDocument } from './documents';
+import { validateIdFile } from './idFileValidation';
 
 // A Firestore document holds at most 1 MiB.
 const CHUNK_BYTES = 900_000;
-// JPEG and PDF are identified by their first bytes. Passing no more keeps other formats unparsed.
-const SIGNATURE_BYTES = 16;
-
 function listChunkIds({ id, chunkCount }: IdDocument): string[] {
   return Array.from({ length: chunkCount }, (_, index) => `${id}.${index}`);
-}
-
-async function detectMimeType(bytes: Buffer): Promise<string> {
-  const fileType = await fileTypeFromBuffer(bytes.subarray(0, SIGNATURE_BYTES)).catch(() => undefined);
-  if (!fileType || !ID_FILE_MIME_TYPES.includes(fileType.mime)) throw new AppError('file_type_unsupported');
-  return fileType.mime;
 }
 
 /** Stores an immutable file. Repeating the call with the same ID and content resumes or does nothing. */
 export async function storeIdFile(
   database: Database,
   identity: Pick<IdDocument, 'id' | 'userId' | 'passengerId'>,
-  bytes: Buffer,
+  upload: Buffer,
 ): Promise<IdDocument> {
-  if (bytes.length > MAX_ID_FILE_BYTES) throw new AppError('file_too_large');
-  const mime = await detectMimeType(bytes);
+  const { bytes, mime } = await validateIdFile(upload);
   const contentHash = computeSha256(bytes);
 
   // The metadata is written first, so that the retention job finds the chunks of an interrupted upload.

@@ -5,7 +5,9 @@ export interface Order {
   bookingId: string;
   userId: string;
   amount: number;
-  /** Set when the order pays a fare difference. */
+  /** The unanswered attempts of which the user has said that they did not pay. */
+  abandonedPaymentIds?: string[];
+  /** Set when the order pays for a reschedule. */
   reschedule: { slotId: string; fare: Fare } | null;
   /** When the reconciliation job next queries the processor. Null when it has finished. */
   nextCheckAt: number | null;

@@ -1,4 +1,4 @@
 export type { Order, Settlement } from './documents';
-export { findOpenOrder, insertOrder, toPaymentOrder } from './orderStore';
+export { findOpenOrder, findOrInsertChangeOrder, insertOrder, toPaymentOrder } from './orderStore';
 export { markRefundPaid, processRefundTask, retryRefund, synchronizeRefund } from './refundProcessing';
-export { refundBooking, refundUnappliedPayment } from './refunds';
+export { refundBooking, refundUnappliedPayment, withRefund } from './refunds';

@@ -1,4 +1,4 @@
-import { type Booking, HOLD_DURATION_MS } from '@/domain/booking';
+import { type Booking, HOLD_DURATION_MS, isPaid } from '@/domain/booking';
 import { formatBookingId } from '@/domain/common/bookingId';
 import { MINUTE_MS } from '@/domain/common/time';
 import type { PaymentOrder } from '@/domain/payment';
@@ -37,6 +37,22 @@ export async function insertOrder(
   return order;
 }
 
+/** Returns the order for a paid booking's fare difference. The open one is reused for the same change. */
+export async function findOrInsertChangeOrder(
+  context: ServerContext,
+  unit: UnitOfWork,
+  booking: Booking,
+  amount: number,
+  reschedule: Order['reschedule'],
+): Promise<Order> {
+  const order = await findOpenOrder(unit, booking);
+  const isReusable =
+    order?.amount === amount &&
+    order.reschedule?.slotId === reschedule?.slotId &&
+    unit.now < order.createdAt + HOLD_DURATION_MS;
+  return isReusable ? order : insertOrder(context, unit, booking, amount, reschedule);
+}
+
 export function toPaymentOrder(
   context: ServerContext,
   order: Order,
@@ -50,6 +66,6 @@ export function toPaymentOrder(
     merchantName: trek.operatorName,
     description: `${trek.name} pass ${formatBookingId(booking.id)}`,
     contact: booking.leadContact,
-    expiresAt: order.reschedule ? order.createdAt + HOLD_DURATION_MS : booking.holdExpiresAt,
+    expiresAt: isPaid(booking) ? order.createdAt + HOLD_DURATION_MS : booking.holdExpiresAt,
   };
 }

@@ -1,4 +1,3 @@
-import { createBookingNotification } from '@/domain/alert';
 import { formatBookingId } from '@/domain/common/bookingId';
 import { AppError } from '@/domain/common/errors';
 import { formatRupees } from '@/domain/common/money';
@@ -6,12 +5,12 @@ import { HOUR_MS } from '@/domain/common/time';
 import type { Refund } from '@/domain/payment';
 import { recordAudit } from '../account';
 import type { ProcessorRefund } from '../adapters/ports';
-import { notifyUser } from '../alert';
 import type { UnitOfWork } from '../database/UnitOfWork';
 import { trackChannel } from '../runtime/channelStatus';
 import type { ServerContext } from '../runtime/context';
 import type { Handler } from '../runtime/handler';
 import { enqueueTask, type TaskHandler } from '../tasks/outbox';
+import { PROCESS_REFUND, updateRefund } from './refunds';
 
 const STATUS_BY_PROCESSOR_STATUS = { pending: 'pending', processed: 'done', failed: 'failed' } as const;
 
@@ -23,33 +22,14 @@ async function findProcessorRefund({ payments }: ServerContext, refund: Refund) 
   );
 }
 
-function applyProcessorStatus(
+async function applyProcessorStatus(
   context: ServerContext,
   unit: UnitOfWork,
   refund: Refund,
   processorRefund: ProcessorRefund,
-): Refund['status'] {
+): Promise<Refund['status']> {
   const status = STATUS_BY_PROCESSOR_STATUS[processorRefund.status];
-  unit.merge('refunds', refund.id, { status, processorRefundId: processorRefund.id });
-
-  const amount = formatRupees(refund.amount);
-  const notifyTrekker = (title: string, body: string) => {
-    const id = `refund-${refund.id}-${refund.retryCount}-${status}`;
-    const notification = createBookingNotification(refund.bookingId, {
-      id,
-      title,
-      body,
-      createdAt: unit.now,
-    });
-    notifyUser(context, unit, refund.userId, notification);
-  };
-  if (status === 'done' && refund.status !== 'done')
-    notifyTrekker(`${amount} refunded`, 'It usually reaches your account in 5 to 7 working days.');
-  if (status === 'failed' && refund.status === 'done')
-    notifyTrekker(
-      `Your refund of ${amount} did not go through`,
-      'The trail office can see this and send it again.',
-    );
+  await updateRefund(context, unit, refund, { status, processorRefundId: processorRefund.id });
   return status;
 }
 
@@ -79,51 +59,50 @@ export function synchronizeRefund(context: ServerContext, refundId: string): Pro
     if (!refund || isPaidManually) return;
     const processorRefund = await findProcessorRefund(context, refund);
     if (processorRefund && processorRefund.status !== 'pending')
-      applyProcessorStatus(context, unit, refund, processorRefund);
+      await applyProcessorStatus(context, unit, refund, processorRefund);
   });
 }
 
 export const processRefundTask: TaskHandler<{ refundId: string }> = {
-  kind: 'processRefund',
-  queue: 'paymentTasks',
+  ...PROCESS_REFUND,
   // About 20 hours of retries.
   maxFailureCount: 30,
   async run(context, { refundId }) {
     const status = await trackChannel(context.database, 'payment', () => submitRefund(context, refundId));
     return status === 'pending' ? { repeatAfterMs: HOUR_MS } : undefined;
   },
-  async recordOutcome(_context, unit, { refundId }, error) {
+  async recordOutcome(context, unit, { refundId }, error) {
     if (!error) return;
     const refund = await unit.get('refunds', refundId);
-    if (refund.status === 'pending') unit.merge('refunds', refundId, { status: 'failed' });
+    if (refund.status === 'pending') await updateRefund(context, unit, refund, { status: 'failed' });
   },
 };
 
-function describeRefund(refund: Refund): string {
+function formatAuditSubject(refund: Refund): string {
   return `${formatBookingId(refund.bookingId)}: ${formatRupees(refund.amount)}`;
 }
 
-export const retryRefund: Handler<'retryRefund'> = ({ database }, { refundId }, caller) =>
-  database.runAtomic(async (unit) => {
+export const retryRefund: Handler<'retryRefund'> = (context, { refundId }, caller) =>
+  context.database.runAtomic(async (unit) => {
     const refund = await unit.get('refunds', refundId);
     if (refund.status === 'done') return;
     if (refund.status === 'failed') {
-      unit.merge('refunds', refundId, {
+      await updateRefund(context, unit, refund, {
         status: 'pending',
         processorRefundId: null,
         retryCount: refund.retryCount + 1,
       });
     }
     enqueueTask(unit, processRefundTask, { refundId });
-    recordAudit(unit, caller, 'refund_retried', describeRefund(refund));
+    recordAudit(unit, caller, 'refund_retried', formatAuditSubject(refund));
   });
 
 /** Records that a failed refund was paid outside this system. */
-export const markRefundPaid: Handler<'markRefundPaid'> = ({ database }, { refundId }, caller) =>
-  database.runAtomic(async (unit) => {
+export const markRefundPaid: Handler<'markRefundPaid'> = (context, { refundId }, caller) =>
+  context.database.runAtomic(async (unit) => {
     const refund = await unit.get('refunds', refundId);
     if (refund.status === 'done') return;
     if (refund.status === 'pending') throw new AppError('edit_conflict');
-    unit.merge('refunds', refundId, { status: 'done', processorRefundId: null });
-    recordAudit(unit, caller, 'refund_marked_paid', describeRefund(refund));
+    await updateRefund(context, unit, refund, { status: 'done', processorRefundId: null });
+    recordAudit(unit, caller, 'refund_marked_paid', formatAuditSubject(refund));
   });

@@ -1,22 +1,108 @@
+import { isDeepStrictEqual } from 'node:util';
 import { createBookingNotification } from '@/domain/alert';
-import { allocateRefund, type Booking, type BookingPayment } from '@/domain/booking';
+import { allocateRefund, type Booking } from '@/domain/booking';
 import { formatBookingId } from '@/domain/common/bookingId';
 import { formatRupees, sumAmounts } from '@/domain/common/money';
-import { type Refund, REFUND_REASON_LABELS, type RefundReason } from '@/domain/payment';
+import { pickFields } from '@/domain/common/objects';
+import {
+  describeRefund,
+  type Refund,
+  REFUND_REASON_LABELS,
+  REFUND_SUMMARY_FIELDS,
+  type RefundReason,
+  type RefundSummary,
+} from '@/domain/payment';
 import type { ProcessorPayment } from '../adapters/ports';
-import { enqueueMessage, notifyUser, toSmsAmount } from '../alert';
+import { enqueueMessage, type Message, notifyUser, toSmsAmount } from '../alert';
+import { updateBooking } from '../booking';
 import type { UnitOfWork } from '../database/UnitOfWork';
 import type { ServerContext } from '../runtime/context';
-import { enqueueTask } from '../tasks/outbox';
-import { processRefundTask } from './refundProcessing';
+import { enqueueTask, type TaskType } from '../tasks/outbox';
 
-function insertRefund(
+const SMS_TEMPLATES_BY_STATUS = {
+  pending: 'refundStarted',
+  done: 'refundSent',
+  failed: 'refundFailed',
+} as const;
+
+/** The alert and any unsent message replace those of the refund's previous state. */
+function announceRefund(context: ServerContext, unit: UnitOfWork, booking: Booking, refund: Refund): void {
+  const { label, advice } = describeRefund(refund);
+  const title = `Refund of ${formatRupees(refund.amount)}: ${label.toLowerCase()}`;
+  const body = `${REFUND_REASON_LABELS[refund.reason]}. ${advice}`;
+  const topic = `refund-${refund.id}`;
+  const notification = createBookingNotification(booking.id, {
+    id: `${topic}-${refund.retryCount}-${refund.status}`,
+    title,
+    body,
+    createdAt: unit.now,
+  });
+  notifyUser(context, unit, booking.userId, notification, topic);
+  // The message of a cancellation or a closure already says that its refund has started.
+  if (
+    refund.status === 'pending' &&
+    refund.retryCount === 0 &&
+    ['cancellation', 'closure'].includes(refund.reason)
+  )
+    return;
+  const message: Message = {
+    subject: title,
+    paragraphs: [`Booking ID: ${formatBookingId(booking.id)}`, body],
+    sms: {
+      template: SMS_TEMPLATES_BY_STATUS[refund.status],
+      values: { ...toSmsAmount(refund.amount), bookingId: booking.id },
+    },
+  };
+  enqueueMessage(unit, booking.leadContact, message, {
+    topic,
+    bookingId: booking.id,
+    isUrgent: refund.reason !== 'closure',
+  });
+}
+
+export function withRefund(summaries: readonly RefundSummary[], refund: Refund): RefundSummary[] {
+  return [...summaries.filter(({ id }) => id !== refund.id), pickFields(refund, REFUND_SUMMARY_FIELDS)].sort(
+    (first, second) => first.createdAt - second.createdAt,
+  );
+}
+
+/**
+ * The only writer of a refund. It tells the trekker of every change of status.
+ * Returns `booking` with its copy of the refund, which the caller must save.
+ */
+export function saveRefund(
+  context: ServerContext,
+  unit: UnitOfWork,
+  booking: Booking,
+  refund: Refund,
+): Booking {
+  unit.set('refunds', refund.id, refund);
+  if (booking.refunds.find(({ id }) => id === refund.id)?.status !== refund.status)
+    announceRefund(context, unit, booking, refund);
+  return { ...booking, refunds: withRefund(booking.refunds, refund) };
+}
+
+/** Changes a refund and its booking's copy. */
+export async function updateRefund(
+  context: ServerContext,
+  unit: UnitOfWork,
+  refund: Refund,
+  changes: Partial<Refund>,
+): Promise<void> {
+  if (isDeepStrictEqual({ ...refund, ...changes }, refund)) return;
+  const booking = await unit.get('bookings', refund.bookingId);
+  updateBooking(unit, booking, saveRefund(context, unit, booking, { ...refund, ...changes }));
+}
+
+function startRefund(
+  context: ServerContext,
   unit: UnitOfWork,
   booking: Booking,
   fields: Pick<Refund, 'paymentId' | 'amount' | 'reason'>,
-) {
+): Booking {
   const id = unit.createId();
-  unit.set('refunds', id, {
+  enqueueTask(unit, PROCESS_REFUND, { refundId: id });
+  return saveRefund(context, unit, booking, {
     ...fields,
     id,
     bookingId: booking.id,
@@ -26,23 +112,32 @@ function insertRefund(
     retryCount: 0,
     createdAt: unit.now,
   });
-  enqueueTask(unit, processRefundTask, { refundId: id });
 }
 
-/** Creates refunds totalling `amount`. Returns the updated `payments`, which the caller must save. */
+export const PROCESS_REFUND: TaskType<{ refundId: string }> = {
+  kind: 'processRefund',
+  queue: 'paymentTasks',
+};
+
+/** Starts refunds totalling `amount`. Returns the booking's changes, which the caller must save. */
 export function refundBooking(
+  context: ServerContext,
   unit: UnitOfWork,
   booking: Booking,
   amount: number,
   reason: RefundReason,
-): BookingPayment[] {
+): Partial<Booking> {
   const allocations = allocateRefund(booking.payments, amount);
-  for (const allocation of allocations) insertRefund(unit, booking, { ...allocation, reason });
-  return booking.payments.map((payment) => ({
+  const { refunds } = allocations.reduce(
+    (current, allocation) => startRefund(context, unit, current, { ...allocation, reason }),
+    booking,
+  );
+  const payments = booking.payments.map((payment) => ({
     ...payment,
     refundedAmount:
       payment.refundedAmount + sumAmounts(allocations.filter(({ paymentId }) => paymentId === payment.id)),
   }));
+  return { payments, refunds };
 }
 
 export function refundUnappliedPayment(
@@ -52,30 +147,9 @@ export function refundUnappliedPayment(
   payment: ProcessorPayment,
   reason: RefundReason,
 ): void {
-  insertRefund(unit, booking, { paymentId: payment.id, amount: payment.amount, reason });
-
-  const amount = formatRupees(payment.amount);
-  const title = `Your payment of ${amount} is being refunded`;
-  const body = `${REFUND_REASON_LABELS[reason]}.`;
-  const notification = createBookingNotification(booking.id, {
-    id: `unapplied-${payment.id}`,
-    title,
-    body,
-    createdAt: unit.now,
-  });
-  notifyUser(context, unit, booking.userId, notification);
-  enqueueMessage(
+  updateBooking(
     unit,
-    booking.leadContact,
-    {
-      subject: title,
-      paragraphs: [
-        `Booking ID: ${formatBookingId(booking.id)}`,
-        body,
-        'Refunds usually arrive in 5 to 7 working days.',
-      ],
-      sms: { template: 'refundStarted', values: { ...toSmsAmount(payment.amount), bookingId: booking.id } },
-    },
-    { bookingId: booking.id, isUrgent: true },
+    booking,
+    startRefund(context, unit, booking, { paymentId: payment.id, amount: payment.amount, reason }),
   );
 }

@@ -28,6 +28,7 @@ export const EXPIRING_COLLECTIONS = [
   'messages',
   'noticeDeliveries',
   'sosWithdrawals',
+  'pendingReplacements',
 ] as const;
 type ExpiringCollection = (typeof EXPIRING_COLLECTIONS)[number];
 

@@ -21,6 +21,7 @@ export const RATE_LIMITS = {
   paymentChecks: { name: 'paymentChecks', maxCount: 1500, windowMs: HOUR_MS },
   uploads: { name: 'uploads', maxCount: 100, windowMs: DAY_MS },
   healthUpdates: { name: 'healthUpdates', maxCount: 60, windowMs: DAY_MS },
+  bookingEdits: { name: 'bookingEdits', maxCount: 100, windowMs: DAY_MS },
   testAlerts: { name: 'testAlerts', maxCount: 20, windowMs: HOUR_MS },
   sosEvents: { name: 'sosEvents', maxCount: 30, windowMs: HOUR_MS },
 } satisfies Record<string, RateLimit>;

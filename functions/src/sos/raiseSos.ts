@@ -1,5 +1,5 @@
 import { createStaffNotification, getRoleTopic } from '@/domain/alert';
-import { type Booking, isPaid, isSosAvailable } from '@/domain/booking';
+import { type Booking, getDayContact, isPaid, isSosAvailable } from '@/domain/booking';
 import { AppError } from '@/domain/common/errors';
 import { DAY_MS } from '@/domain/common/time';
 import { countPassengersOnTrail, toRosterEntry } from '@/domain/gate';
@@ -32,7 +32,7 @@ function createEvent(
     bookingId: booking.id,
     userId,
     leadName: booking.leadName,
-    leadContact: booking.leadContact,
+    leadContact: getDayContact(booking),
     count: 0,
     lat: null,
     lon: null,

@@ -37,11 +37,19 @@ export function storePreferences({
   displayName,
   shareLocationDefault,
   emergencyContact,
+  mobileNumber = null,
   mutedCategories,
 }: Preferences): void {
   const [unsentChanges] = listPendingPayloads(PREFERENCES_OUTBOX);
   void useProfileStore.update({
-    preferences: { displayName, shareLocationDefault, emergencyContact, mutedCategories, ...unsentChanges },
+    preferences: {
+      displayName,
+      shareLocationDefault,
+      emergencyContact,
+      mobileNumber,
+      mutedCategories,
+      ...unsentChanges,
+    },
   });
 }
 

@@ -1,6 +1,7 @@
 import { useProfileStore } from '@/core/account';
 import { scheduleNotifications, useNotificationPermission } from '@/core/alert';
 import { fetchDocuments, subscribeToQuery } from '@/core/server';
+import { useTrailStore } from '@/core/trail';
 import { listReminders, selectBookingsFrom } from '@/domain/booking';
 import { DAY_MS, toEpochMs, toTrailDate } from '@/domain/common/time';
 import { getNow, useClockStore } from '@/lib/device/clockStore';
@@ -31,11 +32,18 @@ export function startBookingSync(userId: string, today: string): Disposer {
 }
 
 export function scheduleReminders(): Promise<void> {
-  return scheduleNotifications(listBookings().flatMap(listReminders));
+  return scheduleNotifications(
+    listBookings().flatMap((booking) => listReminders(booking, useTrailStore.getState().trek)),
+  );
 }
 
 export function startReminderSync(): Disposer {
+  const trekChanges = {
+    subscribe: (listener: () => void) =>
+      useTrailStore.subscribe((state, previous) => state.trek !== previous.trek && listener()),
+  };
   return startWorker(scheduleReminders, [
+    trekChanges,
     useBookingStore,
     useProfileStore,
     useNotificationPermission,

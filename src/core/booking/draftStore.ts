@@ -26,9 +26,9 @@ export interface Draft {
   vehicle: Omit<Vehicle, 'id'>;
   /** As typed. Null until edited, and the profile's contact applies. */
   emergencyContact: EmergencyContact | null;
+  /** As typed. Null until edited, and the profile's number applies. */
+  mobileNumber: string | null;
   declarations: DeclarationDraft;
-  /** The open payment order. A change to the party must void it on the server. */
-  orderId: string | null;
 }
 
 const EMPTY_DRAFT: Draft = {
@@ -37,20 +37,23 @@ const EMPTY_DRAFT: Draft = {
   unsavedPassenger: null,
   vehicle: { regNumber: '', type: 'car' },
   emergencyContact: null,
+  mobileNumber: null,
   declarations: EMPTY_DECLARATION_DRAFT,
-  orderId: null,
 };
 
 export const useDraftStore = createPersistedStore({
   name: 'draft',
   owner: 'account',
   initialState: EMPTY_DRAFT,
-  parse: createParser<Draft>({
-    hold: 'nullable',
-    passengers: 'array',
-    vehicle: 'object',
-    declarations: 'object',
-  }),
+  parse: createParser<Draft>(
+    {
+      hold: 'nullable',
+      passengers: 'array',
+      vehicle: 'object',
+      declarations: 'object',
+    },
+    () => ({ mobileNumber: null }),
+  ),
 });
 
 export function clearDraft(): void {

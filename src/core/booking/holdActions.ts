@@ -1,31 +1,54 @@
 import { randomUUID } from 'expo-crypto';
 import { listSavedPassengers, savePassenger } from '@/core/party';
 import { callOperation } from '@/core/server';
+import { type Booking, isPaid } from '@/domain/booking';
 import { hasErrorCode } from '@/domain/common/errors';
 import { DAY_MS } from '@/domain/common/time';
 import { EMPTY_DECLARATION_DRAFT } from '@/domain/declaration';
 import { getIdentityKey, getPartyKey, type Passenger } from '@/domain/party';
 import { getNow } from '@/lib/device/clockStore';
 import { runDetached } from '@/lib/logger';
+import { listBookings, useBookingStore } from './bookingStore';
 import { clearDraft, useDraftStore } from './draftStore';
 
-/** Holds `count` on `slotId`, replacing any earlier hold. The rest of the draft is kept. */
-export async function holdSlot(slotId: string, count: number): Promise<void> {
-  const { booking } = await callOperation('createHold', { requestId: randomUUID(), slotId, count });
-  const { hold: previousHold, declarations } = useDraftStore.getState();
+export function findDraftBooking(): Booking | undefined {
+  return useBookingStore.getState().bookingsById[useDraftStore.getState().hold?.bookingId ?? ''];
+}
+
+/** Makes `booking` the draft's hold. The rest of the draft is kept, or taken from the booking if it is empty. */
+async function adoptHold(booking: Booking): Promise<void> {
+  const { hold: previousHold, declarations, passengers } = useDraftStore.getState();
+  const { id: bookingId, slotId, count, startsAt, holdExpiresAt: expiresAt, vehicle } = booking;
   // Health answers from an abandoned attempt may be out of date.
   const isAbandoned = previousHold !== null && getNow() - previousHold.expiresAt > DAY_MS;
   await useDraftStore.update({
-    hold: {
-      bookingId: booking.id,
-      slotId,
-      count,
-      startsAt: booking.startsAt,
-      expiresAt: booking.holdExpiresAt,
-    },
+    hold: { bookingId, slotId, count, startsAt, expiresAt },
     declarations: isAbandoned ? EMPTY_DECLARATION_DRAFT : declarations,
-    orderId: null,
+    ...(!previousHold &&
+      passengers.length === 0 && { passengers: booking.passengers, ...(vehicle && { vehicle }) }),
   });
+}
+
+/** Recovers a live hold that the draft lacks: its reply was lost, or it was made before a sign-out or on another device. */
+export async function recoverHold(): Promise<void> {
+  const { hold } = useDraftStore.getState();
+  const booking = listBookings().find(
+    ({ status, holdExpiresAt }) =>
+      status === 'pending_payment' && holdExpiresAt > Math.max(getNow(), hold?.expiresAt ?? 0),
+  );
+  if (booking) await adoptHold(booking);
+}
+
+/** Holds `count` on `slotId`, replacing any earlier hold. The same slot keeps its booking and its order. */
+export async function holdSlot(slotId: string, count: number): Promise<void> {
+  const previous = findDraftBooking();
+  const isRenewable =
+    previous?.slotId === slotId && !isPaid(previous) && !previous.isDiscarded && !previous.closureNoticeId;
+  const { booking } = isRenewable
+    ? await callOperation('renewHold', { bookingId: previous.id, count })
+    : await callOperation('createHold', { requestId: randomUUID(), slotId, count });
+  await adoptHold(booking);
+  if (!isPaid(booking) && booking.count !== count) await resizeHold(count);
 }
 
 export async function releaseHold(bookingId: string): Promise<void> {
@@ -35,20 +58,21 @@ export async function releaseHold(bookingId: string): Promise<void> {
 
 /** Resizes the hold and voids its open order. An expired hold is resized in the draft only. */
 export async function resizeHold(count: number): Promise<void> {
-  const { hold, orderId } = useDraftStore.getState();
-  if (!hold || (count === hold.count && orderId === null)) return;
+  const { hold } = useDraftStore.getState();
+  const outdatedOrderId = findDraftBooking()?.openOrderId ?? null;
+  if (!hold || (count === hold.count && outdatedOrderId === null)) return;
   try {
-    await callOperation('updateHold', { bookingId: hold.bookingId, count, outdatedOrderId: orderId });
+    await callOperation('updateHold', { bookingId: hold.bookingId, count, outdatedOrderId });
   } catch (error) {
     if (!hasErrorCode(error, 'hold_expired')) throw error;
   }
-  await useDraftStore.update({ hold: { ...hold, count }, orderId: null });
+  await useDraftStore.update({ hold: { ...hold, count } });
 }
 
 /** Voids the open order, so that a late payment cannot confirm health answers that have since changed. */
 export function voidDraftOrder(): void {
   const { hold } = useDraftStore.getState();
-  // After a failure `orderId` stays set, so the next change tries again.
+  // After a failure the order stays open, so the next change tries again.
   if (hold) runDetached('order_void_failed', resizeHold(hold.count));
 }
 

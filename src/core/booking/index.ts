@@ -18,10 +18,12 @@ export {
   expireDraftHold,
   holdSlot,
   putDraftPassenger,
+  recoverHold,
   releaseHold,
   removeDraftPassenger,
   resizeHold,
   setDraftIdDocument,
   voidDraftOrder,
 } from './holdActions';
-export { useBooking, useBookings } from './useBookings';
+export { pushDraftDetails, queueTripDetails, TRIP_DETAILS_OUTBOX } from './tripDetails';
+export { useBooking, useBookings, useIsDraftHeld } from './useBookings';

@@ -6,6 +6,7 @@ import type { Booking } from '@/domain/booking';
 import { AppError, hasErrorCode } from '@/domain/common/errors';
 import type { ServerData } from '@/lib/serverData';
 import { storeBooking, useBookingStore } from './bookingStore';
+import { useDraftStore } from './draftStore';
 
 export function useBookings(): Booking[] {
   return useBookingStore(useShallow((state) => Object.values(state.bookingsById)));
@@ -25,4 +26,13 @@ export function useBooking(bookingId: string): ServerData<Booking> {
   if (storedBooking) return { data: storedBooking, error: null };
   if (needsSignIn) return { data: undefined, error: new AppError('unauthenticated') };
   return { data: undefined, error: hasErrorCode(error, 'forbidden') ? new AppError('not_found') : error };
+}
+
+/** False once the draft's hold has run out, or the server has ended it. */
+export function useIsDraftHeld(now: number): boolean {
+  const hold = useDraftStore((state) => state.hold);
+  return useBookingStore(
+    ({ bookingsById }) =>
+      hold !== null && hold.expiresAt > now && bookingsById[hold.bookingId]?.status !== 'expired',
+  );
 }

@@ -1,9 +1,13 @@
 import { listBookings, useBooking, useBookingStore } from '@/core/booking';
 import { fetchDocument, fetchDocuments, useRequest } from '@/core/server';
 import { type Booking, isPaid, isUpcoming } from '@/domain/booking';
-import { AppError } from '@/domain/common/errors';
 import { getHealthExpiry } from '@/domain/common/retention';
-import { type Declaration, type DeclarationForm, selectBookingDeclarations } from '@/domain/declaration';
+import {
+  type DeclarationForm,
+  type DeclarationRecord,
+  listCurrentDeclarations,
+  selectBookingDeclarations,
+} from '@/domain/declaration';
 import { getNow } from '@/lib/device/clockStore';
 import { useConnectivityStore } from '@/lib/device/connectivityStore';
 import { createParser } from '@/lib/parser';
@@ -11,12 +15,14 @@ import { discardEntry, getKeyPrefix, getStorageAccountId, persistEntry } from '@
 import { readEntry } from '@/lib/storage/storage';
 import { type Disposer, startWorker } from '@/lib/worker';
 
-export interface DeclarationRecord {
-  form: DeclarationForm;
-  declarations: Declaration[];
-}
-
-const parseRecord = createParser<DeclarationRecord>({ form: 'object', declarations: 'array' });
+// Format 1 has one `form`.
+const parseRecord = createParser<DeclarationRecord & { form?: DeclarationForm; declarationIds: string[] }>(
+  { declarations: 'array' },
+  (stored) => ({
+    forms: stored.form ? [stored.form] : [],
+    declarationIds: stored.declarations.map(({ id }) => id),
+  }),
+);
 
 // Separate from the booking's entry, so that a ticket never contains health answers.
 function getRecordKey(booking: Booking): string {
@@ -26,20 +32,21 @@ function getRecordKey(booking: Booking): string {
 /** Returns the stored record if it is current. Otherwise downloads and stores it. */
 async function loadDeclarationRecord(booking: Booking): Promise<DeclarationRecord> {
   const stored = readEntry(getRecordKey(booking), parseRecord);
-  if (stored?.declarations.length === booking.declarationIds.length) return stored;
+  const { declarationIds } = booking;
+  if (stored?.declarationIds.join() === declarationIds.join()) return stored;
 
-  const [form, documents] = await Promise.all([
-    fetchDocument('declarationForms', String(booking.formVersion)),
-    fetchDocuments(selectBookingDeclarations(booking.userId, booking.id)),
-  ]);
-  if (!form) throw new AppError('not_found', { field: 'declarationForms' });
+  const documents = await fetchDocuments(selectBookingDeclarations(booking.userId, booking.id));
   const declarations = booking.declarationIds.flatMap((id) =>
     documents.filter((document) => document.id === id),
   );
+  const versions = new Set(declarations.map(({ formVersion }) => String(formVersion)));
+  const forms = (
+    await Promise.all([...versions].map((version) => fetchDocument('declarationForms', version)))
+  ).filter((form) => form !== null);
   // The user may have signed out during the download.
   if (getStorageAccountId() === booking.userId)
-    await persistEntry(getRecordKey(booking), { form, declarations });
-  return { form, declarations };
+    await persistEntry(getRecordKey(booking), { forms, declarations, declarationIds });
+  return { forms, declarations };
 }
 
 export function useDeclarationRecord(bookingId: string) {
@@ -48,7 +55,12 @@ export function useDeclarationRecord(bookingId: string) {
     booking ? booking.declarationIds.join() : null,
     async () => booking && loadDeclarationRecord(booking),
   );
-  return { booking, record: { ...record, error: bookingError ?? record.error } };
+  const data = booking &&
+    record.data && {
+      ...record.data,
+      declarations: listCurrentDeclarations(record.data.declarations, booking.passengers),
+    };
+  return { booking, record: { ...record, data, error: bookingError ?? record.error } };
 }
 
 async function storeUpcomingRecords(): Promise<void> {

@@ -1,1 +1,1 @@
-export { type DeclarationRecord, startDeclarationSync, useDeclarationRecord } from './declarationRecordStore';
+export { startDeclarationSync, useDeclarationRecord } from './declarationRecordStore';

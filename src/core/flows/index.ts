@@ -1,4 +1,5 @@
 export { refreshData, reportPosition } from './background';
+export { startCheckoutRecovery } from './checkoutRecovery';
 export { storeOutputDocuments } from './operationOutputs';
 export { describeOutboxItem, startOutbox } from './outbox';
 export { deleteAccount, signOut } from './signOut';

@@ -1,5 +1,6 @@
 import { PREFERENCES_OUTBOX, useAuthStore } from '@/core/account';
 import { READ_MARKS_OUTBOX } from '@/core/alert';
+import { TRIP_DETAILS_OUTBOX } from '@/core/booking';
 import { GATE_MARK_OUTBOX } from '@/core/gate';
 import { ACKNOWLEDGEMENT_OUTBOX } from '@/core/notice';
 import { SAVED_ITEM_OUTBOX } from '@/core/party';
@@ -18,6 +19,7 @@ import { combineDisposers, type Disposer } from '@/lib/worker';
 const OUTBOX_KINDS: OutboxKind<unknown>[] = [
   SOS_OUTBOX,
   GATE_MARK_OUTBOX,
+  TRIP_DETAILS_OUTBOX,
   PAYMENT_OUTBOX,
   PING_OUTBOX,
   ACKNOWLEDGEMENT_OUTBOX,

@@ -13,7 +13,7 @@ export async function signOut(): Promise<void> {
   removeItems(useOutboxStore.getState().items.filter(({ accountId }) => accountId !== null));
   await switchSession(null);
   await removeEntries(keyPrefix);
-  deviceFiles.deletePdfs();
+  deviceFiles.deleteExports();
 }
 
 export async function deleteAccount(): Promise<void> {

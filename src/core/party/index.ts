@@ -1,4 +1,4 @@
-export { type LocalFile, pickFile } from './idFilePreparation';
+export { type LocalFile, pickFile, pickPhoto } from './idFilePreparation';
 export {
   deleteSavedItem,
   listSavedPassengers,

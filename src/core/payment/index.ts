@@ -1,8 +1,10 @@
 export {
+  abandonPayment,
   PAYMENT_OUTBOX,
   payOrder,
   type PendingPayment,
-  useIsCheckingPayment,
+  recoverPayments,
   usePaymentProgress,
+  usePendingPayment,
 } from './paymentStore';
 export { razorpaySheet } from './razorpaySheet';

@@ -1,7 +1,8 @@
 import { create } from 'zustand';
-import { getEnvironment, sendOperation } from '@/core/server';
+import { listBookings } from '@/core/booking';
+import { callOperation, getEnvironment, sendOperation } from '@/core/server';
 import { AppError, hasErrorCode } from '@/domain/common/errors';
-import { MINUTE_MS, SECOND_MS } from '@/domain/common/time';
+import { MINUTE_MS } from '@/domain/common/time';
 import type { PaymentOrder, PaymentOutcome, PaymentReceipt } from '@/domain/payment';
 import { getNow } from '@/lib/device/clockStore';
 import {
@@ -16,6 +17,8 @@ import {
 export interface PendingPayment {
   orderId: string;
   bookingId: string;
+  /** Absent in format 1. */
+  amount?: number;
   receipt: PaymentReceipt | null;
 }
 
@@ -41,7 +44,7 @@ async function fetchOutcome({ orderId, receipt }: PendingPayment): Promise<Payme
 export const PAYMENT_OUTBOX: OutboxKind<PendingPayment> = {
   name: 'payment',
   owner: 'account',
-  maxBackoffMs: 30 * SECOND_MS,
+  maxBackoffMs: MINUTE_MS,
   async send([payment]) {
     const outcome = usePaymentProgress.getState().isSheetOpen ? 'pending' : await fetchOutcome(payment);
     if (outcome === 'pending') throw new AppError('payment_in_progress');
@@ -55,7 +58,7 @@ function listPaymentItems(bookingId: string) {
 
 export async function payOrder(bookingId: string, order: PaymentOrder): Promise<void> {
   if (listPaymentItems(bookingId).length > 0) throw new AppError('payment_in_progress');
-  const payment = { orderId: order.orderId, bookingId, receipt: null };
+  const payment = { orderId: order.orderId, amount: order.amount, bookingId, receipt: null };
   usePaymentProgress.setState({ isSheetOpen: true, lastResult: null });
   let receipt: PaymentReceipt | null;
   try {
@@ -74,7 +77,25 @@ export async function payOrder(bookingId: string, order: PaymentOrder): Promise<
   await enqueueItem(PAYMENT_OUTBOX, bookingId, { ...payment, receipt });
 }
 
-export function useIsCheckingPayment(bookingId: string | undefined): boolean {
-  const isPending = usePendingPayloads(PAYMENT_OUTBOX).some((payment) => payment.bookingId === bookingId);
-  return usePaymentProgress((state) => isPending && !state.isSheetOpen);
+/** Checks the payments that the server knows to be pending and this device does not. */
+export async function recoverPayments(): Promise<void> {
+  for (const { id: bookingId, pendingPayment } of listBookings()) {
+    if (pendingPayment && listPaymentItems(bookingId).length === 0) {
+      await enqueueItem(PAYMENT_OUTBOX, bookingId, { ...pendingPayment, bookingId, receipt: null });
+    }
+  }
+}
+
+/** Stops waiting for the order's unanswered attempts. One that succeeds later is still applied or refunded. */
+export async function abandonPayment({ orderId, bookingId }: PendingPayment): Promise<void> {
+  const { outcome } = await callOperation('verifyPayment', { orderId, receipt: null, isAbandoned: true });
+  if (outcome === 'pending') throw new AppError('payment_in_progress');
+  removeItems(listPaymentItems(bookingId));
+  usePaymentProgress.setState({ lastResult: { bookingId, outcome } });
+}
+
+/** Returns the booking's payment whose outcome is being checked, if there is one. */
+export function usePendingPayment(bookingId: string | undefined): PendingPayment | undefined {
+  const payment = usePendingPayloads(PAYMENT_OUTBOX).find((pending) => pending.bookingId === bookingId);
+  return usePaymentProgress((state) => (state.isSheetOpen ? undefined : payment));
 }

@@ -1,4 +1,4 @@
 export { useTrailStore } from './trailStore';
 export { startTrailSync } from './trailSync';
-export { useSlots } from './useSlots';
+export { useLiveCapacityError, useSlots } from './useSlots';
 export { useTileSource } from './useTileSource';

@@ -11,6 +11,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
   displayName: '',
   shareLocationDefault: false,
   emergencyContact: null,
+  mobileNumber: null,
   mutedCategories: [],
 };
 

@@ -1,6 +1,7 @@
 import type { EmergencyContact } from '@/domain/common/contactFields';
 import { getEndOfDay, getStartOfDay, HOUR_MS, MINUTE_MS } from '@/domain/common/time';
 import type { Passenger, Vehicle } from '@/domain/party';
+import type { RefundSummary } from '@/domain/payment';
 import type { Fare } from './fare';
 
 export const HOLD_DURATION_MS = 15 * MINUTE_MS;
@@ -14,7 +15,7 @@ export type BookingStatus = 'pending_payment' | 'confirmed' | 'entered' | 'exite
  */
 export const STATUS_TRANSITIONS: Record<BookingStatus, readonly BookingStatus[]> = {
   pending_payment: ['confirmed', 'expired'],
-  expired: ['confirmed'],
+  expired: ['pending_payment', 'confirmed'],
   confirmed: ['entered', 'exited', 'cancelled'],
   entered: ['exited'],
   exited: ['entered'],
@@ -25,6 +26,8 @@ export interface BookingPayment {
   id: string;
   amount: number;
   refundedAmount: number;
+  /** Absent in format 1. */
+  paidAt?: number;
 }
 
 export interface GateState {
@@ -56,6 +59,23 @@ export interface Booking extends Fare, GateState {
   vehicle: Vehicle | null;
   leadName: string;
   leadContact: string;
+  /** A mobile number for the day, if `leadContact` is an e-mail address. */
+  leadPhone: string | null;
+  operatorName: string;
+  /** The passenger who accepted the waiver. */
+  signerId: string | null;
+  /** The ID of each minor's responsible adult. */
+  responsibleAdultIds: Record<string, string>;
+  /** The party size as first paid. */
+  initialCount: number;
+  replacementCount: number;
+  /** What each corrected passenger was booked as. */
+  originalIdentities: Record<string, Pick<Passenger, 'name' | 'idNumber'>>;
+  /** The capacity that is held for a reschedule while its fare difference is paid. */
+  pendingMove: { slotId: string; expiresAt: number } | null;
+  /** Set while the processor has an unanswered attempt for the open order. */
+  pendingPayment: { orderId: string; amount: number } | null;
+  refunds: RefundSummary[];
   emergencyContact: EmergencyContact | null;
   controlRoomPhone: string;
   formVersion: number;
@@ -133,4 +153,12 @@ export function isSosAvailable(booking: Booking, now: number): boolean {
 /** Ignores the date, so that a wrong device clock can never hide a QR code. The gate checks the date. */
 export function hasUsableTicket(booking: Booking): boolean {
   return booking.status === 'confirmed' || booking.status === 'entered';
+}
+
+/** The contact that staff call on the day. */
+export function getDayContact({
+  leadPhone,
+  leadContact,
+}: Pick<Booking, 'leadPhone' | 'leadContact'>): string {
+  return leadPhone ?? leadContact;
 }

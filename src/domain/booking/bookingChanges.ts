@@ -1,4 +1,5 @@
 import { sumAmounts } from '@/domain/common/money';
+import { pickFields } from '@/domain/common/objects';
 import { HOUR_MS } from '@/domain/common/time';
 import type { Booking, BookingPayment } from './booking';
 import { calculateFare, type Fare, type FareTable } from './fare';
@@ -6,7 +7,16 @@ import { calculateFare, type Fare, type FareTable } from './fare';
 export const FULL_REFUND_CUTOFF_MS = 48 * HOUR_MS;
 export const CHANGE_CUTOFF_MS = 24 * HOUR_MS;
 
-export type ChangeRestriction = 'not_confirmed' | 'past_cutoff' | 'already_rescheduled';
+export type ChangeRestriction =
+  | 'not_confirmed'
+  | 'past_cutoff'
+  | 'already_rescheduled'
+  | 'nobody_left'
+  | 'adult_missing'
+  | 'is_signer'
+  | 'replacement_limit'
+  | 'is_replacement'
+  | 'duplicate_passenger';
 
 /** Returns the percentage refunded on cancellation. Zero means that cancellation is not allowed. */
 export function getRefundPercent(startsAt: number, now: number): 0 | 50 | 100 {
@@ -31,20 +41,38 @@ export function getRefundableAmount(payments: readonly BookingPayment[]): number
   return sumAmounts(payments) - getRefundedAmount(payments);
 }
 
-/** Rounds up, so that an odd paisa goes to the customer. */
-export function calculateRefund(booking: Pick<Booking, 'payments' | 'startsAt'>, now: number): number {
-  return Math.ceil((getRefundableAmount(booking.payments) * getRefundPercent(booking.startsAt, now)) / 100);
+/** The processor refunds nothing smaller. */
+const MIN_REFUND_PAISE = 100;
+
+/** The refund for giving up `fareAmount` of the booking. An odd paisa goes to the customer. */
+export function calculateRefund(
+  booking: Pick<Booking, 'payments' | 'startsAt' | 'amount'>,
+  now: number,
+  fareAmount = booking.amount,
+): number {
+  const amount = Math.ceil((fareAmount * getRefundPercent(booking.startsAt, now)) / 100);
+  return Math.min(amount > 0 ? Math.max(amount, MIN_REFUND_PAISE) : 0, getRefundableAmount(booking.payments));
 }
 
-/** Splits `amount` across `payments`, largest first, which avoids parts below the processor's minimum. */
+/** The whole fare of the remaining passengers. A fee that was kept for a removal stays kept. */
+export function calculateFullRefund(booking: Pick<Booking, 'payments' | 'amount'>): number {
+  return Math.min(booking.amount, getRefundableAmount(booking.payments));
+}
+
+/** Splits `amount` across `payments`, largest balance first, avoiding parts below the processor's minimum. */
 export function allocateRefund(payments: readonly BookingPayment[], amount: number) {
-  const allocations: { paymentId: string; amount: number }[] = [];
-  for (const payment of [...payments].sort((first, second) => second.amount - first.amount)) {
-    const allocatedAmount = Math.min(
-      amount - sumAmounts(allocations),
-      payment.amount - payment.refundedAmount,
-    );
-    if (allocatedAmount > 0) allocations.push({ paymentId: payment.id, amount: allocatedAmount });
+  const balances = payments.map((payment) => ({
+    paymentId: payment.id,
+    amount: payment.amount - payment.refundedAmount,
+  }));
+  const allocations: typeof balances = [];
+  for (const balance of balances.sort((first, second) => second.amount - first.amount)) {
+    const dueAmount = amount - sumAmounts(allocations);
+    const leavesTooLittle = dueAmount > balance.amount && dueAmount - balance.amount < MIN_REFUND_PAISE;
+    const allocatedAmount = leavesTooLittle
+      ? dueAmount - MIN_REFUND_PAISE
+      : Math.min(dueAmount, balance.amount);
+    if (allocatedAmount > 0) allocations.push({ ...balance, amount: allocatedAmount });
   }
   return allocations;
 }
@@ -53,11 +81,18 @@ export function allocateRefund(payments: readonly BookingPayment[], amount: numb
 export function quoteReschedule(booking: Booking, fares: FareTable): { fare: Fare; amountDue: number } {
   const fare = calculateFare(fares, booking.passengers);
   if (fare.amount > booking.amount) return { fare, amountDue: fare.amount - booking.amount };
-  return { fare: { fareLines: booking.fareLines, amount: booking.amount }, amountDue: 0 };
+  return { fare: pickFields(booking, ['passengerFares', 'fareLines', 'amount']), amountDue: 0 };
 }
 
 export const RESTRICTION_MESSAGES: Record<ChangeRestriction, string> = {
   not_confirmed: 'Only a confirmed booking can be changed.',
-  past_cutoff: 'Less than 24 hours before the start, a booking cannot be cancelled or moved.',
+  past_cutoff:
+    'Less than 24 hours before the start, a booking cannot be cancelled or moved, and nobody can be removed or replaced.',
+  nobody_left: 'To remove everyone, cancel the booking.',
+  adult_missing: 'Anyone under 18 needs an adult in the same booking.',
+  is_signer: 'The person who accepted the waiver cannot be replaced.',
+  replacement_limit: 'At most half of a group can be replaced.',
+  is_replacement: 'A new name and a new ID number make another person. Use Replace instead.',
+  duplicate_passenger: 'Someone with that ID is already on this booking.',
   already_rescheduled: 'This booking has been rescheduled once and cannot be moved again.',
 };

@@ -19,6 +19,17 @@ const OPTIONAL_FIELDS = {
   declarationIds: [],
   notClearedPassengerIds: [],
   fareLines: [],
+  passengerFares: {},
+  leadPhone: null,
+  operatorName: '',
+  signerId: null,
+  responsibleAdultIds: {},
+  initialCount: 0,
+  replacementCount: 0,
+  originalIdentities: {},
+  pendingMove: null,
+  pendingPayment: null,
+  refunds: [],
   openOrderId: null,
   paymentRef: null,
   ticketDates: [],
@@ -65,6 +76,29 @@ export function createPendingBooking(
   };
 }
 
+/** Format 1 has only the fare lines. The child fares belong to the youngest passengers. */
+function derivePassengerFares({
+  passengers,
+  fareLines = [],
+  amount,
+  count,
+}: Booking): Booking['passengerFares'] {
+  const childCount = fareLines.find(({ kind }) => kind === 'child')?.count ?? 0;
+  const entries = [...passengers]
+    .sort((first, second) => first.age - second.age)
+    .map(({ id }, index) => {
+      const kind = index < childCount ? 'child' : 'adult';
+      return [
+        id,
+        {
+          kind,
+          amount: fareLines.find((line) => line.kind === kind)?.unitAmount ?? Math.floor(amount / count),
+        },
+      ];
+    });
+  return Object.fromEntries(entries);
+}
+
 export const parseBooking = createParser<Booking>(
   {
     id: 'string',
@@ -82,5 +116,10 @@ export const parseBooking = createParser<Booking>(
     confirmedAt: 'nullable',
     cancelledAt: 'nullable',
   },
-  (stored) => ({ ...OPTIONAL_FIELDS, ticketDates: [stored.date] }),
+  (stored) => ({
+    ...OPTIONAL_FIELDS,
+    ticketDates: [stored.date],
+    initialCount: stored.count,
+    passengerFares: stored.passengerFares ?? derivePassengerFares(stored),
+  }),
 );

@@ -12,6 +12,7 @@ export interface CapacityChange {
 
 /** Returns how much `booking` contributes to the counters of the slot `slotId`. */
 export function getCapacityUsage(booking: Booking | null, slotId: string): { held: number; booked: number } {
+  if (booking?.pendingMove?.slotId === slotId) return { held: booking.count, booked: 0 };
   if (booking?.slotId !== slotId) return { held: 0, booked: 0 };
   const isBooked = booking.confirmedAt !== null && booking.cancelledAt === null;
   return {
@@ -22,7 +23,11 @@ export function getCapacityUsage(booking: Booking | null, slotId: string): { hel
 
 /** Derives the counter changes from a booking update, so counters cannot diverge from bookings. */
 export function listCapacityChanges(previous: Booking | null, next: Booking): CapacityChange[] {
-  const slotIds = new Set([previous?.slotId ?? next.slotId, next.slotId]);
+  const slotIds = new Set(
+    [previous?.slotId, previous?.pendingMove?.slotId, next.slotId, next.pendingMove?.slotId].filter(
+      (slotId) => slotId !== undefined,
+    ),
+  );
   return [...slotIds]
     .map((slotId) => {
       const previousUsage = getCapacityUsage(previous, slotId);
@@ -31,8 +36,9 @@ export function listCapacityChanges(previous: Booking | null, next: Booking): Ca
         slotId,
         heldDelta: nextUsage.held - previousUsage.held,
         bookedDelta: nextUsage.booked - previousUsage.booked,
-        holdExpiresAt: next.holdExpiresAt,
-        isAllowedWhenClosed: next.status === 'expired' || next.closureNoticeId !== null,
+        holdExpiresAt: next.pendingMove?.expiresAt ?? next.holdExpiresAt,
+        isAllowedWhenClosed:
+          previousUsage.booked + nextUsage.booked + nextUsage.held === 0 || next.closureNoticeId !== null,
       };
     })
     .filter((change) => change.heldDelta !== 0 || change.bookedDelta !== 0);

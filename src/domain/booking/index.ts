@@ -4,6 +4,7 @@ export {
   type BookingStatus,
   findTrekDayTicket,
   type GateState,
+  getDayContact,
   getTripStatus,
   hasUsableTicket,
   HOLD_DURATION_MS,
@@ -16,14 +17,13 @@ export {
 } from './booking';
 export {
   allocateRefund,
+  calculateFullRefund,
   calculateRefund,
   CHANGE_CUTOFF_MS,
   type ChangeRestriction,
   findCancelRestriction,
   findRescheduleRestriction,
   FULL_REFUND_CUTOFF_MS,
-  getRefundableAmount,
-  getRefundedAmount,
   getRefundPercent,
   quoteReschedule,
   RESTRICTION_MESSAGES,
@@ -32,6 +32,21 @@ export { createPendingBooking, parseBooking } from './bookingFormat';
 export { applyCapacityChange, type CapacityChange, listCapacityChanges } from './capacity';
 export { calculateFare, describeFareLine, type Fare } from './fare';
 export { BOOKING_OPERATIONS, type BookingOutputs } from './operations';
+export {
+  canEditDetails,
+  countReplacementsLeft,
+  findCorrectionRestriction,
+  findPartyRestriction,
+  findReplacementRestriction,
+  getOriginalIdentity,
+  getPartyFields,
+  listMinorsLosingAdult,
+  quoteRemoval,
+  quoteReplacement,
+  withoutPassengers,
+  withPassenger,
+} from './partyChanges';
 export { selectBookingsBefore, selectBookingsFrom } from './queries';
+export { listReceiptRows } from './receipt';
 export { getNextReminderTime, listReminders } from './reminders';
 export { encodeTicket, type TicketClaims, verifyTicket } from './ticketSignature';

@@ -1,8 +1,13 @@
 import { z } from 'zod';
-import { emergencyContactSchema } from '@/domain/common/contactFields';
+import { emergencyContactSchema, mobileNumberSchema } from '@/domain/common/contactFields';
 import { idSchema } from '@/domain/common/fields';
 import { bookingIdSchema, type OperationSpec } from '@/domain/common/operation';
-import { declarationSubmissionSchema, healthStatementSchema } from '@/domain/declaration';
+import {
+  declarationSubmissionSchema,
+  healthStatementSchema,
+  passengerStatementSchema,
+  responsibleAdultsSchema,
+} from '@/domain/declaration';
 import { MAX_PARTY_SIZE, passengerSchema, vehicleSchema } from '@/domain/party';
 import { type PaymentOrder, type PaymentOutcome, paymentReceiptSchema } from '@/domain/payment';
 import type { Booking } from './booking';
@@ -11,11 +16,23 @@ const partySizeSchema = z.int().min(1).max(MAX_PARTY_SIZE);
 
 const amountSchema = z.int().min(0);
 
+const tripDetailsSchema = z.object({
+  bookingId: bookingIdSchema,
+  vehicle: vehicleSchema.nullable(),
+  emergencyContact: emergencyContactSchema.nullable(),
+  leadPhone: mobileNumberSchema.nullable(),
+});
+
 export const BOOKING_OPERATIONS = {
   createHold: {
     access: 'user',
     input: z.object({ requestId: idSchema, slotId: idSchema, count: partySizeSchema }),
     errors: ['slot_closed', 'slot_started', 'slot_outside_window', 'insufficient_capacity', 'rate_limited'],
+  },
+  renewHold: {
+    access: 'user',
+    input: z.object({ bookingId: bookingIdSchema, count: partySizeSchema }),
+    errors: ['hold_expired', 'slot_closed', 'slot_started', 'insufficient_capacity', 'rate_limited'],
   },
   updateHold: {
     access: 'user',
@@ -29,11 +46,8 @@ export const BOOKING_OPERATIONS = {
   releaseHold: { access: 'user', input: z.object({ bookingId: bookingIdSchema }), errors: ['already_paid'] },
   createOrder: {
     access: 'user',
-    input: z.object({
-      bookingId: bookingIdSchema,
+    input: tripDetailsSchema.extend({
       passengers: z.array(passengerSchema).min(1).max(MAX_PARTY_SIZE),
-      vehicle: vehicleSchema.nullable(),
-      emergencyContact: emergencyContactSchema.nullable(),
       declarations: declarationSubmissionSchema,
       expectedAmount: amountSchema,
     }),
@@ -52,7 +66,12 @@ export const BOOKING_OPERATIONS = {
   },
   verifyPayment: {
     access: 'user',
-    input: z.object({ orderId: idSchema, receipt: paymentReceiptSchema.nullable() }),
+    input: z.object({
+      orderId: idSchema,
+      receipt: paymentReceiptSchema.nullable(),
+      /** The user says that they did not pay, so the attempts that are unanswered now no longer count as pending. */
+      isAbandoned: z.boolean().default(false),
+    }),
     errors: ['signature_invalid', 'payment_unavailable', 'rate_limited'],
   },
   cancelBooking: {
@@ -74,6 +93,50 @@ export const BOOKING_OPERATIONS = {
       'rate_limited',
     ],
   },
+  removePassengers: {
+    access: 'user',
+    input: z.object({
+      bookingId: bookingIdSchema,
+      passengerIds: z.array(idSchema).min(1).max(MAX_PARTY_SIZE),
+      responsibleAdults: responsibleAdultsSchema,
+      expectedRefund: amountSchema,
+    }),
+    errors: ['change_not_allowed', 'refund_changed', 'declarations_invalid', 'slot_closed'],
+  },
+  replacePassenger: {
+    access: 'user',
+    input: z.object({
+      bookingId: bookingIdSchema,
+      replacedId: idSchema,
+      passenger: passengerSchema,
+      statement: passengerStatementSchema,
+      formVersion: z.int(),
+      waiverAccepted: z.literal(true),
+      responsibleAdults: responsibleAdultsSchema,
+      expectedAmount: amountSchema,
+    }),
+    errors: [
+      'change_not_allowed',
+      'party_invalid',
+      'id_document_missing',
+      'declarations_invalid',
+      'form_outdated',
+      'fare_changed',
+      'payment_unavailable',
+      'rate_limited',
+    ],
+  },
+  correctPassenger: {
+    access: 'user',
+    /** Only the passenger's `name` and `idNumber` are applied. */
+    input: z.object({ bookingId: bookingIdSchema, passenger: passengerSchema }),
+    errors: ['change_not_allowed', 'rate_limited'],
+  },
+  updateTripDetails: {
+    access: 'user',
+    input: tripDetailsSchema.partial({ vehicle: true, emergencyContact: true, leadPhone: true }),
+    errors: ['change_not_allowed', 'rate_limited'],
+  },
   updateHealthAnswers: {
     access: 'user',
     input: healthStatementSchema.extend({ bookingId: bookingIdSchema, passengerId: idSchema }),
@@ -87,7 +150,13 @@ interface BookingOutput {
 
 export interface BookingOutputs {
   createHold: BookingOutput;
+  renewHold: BookingOutput;
   updateHold: BookingOutput;
+  removePassengers: BookingOutput;
+  correctPassenger: BookingOutput;
+  updateTripDetails: BookingOutput;
+  /** `order` is null when no fare difference is due and the passenger has been replaced. */
+  replacePassenger: BookingOutput & { order: PaymentOrder | null };
   releaseHold: BookingOutput;
   createOrder: BookingOutput & { order: PaymentOrder };
   verifyPayment: BookingOutput & { outcome: PaymentOutcome };

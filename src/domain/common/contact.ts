@@ -1,5 +1,6 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { z } from 'zod';
+import { normalizeCode } from './text';
 
 const MOBILE_TYPES = ['MOBILE', 'FIXED_LINE_OR_MOBILE'];
 
@@ -8,7 +9,7 @@ function removeInvisibleCharacters(text: string): string {
 }
 
 function parseValidPhone(text: string) {
-  const phone = parsePhoneNumberFromString(removeInvisibleCharacters(text), {
+  const phone = parsePhoneNumberFromString(normalizeCode(text).replace(/[()]/g, ''), {
     defaultCountry: 'IN',
     extract: false,
   });
@@ -27,7 +28,9 @@ export function isEmail(contact: string): boolean {
 /** Returns a lowercase e-mail address or an E.164 mobile number, or null. */
 export function parseContact(text: string): string | null {
   if (isEmail(text)) {
-    return z.email().max(254).safeParse(removeInvisibleCharacters(text).toLowerCase()).data ?? null;
+    // An address copied from a mail app comes with a name, or as a link.
+    const address = (/<([^<>]+)>\s*$/.exec(text)?.[1] ?? text).replace(/^\s*mailto:/i, '');
+    return z.email().max(254).safeParse(removeInvisibleCharacters(address).toLowerCase()).data ?? null;
   }
   const phone = parseValidPhone(text);
   return phone && MOBILE_TYPES.includes(phone.getType() ?? '') ? phone.number : null;

@@ -50,6 +50,8 @@ export type ErrorCode =
   | 'account_in_use'
   | 'sos_outside_trek'
   | 'already_saved'
+  | 'file_damaged'
+  | 'file_needs_password'
   | 'file_too_large'
   | 'file_type_unsupported'
   | 'gpx_invalid'

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { normalizeLine, normalizeParagraphs } from './text';
+import { normalizeDigits, normalizeLine, normalizeParagraphs } from './text';
 import { MAX_EPOCH_MS, parseTime } from './time';
 
 export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,63}$/, 'That is not a valid ID');
@@ -47,7 +47,7 @@ const NUMBER_PATTERN = /^(?:₹|rs\.?|inr)?(-?(?:\d{1,3}(?:,\d{2,3})*,\d{3}|\d+)
 
 function parseNumber(value: string | number): number {
   if (typeof value === 'number') return value;
-  const digits = NUMBER_PATTERN.exec(value.normalize('NFKC').replace(/\s/g, ''))?.[1];
+  const digits = NUMBER_PATTERN.exec(normalizeDigits(value).replace(/\s/g, ''))?.[1];
   return digits === undefined ? NaN : Number(digits.replaceAll(',', ''));
 }
 

@@ -22,8 +22,12 @@ export function renderTable(rows: readonly (readonly string[])[]): string {
   return `<table>${renderedRows.join('')}</table>`;
 }
 
+export function renderGroup(className: string, blocks: readonly string[]): string {
+  return `<div class="${className}">${blocks.join('\n')}</div>`;
+}
+
 /** User text in `blocks` must come from `renderText` or `renderTable`, which escape it. */
-export function renderDocument(title: string, blocks: readonly string[]): string {
-  const head = `<meta charset="utf-8">${renderText('title', title)}<style>${STYLES}</style>`;
+export function renderDocument(title: string, blocks: readonly string[], extraStyles = ''): string {
+  const head = `<meta charset="utf-8">${renderText('title', title)}<style>${STYLES}${extraStyles}</style>`;
   return `<!doctype html><html lang="en"><head>${head}</head><body>${blocks.join('\n')}</body></html>`;
 }

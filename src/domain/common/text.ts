@@ -12,10 +12,18 @@ export function normalizeParagraphs(text: string): string {
     .trim();
 }
 
-/** Uppercases a typed identifier and removes separators and invisible characters. */
-export function normalizeCode(text: string): string {
+/** Converts full-width digits, and those of India's scripts and Urdu, to ASCII. */
+export function normalizeDigits(text: string): string {
+  // Each Indic block has 128 code points, and its digits start at offset 0x66.
+  const toValue = (codePoint: number) => (codePoint >= 0x900 ? (codePoint % 0x80) - 0x66 : codePoint % 0x10);
   return text
     .normalize('NFKC')
+    .replace(/(?=\p{Nd})[\u0660-\u06F9\u0900-\u0DFF]/gu, (digit) => String(toValue(digit.charCodeAt(0))));
+}
+
+/** Uppercases a typed identifier and removes separators and invisible characters. */
+export function normalizeCode(text: string): string {
+  return normalizeDigits(text)
     .replace(/[\s\p{Pd}\p{Cf}./#]/gu, '')
     .toUpperCase();
 }

@@ -1,4 +1,5 @@
-import { DateTime, Duration, FixedOffsetZone } from 'luxon';
+import { DateTime, Duration, FixedOffsetZone, Settings } from 'luxon';
+import { normalizeDigits } from './text';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -9,7 +10,6 @@ export const BOOKING_WINDOW_DAYS = 30;
 // A fixed offset and the en-US locale keep luxon from calling Intl, which is incomplete on Hermes.
 const IST = { zone: FixedOffsetZone.instance(330), locale: 'en-US' };
 Settings.defaultLocale = IST.locale;
-import { Settings } from 'luxon';
 
 export function toTrailDate(epochMs: number): string {
   return DateTime.fromMillis(epochMs, IST).toFormat('yyyy-MM-dd');
@@ -54,7 +54,7 @@ const TIME_FORMATS = ['h:mma', 'ha', 'H:mm', 'H', 'HHmm'];
 
 /** Parses a typed time such as "6", "6.30 am" or "0630" to HH:mm. Returns null for anything else. */
 export function parseTime(text: string): string | null {
-  const compactText = text
+  const compactText = normalizeDigits(text)
     .replace(/(\d)[.\s]+(\d)/, '$1:$2')
     .replace(/[\s.]/g, '')
     .toUpperCase();

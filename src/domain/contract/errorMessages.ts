@@ -39,7 +39,7 @@ const MESSAGES: Record<ErrorCode, string | ((details: ErrorDetails) => string)> 
   hold_expired: 'Your hold has ended. Hold the places again to continue.',
   already_paid: 'This booking is already paid. Its ticket is in Trips.',
   party_invalid: 'The passengers do not match the places held. Check the Passengers step.',
-  id_document_missing: 'An ID file is missing. Upload it again on the Passengers step.',
+  id_document_missing: 'An ID file is missing. Upload it again.',
   declarations_invalid: 'The declarations are not complete.',
   form_outdated: 'The declaration form has just changed. Review the changes and accept again.',
   declarations_locked: 'Health answers can be changed only before entry.',
@@ -49,7 +49,7 @@ const MESSAGES: Record<ErrorCode, string | ((details: ErrorDetails) => string)> 
   signature_invalid: 'The payment could not be confirmed.',
   change_not_allowed: ({ reason }) => RESTRICTION_MESSAGES[reason as ChangeRestriction],
   refund_changed: ({ amount = 0 }) =>
-    `The refund is now ${formatRupees(amount)}. Confirm again if you still want to cancel.`,
+    `The refund is now ${formatRupees(amount)}. Confirm again if you still want to go ahead.`,
   edit_conflict: 'Someone else changed this while you were working on it.',
   notice_ended: 'This notice has already ended.',
   notice_has_closed_dates: 'This notice belongs to a closed date. Reopen the date in Slots to end it.',
@@ -64,6 +64,10 @@ const MESSAGES: Record<ErrorCode, string | ((details: ErrorDetails) => string)> 
     if (reason === 'hold') return 'You have an unfinished booking. Discard it, or wait until its hold ends.';
     return 'You have an upcoming booking. You can delete your account after the trek, or once it is cancelled.';
   },
+  file_damaged:
+    'That file is damaged or incomplete, so staff could not open it. Choose another, or take a photo of the ID.',
+  file_needs_password:
+    'That PDF needs a password, so staff could not open it. Open it and upload a screenshot, or take a photo of the ID.',
   file_too_large: 'That file is larger than 5 MB. Choose a smaller file, or take a photo of the ID.',
   file_type_unsupported:
     'That file is not a JPEG photo or a PDF. Choose another file, or take a photo of the ID.',

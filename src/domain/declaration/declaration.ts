@@ -32,7 +32,14 @@ const responsibleAdultSchema = z.object({
   hasParentalConsent: z.boolean(),
 });
 
-const passengerStatementSchema = healthStatementSchema.extend({
+export type ResponsibleAdult = z.infer<typeof responsibleAdultSchema>;
+
+/** A new responsible adult for each minor, by the minor's ID. */
+export const responsibleAdultsSchema = z
+  .record(idSchema, responsibleAdultSchema)
+  .refine((adults) => Object.keys(adults).length <= MAX_PARTY_SIZE);
+
+export const passengerStatementSchema = healthStatementSchema.extend({
   passengerId: idSchema,
   identityKey: z.string().max(400),
   responsibleAdult: responsibleAdultSchema.nullable(),
@@ -97,14 +104,14 @@ export function hasBlockingAnswer(questions: readonly Question[], answers: Answe
 }
 
 /** Returns the statement made for this exact passenger. A change of identity invalidates it. */
-export function findStatement(submission: DeclarationSubmission, passenger: Passenger) {
+export function findStatement(submission: Pick<DeclarationSubmission, 'statements'>, passenger: Passenger) {
   return submission.statements.find(
     (statement) =>
       statement.passengerId === passenger.id && statement.identityKey === getIdentityKey(passenger),
   );
 }
 
-function findPassengerProblem(
+export function findPassengerProblem(
   form: DeclarationForm,
   passenger: Passenger,
   statement: PassengerStatement | undefined,
@@ -115,7 +122,13 @@ function findPassengerProblem(
   const answerProblem = findAnswerProblem(form.questions, statement.answers);
   if (answerProblem || !isMinor(passenger)) return answerProblem;
 
-  const adult = statement.responsibleAdult;
+  return findResponsibleAdultProblem(statement.responsibleAdult, adultIds);
+}
+
+export function findResponsibleAdultProblem(
+  adult: ResponsibleAdult | null | undefined,
+  adultIds: readonly string[],
+) {
   if (!adult || !adultIds.includes(adult.passengerId)) return 'responsible_adult_missing';
   return requiresParentalConsent(adult.relationship) && !adult.hasParentalConsent ? 'consent_missing' : null;
 }
@@ -148,15 +161,52 @@ export function listLatestRevisions(declarations: readonly Declaration[]): Decla
   return [...passengerIds].flatMap((passengerId) => listRevisions(declarations, passengerId).slice(0, 1));
 }
 
-/** Returns the passengers with a blocking answer, or everyone if that leaves no adult to go with the minors. */
-export function listNotClearedPassengers(
-  questions: readonly Question[],
-  passengers: readonly Passenger[],
+export interface DeclarationRecord {
+  /** Each version of the form that `declarations` use, the booking's own first. */
+  forms: DeclarationForm[];
+  declarations: Declaration[];
+}
+
+export function getQuestions(forms: readonly DeclarationForm[], { formVersion }: Declaration): Question[] {
+  return forms.find(({ version }) => version === formVersion)?.questions ?? [];
+}
+
+/** A passenger is not cleared after a blocking answer, and a minor is not while their responsible adult is not. */
+export function listNotClearedIds(
+  forms: readonly DeclarationForm[],
+  latestRevisions: readonly Declaration[],
+): string[] {
+  const blockedIds = latestRevisions
+    .filter((declaration) => hasBlockingAnswer(getQuestions(forms, declaration), declaration.answers))
+    .map(({ passengerId }) => passengerId);
+  return latestRevisions
+    .filter(
+      ({ passengerId, responsibleAdult }) =>
+        blockedIds.includes(passengerId) || blockedIds.includes(responsibleAdult?.passengerId ?? ''),
+    )
+    .map(({ passengerId }) => passengerId);
+}
+
+/** Drops the declarations of people who have left the booking, and applies corrected names to the rest. */
+export function listCurrentDeclarations(
   declarations: readonly Declaration[],
-): Passenger[] {
-  const blockedPassengers = passengers.filter(({ id }) =>
-    hasBlockingAnswer(questions, listRevisions(declarations, id)[0]?.answers ?? {}),
-  );
-  const hasClearedAdult = listAdults(passengers).some((adult) => !blockedPassengers.includes(adult));
-  return hasClearedAdult ? blockedPassengers : [...passengers];
+  passengers: readonly Passenger[],
+): Declaration[] {
+  const findName = (passengerId: string) => passengers.find(({ id }) => id === passengerId)?.name;
+  const rename = <Person extends { passengerId: string; name: string }>(person: Person) => ({
+    ...person,
+    name: findName(person.passengerId) ?? person.name,
+  });
+  return declarations.flatMap((declaration) => {
+    const { passengerId, signer, responsibleAdult } = declaration;
+    const passengerName = findName(passengerId);
+    return passengerName
+      ? {
+          ...declaration,
+          passengerName,
+          signer: rename(signer),
+          responsibleAdult: responsibleAdult && rename(responsibleAdult),
+        }
+      : [];
+  });
 }

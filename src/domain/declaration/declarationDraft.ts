@@ -6,6 +6,7 @@ import {
   listAffirmedQuestions,
   type PassengerStatement,
   type Relationship,
+  type ResponsibleAdult,
 } from './declaration';
 import type { DeclarationForm, Question } from './declarationForm';
 
@@ -32,7 +33,7 @@ export const EMPTY_DECLARATION_DRAFT: DeclarationDraft = {
   acceptanceKey: null,
 };
 
-const EMPTY_STATEMENT: DraftStatement = {
+export const EMPTY_STATEMENT: DraftStatement = {
   answersByQuestionKey: {},
   rescuerNote: '',
   adultIdentityKey: null,
@@ -96,23 +97,37 @@ export function getAcceptanceKey(
   return JSON.stringify([form.version, findSigner(draft, passengers)?.id, getPartyKey(passengers)]);
 }
 
+export function toResponsibleAdult(
+  statement: DraftStatement,
+  passengers: readonly Passenger[],
+): ResponsibleAdult | null {
+  const adult = findResponsibleAdult(statement, passengers);
+  const { relationship, hasParentalConsent } = statement;
+  return adult && relationship ? { passengerId: adult.id, relationship, hasParentalConsent } : null;
+}
+
+export function toPassengerStatement(
+  { questions }: DeclarationForm,
+  passenger: Passenger,
+  statement: DraftStatement,
+  passengers: readonly Passenger[],
+): PassengerStatement {
+  return {
+    ...omitHiddenNote(questions, toHealthStatement(questions, statement)),
+    passengerId: passenger.id,
+    identityKey: getIdentityKey(passenger),
+    responsibleAdult: isMinor(passenger) ? toResponsibleAdult(statement, passengers) : null,
+  };
+}
+
 export function buildSubmission(
   form: DeclarationForm,
   passengers: readonly Passenger[],
   draft: DeclarationDraft,
 ): DeclarationSubmission {
-  const statements = passengers.map((passenger): PassengerStatement => {
-    const statement = getDraftStatement(draft, passenger);
-    const adult = isMinor(passenger) ? findResponsibleAdult(statement, passengers) : undefined;
-    const { relationship, hasParentalConsent } = statement;
-    return {
-      ...omitHiddenNote(form.questions, toHealthStatement(form.questions, statement)),
-      passengerId: passenger.id,
-      identityKey: getIdentityKey(passenger),
-      responsibleAdult:
-        adult && relationship ? { passengerId: adult.id, relationship, hasParentalConsent } : null,
-    };
-  });
+  const statements = passengers.map((passenger) =>
+    toPassengerStatement(form, passenger, getDraftStatement(draft, passenger), passengers),
+  );
   return {
     formVersion: form.version,
     signerId: findSigner(draft, passengers)?.id ?? null,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { EmergencyContact } from '@/domain/common/contactFields';
 import { bookingIdSchema, type OperationSpec } from '@/domain/common/operation';
-import type { Declaration } from './declaration';
+import type { DeclarationRecord } from './declaration';
 import { type DeclarationForm, formContentSchema } from './declarationForm';
 
 export const DECLARATION_OPERATIONS = {
@@ -15,9 +15,8 @@ export const DECLARATION_OPERATIONS = {
 
 export interface DeclarationOutputs {
   publishForm: DeclarationForm;
-  readDeclarations: {
-    form: DeclarationForm;
-    declarations: Declaration[];
+  readDeclarations: DeclarationRecord & {
+    notClearedPassengerIds: string[];
     emergencyContact: EmergencyContact | null;
   };
 }

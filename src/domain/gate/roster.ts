@@ -1,4 +1,4 @@
-import type { Booking, TicketClaims } from '@/domain/booking';
+import { type Booking, getDayContact, type TicketClaims } from '@/domain/booking';
 import { pickFields } from '@/domain/common/objects';
 import { formatList } from '@/domain/common/text';
 import { HOUR_MS } from '@/domain/common/time';
@@ -60,6 +60,7 @@ export function toRosterEntry(booking: Booking): RosterEntry {
   return {
     ...pickFields(booking, COPIED_FIELDS),
     startsAt: booking.startsAt,
+    leadContact: getDayContact(booking),
     hasOpenSos: booking.openSosIds.length > 0,
     passengers: booking.passengers.map((passenger) => ({
       ...pickFields(passenger, ['name', 'age', 'idType', 'idDocumentId']),

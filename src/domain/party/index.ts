@@ -1,5 +1,5 @@
 export { getCountryName, searchCountries } from './countries';
-export { getIdFileUrl, ID_FILE_MIME_TYPES, MAX_ID_FILE_BYTES } from './idDocument';
+export { getIdFileUrl, isIdFileApplicable, MAX_ID_FILE_BYTES } from './idDocument';
 export { formatIdSummary, hasAadhaarChecksumError, ID_TYPE_LABELS, type IdType } from './idNumber';
 export { PARTY_OPERATIONS } from './operations';
 export {
@@ -8,7 +8,9 @@ export {
   getIdentityKey,
   getPartyKey,
   INDIA,
+  isIdTypeAllowed,
   isMinor,
+  isSamePerson,
   listAdults,
   listPassengersWithSharedId,
   MAX_AGE,

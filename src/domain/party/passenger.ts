@@ -23,6 +23,11 @@ export function requiresIdDocument({
   return nationality !== INDIA || (idType !== 'aadhaar' && idType !== 'passport');
 }
 
+/** Only a citizen can have a voter ID. A foreign resident can have an Aadhaar or a licence. */
+export function isIdTypeAllowed({ nationality, idType }: Pick<Passenger, 'nationality' | 'idType'>): boolean {
+  return idType !== 'voter' || nationality === INDIA;
+}
+
 /** Returns a value that changes whenever the passenger's identifying details change. */
 export function getIdentityKey({ name, age, gender, nationality, idType, idNumber }: Passenger): string {
   return JSON.stringify([name.toLowerCase(), age, gender, nationality, idType, idNumber]);
@@ -46,7 +51,12 @@ export function listPassengersWithSharedId(passengers: readonly Passenger[]): Pa
 }
 
 export interface PartyProblem {
-  code: 'count_mismatch' | 'adult_missing' | 'duplicate_passenger' | 'id_document_missing';
+  code:
+    | 'count_mismatch'
+    | 'adult_missing'
+    | 'duplicate_passenger'
+    | 'id_type_not_allowed'
+    | 'id_document_missing';
   passenger?: Passenger;
 }
 
@@ -57,8 +67,9 @@ export function findPartyProblems(passengers: readonly Passenger[], heldCount: n
   passengers.forEach((passenger, index) => {
     const isDuplicate = passengers
       .slice(0, index)
-      .some((other) => other.id === passenger.id || getIdentityKey(other) === getIdentityKey(passenger));
+      .some((other) => other.id === passenger.id || isSamePerson(other, passenger));
     if (isDuplicate) problems.push({ code: 'duplicate_passenger', passenger });
+    if (!isIdTypeAllowed(passenger)) problems.push({ code: 'id_type_not_allowed', passenger });
     if (requiresIdDocument(passenger) && !passenger.idDocumentId) {
       problems.push({ code: 'id_document_missing', passenger });
     }

@@ -1,12 +1,15 @@
 export { PAYMENT_OPERATIONS } from './operations';
 export {
+  describeRefund,
   type PaymentOrder,
   type PaymentOutcome,
   type PaymentReceipt,
   paymentReceiptSchema,
   type Refund,
   REFUND_REASON_LABELS,
+  REFUND_SUMMARY_FIELDS,
   type RefundReason,
+  type RefundSummary,
 } from './payment';
 export type { PaymentSheet } from './PaymentSheet';
 export { selectBookingRefunds, selectRefundsByStatus } from './queries';

@@ -20,6 +20,7 @@ export type PaymentOutcome = 'applied' | 'refunded' | 'pending' | 'unpaid';
 
 export const REFUND_REASON_LABELS = {
   cancellation: 'Booking cancelled',
+  removal: 'Passengers removed',
   closure: 'Trail closed',
   slot_unavailable: 'The places were no longer available when the payment arrived',
   order_outdated: 'The booking had changed or was already paid',
@@ -39,4 +40,21 @@ export interface Refund {
   /** Number of manual retries. Part of the idempotency key sent to the processor. */
   retryCount: number;
   createdAt: number;
+}
+
+export const REFUND_SUMMARY_FIELDS = ['id', 'amount', 'reason', 'status', 'createdAt'] as const;
+
+/** The copy of a refund that its booking keeps, so that the ticket and the receipt have it offline. */
+export type RefundSummary = Pick<Refund, (typeof REFUND_SUMMARY_FIELDS)[number]>;
+
+/** The one wording of a refund's state, for every screen and message. */
+export function describeRefund({ status }: RefundSummary): { label: string; advice: string } {
+  return {
+    pending: { label: 'In progress', advice: 'It goes back to the account you paid from.' },
+    done: { label: 'Refunded', advice: 'Banks usually show it in 5 to 7 working days.' },
+    failed: {
+      label: 'Failed',
+      advice: 'The trail office has been told, and will send it again or contact you.',
+    },
+  }[status];
 }

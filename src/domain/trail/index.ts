@@ -12,11 +12,19 @@ export {
   findSlotRestriction,
   getRemainingCount,
   getSlotDate,
+  isShortOfCapacity,
   MAX_SLOTS_PER_DATE,
   type Schedule,
   type Slot,
 } from './slot';
 export { dailyPatternSchema, type SlotTemplate } from './slotSchemas';
-export { DIFFICULTY_LABELS, parseTrek, TREK_ID } from './trek';
+export {
+  describeReporting,
+  DIFFICULTY_LABELS,
+  getReportingTime,
+  listBriefingItems,
+  parseTrek,
+  TREK_ID,
+} from './trek';
 export { type Landmark, type Trek, trekSchema } from './trekSchema';
 export { isWeatherStale, parseWeather, type Weather, type WeatherCondition } from './weather';

@@ -1,4 +1,5 @@
 import { AppError } from '@/domain/common/errors';
+import { sumBy } from '@/domain/common/objects';
 import { BOOKING_WINDOW_DAYS, DAY_MS, getStartOfDay, toEpochMs } from '@/domain/common/time';
 import type { SlotTemplate } from './slotSchemas';
 import { TREK_ID } from './trek';
@@ -84,6 +85,13 @@ export function applyPattern(slots: readonly Slot[], pattern: readonly SlotTempl
 
 export function getRemainingCount(slot: Slot): number {
   return slot.isRetired ? 0 : slot.quota - slot.booked - slot.held;
+}
+
+/** True when the slots of a date have at most a fifth of their quota, or one full party, left to sell. */
+export function isShortOfCapacity(slots: readonly Slot[]): boolean {
+  const quota = sumBy(slots, (slot) => slot.quota);
+  const remainingCount = sumBy(slots, getRemainingCount);
+  return remainingCount < quota && remainingCount <= Math.max(10, quota / 5);
 }
 
 /** Returns the reason that `count` more passengers cannot be added to `slot`, or null if they can. */

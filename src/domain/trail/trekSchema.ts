@@ -1,10 +1,12 @@
 import { z } from 'zod';
+import { parsePhone } from '@/domain/common/contact';
 import {
   coordinatesSchema,
   createIntegerSchema,
   createLineSchema,
   createNumberSchema,
   createParagraphSchema,
+  createParsedSchema,
 } from '@/domain/common/fields';
 import { PAISE_PER_RUPEE } from '@/domain/common/money';
 import { MAX_LANDMARK_COUNT, MAX_POLYLINE_LENGTH } from './trek';
@@ -46,6 +48,13 @@ export const trekSchema = z.object({
   farePerAdult: createFareSchema(2),
   farePerChild: createFareSchema(0),
   childMaxAge: createIntegerSchema(0, 17),
+  meetingPoint: createLineSchema(120),
+  directions: createParagraphSchema(600),
+  reportMinutes: createIntegerSchema(0, 180),
+  /** One item per line. */
+  packingList: createParagraphSchema(600),
+  fareIncludes: createLineSchema(200),
+  helpPhone: createParsedSchema((text) => (text.trim() ? parsePhone(text) : ''), 'Enter a phone number'),
   operatorName: createLineSchema(120, 'Enter who runs the trail'),
   privacyContact: createLineSchema(200, 'Enter where people can write about their data'),
 });

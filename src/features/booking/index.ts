@@ -1,4 +1,3 @@
-export { useReturnToStep } from './components/BookingStepScreen';
 export { ConnectToBook } from './components/ConnectToBook';
 export { SlotPicker } from './components/SlotPicker';
 export { BookScreen } from './screens/BookScreen';

@@ -2,6 +2,7 @@ import { formatList } from '@/domain/common/text';
 import { formatFullDateTime } from '@/domain/common/time';
 import {
   type Declaration,
+  type DeclarationForm,
   type DeclarationProblem,
   RELATIONSHIP_LABELS,
   requiresParentalConsent,
@@ -32,11 +33,15 @@ export function describeRevision({ revision, acceptedAt }: Declaration): string 
   return `${revision === 1 ? 'Declared' : `Revision ${revision},`} ${formatFullDateTime(acceptedAt)}`;
 }
 
-/** States who accepted the waiver, for whom and when. */
-export function describeAcceptance(declarations: readonly Declaration[]): string {
-  const originals = declarations.filter(({ revision }) => revision === 1);
-  const [first] = originals;
-  if (!first) return '';
-  const names = formatList(originals.map(({ passengerName }) => passengerName));
-  return `Accepted by ${first.signer.name} for ${names} on ${formatFullDateTime(first.acceptedAt)} IST.`;
+/** States who accepted the waiver of `form`, for whom and when, with one line for each acceptance. */
+export function describeAcceptance(form: DeclarationForm, declarations: readonly Declaration[]): string {
+  const namesByAcceptance = new Map<string, string[]>();
+  for (const { revision, formVersion, signer, acceptedAt, passengerName } of declarations) {
+    if (revision !== 1 || formVersion !== form.version) continue;
+    const acceptance = `Accepted by ${signer.name} on ${formatFullDateTime(acceptedAt)} IST`;
+    namesByAcceptance.set(acceptance, [...(namesByAcceptance.get(acceptance) ?? []), passengerName]);
+  }
+  return [...namesByAcceptance]
+    .map(([acceptance, names]) => `${acceptance} for ${formatList(names)}.`)
+    .join('\n');
 }

@@ -1,7 +1,12 @@
-import type { DeclarationRecord } from '@/core/declaration';
 import { formatBookingId } from '@/domain/common/bookingId';
 import { renderDocument, renderTable, renderText } from '@/domain/common/printDocument';
-import { type Declaration, listAffirmedQuestions, type Question } from '@/domain/declaration';
+import {
+  type Declaration,
+  type DeclarationRecord,
+  getQuestions,
+  listAffirmedQuestions,
+  type Question,
+} from '@/domain/declaration';
 import { deviceFiles } from '@/lib/device/files';
 import { describeAcceptance, describeResponsibleAdult, describeRevision } from './describeDeclaration';
 
@@ -24,17 +29,21 @@ function renderDeclaration(questions: readonly Question[], declaration: Declarat
 
 export function exportDeclarationPdf(
   bookingId: string,
-  { form, declarations }: DeclarationRecord,
+  { forms, declarations }: DeclarationRecord,
 ): Promise<void> {
   const title = `Declarations ${formatBookingId(bookingId)}`;
   const html = renderDocument(title, [
     renderText('h1', title),
-    ...declarations.flatMap((declaration) => renderDeclaration(form.questions, declaration)),
-    renderText('h2', 'Waiver'),
-    renderText('p', form.waiverKeyPoints),
-    renderText('p', form.waiverText),
-    renderText('h3', describeAcceptance(declarations)),
-    renderText('p', `Form version ${form.version}. SHA-256 of its text: ${form.hash}`),
+    ...declarations.flatMap((declaration) =>
+      renderDeclaration(getQuestions(forms, declaration), declaration),
+    ),
+    ...forms.flatMap((form) => [
+      renderText('h2', 'Waiver'),
+      renderText('p', form.waiverKeyPoints),
+      renderText('p', form.waiverText),
+      renderText('h3', describeAcceptance(form, declarations)),
+      renderText('p', `Form version ${form.version}. SHA-256 of its text: ${form.hash}`),
+    ]),
   ]);
   return deviceFiles.exportPdf(title, html);
 }

@@ -1,6 +1,8 @@
 export { DeclarationCardList } from './components/DeclarationCardList';
 export { HealthSummary, NotClearedChip } from './components/DeclarationRecordView';
+export { HealthQuestions } from './components/HealthQuestions';
 export { OutdatedAcceptanceBanner } from './components/OutdatedAcceptanceBanner';
+export { ResponsibleAdultFields } from './components/ResponsibleAdultFields';
 export { WaiverAcceptance } from './components/WaiverAcceptance';
 export { WaiverPanel } from './components/WaiverPanel';
 export { describeDeclarationProblem } from './describeDeclaration';

@@ -24,7 +24,7 @@ import { DIFFICULTY_LABELS, type Trek } from '@/domain/trail';
 import { RouteMap } from '@/features/map';
 import { NoticeLinks } from '@/features/notice';
 import { OfflineBanner } from '@/features/shell';
-import { FieldGuideLink, WeatherPanel } from '@/features/trail';
+import { Briefing, FieldGuideLink, WeatherPanel } from '@/features/trail';
 import { useNow } from '@/lib/hooks/useNow';
 
 const COLLAPSED_NOTICE_COUNT = 4;
@@ -130,6 +130,7 @@ export function ExploreScreen() {
                     <Section title="Weather at the summit">
                       <WeatherPanel now={now} />
                     </Section>
+                    <Briefing />
                     <Section title="Route">
                       <RouteMap />
                     </Section>

@@ -51,7 +51,7 @@ export function IdFileSheet({
   onClose: () => void;
 }) {
   const file = useIdFile(documentId);
-  useEffect(() => deviceFiles.deletePdfs, []);
+  useEffect(() => deviceFiles.deleteExports, []);
   const title = `ID of ${ownerName}`;
   return (
     <Sheet title={title} onClose={onClose}>

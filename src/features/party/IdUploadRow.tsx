@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { ProgressLine } from '@/components/ProgressLine';
-import { type IdUpload, type LocalFile, pickFile } from '@/core/party';
+import { type IdUpload, type LocalFile, pickFile, pickPhoto } from '@/core/party';
 import { hasErrorCode } from '@/domain/common/errors';
 import { useAction } from '@/lib/hooks/useAction';
 import { IdCameraSheet } from './IdCameraSheet';
@@ -25,7 +25,11 @@ export function IdUploadRow({ ownerName, documentId, upload }: IdUploadRowProps)
     if (file) upload.run(file);
   }
 
-  const picking = useAction(() => pickFile(['image/*', 'application/pdf']), startUpload);
+  const picking = useAction(
+    (source: 'photos' | 'files') =>
+      source === 'photos' ? pickPhoto() : pickFile(['image/*', 'application/pdf']),
+    startUpload,
+  );
 
   if (upload.isPending) {
     return (
@@ -78,11 +82,18 @@ export function IdUploadRow({ ownerName, documentId, upload }: IdUploadRowProps)
           onPress={() => setOpenSheet('camera')}
         />
         <Button
+          label="Photos"
+          icon="image-outline"
+          variant="outlined"
+          isCompact
+          onPress={() => picking.run('photos')}
+        />
+        <Button
           label={documentId ? 'Replace file' : 'Choose file'}
           icon="file-upload-outline"
           variant="outlined"
           isCompact
-          onPress={picking.run}
+          onPress={() => picking.run('files')}
         />
       </Row>
       {openSheet === 'camera' && <IdCameraSheet onCapture={startUpload} onClose={closeSheet} />}

@@ -1,15 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
-import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { type DefaultValues, useForm, useWatch } from 'react-hook-form';
 import { Banner } from '@/components/Banner';
 import { ChoiceGroup, toOptions } from '@/components/Choices';
-import { FormChoiceGroup, FormTextField } from '@/components/FormFields';
+import { FormTextField } from '@/components/FormFields';
 import { FormScreen } from '@/components/FormScreen';
 import { Card } from '@/components/Layout';
 import { CODE_INPUT_PROPS, NAME_INPUT_PROPS } from '@/components/TextField';
 import { useIdUpload } from '@/core/party';
-import { normalizeCode } from '@/domain/common/text';
 import {
   createPassengerFormSchema,
   GENDER_LABELS,
@@ -17,6 +16,8 @@ import {
   ID_TYPE_LABELS,
   type IdType,
   INDIA,
+  isIdFileApplicable,
+  isIdTypeAllowed,
   MAX_AGE,
   MIN_AGE,
   type Passenger,
@@ -35,6 +36,7 @@ interface PassengerFormProps extends PropsWithChildren {
   initialValues: PassengerValues | undefined;
   submission: Action<[Passenger]>;
   onValuesChange?: (values: PassengerInput) => void;
+  onSaved?: () => void;
   pinnedContent?: ReactNode;
   leadingContent?: ReactNode;
 }
@@ -58,7 +60,7 @@ export function PassengerForm({
     idDocumentId: null,
     ...initialValues,
   }));
-  const { control, handleSubmit, setValue, subscribe, formState } = useForm<
+  const { control, handleSubmit, setValue, setFocus, getValues, formState } = useForm<
     PassengerInput,
     unknown,
     Passenger
@@ -66,31 +68,38 @@ export function PassengerForm({
     resolver: zodResolver(createPassengerFormSchema(defaultValues.idNumber)),
     defaultValues,
   });
-  const [id, name, nationality, idType, idNumber, uploadedDocumentId] = useWatch({
+  const [id, name, age, gender, nationality, idType, idNumber] = useWatch({
     control,
-    name: ['id', 'name', 'nationality', 'idType', 'idNumber', 'idDocumentId'],
+    name: ['id', 'name', 'age', 'gender', 'nationality', 'idType', 'idNumber'],
   });
-  // The file that the form opened with shows the ID number that it opened with.
-  const hasNewIdNumber =
-    Boolean(defaultValues.idNumber) && normalizeCode(idNumber) !== defaultValues.idNumber;
+  // Every file is kept while the form is open, so undoing a change brings its file back.
+  const [files, setFiles] = useState(() =>
+    defaultValues.idDocumentId ? [{ documentId: defaultValues.idDocumentId, owner: getValues() }] : [],
+  );
   const idDocumentId =
-    hasNewIdNumber && uploadedDocumentId === defaultValues.idDocumentId ? null : uploadedDocumentId;
-  const upload = useIdUpload(id, (documentId) => setValue('idDocumentId', documentId, { shouldDirty: true }));
-
-  useEffect(
-    () => subscribe({ formState: { values: true }, callback: ({ values }) => onValuesChange?.(values) }),
-    [subscribe, onValuesChange],
+    files.find(({ owner }) => isIdFileApplicable(owner, { name, idType, idNumber }))?.documentId ?? null;
+  const upload = useIdUpload(id, (documentId) =>
+    setFiles((earlier) => [{ documentId, owner: getValues() }, ...earlier]),
   );
 
+  const reportValues = useEffectEvent(() => onValuesChange?.({ ...getValues(), idDocumentId }));
+  useEffect(() => {
+    reportValues();
+  }, [name, age, gender, nationality, idType, idDocumentId]);
+
   function selectIdType(nextIdType: IdType): void {
-    // The uploaded file shows the previous type of ID.
-    if (nextIdType !== idType) setValue('idDocumentId', null);
     setValue('idType', nextIdType, { shouldDirty: true });
   }
 
   function selectNationality(code: string): void {
     setValue('nationality', code, { shouldDirty: true });
-    if (code !== INDIA && !idNumber) selectIdType('passport');
+    if ((code !== INDIA && !idNumber) || !isIdTypeAllowed({ nationality: code, idType }))
+      selectIdType('passport');
+  }
+
+  function selectGender(nextGender: Passenger['gender']): void {
+    setValue('gender', nextGender, { shouldDirty: true, shouldValidate: true });
+    if (name && age && !idNumber) setFocus('idNumber');
   }
 
   const isAadhaar = idType === 'aadhaar';
@@ -98,11 +107,20 @@ export function PassengerForm({
     <FormScreen
       {...screenProps}
       onSubmit={handleSubmit((passenger) => submission.run({ ...passenger, idDocumentId }))}
-      isDirty={formState.isDirty}
+      isDirty={formState.isDirty || idDocumentId !== defaultValues.idDocumentId}
       status={{ ...submission, isPending: submission.isPending || upload.isPending }}
     >
       {leadingContent}
-      <FormTextField control={control} name="name" label="Full name" {...NAME_INPUT_PROPS} />
+      <FormTextField
+        control={control}
+        name="name"
+        label="Full name"
+        {...NAME_INPUT_PROPS}
+        autoFocus={!defaultValues.name}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('age')}
+      />
       <FormTextField
         control={control}
         name="age"
@@ -110,11 +128,19 @@ export function PassengerForm({
         inputMode="numeric"
         hint={`The trek is open to ages ${MIN_AGE} to ${MAX_AGE}.`}
       />
-      <FormChoiceGroup control={control} name="gender" label="Gender" options={toOptions(GENDER_LABELS)} />
+      <ChoiceGroup
+        label="Gender"
+        options={toOptions(GENDER_LABELS)}
+        value={gender}
+        onChange={selectGender}
+        errorMessage={formState.errors.gender?.message}
+      />
       <NationalityField value={nationality} onChange={selectNationality} />
       <ChoiceGroup
         label="ID type"
-        options={toOptions(ID_TYPE_LABELS)}
+        options={toOptions(ID_TYPE_LABELS).filter(({ value }) =>
+          isIdTypeAllowed({ nationality, idType: value }),
+        )}
         value={idType}
         onChange={selectIdType}
       />

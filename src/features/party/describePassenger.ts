@@ -8,7 +8,8 @@ export function describePartyProblem({ code, passenger }: PartyProblem): string 
   return {
     count_mismatch: 'The number of passengers must match the places held',
     adult_missing: 'Anyone under 18 needs an adult in the same booking',
-    duplicate_passenger: `${passenger?.name} is listed twice`,
+    duplicate_passenger: `${passenger?.name} has the same ID as another passenger`,
+    id_type_not_allowed: `A voter ID is for Indian citizens. Choose another ID for ${passenger?.name}`,
     id_document_missing: `Upload an ID for ${passenger?.name}`,
   }[code];
 }

@@ -7,7 +7,11 @@ export function FareSummary({ fare, totalLabel }: { fare: Fare; totalLabel: stri
   return (
     <>
       {fare.fareLines.map((line) => (
-        <DetailRow key={line.kind} label={describeFareLine(line)} value={formatRupees(line.amount)} />
+        <DetailRow
+          key={describeFareLine(line)}
+          label={describeFareLine(line)}
+          value={formatRupees(line.amount)}
+        />
       ))}
       <DashedRule />
       <Row isSpread canWrap>

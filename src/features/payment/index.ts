@@ -1,4 +1,4 @@
 export { FareSummary } from './FareSummary';
-export { CheckingPayment, PaymentResultBanner } from './PaymentStatus';
+export { CheckingPayment, CheckingPaymentBanner, PaymentResultBanner } from './PaymentStatus';
 export { RefundList } from './RefundList';
 export { RefundsScreen } from './RefundsScreen';

@@ -1,3 +1,4 @@
+export { Briefing } from './components/Briefing';
 export { FieldGuideLink } from './components/FieldGuideLink';
 export { WeatherPanel } from './components/WeatherPanel';
 export { CloseDatesScreen } from './screens/CloseDatesScreen';

@@ -1,5 +1,6 @@
 import type { StatusStyle } from '@/components/StatusChip';
-import type { TripStatus } from '@/domain/booking';
+import { usePendingPayment } from '@/core/payment';
+import { type Booking, getTripStatus, isPaid, type TripStatus } from '@/domain/booking';
 
 export const TRIP_STATUS_STYLES: Record<TripStatus, StatusStyle> = {
   pending_payment: { label: 'Awaiting payment', tone: 'warning', icon: 'timer-outline' },
@@ -10,3 +11,11 @@ export const TRIP_STATUS_STYLES: Record<TripStatus, StatusStyle> = {
   expired: { label: 'Expired', tone: 'neutral', icon: 'timer-off-outline' },
   not_used: { label: 'Not used', tone: 'neutral', icon: 'minus-circle-outline' },
 };
+
+/** An unpaid booking is neither awaiting payment nor expired while its payment is being checked. */
+export function useTripStatusStyle(booking: Booking, now: number): StatusStyle {
+  const isChecking = usePendingPayment(booking.id) !== undefined && !isPaid(booking);
+  return isChecking
+    ? { label: 'Checking payment', tone: 'info', icon: 'bank-outline' }
+    : TRIP_STATUS_STYLES[getTripStatus(booking, now)];
+}

@@ -1,3 +1,5 @@
+import type { View } from 'react-native';
+
 // Each interface has a phone implementation, `name.ts`, and a browser implementation, `name.web.ts`.
 
 export type PermissionState = 'granted' | 'denied' | 'undetermined';
@@ -6,12 +8,27 @@ export interface DeviceFiles {
   readBytes(uri: string): Promise<Uint8Array<ArrayBuffer>>;
   /** Deletes a cached copy made by the camera, the picker or the image converter. */
   deleteTemporaryFile(uri: string): void;
-  /** Deletes the copies that `showPdf` and `exportPdf` left behind. */
-  deletePdfs(): void;
+  /** Deletes the copies that `showPdf` and the exports left behind. */
+  deleteExports(): void;
   showPdf(bytes: Uint8Array<ArrayBuffer>): Promise<void>;
   /** Lets the user save or share `html` as a PDF. `fileName` has no extension. */
   exportPdf(fileName: string, html: string): Promise<void>;
+  /** Lets the user save or share a picture of `view`, which must not be collapsable. */
+  exportImage(fileName: string, view: View): Promise<void>;
 }
+
+export interface CalendarEvent {
+  /** The same ID updates the event, where the platform supports that. */
+  id: string;
+  title: string;
+  startsAt: number;
+  endsAt: number;
+  location: string;
+  notes: string;
+}
+
+/** Resolves with false if the user has denied access to the calendar. */
+export type AddCalendarEvent = (event: CalendarEvent) => Promise<boolean>;
 
 export interface DevicePosition {
   lat: number;

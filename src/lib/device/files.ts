@@ -3,32 +3,34 @@ import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import type { DeviceFiles } from './contracts';
 
-const PDF_DIRECTORY_NAME = 'pdfs';
+import { captureRef } from 'react-native-view-shot';
+
+const EXPORT_DIRECTORY_NAME = 'pdfs';
 
 function deleteIfExists(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
-function deletePdfs(): void {
-  deleteIfExists(new Directory(Paths.cache, PDF_DIRECTORY_NAME));
+function deleteExports(): void {
+  deleteIfExists(new Directory(Paths.cache, EXPORT_DIRECTORY_NAME));
 }
 
-/** Returns a path in the emptied PDF directory, so that at most one PDF is ever on disk. */
-function createPdfPath(fileName: string): File {
-  deletePdfs();
-  const directory = new Directory(Paths.cache, PDF_DIRECTORY_NAME);
+/** Returns a path in the emptied export directory, so that at most one export is ever on disk. */
+function createExportPath(fileName: string): File {
+  deleteExports();
+  const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
   directory.create();
-  return new File(directory, `${fileName}.pdf`);
+  return new File(directory, fileName);
 }
 
 export const deviceFiles: DeviceFiles = {
   readBytes: (uri) => new File(uri).bytes(),
   deleteTemporaryFile: (uri) => deleteIfExists(new File(uri)),
-  deletePdfs,
+  deleteExports,
 
   // The print preview is the PDF viewer that both platforms have built in.
   async showPdf(bytes) {
-    const file = createPdfPath('ID');
+    const file = createExportPath('ID.pdf');
     file.write(bytes);
     // iOS rejects when the preview is closed without printing.
     await printAsync({ uri: file.uri }).catch((error: { code?: string }) => {
@@ -37,8 +39,14 @@ export const deviceFiles: DeviceFiles = {
   },
 
   async exportPdf(fileName, html) {
-    const file = createPdfPath(fileName);
+    const file = createExportPath(`${fileName}.pdf`);
     await new File((await printToFileAsync({ html })).uri).move(file);
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: fileName });
+  },
+
+  async exportImage(fileName, view) {
+    const file = createExportPath(`${fileName}.png`);
+    file.write(await captureRef(view, { format: 'png', result: 'base64' }), { encoding: 'base64' });
+    await shareAsync(file.uri, { mimeType: 'image/png', UTI: 'public.png', dialogTitle: fileName });
   },
 };

@@ -1,13 +1,14 @@
 import type { DeviceFiles } from './contracts';
+import { downloadFile } from './browserDownload';
 
 const PRINT_FRAME_ID = 'print-frame';
 
-function deletePdfs(): void {
+function deleteExports(): void {
   document.getElementById(PRINT_FRAME_ID)?.remove();
 }
 
 export const deviceFiles: DeviceFiles = {
-  deletePdfs,
+  deleteExports,
   readBytes: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
   deleteTemporaryFile: (uri) => URL.revokeObjectURL(uri),
 
@@ -17,7 +18,7 @@ export const deviceFiles: DeviceFiles = {
 
   // The browser's print dialog offers "Save as PDF", and it shapes every script correctly.
   exportPdf(fileName, html) {
-    deletePdfs();
+    deleteExports();
     const frame = Object.assign(document.createElement('iframe'), {
       id: PRINT_FRAME_ID,
       title: fileName,
@@ -30,6 +31,17 @@ export const deviceFiles: DeviceFiles = {
         resolve();
       };
       document.body.append(frame);
+    });
+  },
+
+  async exportImage(fileName, view) {
+    const { toBlob } = await import('html-to-image');
+    const image = await toBlob(view as unknown as HTMLElement, { pixelRatio: 3, skipFonts: true });
+    if (!image) throw new Error(`The canvas of "${fileName}" could not be encoded`);
+    const file = new window.File([image], `${fileName}.png`, { type: image.type });
+    if (!navigator.canShare?.({ files: [file] })) return downloadFile(file);
+    await navigator.share({ files: [file] }).catch((error: Error) => {
+      if (error.name !== 'AbortError') throw error;
     });
   },
 };

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { formatPeople } from '@/domain/common/text';
 import { formatDate, formatTime } from '@/domain/common/time';
 import { FUTURE_SLOT } from '../../support/builders';
 import type { Phone } from '../../support/Phone';
@@ -15,7 +16,8 @@ export async function tapSlot(phone: Phone, slot = FUTURE_SLOT) {
 
 export async function selectSlot(phone: Phone, count = 1, slot = FUTURE_SLOT) {
   await phone.tapTab('Book');
-  for (let index = 1; index < count; index++) await phone.tapButton('More people');
+  if (count > 6) await phone.selectOption('7 or more people');
+  await phone.selectOption(formatPeople(count));
   await tapSlot(phone, slot);
 }
 
@@ -42,11 +44,15 @@ export function openPassengerForm(phone: Phone) {
     .click();
 }
 
-export async function addPassenger(phone: Phone, passenger) {
+/** Adds the passengers who fill the hold. */
+export async function addPassengers(phone: Phone, ...passengers) {
   await openPassengerForm(phone);
-  await fillPassengerForm(phone, passenger);
-  await phone.tapButton('Done');
-  await phone.findRole('button', `Remove ${passenger.name}`).waitFor();
+  for (const passenger of passengers) {
+    await expect(phone.findRole('textbox', 'Full name')).toBeEmpty();
+    await fillPassengerForm(phone, passenger);
+    await phone.tapButton(/^(Done|Save and add next)$/);
+  }
+  await phone.findRole('button', `Remove ${passengers.at(-1).name}`).waitFor();
 }
 
 export async function chooseFile(phone: Phone, buttonName: string, file) {
@@ -61,7 +67,7 @@ export async function continueToDeclarations(phone: Phone) {
 
 export async function navigateToDeclarations(phone: Phone, passengers = [ADULT], slot = FUTURE_SLOT) {
   await selectSlot(phone, passengers.length, slot);
-  for (const passenger of passengers) await addPassenger(phone, passenger);
+  await addPassengers(phone, ...passengers);
   await continueToDeclarations(phone);
 }
 
@@ -96,7 +102,7 @@ export async function submitPayment(phone: Phone, outcome: 'Succeed' | 'Fail' | 
 
 /** Waits for the full Ticket screen, which replaces the start-up pass, before taking the screenshot. */
 export async function captureQrCode(phone: Phone) {
-  await expect(phone.findRole('button', 'Save or share as PDF')).toBeVisible();
+  await expect(phone.findRole('button', 'Share as a picture')).toBeVisible();
   return phone.findRole('img', 'Ticket QR code').screenshot();
 }
 

@@ -68,6 +68,7 @@ export function createCollections() {
     passengerId: 'passenger-0',
     passengerName: 'Asha Nair',
     revision: 1,
+    formVersion: 1,
     answers: NEGATIVE_ANSWERS,
     rescuerNote: '',
     signer: { name: 'Asha Nair' },

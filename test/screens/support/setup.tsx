@@ -16,6 +16,7 @@ jest.mock('@maplibre/maplibre-react-native', () => ({
 }));
 jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => ({ __esModule: true, default: 'Icon' }));
 jest.mock('react-native-razorpay', () => ({ __esModule: true, default: { open: jest.fn() } }));
+jest.mock('react-native-view-shot', () => ({ captureRef: async () => 'iVBORw0KGgo=' }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
 jest.mock('expo-camera', () => ({ CameraView: 'CameraView', useCameraPermissions: jest.fn() }));
 jest.mock('expo-network', () => ({
@@ -41,7 +42,9 @@ jest.mock('expo-notifications', () => ({
 // Automatic mocks keep each library's real export names, so a call to a missing function fails.
 jest.mock('expo-background-task');
 jest.mock('expo-brightness');
+jest.mock('expo-calendar/legacy');
 jest.mock('expo-haptics');
+jest.mock('expo-image-picker');
 jest.mock('expo-keep-awake');
 jest.mock('expo-linking');
 jest.mock('expo-location');

@@ -5,17 +5,28 @@ import { Card } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { ConfirmSheet } from '@/components/Sheet';
 import { useRole } from '@/core/account';
-import { deleteAccount, signOut } from '@/core/flows';
+import { useDraftStore } from '@/core/booking';
+import { deleteAccount, describeOutboxItem, signOut } from '@/core/flows';
 import { useQueuedMarks } from '@/core/gate';
-import { hasUnsentSos, useSosStore } from '@/core/sos';
+import { PAYMENT_OUTBOX } from '@/core/payment';
+import { hasUnsentSos, SOS_OUTBOX, useSosStore } from '@/core/sos';
 import { formatCount } from '@/domain/common/text';
 import { useAction } from '@/lib/hooks/useAction';
+import { useOutboxStore, usePendingPayloads } from '@/lib/outbox/outboxStore';
 
 function SignOutSheet({ onClose }: { onClose: () => void }) {
   const action = useAction(signOut);
   const removedData = useRole() === 'gate' ? 'The roster is' : 'Your tickets are';
   const unsentMarkCount = useQueuedMarks().length;
   const isSosUnsent = useSosStore(hasUnsentSos);
+  const hasDraft = useDraftStore((state) => state.hold !== null);
+  const isCheckingPayment = usePendingPayloads(PAYMENT_OUTBOX).length > 0;
+  const unsentChangeCount = useOutboxStore(
+    ({ items }) =>
+      items.filter(
+        (item) => item.accountId !== null && item.kind !== SOS_OUTBOX.name && describeOutboxItem(item),
+      ).length,
+  );
   return (
     <ConfirmSheet
       title="Sign out?"
@@ -31,6 +42,21 @@ function SignOutSheet({ onClose }: { onClose: () => void }) {
           tone="warning"
           message={`${formatCount(unsentMarkCount, 'gate mark')} will be sent when the next checker signs in here.`}
         />
+      )}
+      {isCheckingPayment && (
+        <Banner
+          tone="warning"
+          message="A payment is still being checked. Do not pay again: its result will be in Trips when you sign in."
+        />
+      )}
+      {hasDraft && (
+        <Banner
+          tone="warning"
+          message="What you entered for your unfinished booking is removed from this phone."
+        />
+      )}
+      {unsentChangeCount > 0 && (
+        <Banner tone="warning" message={`${formatCount(unsentChangeCount, 'unsent change')} will be lost.`} />
       )}
       {isSosUnsent && (
         <Banner tone="danger" message="Your SOS has not been sent. Signing out stops the retries." />

@@ -3,8 +3,8 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen, type ScreenProps } from '@/components/Screen';
 import { Stepper } from '@/components/Stepper';
-import { useBookingStore, useDraftStore } from '@/core/booking';
-import { useIsCheckingPayment } from '@/core/payment';
+import { useDraftStore, useIsDraftHeld } from '@/core/booking';
+import { usePendingPayment } from '@/core/payment';
 import { SECOND_MS } from '@/domain/common/time';
 import { CheckingPayment } from '@/features/payment';
 import { OfflineBanner } from '@/features/shell';
@@ -12,7 +12,7 @@ import { useIsKeyboardVisible } from '@/lib/hooks/useIsKeyboardVisible';
 import { useNow } from '@/lib/hooks/useNow';
 import { HoldCountdown, HoldRenewal } from './HoldStatus';
 
-export const BOOKING_STEPS = [
+const BOOKING_STEPS = [
   { label: 'Slot', icon: 'calendar' },
   { label: 'Passengers', icon: 'account-multiple' },
   { label: 'Vehicle', icon: 'car' },
@@ -45,13 +45,10 @@ export function BookingStepScreen({
 }: BookingStepScreenProps) {
   const navigation = useNavigation();
   const returnToStep = useReturnToStep();
-  const now = useNow(SECOND_MS);
+  const isExpired = !useIsDraftHeld(useNow(SECOND_MS));
   const isKeyboardVisible = useIsKeyboardVisible();
   const hold = useDraftStore((state) => state.hold);
-  const isExpiredOnServer = useBookingStore(
-    (state) => hold !== null && state.bookingsById[hold.bookingId]?.status === 'expired',
-  );
-  const isCheckingPayment = useIsCheckingPayment(hold?.bookingId);
+  const pendingPayment = usePendingPayment(hold?.bookingId);
 
   if (!hold) {
     return (
@@ -71,14 +68,13 @@ export function BookingStepScreen({
       </Screen>
     );
   }
-  if (isCheckingPayment)
+  if (pendingPayment)
     return (
       <Screen title={title}>
-        <CheckingPayment />
+        <CheckingPayment payment={pendingPayment} />
       </Screen>
     );
 
-  const isExpired = isExpiredOnServer || hold.expiresAt <= now;
   const pinnedContent = (
     <>
       {!isKeyboardVisible && (
@@ -88,7 +84,7 @@ export function BookingStepScreen({
           onStepPress={(index) => returnToStep(BOOKING_STEPS[index]?.label ?? 'Slot')}
         />
       )}
-      {!isExpired && <HoldCountdown hold={hold} />}
+      <HoldCountdown hold={isExpired ? { ...hold, expiresAt: 0 } : hold} />
     </>
   );
   return (

@@ -2,12 +2,11 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Layout';
 import { TONES } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
 import { type DraftHold, holdSlot, useBookingStore } from '@/core/booking';
-import { useSlots } from '@/core/trail';
+import { useLiveCapacityError, useSlots } from '@/core/trail';
 import { HOLD_DURATION_MS } from '@/domain/booking';
 import { hasErrorCode } from '@/domain/common/errors';
 import { formatCount, formatPeople } from '@/domain/common/text';
@@ -21,8 +20,8 @@ import { useNow } from '@/lib/hooks/useNow';
 const WARNING_THRESHOLD_MS = 2 * MINUTE_MS;
 
 function describeHold(hold: DraftHold, remainingMs: number): string {
-  if (remainingMs <= 0) return 'The hold has ended. You can renew it next.';
-  if (remainingMs <= WARNING_THRESHOLD_MS) return `Hurry: your hold ends in ${formatCountdown(remainingMs)}`;
+  if (remainingMs <= 0) return 'Hold ended';
+  if (remainingMs <= WARNING_THRESHOLD_MS) return `Hurry: hold ends in ${formatCountdown(remainingMs)}`;
   return `${formatCount(hold.count, 'place')} held for ${formatCountdown(Math.min(remainingMs, HOLD_DURATION_MS))}`;
 }
 
@@ -30,12 +29,14 @@ export function HoldCountdown({ hold }: { hold: DraftHold }) {
   const remainingMs = hold.expiresAt - useNow(SECOND_MS);
   const isEnding = remainingMs <= WARNING_THRESHOLD_MS;
   const { text, tint } = TONES[isEnding ? 'warning' : 'success'];
-  useAnnouncement(isEnding ? 'Less than two minutes left to pay' : null);
+  useAnnouncement(isEnding && remainingMs > 0 ? 'Less than two minutes left to pay' : null);
 
   return (
-    <Row role="timer" style={[styles.countdown, { backgroundColor: tint }]}>
-      <Icon name={isEnding ? 'timer-alert-outline' : 'timer-outline'} size={18} color={text} />
-      <AppText variant="label" color={text} isScaleLimited style={styles.digits}>
+    <Row isSpread canWrap gap="none" style={[styles.countdown, { backgroundColor: tint }]}>
+      <AppText variant="label" color={text} isScaleLimited>
+        {formatDateTime(hold.startsAt)}
+      </AppText>
+      <AppText role="timer" variant="caption" color={text} isScaleLimited style={styles.digits}>
         {describeHold(hold, remainingMs)}
       </AppText>
     </Row>
@@ -69,17 +70,13 @@ export function HoldRenewal({ hold }: { hold: DraftHold }) {
   const isDateClosed = useBookingStore(({ bookingsById }) =>
     Boolean(bookingsById[hold.bookingId]?.closureNoticeId),
   );
-  const isSlotUnavailable = hasErrorCode(
-    renewal.error,
-    'insufficient_capacity',
-    'slot_closed',
-    'slot_started',
-  );
+  const error = useLiveCapacityError(renewal.error, hold.slotId, hold.count);
+  const isSlotUnavailable = hasErrorCode(error, 'insufficient_capacity', 'slot_closed', 'slot_started');
   return (
     <>
       <PaymentResultBanner bookingId={hold.bookingId} />
-      {renewal.error ? (
-        <ErrorBanner error={renewal.error} />
+      {error ? (
+        <ErrorBanner error={error} />
       ) : (
         <Banner
           tone="warning"
@@ -102,7 +99,6 @@ export function HoldRenewal({ hold }: { hold: DraftHold }) {
 
 const styles = StyleSheet.create({
   countdown: {
-    justifyContent: 'center',
     paddingVertical: 6,
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.pill,

@@ -1,39 +1,18 @@
-import { StyleSheet } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { IconButton } from '@/components/Button';
-import { Row } from '@/components/Layout';
+import { ChoiceGroup } from '@/components/Choices';
 import { formatPeople } from '@/domain/common/text';
 import { MAX_PARTY_SIZE } from '@/domain/party';
-import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
+
+const COLLAPSED_MAX_SIZE = 6;
 
 export function PartySizeField({ value, onChange }: { value: number; onChange: (count: number) => void }) {
-  useAnnouncement(formatPeople(value));
-  return (
-    <Row isSpread canWrap>
-      <AppText variant="strong">Party size</AppText>
-      <Row gap="none">
-        <IconButton
-          icon="minus-circle-outline"
-          size={30}
-          label="Fewer people"
-          isDisabled={value <= 1}
-          onPress={() => onChange(value - 1)}
-        />
-        <AppText variant="strong" aria-live="polite" isCentered style={styles.count}>
-          {formatPeople(value)}
-        </AppText>
-        <IconButton
-          icon="plus-circle"
-          size={30}
-          label="More people"
-          isDisabled={value >= MAX_PARTY_SIZE}
-          onPress={() => onChange(value + 1)}
-        />
-      </Row>
-    </Row>
-  );
+  // Ten chips need two rows, so the larger sizes appear only once they are asked for.
+  const isExpanded = value > COLLAPSED_MAX_SIZE;
+  const options = Array.from({ length: isExpanded ? MAX_PARTY_SIZE : COLLAPSED_MAX_SIZE }, (_, index) => ({
+    value: index + 1,
+    label: String(index + 1),
+    accessibleLabel: formatPeople(index + 1),
+  }));
+  if (!isExpanded)
+    options.push({ value: COLLAPSED_MAX_SIZE + 1, label: '7+', accessibleLabel: '7 or more people' });
+  return <ChoiceGroup label="How many people?" isDense options={options} value={value} onChange={onChange} />;
 }
-
-const styles = StyleSheet.create({
-  count: { minWidth: 80 },
-});

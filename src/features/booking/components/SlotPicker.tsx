@@ -1,24 +1,20 @@
 import { useState } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Calendar, type DayStatus } from '@/components/Calendar';
-import { Icon, IconDisc } from '@/components/Icon';
-import { Card, Column, Row, Section } from '@/components/Layout';
-import { Touchable } from '@/components/Touchable';
-import { COLORS, TONES } from '@/constants/colors';
-import { SPACING } from '@/constants/layout';
+import { Column, Row } from '@/components/Layout';
+import { TONES } from '@/constants/colors';
 import { useNoticeStore } from '@/core/notice';
-import { formatDate, formatTime, listBookingDates, toEpochMs, toTrailDate } from '@/domain/common/time';
+import { sumBy } from '@/domain/common/objects';
+import { formatDate, listBookingDates, toEpochMs, toTrailDate } from '@/domain/common/time';
 import { listTripNotices } from '@/domain/notice';
-import { findSlotRestriction, getRemainingCount, type Slot } from '@/domain/trail';
+import { findSlotRestriction, getRemainingCount, isShortOfCapacity, type Slot } from '@/domain/trail';
 import { NoticeLinks } from '@/features/notice';
-
-const LOW_CAPACITY_COUNT = 5;
+import { SlotTile } from './SlotTile';
 
 /** A full slot that may have expired holds stays selectable: the server frees them on request. */
-function isSelectable(slot: Slot, now: number): boolean {
-  const restriction = findSlotRestriction(slot, 1, now);
+function isSelectable(slot: Slot, count: number, now: number): boolean {
+  const restriction = findSlotRestriction(slot, count, now);
   return (
     restriction === null ||
     (restriction === 'insufficient_capacity' && (slot.minHoldExpiresAt ?? Infinity) <= now)
@@ -32,54 +28,15 @@ function describeAvailability(slot: Slot, now: number, isHeld: boolean): string 
   return isHeld ? 'Held for you' : 'Full';
 }
 
-function summarizeDate(slots: readonly Slot[], now: number): DayStatus {
+function summarizeDate(slots: readonly Slot[], now: number, heldSlotId?: string): DayStatus {
   if (slots.some((slot) => slot.status === 'closed')) return { caption: 'Closed', isUnavailable: true };
   const futureSlots = slots.filter((slot) => slot.startsAt > now);
   if (futureSlots.length === 0) return { caption: slots.length > 0 ? 'Over' : 'None', isUnavailable: true };
-  const remainingCount = futureSlots.reduce((total, slot) => total + getRemainingCount(slot), 0);
-  return remainingCount > 0
-    ? { caption: `${remainingCount} left` }
+  const remainingCount = sumBy(futureSlots, getRemainingCount);
+  if (remainingCount > 0) return isShortOfCapacity(futureSlots) ? { caption: `${remainingCount} left` } : {};
+  return slots.some(({ id }) => id === heldSlotId)
+    ? { caption: 'Held' }
     : { caption: 'Full', isUnavailable: true };
-}
-
-interface SlotRowProps {
-  slot: Slot;
-  availability: string;
-  isEnabled: boolean;
-  isLoading: boolean;
-  isSelected: boolean;
-  onPress: () => void;
-}
-
-function SlotRow({ slot, availability, isEnabled, isLoading, isSelected, onPress }: SlotRowProps) {
-  const enabledTone = getRemainingCount(slot) <= LOW_CAPACITY_COUNT ? 'warning' : 'success';
-  const tone = isEnabled ? enabledTone : 'neutral';
-  return (
-    <Touchable
-      label={`${formatTime(slot.startsAt)}, ${availability}${isSelected ? ', selected' : ''}`}
-      disabled={!isEnabled}
-      onPress={onPress}
-    >
-      <Card style={[styles.slot, !isEnabled && styles.disabledSlot, isSelected && styles.selectedSlot]}>
-        <Row gap="md">
-          <IconDisc name="clock-outline" tone={tone} />
-          <Row isSpread canWrap isFlexible>
-            <AppText variant="subheading" color={isEnabled ? COLORS.text : COLORS.textSecondary}>
-              {formatTime(slot.startsAt)}
-            </AppText>
-            <AppText variant="label" color={TONES[tone].text}>
-              {availability}
-            </AppText>
-          </Row>
-          {isLoading ? (
-            <ActivityIndicator color={COLORS.primary} aria-label="Holding places" />
-          ) : (
-            isEnabled && <Icon name={isSelected ? 'check-circle' : 'chevron-right'} />
-          )}
-        </Row>
-      </Card>
-    </Touchable>
-  );
 }
 
 interface SlotPickerProps {
@@ -93,6 +50,8 @@ interface SlotPickerProps {
   heldSlotId?: string;
   /** The slot of the booking that is being rescheduled. */
   currentSlotId?: string;
+  /** A slot with less capacity is disabled. */
+  minCount?: number;
 }
 
 export function SlotPicker({
@@ -104,13 +63,14 @@ export function SlotPicker({
   selectedSlotId,
   heldSlotId,
   currentSlotId,
+  minCount = 1,
 }: SlotPickerProps) {
   const notices = useNoticeStore((state) => state.notices);
-  const [selectedDate, setSelectedDate] = useState(() => {
-    const initialSlot =
-      slots.find(({ id }) => id === selectedSlotId) ?? slots.find((slot) => isSelectable(slot, now));
-    return initialSlot?.date ?? toTrailDate(now);
-  });
+  const [firstOpenDate] = useState(
+    () => slots.find((slot) => isSelectable(slot, minCount, now))?.date ?? toTrailDate(now),
+  );
+  const [chosenDate, setChosenDate] = useState<string>();
+  const selectedDate = chosenDate ?? slots.find(({ id }) => id === selectedSlotId)?.date ?? firstOpenDate;
   const listDateSlots = (date: string) => slots.filter((slot) => slot.date === date && slot.quota > 0);
   const listDateNotices = (date: string) =>
     listTripNotices(notices, listDateSlots(date)[0]?.startsAt ?? toEpochMs(date), now);
@@ -118,7 +78,7 @@ export function SlotPicker({
   const datesWithNotices = dates.filter((date) => listDateNotices(date).length > 0);
 
   function selectDate(date: string): void {
-    setSelectedDate(date);
+    setChosenDate(date);
     onDateChange();
   }
 
@@ -129,7 +89,7 @@ export function SlotPicker({
         selectedDate={selectedDate}
         onSelect={selectDate}
         getDayStatus={(date) => ({
-          ...summarizeDate(listDateSlots(date), now),
+          ...summarizeDate(listDateSlots(date), now, heldSlotId),
           hasNotice: datesWithNotices.includes(date),
         })}
         headerAction={
@@ -140,13 +100,15 @@ export function SlotPicker({
           )
         }
       />
-      <Section title={formatDate(selectedDate, 'cccc, d LLLL')}>
-        <NoticeLinks notices={listDateNotices(selectedDate)} />
-        {listDateSlots(selectedDate).length === 0 && (
-          <Banner tone="neutral" message="There are no slots on this date. Choose another." />
-        )}
+      <AppText variant="subheading" role="heading">
+        {formatDate(selectedDate, 'cccc, d LLLL')}
+      </AppText>
+      {listDateSlots(selectedDate).length === 0 && (
+        <Banner tone="neutral" message="There are no slots on this date. Choose another." />
+      )}
+      <Row canWrap>
         {listDateSlots(selectedDate).map((slot) => (
-          <SlotRow
+          <SlotTile
             key={slot.id}
             slot={slot}
             availability={
@@ -154,19 +116,16 @@ export function SlotPicker({
                 ? 'Your current slot'
                 : describeAvailability(slot, now, slot.id === heldSlotId)
             }
-            isEnabled={slot.id !== currentSlotId && isSelectable(slot, now)}
+            isEnabled={
+              slot.id === heldSlotId || (slot.id !== currentSlotId && isSelectable(slot, minCount, now))
+            }
             isLoading={slot.id === loadingSlotId}
             isSelected={slot.id === selectedSlotId}
             onPress={() => onSelect(slot)}
           />
         ))}
-      </Section>
+      </Row>
+      <NoticeLinks notices={listDateNotices(selectedDate)} />
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  slot: { paddingVertical: SPACING.md },
-  selectedSlot: { borderColor: COLORS.primary, backgroundColor: TONES.success.tint },
-  disabledSlot: { backgroundColor: COLORS.surfaceMuted },
-});

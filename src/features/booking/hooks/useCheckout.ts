@@ -4,7 +4,7 @@ import { payOrder } from '@/core/payment';
 import { callOperation } from '@/core/server';
 import { useTrailStore } from '@/core/trail';
 import { calculateFare } from '@/domain/booking';
-import { parseEmergencyContact } from '@/domain/common/contactFields';
+import { parseEmergencyContact, parseOptionalMobileNumber } from '@/domain/common/contactFields';
 import { AppError, hasErrorCode } from '@/domain/common/errors';
 import type { ParsedInput } from '@/domain/contract';
 import { findPartyProblems, parseOptionalVehicle } from '@/domain/party';
@@ -12,6 +12,7 @@ import { describeDeclarationProblem, useDeclarationDraft } from '@/features/decl
 import { describePartyProblem } from '@/features/party';
 import { useAction } from '@/lib/hooks/useAction';
 import type { StepName } from '../components/BookingStepScreen';
+import { useDraftMobileNumber } from './useDraftMobileNumber';
 
 interface MissingItem {
   message: string;
@@ -19,10 +20,10 @@ interface MissingItem {
 }
 
 async function startCheckout(input: ParsedInput<'createOrder'>): Promise<void> {
-  const { bookingId, emergencyContact } = input;
+  const { bookingId, emergencyContact, leadPhone } = input;
   try {
     const { order } = await callOperation('createOrder', input);
-    await useDraftStore.update({ orderId: order.orderId });
+    if (leadPhone) await savePreferences({ mobileNumber: leadPhone });
     if (emergencyContact) await savePreferences({ emergencyContact });
     await payOrder(bookingId, order);
   } catch (error) {
@@ -39,6 +40,7 @@ export function useCheckout() {
   const { submission, problems: declarationProblems, emergencyContactFields } = useDeclarationDraft();
   const vehicle = parseOptionalVehicle(vehicleFields);
   const emergencyContact = parseEmergencyContact(emergencyContactFields);
+  const leadPhone = parseOptionalMobileNumber(useDraftMobileNumber() ?? '');
   const fare = trek && calculateFare(trek, passengers);
 
   const missingItems: MissingItem[] = [
@@ -52,6 +54,7 @@ export function useCheckout() {
     })),
   ];
   if (!vehicle.success) missingItems.push({ message: 'Correct the vehicle registration', step: 'Vehicle' });
+  if (!leadPhone.success) missingItems.push({ message: 'Correct the mobile number', step: 'Vehicle' });
   if (!emergencyContact.success)
     missingItems.push({ message: 'Complete or clear the emergency contact', step: 'Declarations' });
 
@@ -63,6 +66,7 @@ export function useCheckout() {
       passengers,
       vehicle: vehicle.data ?? null,
       emergencyContact: emergencyContact.data ?? null,
+      leadPhone: leadPhone.data ?? null,
       declarations: submission,
       expectedAmount: fare.amount,
     });

@@ -2,13 +2,14 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useNeedsSignIn } from '@/core/account';
 import { holdSlot } from '@/core/booking';
+import { useLiveCapacityError } from '@/core/trail';
 import { useAction } from '@/lib/hooks/useAction';
 
 /** Holds the tapped slot. For a guest, the request waits until they return from signing in. */
 export function useSlotSelection() {
   const navigation = useNavigation();
   const needsSignIn = useNeedsSignIn();
-  const [selectedSlotId, setSelectedSlotId] = useState<string>();
+  const [selection, setSelection] = useState<{ slotId: string; count: number }>();
   const deferredHold = useRef<() => void>(null);
   const holding = useAction(holdSlot, () => navigation.navigate('Passengers'));
 
@@ -20,7 +21,7 @@ export function useSlotSelection() {
   );
 
   function selectSlot(slotId: string, count: number): void {
-    setSelectedSlotId(slotId);
+    setSelection({ slotId, count });
     if (!needsSignIn) return holding.run(slotId, count);
     deferredHold.current = () => holding.run(slotId, count);
     navigation.navigate('SignIn', { shouldReturn: true });
@@ -28,8 +29,8 @@ export function useSlotSelection() {
 
   return {
     selectSlot,
-    loadingSlotId: holding.isPending ? selectedSlotId : undefined,
-    error: holding.error,
+    loadingSlotId: holding.isPending ? selection?.slotId : undefined,
+    error: useLiveCapacityError(holding.error, selection?.slotId, selection?.count ?? 1),
     clearError: holding.reset,
   };
 }

@@ -1,53 +1,43 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Banner, ErrorBanner } from '@/components/Banner';
-import { Button } from '@/components/Button';
+import { AppText } from '@/components/AppText';
+import { ErrorBanner } from '@/components/Banner';
 import { DataView } from '@/components/DataView';
 import { EmptyState } from '@/components/EmptyState';
+import { Column, Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
-import { ConfirmSheet } from '@/components/Sheet';
-import { Stepper } from '@/components/Stepper';
-import { type DraftHold, releaseHold, useDraftStore } from '@/core/booking';
-import { useIsCheckingPayment } from '@/core/payment';
-import { useSlots } from '@/core/trail';
-import { formatPeople } from '@/domain/common/text';
-import { formatDateTime } from '@/domain/common/time';
+import { type DraftHold, useDraftStore, useIsDraftHeld } from '@/core/booking';
+import { usePendingPayment } from '@/core/payment';
+import { useSlots, useTrailStore } from '@/core/trail';
+import { formatRupees } from '@/domain/common/money';
+import { formatCount } from '@/domain/common/text';
+import { MIN_AGE } from '@/domain/party';
+import type { Trek } from '@/domain/trail';
 import { CheckingPayment } from '@/features/payment';
-import { useAction } from '@/lib/hooks/useAction';
 import { useIsOffline } from '@/lib/hooks/useIsOffline';
 import { useNow } from '@/lib/hooks/useNow';
-import { useScrollToEnd } from '@/lib/hooks/useScrollToEnd';
-import { BOOKING_STEPS } from '../components/BookingStepScreen';
 import { ConnectToBook } from '../components/ConnectToBook';
+import { DraftBanner } from '../components/DraftBanner';
 import { PartySizeField } from '../components/PartySizeField';
 import { SlotPicker } from '../components/SlotPicker';
 import { useSlotSelection } from '../hooks/useSlotSelection';
 
-function DraftBanner({ hold }: { hold: DraftHold }) {
-  const navigation = useNavigation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const release = useAction(() => releaseHold(hold.bookingId));
+function FareGuide({ trek, count }: { trek: Trek; count: number }) {
   return (
-    <Banner
-      tone="info"
-      icon="progress-clock"
-      title="Booking in progress"
-      message={`${formatDateTime(hold.startsAt)} · ${formatPeople(hold.count)}. Choosing another slot keeps your details.`}
-    >
-      <Button label="Continue booking" isCompact onPress={() => navigation.navigate('Passengers')} />
-      <Button label="Discard" variant="outlined" isCompact onPress={() => setIsConfirming(true)} />
-      {isConfirming && (
-        <ConfirmSheet
-          title="Discard this booking?"
-          message="The places are released, and what you entered for this booking is removed."
-          confirmLabel="Discard booking"
-          cancelLabel="Keep it"
-          status={release}
-          onConfirm={release.run}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </Banner>
+    <Column gap="none">
+      <Row isSpread canWrap gap="none">
+        <AppText variant="strong" isScaleLimited>
+          {formatRupees(count * trek.farePerAdult)} for {formatCount(count, 'adult')}
+        </AppText>
+        {trek.childMaxAge >= MIN_AGE && (
+          <AppText variant="caption" isScaleLimited>
+            {formatRupees(trek.farePerChild)} a child up to {trek.childMaxAge}
+          </AppText>
+        )}
+      </Row>
+      <AppText variant="caption" isScaleLimited>
+        A slot is held for 15 minutes. Have everyone&apos;s name, age, ID and health details ready.
+      </AppText>
+    </Column>
   );
 }
 
@@ -55,37 +45,35 @@ export function BookScreen() {
   const now = useNow();
   const slots = useSlots(now);
   const isOffline = useIsOffline();
+  const trek = useTrailStore((state) => state.trek);
   const hold = useDraftStore((state) => state.hold);
-  const isCheckingPayment = useIsCheckingPayment(hold?.bookingId);
+  const isHeld = useIsDraftHeld(now);
+  const pendingPayment = usePendingPayment(hold?.bookingId);
   // The chosen size applies until the hold changes. The hold's own size then takes over.
   const [choice, setChoice] = useState<{ count: number; hold: DraftHold | null }>();
   const count = choice?.hold === hold ? choice.count : (hold?.count ?? 1);
   const { selectSlot, loadingSlotId, error, clearError } = useSlotSelection();
-  const { scrollRef, scrollToEnd } = useScrollToEnd();
 
-  function handleDateChange(): void {
-    if (error) clearError();
-    scrollToEnd();
+  function selectCount(nextCount: number): void {
+    setChoice({ count: nextCount, hold });
+    clearError();
   }
 
-  if (isOffline || isCheckingPayment) {
+  if (isOffline || pendingPayment) {
     return (
       <Screen title="Book" isTab>
-        {isCheckingPayment ? <CheckingPayment /> : <ConnectToBook />}
+        {pendingPayment ? <CheckingPayment payment={pendingPayment} /> : <ConnectToBook />}
       </Screen>
     );
   }
-  const hasSlots = Boolean(slots.data?.length);
-  const footer = hasSlots && (
-    <>
-      <ErrorBanner error={error} />
-      <PartySizeField value={count} onChange={(nextCount) => setChoice({ count: nextCount, hold })} />
-    </>
-  );
+
+  const footer =
+    trek &&
+    Boolean(slots.data?.length) &&
+    (error ? <ErrorBanner error={error} /> : <FareGuide trek={trek} count={count} />);
   return (
-    <Screen title="Book" isTab scrollRef={scrollRef} footer={footer}>
-      {hasSlots && <Stepper steps={BOOKING_STEPS} currentIndex={0} />}
-      {hold && <DraftBanner hold={hold} />}
+    <Screen title="Book" isTab footer={footer}>
+      {hold && <DraftBanner hold={hold} isHeld={isHeld} />}
       <DataView source={slots}>
         {(data) =>
           data.length === 0 ? (
@@ -95,15 +83,18 @@ export function BookScreen() {
               message="The trail office has not published any dates yet. Please check back."
             />
           ) : (
-            <SlotPicker
-              slots={data}
-              now={now}
-              loadingSlotId={loadingSlotId}
-              selectedSlotId={hold?.slotId}
-              heldSlotId={hold && hold.expiresAt > now ? hold.slotId : undefined}
-              onSelect={(slot) => selectSlot(slot.id, count)}
-              onDateChange={handleDateChange}
-            />
+            <Column>
+              <PartySizeField value={count} onChange={selectCount} />
+              <SlotPicker
+                slots={data}
+                now={now}
+                loadingSlotId={loadingSlotId}
+                selectedSlotId={hold?.slotId}
+                heldSlotId={isHeld ? hold?.slotId : undefined}
+                onSelect={(slot) => selectSlot(slot.id, count)}
+                onDateChange={clearError}
+              />
+            </Column>
           )
         }
       </DataView>

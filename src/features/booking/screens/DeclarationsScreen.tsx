@@ -6,7 +6,7 @@ import { DataView } from '@/components/DataView';
 import { Section } from '@/components/Layout';
 import type { RouteProps } from '@/components/RouteProps';
 import { SPACING } from '@/constants/layout';
-import { useDraftStore } from '@/core/booking';
+import { pushDraftDetails, useDraftStore } from '@/core/booking';
 import { parseEmergencyContact } from '@/domain/common/contactFields';
 import { findPartyProblems } from '@/domain/party';
 import {
@@ -30,8 +30,10 @@ export function DeclarationsScreen({ navigation }: RouteProps) {
 
   function submitStep(): void {
     setIsSubmitted(true);
-    if (parseEmergencyContact(emergencyContactFields).success) navigation.navigate('Review');
-    else scrollToEnd();
+    const contact = parseEmergencyContact(emergencyContactFields);
+    if (!contact.success) return scrollToEnd();
+    pushDraftDetails({ emergencyContact: contact.data });
+    navigation.navigate('Review');
   }
 
   function scrollToCard(offsetY: number): void {

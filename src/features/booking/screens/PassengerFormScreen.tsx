@@ -5,10 +5,9 @@ import { Checkbox } from '@/components/Toggles';
 import { putDraftPassenger, useDraftStore } from '@/core/booking';
 import { savePassenger, useSavedItems } from '@/core/party';
 import { getIdentityKey, type Passenger, type PassengerInput } from '@/domain/party';
-import { PassengerForm } from '@/features/party';
+import { PassengerForm, SavedPassengerPicker } from '@/features/party';
 import { useAction } from '@/lib/hooks/useAction';
 import { HoldCountdown } from '../components/HoldStatus';
-import { SavedPassengerPicker } from '../components/SavedPassengerPicker';
 
 function storeUnsavedPassenger({
   name,
@@ -28,6 +27,7 @@ function clearUnsavedPassenger(): void {
 }
 
 export function PassengerFormScreen({
+  navigation,
   route,
 }: RouteProps<{ passengerId?: string; replacedId?: string } | undefined>) {
   const { passengerId, replacedId } = route.params ?? {};
@@ -45,17 +45,32 @@ export function PassengerFormScreen({
   // An app kill does not unmount, so only then do the typed fields remain for the next launch.
   useEffect(() => clearUnsavedPassenger, []);
 
+  // The position stays fixed until the form is reset, so the labels do not change during a save.
+  const [position, setPosition] = useState(passengers.length + 1);
+  const heldCount = hold?.count ?? 0;
+  const isFillingHold = !passengerId && !replacedId && heldCount > 1 && position <= heldCount;
+  const hasNext = isFillingHold && position < heldCount;
+  const additionTitle = isFillingHold ? `Passenger ${position} of ${heldCount}` : 'Add passenger';
+
+  function openNextForm(): void {
+    clearUnsavedPassenger();
+    submission.reset();
+    setPosition(position + 1);
+  }
+
   return (
     <PassengerForm
-      title={passenger ? 'Edit passenger' : 'Add passenger'}
-      submitLabel="Done"
+      key={position}
+      title={passenger ? 'Edit passenger' : additionTitle}
+      submitLabel={hasNext ? 'Save and add next' : 'Done'}
+      onSaved={hasNext ? openNextForm : navigation.goBack}
       initialValues={passenger ?? unsavedPassenger ?? undefined}
       submission={submission}
       onValuesChange={passenger ? undefined : storeUnsavedPassenger}
       pinnedContent={hold && <HoldCountdown hold={hold} />}
       leadingContent={
         <>
-          {replacedId ? <SavedPassengerPicker selection={submission} /> : null}
+          {replacedId ? <SavedPassengerPicker party={passengers} selection={submission} /> : null}
           {hasHealthAnswers && (
             <Banner
               tone="info"

@@ -6,6 +6,7 @@ import { ListRow } from '@/components/ListRow';
 import type { RouteProps } from '@/components/RouteProps';
 import { COLORS } from '@/constants/colors';
 import { putDraftPassenger, resizeHold, useDraftStore } from '@/core/booking';
+import { useLiveCapacityError } from '@/core/trail';
 import { formatCount, formatList } from '@/domain/common/text';
 import {
   findPartyProblems,
@@ -13,16 +14,17 @@ import {
   MAX_PARTY_SIZE,
   type Passenger,
 } from '@/domain/party';
-import { describePartyProblem } from '@/features/party';
+import { describePartyProblem, SavedPassengerPicker } from '@/features/party';
 import { useAction } from '@/lib/hooks/useAction';
 import { AlreadyBookedBanners } from '../components/AlreadyBookedBanners';
 import { BookingStepScreen } from '../components/BookingStepScreen';
 import { DraftPassengerCard } from '../components/DraftPassengerCard';
-import { SavedPassengerPicker } from '../components/SavedPassengerPicker';
+import { SavedGroupButton } from '../components/SavedGroupButton';
 
 export function PassengersScreen({ navigation }: RouteProps) {
   const passengers = useDraftStore((state) => state.passengers);
-  const heldCount = useDraftStore((state) => state.hold?.count ?? 0);
+  const hold = useDraftStore((state) => state.hold);
+  const heldCount = hold?.count ?? 0;
   const addition = useAction((passenger: Passenger) => putDraftPassenger(passenger));
   const resizing = useAction(resizeHold);
   const [problem] = findPartyProblems(passengers, heldCount);
@@ -32,11 +34,16 @@ export function PassengersScreen({ navigation }: RouteProps) {
     (_, index) => passengers.length + index + 1,
   );
   const sharedIdNames = listPassengersWithSharedId(passengers).map(({ name }) => name);
+  const error = useLiveCapacityError(
+    addition.error ?? resizing.error,
+    hold?.slotId,
+    Math.max(1, -missingCount),
+  );
   const openForm = () => navigation.navigate('PassengerForm');
 
   const footer = (
     <>
-      <ErrorBanner error={addition.error ?? resizing.error} />
+      <ErrorBanner error={error} />
       {problem && (
         <AppText variant="caption" isCentered isScaleLimited>
           {missingCount > 0
@@ -63,7 +70,8 @@ export function PassengersScreen({ navigation }: RouteProps) {
 
   return (
     <BookingStepScreen step="Passengers" footer={footer}>
-      {passengers.length < MAX_PARTY_SIZE && <SavedPassengerPicker selection={addition} />}
+      <SavedGroupButton missingCount={missingCount} />
+      {passengers.length < MAX_PARTY_SIZE && <SavedPassengerPicker party={passengers} selection={addition} />}
       {passengers.map((passenger) => (
         <DraftPassengerCard key={passenger.id} passenger={passenger} />
       ))}

@@ -2,9 +2,10 @@ import { AppText } from '@/components/AppText';
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Facts } from '@/components/Facts';
-import { Card, DashedRule } from '@/components/Layout';
+import { Card, Column, DashedRule } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { useDraftStore } from '@/core/booking';
+import { useTrailStore } from '@/core/trail';
 import { CHANGE_CUTOFF_MS, FULL_REFUND_CUTOFF_MS, getRefundPercent } from '@/domain/booking';
 import { formatRupees } from '@/domain/common/money';
 import { formatPeople } from '@/domain/common/text';
@@ -36,7 +37,7 @@ function RefundPolicy({ startsAt }: { startsAt: number }) {
   return (
     <Banner
       tone="neutral"
-      message={`${fullRefundText}Until ${formatDateTime(startsAt - CHANGE_CUTOFF_MS)} you can cancel for a 50% refund, or reschedule once.`}
+      message={`${fullRefundText}Until ${formatDateTime(startsAt - CHANGE_CUTOFF_MS)} you can cancel for a 50% refund, or reschedule once. The same refunds apply if only some of you drop out.`}
     />
   );
 }
@@ -44,6 +45,7 @@ function RefundPolicy({ startsAt }: { startsAt: number }) {
 export function ReviewScreen() {
   const returnToStep = useReturnToStep();
   const isOffline = useIsOffline();
+  const trek = useTrailStore((state) => state.trek);
   const { hold, passengers } = useDraftStore();
   const { fare, vehicle, missingItems, needsAcceptance, canPay, payment } = useCheckout();
 
@@ -86,6 +88,12 @@ export function ReviewScreen() {
         <>
           <TripNotices startsAt={hold.startsAt} />
           <Card>
+            {trek && (
+              <Column gap="none">
+                <AppText variant="subheading">{trek.name}</AppText>
+                <AppText variant="caption">Sold by {trek.operatorName}</AppText>
+              </Column>
+            )}
             <Facts
               facts={[
                 { icon: 'calendar', label: 'Date', value: formatShortDate(toTrailDate(hold.startsAt)) },

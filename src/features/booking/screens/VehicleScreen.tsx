@@ -4,16 +4,19 @@ import { AppText } from '@/components/AppText';
 import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ChoiceGroup } from '@/components/Choices';
+import { DashedRule } from '@/components/Layout';
 import type { RouteProps } from '@/components/RouteProps';
 import { Checkbox } from '@/components/Toggles';
 import { COLORS } from '@/constants/colors';
-import { type Draft, useDraftStore } from '@/core/booking';
+import { type Draft, pushDraftDetails, useDraftStore } from '@/core/booking';
 import { saveVehicle, useSavedItems } from '@/core/party';
+import { parseOptionalMobileNumber } from '@/domain/common/contactFields';
 import { normalizeCode } from '@/domain/common/text';
 import { formatRegistration, parseOptionalVehicle, type Vehicle } from '@/domain/party';
-import { VehicleFields } from '@/features/party';
+import { MobileNumberField, VehicleFields } from '@/features/party';
 import { useAction } from '@/lib/hooks/useAction';
 import { BookingStepScreen } from '../components/BookingStepScreen';
+import { useDraftMobileNumber } from '../hooks/useDraftMobileNumber';
 
 function storeVehicleFields(vehicle: Draft['vehicle']): void {
   void useDraftStore.update({ vehicle });
@@ -21,6 +24,7 @@ function storeVehicleFields(vehicle: Draft['vehicle']): void {
 
 export function VehicleScreen({ navigation }: RouteProps) {
   const fields = useDraftStore((state) => state.vehicle);
+  const mobileNumber = useDraftMobileNumber();
   const savedVehicles = useSavedItems().vehicles;
   const [shouldSave, setShouldSave] = useState(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -37,9 +41,12 @@ export function VehicleScreen({ navigation }: RouteProps) {
 
   function submitStep(): void {
     setIsSubmitted(true);
-    const result = parseOptionalVehicle(fields);
-    if (result.data && canSave && shouldSave) saving.run(result.data);
-    else if (result.success) openNextStep();
+    const vehicle = parseOptionalVehicle(fields);
+    const leadPhone = parseOptionalMobileNumber(mobileNumber ?? '');
+    if (!vehicle.success || !leadPhone.success) return;
+    pushDraftDetails({ vehicle: vehicle.data, leadPhone: leadPhone.data });
+    if (vehicle.data && canSave && shouldSave) saving.run(vehicle.data);
+    else openNextStep();
   }
 
   const footer = (
@@ -77,6 +84,16 @@ export function VehicleScreen({ navigation }: RouteProps) {
       />
       {canSave && (
         <Checkbox label="Save to my profile for next time" value={shouldSave} onChange={setShouldSave} />
+      )}
+      {mobileNumber !== null && (
+        <>
+          <DashedRule />
+          <MobileNumberField
+            value={mobileNumber}
+            onChange={(text) => useDraftStore.update({ mobileNumber: text })}
+            shouldShowError={isSubmitted}
+          />
+        </>
       )}
     </BookingStepScreen>
   );

@@ -4,12 +4,13 @@ import { Button } from '@/components/Button';
 import { Disclosure } from '@/components/Disclosure';
 import { Card, Column, DashedRule, DetailRow, Row } from '@/components/Layout';
 import { StatusChip } from '@/components/StatusChip';
-import type { DeclarationRecord } from '@/core/declaration';
 import {
   type Declaration,
-  hasBlockingAnswer,
+  type DeclarationRecord,
+  getQuestions,
   listAffirmedQuestions,
   listLatestRevisions,
+  listNotClearedIds,
   listRevisions,
   type Question,
 } from '@/domain/declaration';
@@ -68,27 +69,27 @@ export function DeclarationRecordView({
   record: DeclarationRecord;
   onUpdate?: (passengerId: string) => void;
 }) {
-  const { form, declarations } = record;
+  const { forms, declarations } = record;
+  const latestRevisions = listLatestRevisions(declarations);
+  const notClearedIds = listNotClearedIds(forms, latestRevisions);
   return (
     <>
-      {listLatestRevisions(declarations).map((declaration) => {
+      {latestRevisions.map((declaration) => {
+        const questions = getQuestions(forms, declaration);
         const { passengerId, passengerName } = declaration;
         const adultText = describeResponsibleAdult(declaration);
         return (
           <Card key={passengerId} role="group" aria-label={passengerName} gap="sm">
             <Row isSpread canWrap>
               <AppText variant="subheading">{passengerName}</AppText>
-              {hasBlockingAnswer(form.questions, declaration.answers) && <NotClearedChip />}
+              {notClearedIds.includes(passengerId) && <NotClearedChip />}
             </Row>
             <AppText variant="caption">{describeRevision(declaration)}</AppText>
-            <HealthSummary questions={form.questions} declaration={declaration} />
+            <HealthSummary questions={questions} declaration={declaration} />
             {adultText && <AppText>{adultText}</AppText>}
             {declaration.erasedAt === null && (
               <Disclosure title="Every answer" icon="format-list-checks">
-                <RevisionList
-                  questions={form.questions}
-                  revisions={listRevisions(declarations, passengerId)}
-                />
+                <RevisionList questions={questions} revisions={listRevisions(declarations, passengerId)} />
               </Disclosure>
             )}
             {onUpdate && (
@@ -103,12 +104,14 @@ export function DeclarationRecordView({
           </Card>
         );
       })}
-      <WaiverPanel form={form}>
-        <AppText variant="strong">{describeAcceptance(declarations)}</AppText>
-        <AppText variant="caption" selectable>
-          Form version {form.version}. Fingerprint of its text: {form.hash}
-        </AppText>
-      </WaiverPanel>
+      {forms.map((form) => (
+        <WaiverPanel key={form.version} form={form}>
+          <AppText variant="strong">{describeAcceptance(form, declarations)}</AppText>
+          <AppText variant="caption" selectable>
+            Form version {form.version}. Fingerprint of its text: {form.hash}
+          </AppText>
+        </WaiverPanel>
+      ))}
     </>
   );
 }

@@ -85,6 +85,7 @@ export function PassengerDeclarationCard({
   onLayout,
 }: PassengerDeclarationCardProps) {
   const statement = useDraftStore((state) => getDraftStatement(state.declarations, passenger));
+  const passengers = useDraftStore((state) => state.passengers);
   const health = toHealthStatement(questions, statement);
   const blockingQuestions = listAffirmedQuestions(questions, health.answers).filter(
     (question) => question.isBlocking,
@@ -136,7 +137,12 @@ export function PassengerDeclarationCard({
         <>
           {isMinor(passenger) && (
             <>
-              <ResponsibleAdultFields minor={passenger} statement={statement} />
+              <ResponsibleAdultFields
+                minor={passenger}
+                passengers={passengers}
+                statement={statement}
+                onChange={(changes) => updateStatement(passenger, changes)}
+              />
               <DashedRule />
             </>
           )}

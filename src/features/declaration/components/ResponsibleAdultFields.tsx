@@ -1,6 +1,5 @@
 import { ChoiceGroup, toOptions } from '@/components/Choices';
 import { Checkbox } from '@/components/Toggles';
-import { updateStatement, useDraftStore } from '@/core/booking';
 import {
   type DraftStatement,
   findResponsibleAdult,
@@ -9,14 +8,20 @@ import {
 } from '@/domain/declaration';
 import { getIdentityKey, listAdults, type Passenger } from '@/domain/party';
 
+interface ResponsibleAdultFieldsProps {
+  minor: Passenger;
+  /** The adults among these are offered. */
+  passengers: readonly Passenger[];
+  statement: DraftStatement;
+  onChange: (changes: Partial<DraftStatement>) => void;
+}
+
 export function ResponsibleAdultFields({
   minor,
+  passengers,
   statement,
-}: {
-  minor: Passenger;
-  statement: DraftStatement;
-}) {
-  const passengers = useDraftStore((state) => state.passengers);
+  onChange,
+}: ResponsibleAdultFieldsProps) {
   const adult = findResponsibleAdult(statement, passengers);
   const options = listAdults(passengers).map((candidate) => ({
     value: getIdentityKey(candidate),
@@ -30,7 +35,7 @@ export function ResponsibleAdultFields({
         options={options}
         value={statement.adultIdentityKey}
         onChange={(adultIdentityKey) =>
-          updateStatement(minor, { adultIdentityKey, relationship: null, hasParentalConsent: false })
+          onChange({ adultIdentityKey, relationship: null, hasParentalConsent: false })
         }
       />
       {adult && (
@@ -38,14 +43,14 @@ export function ResponsibleAdultFields({
           label={`${adult.name} is their`}
           options={toOptions(RELATIONSHIP_LABELS)}
           value={statement.relationship}
-          onChange={(relationship) => updateStatement(minor, { relationship })}
+          onChange={(relationship) => onChange({ relationship })}
         />
       )}
       {adult && statement.relationship && requiresParentalConsent(statement.relationship) && (
         <Checkbox
           label={`${adult.name} confirms that a parent or legal guardian of ${minor.name} has agreed to this trek and to the waiver.`}
           value={statement.hasParentalConsent}
-          onChange={(hasParentalConsent) => updateStatement(minor, { hasParentalConsent })}
+          onChange={(hasParentalConsent) => onChange({ hasParentalConsent })}
         />
       )}
     </>

@@ -8,14 +8,14 @@ import type { RouteProps } from '@/components/RouteProps';
 import { useBooking } from '@/core/booking';
 import { useDeclarationRecord } from '@/core/declaration';
 import { useOperation } from '@/core/server';
+import { formatList } from '@/domain/common/text';
 import {
+  getQuestions,
   hasBlockingAnswer,
   type HealthStatement,
-  listNotClearedPassengers,
   listRevisions,
   omitHiddenNote,
 } from '@/domain/declaration';
-import { isMinor } from '@/domain/party';
 import { HealthQuestions } from '../components/HealthQuestions';
 
 export function HealthUpdateScreen({ route }: RouteProps<{ bookingId: string; passengerId: string }>) {
@@ -24,19 +24,18 @@ export function HealthUpdateScreen({ route }: RouteProps<{ bookingId: string; pa
   const [editedStatement, setEditedStatement] = useState<HealthStatement>();
   const update = useOperation('updateHealthAnswers');
 
-  const questions = record.data?.form.questions ?? [];
-  const declarations = record.data?.declarations ?? [];
+  const { forms = [], declarations = [] } = record.data ?? {};
   const [latest] = listRevisions(declarations, passengerId);
+  const questions = latest ? getQuestions(forms, latest) : [];
   const statement = editedStatement ?? latest;
   const isBlocked = statement !== undefined && hasBlockingAnswer(questions, statement.answers);
-  const passengers = useBooking(bookingId).data?.passengers ?? [];
-  const notCleared = listNotClearedPassengers(
-    questions,
-    passengers,
-    declarations.map((declaration) => (declaration === latest ? { ...latest, ...statement } : declaration)),
-  );
-  const leavesMinorsAlone = passengers.some(isMinor) && notCleared.length === passengers.length;
-  const minorsText = leavesMinorsAlone ? ' With no adult cleared, the children cannot go either.' : '';
+  const booking = useBooking(bookingId).data;
+  const minorNames =
+    booking?.passengers
+      .filter(({ id }) => booking.responsibleAdultIds[id] === passengerId)
+      .map(({ name }) => name) ?? [];
+  const minorsText =
+    minorNames.length > 0 ? ` ${formatList(minorNames)} will then need another responsible adult.` : '';
 
   return (
     <FormScreen

@@ -11,7 +11,7 @@ import { ConfirmSheet } from '@/components/Sheet';
 import { TONES } from '@/constants/colors';
 import { useLiveDocument, useLiveQuery, useOperation } from '@/core/server';
 import { formatDateTime, formatTime } from '@/domain/common/time';
-import { listLatestRevisions } from '@/domain/declaration';
+import { getQuestions, listLatestRevisions } from '@/domain/declaration';
 import { describePassengersOnTrail } from '@/domain/gate';
 import { formatPosition, selectLatestPings, type SosEvent } from '@/domain/sos';
 import { HealthSummary } from '@/features/declaration';
@@ -45,7 +45,7 @@ function RescueNotes({ bookingId }: { bookingId: string }) {
         <Column key={declaration.id} gap="sm">
           <DashedRule />
           <AppText variant="strong">{declaration.passengerName}</AppText>
-          <HealthSummary questions={result.form.questions} declaration={declaration} />
+          <HealthSummary questions={getQuestions(result.forms, declaration)} declaration={declaration} />
         </Column>
       ))}
     </Card>

@@ -3,17 +3,28 @@ import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Icon, type IconName } from '@/components/Icon';
 import { Card, Column, Row } from '@/components/Layout';
+import { ListRow } from '@/components/ListRow';
 import { Skeleton } from '@/components/Skeleton';
 import { COLORS, TONES } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
 import { useOperationQuery } from '@/core/server';
 import { useTrailStore } from '@/core/trail';
-import { formatAge, formatDate, formatDateTime, MINUTE_MS, toTrailDate } from '@/domain/common/time';
+import {
+  DAY_MS,
+  formatAge,
+  formatDate,
+  formatDateTime,
+  MINUTE_MS,
+  toEpochMs,
+  toTrailDate,
+} from '@/domain/common/time';
 import { isWeatherStale, type Weather, type WeatherCondition } from '@/domain/trail';
 import { useInterval } from '@/lib/hooks/useInterval';
 import { useIsOffline } from '@/lib/hooks/useIsOffline';
+import { useNow } from '@/lib/hooks/useNow';
 
 const REFRESH_RETRY_MS = 3 * MINUTE_MS;
+const FORECAST_RANGE_MS = 3 * DAY_MS;
 
 const CONDITIONS: Record<WeatherCondition, { label: string; icon: IconName }> = {
   clear: { label: 'Clear', icon: 'weather-sunny' },
@@ -45,15 +56,35 @@ function ForecastTile({ day, isToday }: { day: Weather['forecast'][number]; isTo
   );
 }
 
-export function WeatherPanel({ now }: { now: number }) {
+/** Returns the stored weather, and refreshes it while it is stale and `isNeeded`. */
+function useWeather(now: number, isNeeded: boolean) {
   const weather = useTrailStore((state) => state.weather);
   const isOffline = useIsOffline();
   const isStale = isWeatherStale(weather, now);
   // The refreshed cache document arrives through its listener.
-  const refresh = useOperationQuery('refreshWeather', isStale && !isOffline ? {} : null);
+  const refresh = useOperationQuery('refreshWeather', isNeeded && isStale && !isOffline ? {} : null);
   useInterval(refresh.refetch, REFRESH_RETRY_MS);
+  return { weather, isStale, isFetching: refresh.isFetching };
+}
+
+export function DayForecastRow({ date }: { date: string }) {
+  const now = useNow();
+  const { weather } = useWeather(now, toEpochMs(date) - now < FORECAST_RANGE_MS);
+  const day = weather?.forecast.find((forecast) => forecast.date === date);
+  if (!weather || !day) return null;
+  return (
+    <ListRow
+      icon="weather-partly-cloudy"
+      title="Forecast for your day"
+      description={`${formatReading(day.minC, '°')} to ${formatReading(day.maxC, '°C')} · Rain ${formatReading(day.chanceOfRain, '%')}\nUpdated ${formatAge(weather.fetchedAt, now)}. ${weather.credit}`}
+    />
+  );
+}
+
+export function WeatherPanel({ now }: { now: number }) {
+  const { weather, isStale, isFetching } = useWeather(now, true);
   if (!weather)
-    return refresh.isFetching ? (
+    return isFetching ? (
       <Skeleton cardCount={1} />
     ) : (
       <Banner tone="neutral" icon="cloud-off-outline" message="The weather is not available right now." />

@@ -47,7 +47,11 @@ function toFormValues(trek: Trek | null): Partial<TrekFormValues> {
       farePerAdult: trek.farePerAdult / PAISE_PER_RUPEE,
       farePerChild: trek.farePerChild / PAISE_PER_RUPEE,
     };
-  return { ...Object.fromEntries(Object.keys(trekSchema.shape).map((field) => [field, ''])), landmarks: [] };
+  return {
+    ...Object.fromEntries(Object.keys(trekSchema.shape).map((field) => [field, ''])),
+    landmarks: [],
+    reportMinutes: 30,
+  };
 }
 
 function RoutePreview({ routePolyline, landmarks }: { routePolyline: string; landmarks: Landmark[] }) {
@@ -118,6 +122,26 @@ function TrekForm({ trek }: { trek: Trek | null }) {
           label="Oldest age for the child fare"
           inputMode="numeric"
         />
+      </Section>
+      <Section title="Before you go">
+        <AppText variant="caption">Shown on Explore, on tickets and in reminders. Each is optional.</AppText>
+        <FormTextField control={control} name="meetingPoint" label="Meeting point" />
+        <FormTextField control={control} name="directions" label="Directions" multiline />
+        <FormTextField
+          control={control}
+          name="reportMinutes"
+          label="Minutes to report before the slot"
+          inputMode="numeric"
+        />
+        <FormTextField
+          control={control}
+          name="packingList"
+          label="What to bring"
+          hint="One item on each line."
+          multiline
+        />
+        <FormTextField control={control} name="fareIncludes" label="What the fare includes" />
+        <FormTextField control={control} name="helpPhone" label="Help number" inputMode="tel" />
       </Section>
       <Section title="Route">
         {routePolyline ? <RoutePreview routePolyline={routePolyline} landmarks={landmarks} /> : null}

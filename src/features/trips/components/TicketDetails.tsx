@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { Card, Column, DashedRule, Row, Section } from '@/components/Layout';
+import { Card, Column, Section } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { type Step, Stepper } from '@/components/Stepper';
-import type { Booking, BookingStatus } from '@/domain/booking';
-import { formatDateTime } from '@/domain/common/time';
+import { useTrailStore } from '@/core/trail';
+import { type Booking, type BookingStatus, canEditDetails, listReceiptRows } from '@/domain/booking';
+import { formatContact, isEmail } from '@/domain/common/contact';
+import type { EmergencyContact } from '@/domain/common/contactFields';
 import { formatVehicle } from '@/domain/party';
-import { NotClearedChip } from '@/features/declaration';
-import { PassengerRow } from '@/features/party';
 import { FareSummary } from '@/features/payment';
+import { TicketPassengers } from './TicketPassengers';
 
 const TRACKER_STEPS: (Step & { status: BookingStatus })[] = [
   { status: 'pending_payment', label: 'Booked', icon: 'credit-card-outline' },
@@ -18,55 +18,66 @@ const TRACKER_STEPS: (Step & { status: BookingStatus })[] = [
   { status: 'exited', label: 'Back safe', icon: 'flag-checkered' },
 ];
 
-/** `onShowChanges` is given while the booking can still be cancelled or moved. */
-export function TicketDetails({ booking, onShowChanges }: { booking: Booking; onShowChanges?: () => void }) {
+export function describeEmergencyContact(contact: EmergencyContact | null): string {
+  return contact ? `${contact.name}, ${formatContact(contact.phone)}` : 'None given';
+}
+
+function Receipt({ booking }: { booking: Booking }) {
+  const trek = useTrailStore((state) => state.trek);
+  return (
+    <Section title="Receipt">
+      <Card>
+        <FareSummary fare={booking} totalLabel="Fare" />
+        {listReceiptRows(booking, trek).map(([label, value], index) => (
+          <Column key={index} gap="none">
+            <AppText variant="caption" selectable>
+              {label}
+            </AppText>
+            <AppText variant="label">{value}</AppText>
+          </Column>
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+export function TicketDetails({ booking, now }: { booking: Booking; now: number }) {
   const navigation = useNavigation();
   const trackerIndex = TRACKER_STEPS.findIndex(({ status }) => status === booking.status);
-  const paymentIds = booking.payments.map(({ id }) => id).join(', ');
+  const openDetails = canEditDetails(booking, now)
+    ? () => navigation.navigate('TripDetails', { bookingId: booking.id })
+    : undefined;
   return (
     <>
+      <TicketPassengers booking={booking} now={now} />
+      <Card>
+        <ListRow
+          icon="car-outline"
+          title="Vehicle"
+          description={formatVehicle(booking.vehicle)}
+          onPress={openDetails}
+        />
+        <ListRow
+          icon="phone-alert-outline"
+          title="Emergency contact"
+          description={describeEmergencyContact(booking.emergencyContact)}
+          onPress={openDetails}
+        />
+        {isEmail(booking.leadContact) && (
+          <ListRow
+            icon="cellphone"
+            title="Mobile number for the day"
+            description={booking.leadPhone ? formatContact(booking.leadPhone) : 'None given'}
+            onPress={openDetails}
+          />
+        )}
+      </Card>
       {trackerIndex >= 0 && (
         <Card>
           <Stepper steps={TRACKER_STEPS} currentIndex={trackerIndex} />
         </Card>
       )}
-      <Section title="Passengers">
-        <Card>
-          {booking.passengers.map((passenger) => (
-            <Column key={passenger.id} gap="xs">
-              <PassengerRow passenger={passenger} />
-              {booking.notClearedPassengerIds.includes(passenger.id) && (
-                <Row canWrap isSpread>
-                  <Column>
-                    <NotClearedChip />
-                  </Column>
-                  {onShowChanges ? (
-                    <Button label="Cancel or reschedule" variant="text" isCompact onPress={onShowChanges} />
-                  ) : (
-                    <AppText variant="caption">They will not be admitted.</AppText>
-                  )}
-                </Row>
-              )}
-            </Column>
-          ))}
-          <DashedRule />
-          <ListRow icon="car-outline" title={formatVehicle(booking.vehicle)} />
-          <ListRow
-            icon="clipboard-pulse-outline"
-            title="Declarations"
-            description="Health answers and waiver"
-            onPress={() => navigation.navigate('DeclarationRecord', { bookingId: booking.id })}
-          />
-        </Card>
-      </Section>
-      <Section title="Receipt">
-        <Card>
-          <FareSummary fare={booking} totalLabel="Paid" />
-          <AppText variant="caption" selectable>
-            {formatDateTime(booking.confirmedAt ?? booking.createdAt)} · {paymentIds}
-          </AppText>
-        </Card>
-      </Section>
+      <Receipt booking={booking} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import type { PropsWithChildren, Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { AppText } from '@/components/AppText';
@@ -16,11 +17,17 @@ const MAX_QR_SIZE = 320;
 // The QR standard requires a margin of four modules. A ticket's code is at least 41 modules wide.
 const QUIET_ZONE_RATIO = 0.1;
 
-export function TicketPass({ booking }: { booking: Booking }) {
+interface TicketPassProps extends PropsWithChildren {
+  booking: Booking;
+  ref?: Ref<View>;
+}
+
+/** `children` follow the booking ID, and are part of the shared picture. */
+export function TicketPass({ booking, ref, children }: TicketPassProps) {
   const qrSize = Math.min(MAX_QR_SIZE, useWindowDimensions().width - 3 * SPACING.lg);
   const isUsable = hasUsableTicket(booking);
   return (
-    <View style={styles.pass}>
+    <View ref={ref} collapsable={false} style={styles.pass}>
       <View style={[styles.header, !isUsable && styles.inactiveHeader]}>
         <AppText variant="heading" color={COLORS.onPrimary} isScaleLimited>
           {booking.trekName || 'Trek pass'}
@@ -45,6 +52,7 @@ export function TicketPass({ booking }: { booking: Booking }) {
         <AppText variant="heading" selectable style={styles.bookingId}>
           {formatBookingId(booking.id)}
         </AppText>
+        {children}
       </View>
     </View>
   );
@@ -62,7 +70,7 @@ const styles = StyleSheet.create({
   header: { padding: SPACING.lg, backgroundColor: COLORS.primaryDark },
   inactiveHeader: { backgroundColor: COLORS.textSecondary },
   qrCode: { alignSelf: 'center' },
-  footer: { alignItems: 'center', paddingBottom: SPACING.lg },
+  footer: { alignItems: 'center', paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   paddedFooter: { paddingTop: SPACING.lg },
   bookingId: { letterSpacing: 2 },
 });

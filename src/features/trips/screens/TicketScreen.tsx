@@ -1,84 +1,47 @@
-import { Banner, ErrorBanner } from '@/components/Banner';
+import { useRef } from 'react';
+import type { View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { ErrorBanner } from '@/components/Banner';
 import { Button, IconButton } from '@/components/Button';
 import { DataView } from '@/components/DataView';
 import { Deferred } from '@/components/Deferred';
-import { Row } from '@/components/Layout';
 import type { BookingRouteProps } from '@/components/RouteProps';
 import { Screen } from '@/components/Screen';
-import { StatusChip } from '@/components/StatusChip';
+import { COLORS } from '@/constants/colors';
 import { useNeedsSignIn } from '@/core/account';
-import { storeBooking, useBooking, useBookingStore } from '@/core/booking';
+import { useBooking } from '@/core/booking';
 import { useIsSosOffered } from '@/core/sos';
-import {
-  type Booking,
-  findCancelRestriction,
-  getTripStatus,
-  hasUsableTicket,
-  isPaid,
-  isUpcoming,
-} from '@/domain/booking';
+import { useTrailStore } from '@/core/trail';
+import { getTripStatus, hasUsableTicket, isPaid, isUpcoming } from '@/domain/booking';
+import { formatBookingId } from '@/domain/common/bookingId';
+import { describeReporting } from '@/domain/trail';
 import { NotificationPrompt } from '@/features/alert';
+import { ChangeBooking } from '@/features/change';
 import { CriticalNoticeBanner, TripNotices } from '@/features/notice';
 import { RefundList } from '@/features/payment';
+import { Briefing } from '@/features/trail';
 import { useHasPainted } from '@/lib/afterPaint';
+import { deviceFiles } from '@/lib/device/files';
 import { useAction } from '@/lib/hooks/useAction';
 import { useNow } from '@/lib/hooks/useNow';
-import { useScrollToEnd } from '@/lib/hooks/useScrollToEnd';
-import { ChangeBooking } from '../components/ChangeBooking';
+import { SaveGroupOffer } from '../components/SaveGroupOffer';
 import { TicketDetails } from '../components/TicketDetails';
+import { TicketExports } from '../components/TicketExports';
 import { TicketPass } from '../components/TicketPass';
-import { UnpaidBookingBanner } from '../components/UnpaidBookingBanner';
-import { exportTicketPdf } from '../exportTicketPdf';
+import { TicketStatus } from '../components/TicketStatus';
 import { useTicketDisplay } from '../hooks/useTicketDisplay';
-import { TRIP_STATUS_STYLES } from '../tripStatus';
-
-function TicketStatus({ booking, now }: { booking: Booking; now: number }) {
-  const saveStatus = useBookingStore((state) => state.saveStatusById[booking.id]);
-  const tripStatus = getTripStatus(booking, now);
-  return (
-    <>
-      <Row canWrap isSpread>
-        <StatusChip {...TRIP_STATUS_STYLES[tripStatus]} />
-        {hasUsableTicket(booking) && saveStatus === 'saved' && (
-          <StatusChip label="Saved on this phone" tone="success" icon="cellphone-check" />
-        )}
-      </Row>
-      {hasUsableTicket(booking) && saveStatus === 'failed' && (
-        <Banner
-          tone="danger"
-          title="This ticket could not be saved"
-          message="It will not open without signal. Free some storage and try again, or save it as a PDF."
-        >
-          <Button label="Try saving again" isCompact onPress={() => storeBooking(booking)} />
-        </Banner>
-      )}
-      {booking.closureNoticeId !== null && isPaid(booking) && (
-        <Banner
-          tone="warning"
-          message="The trail was closed on this date, so your fare is refunded in full."
-        />
-      )}
-      {tripStatus === 'confirmed' && booking.notClearedPassengerIds.length === booking.count && (
-        <Banner tone="danger" message="No adult on this ticket is cleared, so nobody will be admitted." />
-      )}
-      {tripStatus === 'expired' && (
-        <Banner
-          tone="neutral"
-          message="The hold ended before a payment was confirmed, so no ticket was issued."
-        />
-      )}
-      {tripStatus === 'pending_payment' && <UnpaidBookingBanner bookingId={booking.id} />}
-    </>
-  );
-}
 
 export function TicketScreen({ navigation, route }: BookingRouteProps) {
   const { bookingId } = route.params;
   const now = useNow();
   const source = useBooking(bookingId);
   const needsSignIn = useNeedsSignIn();
-  const pdfExport = useAction(exportTicketPdf);
-  const { scrollRef, scrollToEnd } = useScrollToEnd();
+  const trek = useTrailStore((state) => state.trek);
+  const passRef = useRef<View>(null);
+  const sharing = useAction(
+    async () =>
+      passRef.current && deviceFiles.exportImage(`Shola Pass ${formatBookingId(bookingId)}`, passRef.current),
+  );
   const booking = source.data;
   const isSosOffered = useIsSosOffered(booking, now);
   useTicketDisplay(
@@ -111,38 +74,37 @@ export function TicketScreen({ navigation, route }: BookingRouteProps) {
     />
   );
   const shareButton = hasUsableTicket(booking) ? (
-    <IconButton
-      icon="share-variant-outline"
-      label="Save or share as PDF"
-      onPress={() => pdfExport.run(booking)}
-    />
+    <IconButton icon="share-variant-outline" label="Share as a picture" onPress={sharing.run} />
   ) : undefined;
 
   return (
-    // The key scrolls back to the pass when a cancellation or a reschedule changes it.
+    // The key scrolls back to the pass when the pass changes.
     <Screen
-      key={`${booking.cancelledAt}/${booking.slotId}`}
+      key={`${booking.cancelledAt}/${booking.qrPayload}`}
       title="Ticket"
       headerAction={shareButton}
       footer={footer}
-      scrollRef={scrollRef}
     >
-      <ErrorBanner error={pdfExport.error} />
-      <TicketPass booking={booking} />
+      <ErrorBanner error={sharing.error} />
+      <TicketPass ref={passRef} booking={booking}>
+        {isConfirmed && (
+          <AppText variant="label" color={COLORS.primaryDark} isCentered>
+            {describeReporting(trek, booking.startsAt)}
+          </AppText>
+        )}
+      </TicketPass>
       <TicketStatus booking={booking} now={now} />
       <CriticalNoticeBanner />
       <Deferred>
         {() => (
           <>
-            <RefundList booking={booking} />
+            {isPaid(booking) && <TicketExports booking={booking} now={now} />}
+            <RefundList refunds={booking.refunds} />
+            {isConfirmed && <SaveGroupOffer booking={booking} />}
             {isUpcoming(booking, now) && <TripNotices startsAt={Math.max(booking.startsAt, now)} />}
             {isConfirmed && <NotificationPrompt />}
-            {isPaid(booking) && (
-              <TicketDetails
-                booking={booking}
-                onShowChanges={findCancelRestriction(booking, now) ? undefined : scrollToEnd}
-              />
-            )}
+            {isConfirmed && <Briefing startsAt={booking.startsAt} />}
+            {isPaid(booking) && <TicketDetails booking={booking} now={now} />}
             {isConfirmed && <ChangeBooking booking={booking} now={now} />}
           </>
         )}

@@ -1,16 +1,24 @@
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/Layout';
-import { useDraftStore } from '@/core/booking';
 import { useSavedItems } from '@/core/party';
-import type { Passenger } from '@/domain/party';
+import { isSamePerson, type Passenger } from '@/domain/party';
 import type { Action } from '@/lib/hooks/useAction';
 
-export function SavedPassengerPicker({ selection }: { selection: Action<[Passenger]> }) {
-  const draftPassengers = useDraftStore((state) => state.passengers);
-  const candidates = useSavedItems().passengers.filter(
-    (saved) => !draftPassengers.some(({ id }) => id === saved.id),
+export function useSavedCandidates(party: readonly Passenger[]): Passenger[] {
+  return useSavedItems().passengers.filter(
+    (saved) => !party.some((member) => member.id === saved.id || isSamePerson(member, saved)),
   );
+}
+
+interface SavedPassengerPickerProps {
+  /** The people who are not offered. */
+  party: readonly Passenger[];
+  selection: Action<[Passenger]>;
+}
+
+export function SavedPassengerPicker({ party, selection }: SavedPassengerPickerProps) {
+  const candidates = useSavedCandidates(party);
   if (candidates.length === 0) return null;
   return (
     <Column gap="sm">

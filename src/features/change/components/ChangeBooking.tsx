@@ -14,6 +14,7 @@ import {
   RESTRICTION_MESSAGES,
 } from '@/domain/booking';
 import { formatRupees } from '@/domain/common/money';
+import { formatPeople } from '@/domain/common/text';
 import { useIsOffline } from '@/lib/hooks/useIsOffline';
 
 function CancelSheet({ booking, now, onClose }: { booking: Booking; now: number; onClose: () => void }) {
@@ -30,7 +31,7 @@ function CancelSheet({ booking, now, onClose }: { booking: Booking; now: number;
       onClose={onClose}
     >
       <Card>
-        <DetailRow label="You paid" value={formatRupees(booking.amount)} />
+        <DetailRow label={`Paid for ${formatPeople(booking.count)}`} value={formatRupees(booking.amount)} />
         <DetailRow
           label={`${getRefundPercent(booking.startsAt, now)}% refund`}
           value={formatRupees(expectedRefund)}
@@ -51,7 +52,16 @@ export function ChangeBooking({ booking, now }: { booking: Booking; now: number 
     <Section title="Change of plans">
       {restriction && <Banner tone="neutral" message={RESTRICTION_MESSAGES[restriction]} />}
       {canCancel && isOffline && (
-        <Banner tone="neutral" icon="wifi-off" message="Connect to cancel or reschedule." />
+        <Banner tone="neutral" icon="wifi-off" message="Connect to change or cancel this booking." />
+      )}
+      {canCancel && booking.count > 1 && (
+        <Button
+          label="Remove passengers"
+          icon="account-minus-outline"
+          variant="outlined"
+          isDisabled={isOffline}
+          onPress={() => navigation.navigate('RemovePassengers', { bookingId: booking.id })}
+        />
       )}
       {canCancel && (
         <Row canWrap gap="md">

@@ -6,9 +6,9 @@ import { DataView } from '@/components/DataView';
 import type { BookingRouteProps } from '@/components/RouteProps';
 import { Screen } from '@/components/Screen';
 import { useBooking } from '@/core/booking';
-import { payOrder, useIsCheckingPayment } from '@/core/payment';
+import { payOrder, usePendingPayment } from '@/core/payment';
 import { callOperation } from '@/core/server';
-import { useSlots, useTrailStore } from '@/core/trail';
+import { useLiveCapacityError, useSlots, useTrailStore } from '@/core/trail';
 import {
   type Booking,
   findRescheduleRestriction,
@@ -39,8 +39,11 @@ function MoveConfirmation({ booking, slot, now }: { booking: Booking; slot: Slot
   const trek = useTrailStore((state) => state.trek);
   const amountDue = trek ? quoteReschedule(booking, trek).amountDue : 0;
   const move = useAction(() => moveBooking(booking.id, slot.id, amountDue));
+  const error = useLiveCapacityError(move.error, slot.id, booking.count);
   const fareText =
-    amountDue > 0 ? `Today's fare is ${formatRupees(amountDue)} higher.` : 'There is nothing more to pay.';
+    amountDue > 0
+      ? `Today's fare is ${formatRupees(amountDue)} higher. The new places are held while you pay.`
+      : 'There is nothing more to pay.';
   const cutoffText =
     getRefundPercent(slot.startsAt, now) === 0
       ? ' This slot starts within 24 hours, so you could not cancel it.'
@@ -53,7 +56,7 @@ function MoveConfirmation({ booking, slot, now }: { booking: Booking; slot: Slot
       <AppText variant="caption" isScaleLimited>
         {fareText + cutoffText}
       </AppText>
-      {move.error ? <ErrorBanner error={move.error} /> : <PaymentResultBanner bookingId={booking.id} />}
+      {error ? <ErrorBanner error={error} /> : <PaymentResultBanner bookingId={booking.id} />}
       <Button
         label={amountDue > 0 ? `Pay ${formatRupees(amountDue)} and move` : 'Move booking'}
         isLoading={move.isPending}
@@ -69,7 +72,7 @@ export function RescheduleScreen({ navigation, route }: BookingRouteProps) {
   const source = useBooking(bookingId);
   const slots = useSlots(now);
   const isOffline = useIsOffline();
-  const isCheckingPayment = useIsCheckingPayment(bookingId);
+  const pendingPayment = usePendingPayment(bookingId);
   const [selectedSlot, setSelectedSlot] = useState<Slot | null>(null);
   const { scrollRef, scrollToEnd } = useScrollToEnd();
   const booking = source.data;
@@ -84,8 +87,12 @@ export function RescheduleScreen({ navigation, route }: BookingRouteProps) {
     scrollToEnd();
   }
 
-  if (isCheckingPayment || isOffline)
-    return <Screen title={TITLE}>{isCheckingPayment ? <CheckingPayment /> : <ConnectToBook />}</Screen>;
+  if (pendingPayment || isOffline)
+    return (
+      <Screen title={TITLE}>
+        {pendingPayment ? <CheckingPayment payment={pendingPayment} /> : <ConnectToBook />}
+      </Screen>
+    );
 
   const restriction = booking && findRescheduleRestriction(booking, now);
   if (!booking || restriction) {
@@ -119,6 +126,8 @@ export function RescheduleScreen({ navigation, route }: BookingRouteProps) {
             slots={data}
             now={now}
             currentSlotId={booking.slotId}
+            heldSlotId={booking.pendingMove?.slotId}
+            minCount={booking.count}
             selectedSlotId={selectedSlot?.id}
             onSelect={setSelectedSlot}
             onDateChange={handleDateChange}

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Card, Column, DashedRule, Section } from '@/components/Layout';
+import { ListRow } from '@/components/ListRow';
+import { type Booking, canEditDetails } from '@/domain/booking';
+import type { Passenger } from '@/domain/party';
+import { PassengerActionsSheet } from '@/features/change';
+import { NotClearedChip } from '@/features/declaration';
+import { PassengerRow } from '@/features/party';
+
+export function TicketPassengers({ booking, now }: { booking: Booking; now: number }) {
+  const navigation = useNavigation();
+  const [selected, setSelected] = useState<Passenger | null>(null);
+  const canEdit = canEditDetails(booking, now);
+  return (
+    <Section title="Passengers">
+      <Card>
+        {booking.passengers.map((passenger) => (
+          <Column key={passenger.id} gap="xs">
+            <PassengerRow
+              passenger={passenger}
+              onPress={canEdit ? () => setSelected(passenger) : undefined}
+            />
+            {booking.notClearedPassengerIds.includes(passenger.id) && <NotClearedChip />}
+          </Column>
+        ))}
+        <DashedRule />
+        <ListRow
+          icon="clipboard-pulse-outline"
+          title="Declarations"
+          description="Health answers and waiver"
+          onPress={() => navigation.navigate('DeclarationRecord', { bookingId: booking.id })}
+        />
+      </Card>
+      {selected && (
+        <PassengerActionsSheet booking={booking} passenger={selected} onClose={() => setSelected(null)} />
+      )}
+    </Section>
+  );
+}
