@@ -8,7 +8,7 @@ service cloud.firestore {
     }
 
     function isOwner() {
-      return isUser(resource.data.userId);
+      return isExistingUser(resource.data.userId);
     }
 
     function getProfilePath() {
@@ -51,6 +51,7 @@ service cloud.firestore {
     match /declarationForms/{id} { allow read: if true; }
 
     match /bookings/{id} { allow read: if isOwner(); }
+    match /waitlistEntries/{id} { allow read: if isOwner(); }
     match /alerts/{id} { allow read: if isOwner(); }
     match /passengers/{id} { allow read: if isOwner(); }
     match /vehicles/{id} { allow read: if isOwner(); }

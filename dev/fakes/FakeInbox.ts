@@ -38,7 +38,7 @@ export class FakeInbox {
 
   findLatestCode(recipient: string): string | undefined {
     const message = this.listMessages(recipient).findLast(({ text }) => text.includes('10 minutes'));
-    return message?.text.match(/\b\d{6}\b/)?.[0];
+    return message?.text.match(/\b\d{6,}\b/)?.[0];
   }
 
   createSmtpServer(): SMTPServer {

@@ -4,12 +4,13 @@ import { startAuthSync, startProfileSync, useAuthenticatedUserId, useRole } from
 import { startAlertSync, startNotificationBaseline, startPushSync } from '@/core/alert';
 import { startBookingSync, startReminderSync } from '@/core/booking';
 import { startDeclarationSync } from '@/core/declaration';
-import { startCheckoutRecovery, startOutbox } from '@/core/flows';
+import { startCheckoutRecovery, startDeletedAccountCheck, startOutbox } from '@/core/flows';
 import { clearRoster, startGateSync } from '@/core/gate';
 import { startAcknowledgementSync, startNoticeSync, useNoticeStore } from '@/core/notice';
 import { startDeviceSync } from '@/core/server';
 import { startControlRoomSync, startLocationSharing, startSosRefinement, startSosSync } from '@/core/sos';
 import { startTrailSync } from '@/core/trail';
+import { startWaitlistSync } from '@/core/waitlist';
 import { MINUTE_MS, toTrailDate } from '@/domain/common/time';
 import { useNow } from '@/lib/hooks/useNow';
 import { runDetached } from '@/lib/logger';
@@ -30,6 +31,7 @@ export function useAppSync(): void {
         startDeviceSync(),
         startNotificationBaseline(),
         startAuthSync(),
+        startDeletedAccountCheck(),
         startTrailSync(),
         startReminderSync(),
         startLocationSharing(),
@@ -49,6 +51,7 @@ export function useAppSync(): void {
             startCheckoutRecovery(),
             startDeclarationSync(),
             startSosSync(userId),
+            startWaitlistSync(userId),
           ])
         : undefined,
     [userId],

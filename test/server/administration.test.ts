@@ -28,7 +28,7 @@ describe('slots', () => {
   test('a slot that leaves the pattern keeps only its bookings', async ({ server }) => {
     await server.trekker.bookSlot(slotId, createParty(2));
     await server.admin.call('saveDailyPattern', { pattern: [{ startTime: '7 am', quota: 40 }] });
-    expect(await getQuota(server)).toBe(2);
+    expect(await server.getDocument('slots', slotId)).toMatchObject({ quota: 0, booked: 2 });
   });
 
   test('a slot that leaves the pattern does not resell cancelled capacity', async ({ server }) => {

@@ -73,7 +73,10 @@ describe('closing a date', () => {
     for (let index = 0; index < 4; index++) await server.trekker.bookSlot(slotId);
     await server.closeDates(date);
     const crash = new Error('Injected crash');
-    vi.spyOn(server.context.database, 'runAtomic').mockRejectedValueOnce(crash).mockRejectedValueOnce(crash);
+    vi.spyOn(server.context.database, 'runAtomic')
+      .mockResolvedValueOnce(undefined)
+      .mockRejectedValueOnce(crash)
+      .mockRejectedValueOnce(crash);
     await expect(processClosureTask.run(server.context, { date })).rejects.toBe(crash);
     await server.drainTasks();
     expect(server.listRefundedAmounts()).toEqual(Array(4).fill(100_000));

@@ -1,9 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { decode as decodeJpeg } from 'jpeg-js';
 import { describe, expect } from 'vitest';
+import { DAY_MS } from '@/domain/common/time';
 import { MAX_ID_FILE_BYTES } from '@/domain/party/idDocument';
 import { createPassenger } from '../../dev/sample/party';
+import { getMailboxId } from '../../functions/src/account/users';
 import { buildFunctions } from '../../functions/src/api/buildFunctions';
+import { addToCounter } from '../../functions/src/runtime/rateLimit';
 import { createPdfBytes, FUTURE_SLOT, TODAY_SLOT } from '../support/builders';
 import { createAuthHeaders, startFunctionsHost } from '../support/functionsHost';
 import { expectRejection, test as serverTest } from '../support/serverFixture';
@@ -65,6 +68,21 @@ describe('idFiles', () => {
     await host.uploadFile(server.trekker, readFileSync('test/fixtures/id/transparent.png'));
     const image = decodeJpeg(await (await host.downloadFile(server.trekker)).arrayBuffer());
     expect([...image.data.subarray(0, 3)]).toEqual([255, 255, 255]);
+  });
+
+  test('refuses an account with no booking that has uploaded its daily allowance', async ({
+    server,
+    host,
+  }) => {
+    await server.context.database.runAtomic((unit) =>
+      addToCounter(unit, { name: 'uploads', windowMs: DAY_MS }, getMailboxId(server.trekker.contact), 80),
+    );
+    expect((await (await host.uploadFile(server.trekker)).json()).code).toBe('rate_limited');
+  });
+
+  test('refuses a deleted account', async ({ server, host }) => {
+    await server.trekker.call('deleteAccount', {});
+    expect((await host.uploadFile(server.trekker)).status).toBe(401);
   });
 
   test('refuses a guest', async ({ server, host }) => {

@@ -3,12 +3,16 @@ import { expect, test } from 'vitest';
 import { quoteReschedule } from '@/domain/booking/bookingChanges';
 import { calculateFare } from '@/domain/booking/fare';
 import { quoteReplacement } from '@/domain/booking/partyChanges';
-import { DAY_MS, MINUTE_MS } from '@/domain/common/time';
+import { sumBy } from '@/domain/common/objects';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/common/time';
 import { OPERATIONS } from '@/domain/contract/operations';
+import { selectWaitlistEntries } from '@/domain/trail/queries';
+import { getRemainingCount } from '@/domain/trail/slot';
 import { createActor } from '../../dev/sample/Actor';
 import { createOrderInput, createPassenger } from '../../dev/sample/party';
 import { SAMPLE_TREK } from '../../dev/sample/trek';
 import { processClosureTask } from '../../functions/src/closure/closureProcessing';
+import { listDateSlots } from '../../functions/src/trail/capacityLedger';
 import { createRemoval, createReplacement, FAMILY, PROPERTY_OPTIONS, VEHICLE } from '../support/builders';
 import { TestServer } from '../support/TestServer';
 
@@ -16,9 +20,11 @@ import { TestServer } from '../support/TestServer';
 const SLOTS = [
   { id: '20300111-0600', date: '2030-01-11' },
   { id: '20300120-0600', date: '2030-01-20' },
+  { id: '20300120-0630', date: '2030-01-20' },
 ];
 const USER_COUNT = 4;
-const QUOTA = 8;
+const QUOTA = 5;
+const START_TIMES = ['06:00', '06:30'];
 
 /** Calls an operation and ignores only the errors that its contract declares. */
 async function attemptCall(actor, name, input) {
@@ -139,6 +145,22 @@ const COMMANDS = {
     attemptCall(user.actor, 'updateTripDetails', { bookingId: user.bookingId, vehicle: VEHICLE }),
   renewHold: ({ user, count }) =>
     user.bookingId && attemptCall(user.actor, 'renewHold', { bookingId: user.bookingId, count }),
+  joinWaitlist: ({ user, slot, count }) =>
+    attemptCall(user.actor, 'joinWaitlist', { slotId: slot.id, count }),
+  async leaveWaitlist({ server, user }) {
+    const [entry] = await server.context.database.list(selectWaitlistEntries(user.actor.userId));
+    if (entry) await attemptCall(user.actor, 'leaveWaitlist', { entryId: entry.id });
+  },
+  async takeOffer(step) {
+    const entries = await step.server.context.database.list(selectWaitlistEntries(step.user.actor.userId));
+    for (const { slotId, count } of entries)
+      await COMMANDS.completeBooking({ ...step, slot: { id: slotId }, count });
+  },
+  expireOffers: ({ server }) => server.advanceTime(4 * HOUR_MS),
+  editPattern: ({ server, userIndex, count }) =>
+    attemptCall(server.admin, 'saveDailyPattern', {
+      pattern: [{ startTime: START_TIMES[userIndex % 2], quota: QUOTA + 1 - count }],
+    }),
   markEntry: async ({ server, user }) =>
     user.bookingId && server.markAtGate('entry', await server.getDocument('bookings', user.bookingId)),
   expireHolds: ({ server }) => server.advanceTime(16 * MINUTE_MS),
@@ -171,36 +193,55 @@ function sumField(items, field) {
   return items.reduce((total, item) => total + item[field], 0);
 }
 
+async function listSlotsByDate(server) {
+  const dates = [...new Set(SLOTS.map(({ date }) => date))];
+  return Promise.all(dates.map((date) => listDateSlots(server.context.database, date)));
+}
+
 async function assertCapacityInvariants(server) {
   const [bookings, holds] = await Promise.all([
     server.listDocuments('bookings'),
     server.listDocuments('holds'),
   ]);
-  for (const { id } of SLOTS) {
-    const slot = await server.getDocument('slots', id);
-    const slotBookings = bookings.filter((booking) => booking.slotId === id);
-    expect(slot.booked + slot.held).toBeLessThanOrEqual(QUOTA);
-    expect(slot.held).toBe(
+  for (const slot of (await listSlotsByDate(server)).flat()) {
+    const keptCount = sumField(
+      slot.waitlist.filter(({ offerExpiresAt }) => offerExpiresAt),
+      'count',
+    );
+    const heldBookings = bookings.filter(
+      ({ slotId, status, pendingMove }) =>
+        (status === 'pending_payment' ? slotId : pendingMove?.slotId) === slot.id,
+    );
+    expect(slot.held - keptCount).toBe(
       sumField(
-        holds.filter((hold) => hold.slotId === id),
+        holds.filter(({ slotId }) => slotId === slot.id),
         'count',
       ),
     );
-    expect(slot.held).toBe(
+    expect(slot.held - keptCount).toBe(sumField(heldBookings, 'count'));
+    expect(slot.booked).toBe(
       sumField(
         bookings.filter(
-          ({ slotId, status, pendingMove }) =>
-            (status === 'pending_payment' ? slotId : pendingMove?.slotId) === id,
+          ({ slotId, qrPayload, cancelledAt }) => slotId === slot.id && qrPayload && !cancelledAt,
         ),
         'count',
       ),
     );
-    expect(slot.booked).toBe(
-      sumField(
-        slotBookings.filter((booking) => booking.qrPayload && !booking.cancelledAt),
-        'count',
+    expect(
+      slot.waitlist.filter(
+        ({ count, offerExpiresAt }) => !offerExpiresAt && count <= getRemainingCount(slot),
       ),
-    );
+    ).toEqual([]);
+  }
+}
+
+/** No sale takes a date past `limit`, and whatever is free under the current pattern is on sale. */
+async function assertDailyLimits(server, previousSlotsByDate, limit) {
+  const countTaken = (slots) => sumField(slots, 'booked') + sumField(slots, 'held');
+  const { pattern } = await server.getDocument('schedules', 'main');
+  for (const [index, slots] of (await listSlotsByDate(server)).entries()) {
+    expect(countTaken(slots)).toBeLessThanOrEqual(Math.max(limit, countTaken(previousSlotsByDate[index])));
+    expect(sumBy(slots, getRemainingCount)).toBe(Math.max(0, sumField(pattern, 'quota') - countTaken(slots)));
   }
 }
 
@@ -243,6 +284,7 @@ const steps = fc.record({
     fc.constantFrom(...Object.keys(COMMANDS)),
     fc.constantFrom('startCheckout', 'completeBooking', 'rescheduleBooking', 'cancelBooking'),
     fc.constantFrom('completeBooking', 'removePassenger', 'replacePassenger'),
+    fc.constantFrom('completeBooking', 'joinWaitlist', 'takeOffer'),
   ),
   userIndex: fc.nat(USER_COUNT - 1),
   slot: fc.constantFrom(...SLOTS),
@@ -255,7 +297,7 @@ const concurrentRounds = fc.array(fc.array(steps, { minLength: 3, maxLength: 6 }
 
 async function runScenario(server, rounds) {
   server.fakes.processor.webhooks.mode = 'delay';
-  for (const { id } of SLOTS) await server.admin.call('setQuota', { slotId: id, quota: QUOTA });
+  await server.savePattern({ '06:00': 3, '06:30': QUOTA - 3 });
   const instances = [server.createInstance(), server.createInstance()];
   const users = await Promise.all(
     Array.from({ length: USER_COUNT }, async (_, index) => ({
@@ -265,10 +307,19 @@ async function runScenario(server, rounds) {
 
   for (const round of rounds) {
     server.now += 1;
+    const slotsByDate = await listSlotsByDate(server);
+    const editedQuotas = round
+      .filter(({ command }) => command === 'editPattern')
+      .map(({ count }) => QUOTA + 1 - count);
     await Promise.all(
       round.map((step) => COMMANDS[step.command]({ ...step, server, user: users[step.userIndex] })),
     );
     await assertCapacityInvariants(server);
+    await assertDailyLimits(
+      server,
+      slotsByDate,
+      Math.max(sumField(slotsByDate[0], 'quota'), ...editedQuotas),
+    );
   }
   server.fakes.processor.isRefusingRefunds = false;
   await server.advanceTime(7 * DAY_MS);

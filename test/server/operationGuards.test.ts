@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import { write as writeLog } from 'firebase-functions/logger';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { OPERATIONS } from '@/domain/contract/operations';
+import { Actor } from '../../dev/sample/Actor';
 import { createOrderInput, createParty, createPassenger, NEGATIVE_ANSWERS } from '../../dev/sample/party';
 import {
   createRemoval,
@@ -71,6 +72,13 @@ afterAll(() => server.stop());
 
 test.each(listOperations('user', 'gate', 'admin'))('%s refuses a guest', async (name) => {
   await expectRefusalWithoutChange(server.guest.call(name, {}), 'unauthenticated');
+});
+
+test.each(listOperations('user', 'gate', 'admin'))('%s refuses a deleted account', async (name) => {
+  await expectRefusalWithoutChange(
+    new Actor(server, 'deleted-user', '', 'admin').call(name, {}),
+    'account_deleted',
+  );
 });
 
 test.each(listOperations('gate', 'admin'))('%s refuses a trekker', async (name) => {

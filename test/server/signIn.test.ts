@@ -1,13 +1,16 @@
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import { MINUTE_MS, SECOND_MS } from '@/domain/common/time';
+import { getCodeLength } from '../../functions/src/account/signInLimits';
+import { runOperation } from '../../functions/src/api/runOperation';
+import { repeatNextCommitTo } from '../support/commitHooks';
 import { expectRejection, test } from '../support/serverFixture';
 
 const EMAIL = 'new@example.com';
 const PHONE = '+919847012345';
 
-async function requestCode(server, contact = EMAIL) {
+async function requestCode(server, contact = EMAIL, deviceId = undefined) {
   server.now += 30 * SECOND_MS;
-  await server.guest.call('requestCode', { contact });
+  await server.guest.call('requestCode', { contact, deviceId });
   return server.fakes.inbox.findLatestCode(contact);
 }
 
@@ -69,7 +72,7 @@ test('the fifth attempt can succeed', async ({ server }) => {
 test('five concurrent wrong attempts lock the code', async ({ server }) => {
   const code = await requestCode(server);
   await submitWrongCodes(server, code, 5);
-  await expectRejection(verifyCode(server, code), 'code_rejected');
+  await expectRejection(verifyCode(server, code), 'code_rejected', { retryAfterMs: 10 * MINUTE_MS });
 });
 
 test('a resend leaves the earlier code valid', async ({ server }) => {
@@ -127,10 +130,11 @@ test('a failed delivery can be retried immediately', async ({ server }) => {
   expect(server.fakes.inbox.listMessages(EMAIL)).toHaveLength(1);
 });
 
-test('failed deliveries count towards the request limit', async ({ server }) => {
+test('failed deliveries do not count towards the request limit', async ({ server }) => {
   server.fakes.inbox.isUnavailable = true;
   for (let index = 0; index < 5; index++) await expectRejection(requestCode(server), 'delivery_failed');
-  await expectRejection(requestCode(server), 'rate_limited');
+  server.fakes.inbox.isUnavailable = false;
+  expect(await requestCode(server)).toMatch(/^\d{6}$/);
 });
 
 test('only a hash of the code is stored', async ({ server }) => {
@@ -148,5 +152,66 @@ test('an SMS uses the configured DLT text and metadata', async ({ server }) => {
   expect(server.fakes.inbox.listMessages(PHONE)[0].parameters).toMatchObject({
     text: expect.stringMatching(/^OTP \d{6}$/),
     'meta-data': '?smpp?entity_id=11&template_id=22',
+  });
+});
+
+test('a code is sent when the reply to its commit is lost', async ({ server }) => {
+  repeatNextCommitTo('signInCodes');
+  expect(await requestCode(server)).toMatch(/^\d{6}$/);
+});
+
+describe('a stranger', () => {
+  function callFrom(server, ipAddress, name, input) {
+    return runOperation(server.context, name, input, { token: null, ipAddress, appVersion: '' }).catch(
+      ({ code }) => code,
+    );
+  }
+
+  async function guessCodes(server, ipAddress, deviceCount) {
+    for (let index = 0; index < deviceCount; index++) {
+      const input = { contact: EMAIL, deviceId: `stranger-${index}` };
+      await callFrom(server, ipAddress, 'requestCode', input);
+      await Promise.all(
+        [1, 2, 3, 4, 5].map((digit) =>
+          callFrom(server, ipAddress, 'verifyCode', { ...input, code: String(digit).repeat(7) }),
+        ),
+      );
+    }
+  }
+
+  test("uses up nothing of the owner's new device", async ({ server }) => {
+    await guessCodes(server, '192.0.2.1', 12);
+    const code = await requestCode(server, EMAIL, 'owner');
+    expect(code).toHaveLength(8);
+    await expect(verifyCode(server, code, { deviceId: 'owner' })).resolves.toHaveProperty('token');
+  });
+
+  test("on the same network uses up nothing of the owner's known device", async ({ server }) => {
+    await verifyCode(server, await requestCode(server, EMAIL, 'owner'), { deviceId: 'owner' });
+    await guessCodes(server, '127.0.0.1', 12);
+    await expect(
+      verifyCode(server, await requestCode(server, EMAIL, 'owner'), { deviceId: 'owner' }),
+    ).resolves.toHaveProperty('token');
+  });
+
+  test("cannot use the owner's code", async ({ server }) => {
+    await expectRejection(
+      verifyCode(server, await requestCode(server, EMAIL, 'owner'), { deviceId: 'stranger' }),
+      'code_rejected',
+    );
+  });
+
+  test('cannot spend the SMS budget of existing accounts', async ({ server }) => {
+    server.overrideSettings({ SMS_DAILY_LIMIT: '10' });
+    await server.createUser(PHONE);
+    for (let index = 0; index < 10; index++)
+      await callFrom(server, `192.0.2.${index}`, 'requestCode', { contact: `+44740012345${index}` });
+    expect(await requestCode(server, PHONE)).toMatch(/^\d{6}$/);
+  });
+
+  test('who gets a million codes in a day guesses one with a chance below 1 in 18,000', () => {
+    let chance = 0;
+    for (let index = 0; index < 1_000_000; index++) chance += 5 / 10 ** getCodeLength(index);
+    expect(chance).toBeLessThan(1 / 18_000);
   });
 });

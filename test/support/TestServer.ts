@@ -90,6 +90,13 @@ export class TestServer {
     await this.drainTasks();
   }
 
+  /** `quotasByTime` maps each start time to its quota. */
+  savePattern(quotasByTime) {
+    return this.admin.call('saveDailyPattern', {
+      pattern: Object.entries(quotasByTime).map(([startTime, quota]) => ({ startTime, quota })),
+    });
+  }
+
   closeDates(firstDate, lastDate = firstDate) {
     return this.admin.call('closeDates', {
       requestId: randomUUID(),

@@ -3,6 +3,7 @@ import { AppError } from '@/domain/common/errors';
 import type { Access } from '@/domain/common/operation';
 import type { ServerContext } from '../runtime/context';
 import type { Caller } from '../runtime/handler';
+import { getMailboxId } from './users';
 
 export interface Credentials {
   token: { uid: string; role?: unknown } | null;
@@ -15,13 +16,15 @@ export async function authorizeCaller(
   access: Access,
   { token, ...origin }: Credentials,
 ): Promise<Caller> {
-  const caller: Caller = { userId: token?.uid ?? '', role: 'trekker', contact: '', ...origin };
-  if (access === 'guest') return caller;
+  if (access === 'guest')
+    return { userId: token?.uid ?? '', role: 'trekker', contact: '', mailboxId: '', ...origin };
   if (!token) throw new AppError('unauthenticated');
-  if (access === 'user') return caller;
 
+  // A token stays valid for up to an hour after its account is deleted.
   const user = await context.database.find('users', token.uid);
-  const role = user && getEffectiveRole(token.role, user.role);
-  if (!user || (role !== 'admin' && role !== access)) throw new AppError('forbidden');
-  return { ...caller, role, contact: getUserContact(user) };
+  if (!user) throw new AppError('account_deleted');
+  const role = getEffectiveRole(token.role, user.role);
+  if (access !== 'user' && role !== 'admin' && role !== access) throw new AppError('forbidden');
+  const contact = getUserContact(user);
+  return { userId: user.id, role, contact, mailboxId: getMailboxId(contact), ...origin };
 }

@@ -1,6 +1,9 @@
+/** One requester's attempt to sign in as one contact. No other requester can use it up. */
 export interface SignInState {
   id: string;
   codes: { hash: string; expiresAt: number }[];
+  /** The length of the latest code. */
+  codeLength: number;
   attemptCount: number;
   requestTimes: number[];
   resendAt: number;
@@ -11,7 +14,8 @@ export interface SignInState {
 
 declare module '../database/collections' {
   interface ServerCollections {
-    accounts: { userId: string };
+    /** `knownStateIds` identifies the devices that have signed in to the account. */
+    accounts: { userId: string; knownStateIds?: string[] };
     signInCodes: SignInState;
   }
 }

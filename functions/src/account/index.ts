@@ -2,4 +2,11 @@ export { recordAudit } from './audit';
 export { authorizeCaller, type Credentials } from './authorize';
 export { assertRoleRemovable, setRole } from './roles';
 export { requestCode, verifyCode } from './signIn';
-export { findOrCreateUser, getActiveUser, getContactId, getUserLockId } from './users';
+export {
+  checkAccount,
+  findOrCreateUser,
+  getActiveUser,
+  getContactId,
+  getMailboxId,
+  getUserLockId,
+} from './users';

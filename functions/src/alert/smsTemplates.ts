@@ -1,3 +1,4 @@
+import { MAX_CODE_LENGTH } from '@/domain/account';
 import { AppError } from '@/domain/common/errors';
 import type { Sms } from '../adapters/ports';
 import { fitsOneSegment } from '../adapters/smsSegments';
@@ -5,12 +6,13 @@ import type { SettingReader } from '../common/settings';
 
 /** Each variable's DLT type and longest value. Spaces and punctuation belong in the fixed text. */
 export const SMS_VARIABLES = {
-  code: { type: 'numeric', maxLength: 6 },
+  code: { type: 'numeric', maxLength: MAX_CODE_LENGTH },
   bookingId: { type: 'alphanumeric', maxLength: 8 },
   count: { type: 'numeric', maxLength: 2 },
   date: { type: 'alphanumeric', maxLength: 5 },
   time: { type: 'numeric', maxLength: 4 },
   untilDate: { type: 'alphanumeric', maxLength: 5 },
+  untilTime: { type: 'numeric', maxLength: 4 },
   rupees: { type: 'numeric', maxLength: 7 },
   paise: { type: 'numeric', maxLength: 2 },
   species: { type: 'alphanumeric', maxLength: 9 },
@@ -31,6 +33,12 @@ export const SMS_TEXTS = {
   signInCode: '{code} is your Shola Pass code. It lasts 10 minutes. Do not share it.',
   ticketIssued:
     'Report at {time} hrs on {date}. Booking {bookingId} is confirmed for a party of {count}. Your ticket is in the Shola Pass app.',
+  waitlistOffer:
+    'Book in the Shola Pass app by {untilTime} hrs on {untilDate}. Places for your party of {count} are kept for {time} hrs on {date}.',
+  waitlistEnded:
+    'You are no longer on the waiting list for {time} hrs on {date}. Details are in the Shola Pass app.',
+  waitlistClosed:
+    'The trail is closed on {date}, so its waiting list has ended. Nothing was charged. Shola Pass',
   bookingCancelled:
     'Booking {bookingId} for {date} is cancelled. A refund of Rs {rupees}.{paise} has been started. Shola Pass',
   tripEnded:

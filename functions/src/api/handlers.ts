@@ -1,5 +1,5 @@
 import type { OperationName } from '@/domain/contract';
-import { requestCode, setRole, verifyCode } from '../account';
+import { checkAccount, requestCode, setRole, verifyCode } from '../account';
 import { retryMessages, sendTestAlert } from '../alert';
 import { createHold, releaseHold, renewHold, updateHold } from '../booking';
 import {
@@ -21,7 +21,8 @@ import { deleteAccount } from '../retention';
 import type { Handler } from '../runtime/handler';
 import { raiseSos, recordPings, setSosStatus } from '../sos';
 import { reportError } from '../system';
-import { addSlot, refreshWeather, saveDailyPattern, saveTrek, setQuota } from '../trail';
+import { addSlot, refreshWeather, resetSlot, saveDailyPattern, saveTrek, setQuota } from '../trail';
+import { joinWaitlist, leaveWaitlist } from '../waitlist';
 
 export const HANDLERS: { [Name in OperationName]: Handler<Name> } = {
   // Every response carries `serverTime`, so this operation has no work of its own.
@@ -29,6 +30,7 @@ export const HANDLERS: { [Name in OperationName]: Handler<Name> } = {
   acknowledgeOverdue,
   addSlot,
   cancelBooking,
+  checkAccount,
   closeDates,
   correctPassenger,
   createHold,
@@ -37,6 +39,8 @@ export const HANDLERS: { [Name in OperationName]: Handler<Name> } = {
   deleteSavedItem,
   endNotice,
   getNoticeReach,
+  joinWaitlist,
+  leaveWaitlist,
   markRefundPaid,
   previewClosure,
   previewNotice,
@@ -53,6 +57,7 @@ export const HANDLERS: { [Name in OperationName]: Handler<Name> } = {
   reportError,
   requestCode,
   rescheduleBooking,
+  resetSlot,
   retryMessages,
   retryRefund,
   saveDailyPattern,

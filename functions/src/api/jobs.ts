@@ -11,6 +11,7 @@ import { purgeExpiredData } from '../retention';
 import type { ServerContext } from '../runtime/context';
 import { repeatSosAlerts } from '../sos';
 import { extendBookingWindow } from '../trail';
+import { expireOffers } from '../waitlist';
 import { createTaskRunner } from './taskHandlers';
 
 // The scheduler starts no run until the last has ended, so a run must end within its minute.
@@ -51,6 +52,7 @@ export function runMinuteJobs(context: ServerContext): Promise<void> {
     repeatSosAlerts,
     alertOverdueGroups,
     expireHolds,
+    expireOffers,
     sendDueReminders,
     flagUnconfirmedMessages,
     migrateDocuments,

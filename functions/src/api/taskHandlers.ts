@@ -9,6 +9,7 @@ import type { ServerContext } from '../runtime/context';
 import { deletePingsAfterExitTask } from '../sos';
 import type { TaskHandler } from '../tasks/outbox';
 import { TaskRunner } from '../tasks/TaskRunner';
+import { syncWaitlistEntryTask } from '../waitlist';
 
 export const TASK_HANDLERS: TaskHandler<unknown>[] = [
   ...FORMAT_1_TASK_HANDLERS,
@@ -21,6 +22,7 @@ export const TASK_HANDLERS: TaskHandler<unknown>[] = [
   deliverMessageTask,
   sendPushTask,
   syncBookingNoticesTask,
+  syncWaitlistEntryTask,
 ];
 
 export function createTaskRunner(context: ServerContext): TaskRunner {

@@ -1,4 +1,5 @@
 import {
+  applyCapacityChange,
   type Booking,
   createPendingBooking,
   getNextReminderTime,
@@ -15,8 +16,9 @@ import { DamagedDocumentError } from '../database/faults';
 import type { Reader } from '../database/Reader';
 import type { UnitOfWork } from '../database/UnitOfWork';
 import { enqueueTask } from '../tasks/outbox';
-import { changeCapacity } from '../trail';
+import { changeSlot } from '../trail';
 import type { Hold } from './documents';
+import { recordHoldUsage } from './holdAllowance';
 import { SYNC_BOOKING_NOTICES } from './recipients';
 
 /** Another user's booking is reported as `not_found`, so that its existence is not revealed. */
@@ -51,8 +53,12 @@ function saveBooking(unit: UnitOfWork, previous: Booking | null, next: Booking):
     booking.purgeAt = getFileExpiry(booking.startsAt);
     if (hasUsableTicket(booking)) enqueueTask(unit, SYNC_BOOKING_NOTICES, { bookingId: booking.id });
   }
+  if (previous && isPaid(previous)) booking.holdCharge = null;
   unit.set('bookings', booking.id, booking);
-  for (const change of listCapacityChanges(previous, booking)) changeCapacity(unit, change);
+  for (const change of listCapacityChanges(previous, booking))
+    changeSlot(unit, change.slotId, (slot) => applyCapacityChange(slot, change, unit.now));
+  if (previous?.status !== booking.status || previous.holdCharge !== booking.holdCharge)
+    recordHoldUsage(unit, booking);
   saveHold(unit, previous, booking);
   if (isPaid(booking)) unit.set('roster', booking.id, toRosterEntry(booking));
   return booking;

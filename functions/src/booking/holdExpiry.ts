@@ -1,8 +1,9 @@
-import { getRemainingCount, type Slot } from '@/domain/trail';
+import { getRemainingCount, getSlotDate, settleSlots, type Slot } from '@/domain/trail';
 import { processEach } from '../database/batchProcessing';
 import type { ServerQuery } from '../database/collections';
 import type { Database } from '../database/Database';
 import type { ServerContext } from '../runtime/context';
+import { getSlot, listDateSlots } from '../trail';
 import { updateBooking } from './bookingStore';
 import { selectExpiredHolds, selectExpiredSlotHolds } from './queries';
 
@@ -25,14 +26,18 @@ export function expireHolds({ database, clock }: ServerContext): Promise<void> {
   return expireMatchingHolds(database, selectExpiredHolds(clock.getTime()));
 }
 
-/** Frees the expired holds of `slot` if it lacks room for `count`. Returns the slot's current state. */
+/** Returns the slots of the date of `slotId`, after freeing what has expired if that slot lacks room for `count`. */
 export async function reclaimCapacity(
   { database, clock }: ServerContext,
-  slot: Slot,
+  slotId: string,
   count: number,
-): Promise<Slot> {
+): Promise<Slot[]> {
   const now = clock.getTime();
-  if (getRemainingCount(slot) >= count || (slot.minHoldExpiresAt ?? Infinity) > now) return slot;
-  await expireMatchingHolds(database, selectExpiredSlotHolds(slot.id, now));
-  return database.get('slots', slot.id);
+  const date = getSlotDate(slotId);
+  const slots = await listDateSlots(database, date);
+  const expiredSlots = slots.filter(({ minHoldExpiresAt }) => (minHoldExpiresAt ?? Infinity) <= now);
+  if (getRemainingCount(getSlot(slots, slotId)) >= count || expiredSlots.length === 0)
+    return settleSlots(slots, now);
+  for (const { id } of expiredSlots) await expireMatchingHolds(database, selectExpiredSlotHolds(id, now));
+  return settleSlots(await listDateSlots(database, date), now);
 }

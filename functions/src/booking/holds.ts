@@ -1,20 +1,15 @@
-import {
-  type Booking,
-  createPendingBooking,
-  getTripStatus,
-  HOLD_DURATION_MS,
-  isPaid,
-} from '@/domain/booking';
+import { type Booking, createPendingBooking, getTripStatus, isPaid } from '@/domain/booking';
 import { encodeBookingId } from '@/domain/common/bookingId';
 import { AppError } from '@/domain/common/errors';
-import { assertSlotBookable } from '@/domain/trail';
+import { assertSlotBookable, selectWaitlistEntries, type Slot } from '@/domain/trail';
 import { getActiveUser } from '../account';
 import { computeSha256 } from '../common/hashing';
 import type { UnitOfWork } from '../database/UnitOfWork';
 import type { Handler } from '../runtime/handler';
 import { consumeRateLimit, RATE_LIMITS } from '../runtime/rateLimit';
+import { getSlot } from '../trail';
 import { getOwnBooking, insertBooking, updateBooking } from './bookingStore';
-import type { Hold } from './documents';
+import { grantHold } from './holdAllowance';
 import { expireHold, reclaimCapacity } from './holdExpiry';
 
 export function assertHoldActive(booking: Booking, now: number): void {
@@ -27,59 +22,84 @@ function discardBooking(unit: UnitOfWork, booking: Booking): Booking {
   return updateBooking(unit, booking, { status: 'expired', isDiscarded: true, openOrderId: null });
 }
 
-async function discardHeldBooking(unit: UnitOfWork, hold: Hold | null): Promise<void> {
+async function findHeldBooking(unit: UnitOfWork, userId: string): Promise<Booking | null> {
+  const hold = await unit.find('holds', userId);
   const booking = hold && (await unit.get('bookings', hold.bookingId));
-  if (booking?.status === 'pending_payment') discardBooking(unit, booking);
+  return booking?.status === 'pending_payment' ? booking : null;
 }
 
-export const createHold: Handler<'createHold'> = (context, { requestId, slotId, count }, { userId }) => {
+/** Deletes the user's waiting-list entry if it has an offer on `slot`, and returns its ID. */
+async function claimOffer(unit: UnitOfWork, slot: Slot, userId: string): Promise<string | null> {
+  const offerIds = slot.waitlist.filter(({ offerExpiresAt }) => offerExpiresAt !== null).map(({ id }) => id);
+  if (offerIds.length === 0) return null;
+  const entry = (await unit.list(selectWaitlistEntries(userId))).find(({ id }) => offerIds.includes(id));
+  if (entry) unit.delete('waitlistEntries', entry.id);
+  return entry?.id ?? null;
+}
+
+export const createHold: Handler<'createHold'> = (
+  context,
+  { requestId, slotId, count },
+  { userId, mailboxId },
+) => {
   // Deriving the ID from the request makes a repeated request return the same booking.
   const bookingId = encodeBookingId(Buffer.from(computeSha256(`${userId}|${requestId}`), 'hex'));
 
   return context.database.runAtomic(async (unit) => {
-    const [existing, previousHold, storedSlot] = await Promise.all([
+    const [existing, replaced, dateSlots] = await Promise.all([
       // Guarded, so that a request is not refused for the capacity that its own duplicate has just taken.
       unit.findGuarded('bookings', bookingId),
-      unit.find('holds', userId),
-      unit.get('slots', slotId),
+      findHeldBooking(unit, userId),
+      reclaimCapacity(context, slotId, count),
       getActiveUser(unit, userId),
-      consumeRateLimit(context.database, unit, RATE_LIMITS.holds, userId),
+      consumeRateLimit(context.database, unit, RATE_LIMITS.holds, mailboxId),
     ]);
     if (existing?.userId === userId) return { booking: existing };
     // An ID collision. The client's next attempt has a new requestId.
     if (existing) throw new AppError('busy');
 
-    const slot = await reclaimCapacity(context, storedSlot, count);
-
-    // Rejects without queueing for the ledger. A hold on the same slot frees capacity, so it must queue.
-    if (previousHold?.slotId !== slotId) assertSlotBookable(slot, count, unit.now);
-
-    await discardHeldBooking(unit, previousHold);
-    return { booking: insertBooking(unit, createPendingBooking(bookingId, userId, slot, count, unit.now)) };
+    const slot = getSlot(dateSlots, slotId);
+    const offerId = await claimOffer(unit, slot, userId);
+    // Rejects without queueing for the ledger, unless this request itself frees capacity.
+    if (!offerId && replaced?.date !== slot.date) assertSlotBookable(slot, count, unit.now);
+    const booking = createPendingBooking(bookingId, userId, slot, count, unit.now);
+    const terms = await grantHold(unit, mailboxId, booking, dateSlots, replaced, offerId !== null);
+    if (replaced) discardBooking(unit, replaced);
+    return { booking: insertBooking(unit, { ...booking, ...terms, offerId }) };
   });
 };
 
 /** Holds an expired booking's capacity again. It keeps its order, so a late payment still becomes its ticket. */
-export const renewHold: Handler<'renewHold'> = async (context, { bookingId, count }, { userId }) => {
+export const renewHold: Handler<'renewHold'> = async (
+  context,
+  { bookingId, count },
+  { userId, mailboxId },
+) => {
   const { database } = context;
   await getOwnBooking(database, bookingId, userId);
   await expireHold(database, bookingId);
   return database.runAtomic(async (unit) => {
-    const [booking, otherHold] = await Promise.all([
+    const [booking, replaced] = await Promise.all([
       unit.get('bookings', bookingId),
-      unit.findGuarded('holds', userId),
+      findHeldBooking(unit, userId),
       getActiveUser(unit, userId),
     ]);
     if (booking.status !== 'expired') return { booking };
     if (booking.isDiscarded || booking.closureNoticeId !== null) throw new AppError('hold_expired');
-    await consumeRateLimit(database, unit, RATE_LIMITS.holds, userId);
-    await reclaimCapacity(context, await unit.get('slots', booking.slotId), count);
-    await discardHeldBooking(unit, otherHold);
+    await consumeRateLimit(database, unit, RATE_LIMITS.holds, mailboxId);
+    const terms = await grantHold(
+      unit,
+      mailboxId,
+      { ...booking, count },
+      await reclaimCapacity(context, booking.slotId, count),
+      replaced,
+    );
+    if (replaced) discardBooking(unit, replaced);
     const openOrderId = count === booking.count ? booking.openOrderId : null;
     return {
       booking: updateBooking(unit, booking, {
         status: 'pending_payment',
-        holdExpiresAt: unit.now + HOLD_DURATION_MS,
+        ...terms,
         count,
         openOrderId,
       }),
@@ -90,7 +110,7 @@ export const renewHold: Handler<'renewHold'> = async (context, { bookingId, coun
 export const updateHold: Handler<'updateHold'> = (
   context,
   { bookingId, count, outdatedOrderId },
-  { userId },
+  { userId, mailboxId },
 ) =>
   context.database.runAtomic(async (unit) => {
     const booking = await getOwnBooking(unit, bookingId, userId);
@@ -101,10 +121,17 @@ export const updateHold: Handler<'updateHold'> = (
     assertHoldActive(booking, unit.now);
     if (count === booking.count && !isOrderOutdated) return { booking };
 
+    const changes: Partial<Booking> = { count, openOrderId: null };
     if (count > booking.count) {
-      await reclaimCapacity(context, await unit.get('slots', booking.slotId), count - booking.count);
+      const dateSlots = await reclaimCapacity(context, booking.slotId, count - booking.count);
+      // A hold that was free becomes charged if its growth leaves the date short.
+      const terms = booking.holdCharge
+        ? booking
+        : await grantHold(unit, mailboxId, { ...booking, count }, dateSlots, booking);
+      changes.holdCharge = terms.holdCharge;
+      changes.holdExpiresAt = Math.min(booking.holdExpiresAt, terms.holdExpiresAt);
     }
-    return { booking: updateBooking(unit, booking, { count, openOrderId: null }) };
+    return { booking: updateBooking(unit, booking, changes) };
   });
 
 export const releaseHold: Handler<'releaseHold'> = ({ database }, { bookingId }, { userId }) =>

@@ -1,4 +1,5 @@
 export { findIntactBooking, getOwnBooking, readBookingForAlarm, updateBooking } from './bookingStore';
+export { getHoldAllowance } from './holdAllowance';
 export { expireHolds, reclaimCapacity } from './holdExpiry';
 export { assertHoldActive, createHold, releaseHold, renewHold, updateHold } from './holds';
 export {

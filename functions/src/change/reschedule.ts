@@ -1,9 +1,10 @@
 import { type Booking, findRescheduleRestriction, HOLD_DURATION_MS, quoteReschedule } from '@/domain/booking';
 import { AppError } from '@/domain/common/errors';
-import { assertSlotBookable, type Slot, TREK_ID } from '@/domain/trail';
+import { assertSlotBookable, getSlotDate, type Slot, TREK_ID } from '@/domain/trail';
 import { getOwnBooking, issueTicket, reclaimCapacity, updateBooking } from '../booking';
 import { findOrInsertChangeOrder, toPaymentOrder } from '../payment';
 import type { Handler } from '../runtime/handler';
+import { getSlot, listDateSlots } from '../trail';
 import { assertUnrestricted } from './restrictions';
 
 export function getRescheduleChanges(booking: Booking, slot: Slot): Partial<Booking> {
@@ -19,7 +20,7 @@ export const rescheduleBooking: Handler<'rescheduleBooking'> = (context, input, 
   context.database.runAtomic(async (unit) => {
     const [booking, slot, trek] = await Promise.all([
       getOwnBooking(unit, input.bookingId, userId),
-      unit.get('slots', input.slotId),
+      listDateSlots(unit, getSlotDate(input.slotId)).then((slots) => getSlot(slots, input.slotId)),
       unit.get('treks', TREK_ID),
     ]);
     if (booking.status === 'confirmed' && booking.slotId === slot.id) return { booking, order: null };
@@ -28,7 +29,11 @@ export const rescheduleBooking: Handler<'rescheduleBooking'> = (context, input, 
     const { fare, amountDue } = quoteReschedule(booking, trek);
     if (amountDue !== input.expectedAmount) throw new AppError('fare_changed', { amount: amountDue });
     if (booking.pendingMove?.slotId !== slot.id)
-      assertSlotBookable(await reclaimCapacity(context, slot, booking.count), booking.count, unit.now);
+      assertSlotBookable(
+        getSlot(await reclaimCapacity(context, slot.id, booking.count), slot.id),
+        booking.count,
+        unit.now,
+      );
 
     if (amountDue === 0) {
       return {

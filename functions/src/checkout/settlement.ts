@@ -14,6 +14,7 @@ import type { Database } from '../database/Database';
 import type { UnitOfWork } from '../database/UnitOfWork';
 import { type Order, refundUnappliedPayment, type Settlement } from '../payment';
 import type { ServerContext } from '../runtime/context';
+import { getSlot } from '../trail';
 
 const OUTCOME_PRECEDENCE: PaymentOutcome[] = ['applied', 'refunded', 'pending'];
 
@@ -59,7 +60,7 @@ async function applyPayment(
   ];
   const { reschedule } = order;
   if (reschedule) {
-    const slot = await reclaimCapacity(context, await unit.get('slots', reschedule.slotId), booking.count);
+    const slot = getSlot(await reclaimCapacity(context, reschedule.slotId, booking.count), reschedule.slotId);
     await issueTicket(context, unit, booking, 'Booking rescheduled', {
       ...getRescheduleChanges(booking, slot),
       ...reschedule.fare,
@@ -69,7 +70,7 @@ async function applyPayment(
   }
   if (isPaid(booking)) return applyPaidReplacement(context, unit, booking, order, payments);
   if (booking.status === 'expired') {
-    await reclaimCapacity(context, await unit.get('slots', booking.slotId), booking.count);
+    await reclaimCapacity(context, booking.slotId, booking.count);
   }
   await issueTicket(context, unit, booking, 'Booking confirmed', {
     status: 'confirmed',

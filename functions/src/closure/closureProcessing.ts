@@ -7,7 +7,7 @@ import { processEach } from '../database/batchProcessing';
 import type { Reader } from '../database/Reader';
 import type { ServerContext } from '../runtime/context';
 import type { TaskHandler } from '../tasks/outbox';
-import { readSchedule, updateSchedule } from '../trail';
+import { readSchedule, settleDate, updateSchedule } from '../trail';
 
 // In lifecycle order, so that a booking that advances during processing is found by a later query.
 const AFFECTED_STATUSES: BookingStatus[] = ['pending_payment', 'confirmed', 'entered', 'exited'];
@@ -44,6 +44,7 @@ export const processClosureTask: TaskHandler<{ date: string }> = {
     const { database } = context;
     const closure = await findUnprocessedClosure(database, date);
     if (!closure) return;
+    await settleDate(database, date);
 
     for (const status of AFFECTED_STATUSES) {
       const spec = selectBookingsStarting(status, toStartRange(date, date));

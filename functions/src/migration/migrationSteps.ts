@@ -11,6 +11,7 @@ import { getDeclarationFields, getDeclarations, getForms } from '../declaration'
 import { getInstructionKey, type NoticeDelivery, saveDelivery } from '../notice';
 import { withRefund } from '../payment';
 import type { ServerContext } from '../runtime/context';
+import { extendBookingWindow } from '../trail';
 
 /** Migrates one page after `cursor`. Returns the next cursor, or null at the end. It must be idempotent. */
 type MigrationStep = (context: ServerContext, cursor: string) => Promise<string | null>;
@@ -80,6 +81,8 @@ async function completeBooking(unit: UnitOfWork, booking: Booking): Promise<void
 }
 
 export const MIGRATION_STEPS: Record<string, MigrationStep> = {
+  // Format 1 stored taken capacity as quota. Applying the pattern again restores the configured quotas.
+  slots: (context) => extendBookingWindow(context).then(() => null),
   bookings: createCollectionStep('bookings', completeBooking),
   openSosEvents: createCollectionStep('sosEvents', listOpenSosOnBooking),
   noticeDeliveries: createCollectionStep('noticeDeliveries', mergeDelivery),

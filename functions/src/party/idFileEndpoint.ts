@@ -5,10 +5,11 @@ import { formatBookingId } from '@/domain/common/bookingId';
 import { AppError } from '@/domain/common/errors';
 import { idSchema } from '@/domain/common/fields';
 import { toTrailDate } from '@/domain/common/time';
-import { authorizeCaller, type Credentials, recordAudit } from '../account';
+import { authorizeCaller, recordAudit } from '../account';
 import { selectBookingsWithIdDocument } from '../booking';
 import type { ServerContext } from '../runtime/context';
 import { parseInput, sendErrorResponse } from '../runtime/errorMapping';
+import type { Caller } from '../runtime/handler';
 import type { IdDocument } from './documents';
 import { readIdFile, storeIdFile } from './idFileStorage';
 
@@ -21,8 +22,8 @@ async function verifyBearerToken({ auth }: ServerContext, request: Request) {
 }
 
 /** Allows an administrator, or a gate checker on the trek date, and logs the read. */
-async function authorizeStaffRead(context: ServerContext, token: Credentials['token'], document: IdDocument) {
-  const caller = await authorizeCaller(context, 'gate', { token, ipAddress: '', appVersion: '' });
+async function authorizeStaffRead(context: ServerContext, caller: Caller, document: IdDocument) {
+  if (caller.role === 'trekker') throw new AppError('forbidden');
   await context.database.runAtomic(async (unit) => {
     const bookings = (await unit.list(selectBookingsWithIdDocument(document.id))).filter(isPaid);
     const todaysBooking = bookings.find((booking) => booking.date === toTrailDate(unit.now));
@@ -40,6 +41,7 @@ async function authorizeStaffRead(context: ServerContext, token: Credentials['to
 export async function handleIdFileRequest(context: ServerContext, request: Request, response: Response) {
   try {
     const token = await verifyBearerToken(context, request);
+    const caller = await authorizeCaller(context, 'user', { token, ipAddress: '', appVersion: '' });
     const id = parseInput(idSchema, request.path.split('/').at(-1));
 
     if (request.method === 'PUT') {
@@ -60,7 +62,7 @@ export async function handleIdFileRequest(context: ServerContext, request: Reque
       throw new AppError('invalid_input', { reason: 'Expected the method GET or PUT' });
 
     const document = await context.database.get('idDocuments', id);
-    if (document.userId !== token.uid) await authorizeStaffRead(context, token, document);
+    if (document.userId !== token.uid) await authorizeStaffRead(context, caller, document);
     const bytes = await readIdFile(context.database, document);
     response.set({
       'Content-Type': document.mime,

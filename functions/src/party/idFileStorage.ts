@@ -1,15 +1,50 @@
+import { getUserContact } from '@/domain/account';
 import { AppError } from '@/domain/common/errors';
+import { sumBy } from '@/domain/common/objects';
 import { getFileExpiry } from '@/domain/common/retention';
+import { DAY_MS } from '@/domain/common/time';
 import { getIdFileUrl } from '@/domain/party';
+import { getActiveUser, getMailboxId, getUserLockId } from '../account';
+import { selectUserBookings } from '../booking';
 import { computeSha256 } from '../common/hashing';
 import type { Database } from '../database/Database';
+import { acquireLock } from '../database/locks';
 import type { UnitOfWork } from '../database/UnitOfWork';
-import { consumeRateLimit, RATE_LIMITS } from '../runtime/rateLimit';
+import { consumeRateLimit } from '../runtime/rateLimit';
 import type { IdDocument } from './documents';
 import { validateIdFile } from './idFileValidation';
+import { selectUserIdDocuments } from './queries';
 
 // A Firestore document holds at most 1 MiB.
 const CHUNK_BYTES = 900_000;
+// 72 MB: thirteen PDFs of the largest size, or eighty photos.
+const ALLOWANCE_CHUNK_COUNT = 80;
+
+/** An account may upload one allowance a day and store two, and as much again for each ticket that it holds. */
+async function consumeStorage(
+  database: Database,
+  unit: UnitOfWork,
+  userId: string,
+  chunkCount: number,
+): Promise<void> {
+  await acquireLock(unit, getUserLockId(userId));
+  const [user, documents, ticketCount] = await Promise.all([
+    getActiveUser(unit, userId),
+    unit.list(selectUserIdDocuments(userId)),
+    unit.count(selectUserBookings(userId, ['confirmed', 'entered', 'exited'])),
+  ]);
+  const maxCount = ALLOWANCE_CHUNK_COUNT * (1 + ticketCount);
+  if (sumBy(documents, (document) => document.chunkCount) + chunkCount > 2 * maxCount)
+    throw new AppError('storage_full');
+  await consumeRateLimit(
+    database,
+    unit,
+    { name: 'uploads', maxCount, windowMs: DAY_MS },
+    getMailboxId(getUserContact(user)),
+    chunkCount,
+  );
+}
+
 function listChunkIds({ id, chunkCount }: IdDocument): string[] {
   return Array.from({ length: chunkCount }, (_, index) => `${id}.${index}`);
 }
@@ -28,13 +63,14 @@ export async function storeIdFile(
     const existing = await unit.find('idDocuments', identity.id);
     if (existing?.userId === identity.userId && existing.contentHash === contentHash) return existing;
     if (existing) throw new AppError('forbidden');
-    await consumeRateLimit(database, unit, RATE_LIMITS.uploads, identity.userId);
+    const chunkCount = Math.ceil(bytes.length / CHUNK_BYTES);
+    await consumeStorage(database, unit, identity.userId, chunkCount);
     const created: IdDocument = {
       ...identity,
       mime,
       contentHash,
       fileUrl: getIdFileUrl(identity.id),
-      chunkCount: Math.ceil(bytes.length / CHUNK_BYTES),
+      chunkCount,
       uploadedAt: null,
       purgeAt: getFileExpiry(unit.now),
     };

@@ -1,6 +1,7 @@
 import { getUserContact } from '@/domain/account';
 import { isPaid, isUpcoming } from '@/domain/booking';
 import { AppError } from '@/domain/common/errors';
+import { selectWaitlistEntries } from '@/domain/trail';
 import { assertRoleRemovable, getContactId, getUserLockId } from '../account';
 import { selectBookingsWithIdDocument, selectUserBookings } from '../booking';
 import { deleteMatches, processEach } from '../database/batchProcessing';
@@ -9,6 +10,7 @@ import { deleteIdFile } from '../party';
 import type { ServerContext } from '../runtime/context';
 import type { Handler } from '../runtime/handler';
 import { enqueueTask, type TaskHandler } from '../tasks/outbox';
+import { deleteWaitlistEntry } from '../waitlist';
 import { selectOwnedDocuments, selectUnfinishedRefund } from './queries';
 
 async function assertNothingOutstanding(unit: UnitOfWork, userId: string): Promise<void> {
@@ -28,7 +30,11 @@ async function assertNothingOutstanding(unit: UnitOfWork, userId: string): Promi
 
 async function deleteUserData({ database, auth }: ServerContext, userId: string): Promise<void> {
   // Unlike deleteUser, deleteUsers succeeds for a user that does not exist.
-  await auth.deleteUsers([userId]);
+  const { errors } = await auth.deleteUsers([userId]);
+  if (errors[0]) throw errors[0].error;
+  await database.runAtomic(async (unit) => {
+    for (const entry of await unit.list(selectWaitlistEntries(userId))) deleteWaitlistEntry(unit, entry);
+  });
   for (const collection of ['passengers', 'vehicles', 'alerts', 'acknowledgements'] as const) {
     await deleteMatches(database, selectOwnedDocuments(collection, userId));
   }
@@ -47,7 +53,7 @@ export const deleteUserDataTask: TaskHandler<{ userId: string }> = {
   run: (context, { userId }) => deleteUserData(context, userId),
 };
 
-export const deleteAccount: Handler<'deleteAccount'> = ({ database }, _input, { userId }) =>
+export const deleteAccount: Handler<'deleteAccount'> = ({ database }, _input, { userId, mailboxId }) =>
   database.runAtomic(async (unit) => {
     const user = await unit.find('users', userId);
     if (!user) return;
@@ -56,6 +62,6 @@ export const deleteAccount: Handler<'deleteAccount'> = ({ database }, _input, { 
     unit.delete('accounts', getContactId(getUserContact(user)));
     unit.delete('users', userId);
     unit.delete('readMarks', userId);
-    unit.delete('locks', getUserLockId(userId));
+    for (const ownerId of [userId, mailboxId]) unit.delete('locks', getUserLockId(ownerId));
     enqueueTask(unit, deleteUserDataTask, { userId });
   });

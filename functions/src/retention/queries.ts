@@ -24,6 +24,7 @@ export function selectIdDocumentsToPurge(now: number): ServerQuery<'idDocuments'
 export const EXPIRING_COLLECTIONS = [
   'signInCodes',
   'rateLimits',
+  'holdUsages',
   'faults',
   'messages',
   'noticeDeliveries',

@@ -8,6 +8,7 @@ import { DamagedDocumentError } from '../database/faults';
 
 const STATUS_BY_CODE: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   unauthenticated: 'unauthenticated',
+  account_deleted: 'unauthenticated',
   forbidden: 'permission-denied',
   invalid_input: 'invalid-argument',
   not_found: 'not-found',

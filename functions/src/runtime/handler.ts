@@ -5,10 +5,11 @@ import type { ServerContext } from './context';
 export interface Caller {
   /** Empty for a guest. */
   userId: string;
-  /** Resolved against the stored role for staff operations only. Otherwise `trekker`. */
+
   role: Role;
-  /** Set for staff operations only. */
   contact: string;
+  /** Equal for the aliases of one mailbox, which share their limits. */
+  mailboxId: string;
   ipAddress: string;
   appVersion: string;
 }

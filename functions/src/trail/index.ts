@@ -1,4 +1,11 @@
-export { changeCapacity } from './capacityLedger';
+export {
+  changeDateSlots,
+  changeSlot,
+  getSlot,
+  listDateSlots,
+  settleDate,
+  SYNC_WAITLIST_ENTRY,
+} from './capacityLedger';
 export { refreshWeather } from './refreshWeather';
 export { readSchedule, updateSchedule } from './scheduleStore';
-export { addSlot, extendBookingWindow, saveDailyPattern, saveTrek, setQuota } from './slots';
+export { addSlot, extendBookingWindow, resetSlot, saveDailyPattern, saveTrek, setQuota } from './slots';

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { AppError } from '@/domain/common/errors';
 import {
   addDays,
@@ -10,36 +11,37 @@ import {
   applyPattern,
   assertSlotBookable,
   createSlot,
+  getSlotDate,
+  isSlotUnused,
   MAX_SLOTS_PER_DATE,
   type Schedule,
   selectSlots,
-  type Slot,
+  type SlotTemplate,
   TREK_ID,
 } from '@/domain/trail';
 import { recordAudit } from '../account';
 import type { UnitOfWork } from '../database/UnitOfWork';
 import type { ServerContext } from '../runtime/context';
 import type { Handler } from '../runtime/handler';
+import { listDateSlots, saveDateSlots } from './capacityLedger';
 import { readSchedule, updateSchedule } from './scheduleStore';
 
 async function assertTrekExists(unit: UnitOfWork): Promise<void> {
   if (!(await unit.find('treks', TREK_ID))) throw new AppError('trek_missing');
 }
 
-function listWindowSlots(unit: UnitOfWork): Promise<Slot[]> {
+async function applyPatternToWindow(
+  unit: UnitOfWork,
+  schedule: Schedule,
+  pattern: SlotTemplate[],
+): Promise<void> {
   const today = toTrailDate(unit.now);
-  return unit.list(selectSlots(today, addDays(today, BOOKING_WINDOW_DAYS - 1)));
-}
-
-function createMissingSlots(schedule: Schedule, existingSlots: readonly Slot[], now: number): Slot[] {
-  const existingIds = new Set(existingSlots.map((slot) => slot.id));
-  return listBookingDates(now)
-    .flatMap((date) =>
-      schedule.pattern.map((template) =>
-        createSlot(date, template, schedule.closuresByDate[date] ? 'closed' : 'open'),
-      ),
-    )
-    .filter((slot) => !existingIds.has(slot.id) && slot.startsAt > now);
+  const windowSlots = await unit.list(selectSlots(today, addDays(today, BOOKING_WINDOW_DAYS - 1)));
+  for (const date of listBookingDates(unit.now)) {
+    const storedSlots = windowSlots.filter((slot) => slot.date === date);
+    const slots = applyPattern(date, storedSlots, schedule, pattern);
+    if (!isDeepStrictEqual(slots, storedSlots)) saveDateSlots(unit, storedSlots, slots);
+  }
 }
 
 /** Opens the dates that have entered the booking window, and drops the closures of past dates. */
@@ -47,8 +49,7 @@ export function extendBookingWindow({ database }: ServerContext): Promise<void> 
   return database.runAtomic(async (unit) => {
     const schedule = await readSchedule(unit);
     if (schedule.pattern.length === 0) return;
-    for (const slot of createMissingSlots(schedule, await listWindowSlots(unit), unit.now))
-      unit.set('slots', slot.id, slot);
+    await applyPatternToWindow(unit, schedule, schedule.pattern);
     const closures = Object.entries(schedule.closuresByDate).filter(
       ([date, closure]) => date >= toTrailDate(unit.now) || !closure.isProcessed,
     );
@@ -65,18 +66,7 @@ export const saveTrek: Handler<'saveTrek'> = ({ database }, trek, caller) =>
 export const saveDailyPattern: Handler<'saveDailyPattern'> = ({ database }, { pattern }, caller) =>
   database.runAtomic(async (unit) => {
     const [schedule] = await Promise.all([readSchedule(unit), assertTrekExists(unit)]);
-    const slots = await listWindowSlots(unit);
-    // New slots come first, so that they absorb the bookings of the slots that they replace.
-    const allSlots = [...createMissingSlots({ ...schedule, pattern }, slots, unit.now), ...slots];
-    const updatedSlots = listBookingDates(unit.now).flatMap((date) => {
-      const dateSlots = allSlots.filter((slot) => slot.date === date);
-      return applyPattern(dateSlots, pattern, unit.now);
-    });
-    for (const slot of updatedSlots) {
-      const stored = slots.find(({ id }) => id === slot.id);
-      if (stored?.quota !== slot.quota || stored.isRetired !== slot.isRetired)
-        unit.set('slots', slot.id, slot);
-    }
+    await applyPatternToWindow(unit, schedule, pattern);
     updateSchedule(unit, schedule, { pattern });
     recordAudit(
       unit,
@@ -95,7 +85,8 @@ export const addSlot: Handler<'addSlot'> = ({ database }, { date, ...template },
     };
     assertSlotBookable(slot, 0, unit.now);
 
-    const activeSlots = (await unit.list(selectSlots(date, date))).filter(({ quota }) => quota > 0);
+    const slots = await listDateSlots(unit, date);
+    const activeSlots = slots.filter((stored) => stored.quota > 0 || !isSlotUnused(stored));
     const existing = activeSlots.find(({ id }) => id === slot.id);
     if (existing?.isCustom && existing.quota === slot.quota) return;
     if (existing) throw new AppError('slot_exists');
@@ -105,16 +96,42 @@ export const addSlot: Handler<'addSlot'> = ({ database }, { date, ...template },
         reason: `A date has at most ${MAX_SLOTS_PER_DATE} slots`,
       });
     }
-    unit.set('slots', slot.id, slot);
+    saveDateSlots(unit, slots, [...slots.filter(({ id }) => id !== slot.id), slot]);
     updateSchedule(unit, schedule);
     recordAudit(unit, caller, 'slot_added', `${formatDateTime(slot.startsAt)}: ${slot.quota}`);
   });
 
 export const setQuota: Handler<'setQuota'> = ({ database }, { slotId, quota }, caller) =>
   database.runAtomic(async (unit) => {
-    const slot = await unit.get('slots', slotId);
+    const slots = await listDateSlots(unit, getSlotDate(slotId));
+    const slot = slots.find(({ id }) => id === slotId);
+    if (!slot) throw new AppError('not_found', { field: 'slots' });
     if (quota < slot.booked + slot.held)
       throw new AppError('quota_below_usage', { count: slot.booked + slot.held });
-    unit.merge('slots', slotId, { quota, isCustom: true, isRetired: false });
+    saveDateSlots(
+      unit,
+      slots,
+      slots.map((stored) =>
+        stored === slot
+          ? { ...slot, quota, isCustom: true, isRetired: slot.isRetired && slot.isCustom }
+          : stored,
+      ),
+    );
     recordAudit(unit, caller, 'quota_set', `${formatDateTime(slot.startsAt)}: ${slot.quota} to ${quota}`);
+  });
+
+export const resetSlot: Handler<'resetSlot'> = ({ database }, { slotId }, caller) =>
+  database.runAtomic(async (unit) => {
+    const [schedule, slots] = await Promise.all([
+      readSchedule(unit),
+      listDateSlots(unit, getSlotDate(slotId)),
+    ]);
+    const slot = slots.find(({ id }) => id === slotId);
+    if (!slot) return;
+    const isInPattern = schedule.pattern.some(({ startTime }) => startTime === slot.startTime);
+    if (!isInPattern && !isSlotUnused(slot)) throw new AppError('slot_in_use');
+    const resetSlots = slots.map((stored) => (stored === slot ? { ...slot, isCustom: false } : stored));
+    saveDateSlots(unit, slots, applyPattern(slot.date, resetSlots, schedule, schedule.pattern));
+    updateSchedule(unit, schedule);
+    recordAudit(unit, caller, isInPattern ? 'quota_reset' : 'slot_deleted', formatDateTime(slot.startsAt));
   });

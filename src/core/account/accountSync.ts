@@ -32,6 +32,8 @@ async function applyRole(user: User): Promise<void> {
 }
 
 function applyUser(user: User | null): void {
+  if (Boolean(useAuthStore.getState().isProfileMissing) !== !user)
+    useAuthStore.setState({ isProfileMissing: !user });
   if (!user) return;
   storePreferences(user);
   runDetached('role_update_failed', applyRole(user));

@@ -45,6 +45,7 @@ interface AuthState {
   authUserId: string | null | undefined;
   /** True if the account has a staff role that its token does not claim yet. */
   hasUnclaimedRole: boolean;
+  isProfileMissing?: boolean;
 }
 
 export const useAuthStore = create<AuthState>(() => ({ authUserId: undefined, hasUnclaimedRole: false }));

@@ -66,7 +66,13 @@ export async function resizeHold(count: number): Promise<void> {
   } catch (error) {
     if (!hasErrorCode(error, 'hold_expired')) throw error;
   }
-  await useDraftStore.update({ hold: { ...hold, count } });
+  await useDraftStore.update({
+    hold: {
+      ...hold,
+      count,
+      expiresAt: Math.min(hold.expiresAt, findDraftBooking()?.holdExpiresAt ?? Infinity),
+    },
+  });
 }
 
 /** Voids the open order, so that a late payment cannot confirm health answers that have since changed. */

@@ -1,5 +1,5 @@
 export { AUDIT_ACTION_LABELS, type AuditAction, type AuditEntry } from './audit';
-export { ACCOUNT_OPERATIONS, type AccountOutputs } from './operations';
+export { ACCOUNT_OPERATIONS, type AccountOutputs, MAX_CODE_LENGTH, MIN_CODE_LENGTH } from './operations';
 export { selectAuditLog, selectStaff } from './queries';
 export { type Preferences, preferencesSchema, type Role } from './schemas';
 export {

@@ -6,24 +6,34 @@ import { normalizeCode } from '@/domain/common/text';
 import { roleSchema } from './schemas';
 import type { User } from './user';
 
+export const MIN_CODE_LENGTH = 6;
+export const MAX_CODE_LENGTH = 14;
+
 export const signInCodeSchema = z
   .string()
   .overwrite(normalizeCode)
-  .regex(/^\d{6}$/, 'Enter the 6-digit code');
+  .regex(new RegExp(`^\\d{${MIN_CODE_LENGTH},${MAX_CODE_LENGTH}}$`), 'Enter every digit of the code');
 
 export const ACCOUNT_OPERATIONS = {
   requestCode: {
     access: 'guest',
     isOpenToOldApps: true,
-    input: z.object({ contact: contactSchema }),
+    /** `deviceId` is a secret of the installation. The code works only with the same one. */
+    input: z.object({ contact: contactSchema, deviceId: idSchema.optional() }),
     errors: ['rate_limited', 'sms_unavailable', 'delivery_failed'],
   },
   verifyCode: {
     access: 'guest',
     isOpenToOldApps: true,
-    input: z.object({ contact: contactSchema, code: signInCodeSchema, requestId: idSchema.optional() }),
+    input: z.object({
+      contact: contactSchema,
+      code: signInCodeSchema,
+      deviceId: idSchema.optional(),
+      requestId: idSchema.optional(),
+    }),
     errors: ['code_rejected', 'rate_limited'],
   },
+  checkAccount: { access: 'guest', isOpenToOldApps: true, input: z.object({ userId: idSchema }), errors: [] },
   deleteAccount: {
     access: 'user',
     input: z.object({}),
@@ -37,6 +47,7 @@ export const ACCOUNT_OPERATIONS = {
 } satisfies Record<string, OperationSpec>;
 
 export interface AccountOutputs {
-  requestCode: { resendAt: number };
+  requestCode: { resendAt: number; codeLength: number };
+  checkAccount: { isDeleted: boolean };
   verifyCode: { token: string; user: User };
 }

@@ -24,7 +24,7 @@ export function getRoleTopic(role: string): string {
 }
 
 export interface NotificationSubject {
-  kind: 'notice' | 'booking' | 'sos' | 'overdue';
+  kind: 'notice' | 'booking' | 'trips' | 'sos' | 'overdue';
   id: string;
 }
 

@@ -50,6 +50,10 @@ export interface Booking extends Fare, GateState {
   startsAt: number;
   count: number;
   holdExpiresAt: number;
+  /** Set if the hold counts towards the daily limit of unpaid holding. */
+  holdCharge: { usageId: string; startedAt: number } | null;
+  /** The waiting-list offer that the first hold took over. */
+  offerId: string | null;
   /** True for an unpaid booking that the user replaced or released. Trips omits it. */
   isDiscarded: boolean;
   passengerIds: string[];

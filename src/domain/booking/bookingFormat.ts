@@ -7,6 +7,8 @@ const OPTIONAL_FIELDS = {
   version: 0,
   trekName: '',
   holdExpiresAt: 0,
+  holdCharge: null,
+  offerId: null,
   isDiscarded: false,
   passengerIds: [],
   idDocumentIds: [],

@@ -1,5 +1,5 @@
 import { AppError } from '@/domain/common/errors';
-import { assertSlotBookable, type Slot } from '@/domain/trail';
+import { assertSlotBookable, removeWaitingParty, type Slot } from '@/domain/trail';
 import type { Booking } from './booking';
 
 export interface CapacityChange {
@@ -8,6 +8,8 @@ export interface CapacityChange {
   bookedDelta: number;
   holdExpiresAt: number;
   isAllowedWhenClosed: boolean;
+  /** The offer whose kept capacity this change uses. */
+  offerId: string | null;
 }
 
 /** Returns how much `booking` contributes to the counters of the slot `slotId`. */
@@ -37,6 +39,7 @@ export function listCapacityChanges(previous: Booking | null, next: Booking): Ca
         heldDelta: nextUsage.held - previousUsage.held,
         bookedDelta: nextUsage.booked - previousUsage.booked,
         holdExpiresAt: next.pendingMove?.expiresAt ?? next.holdExpiresAt,
+        offerId: previous ? null : next.offerId,
         isAllowedWhenClosed:
           previousUsage.booked + nextUsage.booked + nextUsage.held === 0 || next.closureNoticeId !== null,
       };
@@ -44,8 +47,9 @@ export function listCapacityChanges(previous: Booking | null, next: Booking): Ca
     .filter((change) => change.heldDelta !== 0 || change.bookedDelta !== 0);
 }
 
-/** Returns `slot` with `change` applied. Throws an AppError if the slot cannot accept it. */
-export function applyCapacityChange(slot: Slot, change: CapacityChange, now: number): Slot {
+/** Returns `storedSlot` with `change` applied. Throws an AppError if the slot cannot accept it. */
+export function applyCapacityChange(storedSlot: Slot, change: CapacityChange, now: number): Slot {
+  const slot = change.offerId ? removeWaitingParty(storedSlot, change.offerId) : storedSlot;
   if (slot.status === 'closed' && !change.isAllowedWhenClosed) throw new AppError('slot_closed');
   const addedCount = change.heldDelta + change.bookedDelta;
   if (addedCount > 0) assertSlotBookable(slot, addedCount, now);

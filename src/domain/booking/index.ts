@@ -29,7 +29,7 @@ export {
   RESTRICTION_MESSAGES,
 } from './bookingChanges';
 export { createPendingBooking, parseBooking } from './bookingFormat';
-export { applyCapacityChange, type CapacityChange, listCapacityChanges } from './capacity';
+export { applyCapacityChange, listCapacityChanges } from './capacity';
 export { calculateFare, describeFareLine, type Fare } from './fare';
 export { BOOKING_OPERATIONS, type BookingOutputs } from './operations';
 export {

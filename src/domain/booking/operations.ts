@@ -27,12 +27,41 @@ export const BOOKING_OPERATIONS = {
   createHold: {
     access: 'user',
     input: z.object({ requestId: idSchema, slotId: idSchema, count: partySizeSchema }),
-    errors: ['slot_closed', 'slot_started', 'slot_outside_window', 'insufficient_capacity', 'rate_limited'],
+    errors: [
+      'slot_closed',
+      'slot_started',
+      'slot_outside_window',
+      'insufficient_capacity',
+      'hold_limit',
+      'rate_limited',
+    ],
   },
+  joinWaitlist: {
+    access: 'user',
+    input: z.object({ slotId: idSchema, count: partySizeSchema }),
+    errors: [
+      'slot_closed',
+      'slot_started',
+      'slot_outside_window',
+      'insufficient_capacity',
+      'capacity_available',
+      'waitlist_refused',
+      'hold_limit',
+      'rate_limited',
+    ],
+  },
+  leaveWaitlist: { access: 'user', input: z.object({ entryId: idSchema }), errors: [] },
   renewHold: {
     access: 'user',
     input: z.object({ bookingId: bookingIdSchema, count: partySizeSchema }),
-    errors: ['hold_expired', 'slot_closed', 'slot_started', 'insufficient_capacity', 'rate_limited'],
+    errors: [
+      'hold_expired',
+      'slot_closed',
+      'slot_started',
+      'insufficient_capacity',
+      'hold_limit',
+      'rate_limited',
+    ],
   },
   updateHold: {
     access: 'user',

@@ -3,6 +3,7 @@ import { CodedError } from '@/lib/errors';
 /** Codes that any operation can return. `unreachable` is raised by the client only. */
 export const COMMON_ERROR_CODES = [
   'unauthenticated',
+  'account_deleted',
   'forbidden',
   'invalid_input',
   'not_found',
@@ -25,6 +26,11 @@ export type ErrorCode =
   | 'slot_outside_window'
   | 'slot_exists'
   | 'insufficient_capacity'
+  | 'capacity_available'
+  | 'hold_limit'
+  | 'waitlist_refused'
+  | 'slot_in_use'
+  | 'storage_full'
   | 'quota_below_usage'
   | 'hold_expired'
   | 'already_paid'

@@ -8,7 +8,16 @@ import type { SavedPassenger, SavedVehicle } from '@/domain/party';
 import type { Refund } from '@/domain/payment';
 import { type LocationPing, parseSosEvent, type SosEvent } from '@/domain/sos';
 import type { ChannelStatus, Fault, JobRun } from '@/domain/system';
-import { parseTrek, parseWeather, type Schedule, type Slot, type Trek, type Weather } from '@/domain/trail';
+import {
+  parseSlot,
+  parseTrek,
+  parseWeather,
+  type Schedule,
+  type Slot,
+  type Trek,
+  type WaitlistEntry,
+  type Weather,
+} from '@/domain/trail';
 import type { Parser } from '@/lib/parser';
 
 /** The document type of each Firestore collection that the app reads. */
@@ -17,6 +26,7 @@ export interface AppCollections {
   treks: Trek;
   schedules: Schedule;
   slots: Slot;
+  waitlistEntries: WaitlistEntry;
   weather: Weather;
   passengers: SavedPassenger;
   vehicles: SavedVehicle;
@@ -44,6 +54,7 @@ const PARSERS: { [Name in keyof AppCollections]?: Parser<AppCollections[Name]> }
   notices: parseNotice,
   noticeRevisions: parseNotice,
   roster: parseRosterEntry,
+  slots: parseSlot,
   sosEvents: parseSosEvent,
   treks: parseTrek,
   weather: parseWeather,

@@ -3,6 +3,7 @@ import { AppError, type ErrorCode, isAppError } from '@/domain/common/errors';
 import { formatRupees } from '@/domain/common/money';
 import { formatCount } from '@/domain/common/text';
 import { formatDuration, MINUTE_MS } from '@/domain/common/time';
+import { WAITLIST_REFUSALS, type WaitlistRefusal } from '@/domain/trail';
 
 type ErrorDetails = AppError['details'];
 
@@ -13,6 +14,7 @@ function describeRateLimit({ reason, retryAfterMs = 0 }: ErrorDetails): string {
 
 const MESSAGES: Record<ErrorCode, string | ((details: ErrorDetails) => string)> = {
   unauthenticated: 'Sign in to continue.',
+  account_deleted: 'This account has been deleted.',
   forbidden: 'Your account is not allowed to do this.',
   invalid_input: ({ reason }) => reason ?? 'Check what you entered and try again.',
   not_found: ({ field }) => (field === 'bookings' ? 'No booking has that ID.' : 'We could not find that.'),
@@ -26,7 +28,8 @@ const MESSAGES: Record<ErrorCode, string | ((details: ErrorDetails) => string)> 
   unreachable: 'Could not reach Shola Pass. Check your connection and try again.',
   internal: 'Something went wrong. Please try again.',
   rate_limited: describeRateLimit,
-  code_rejected: 'Code not accepted',
+  code_rejected: (details) =>
+    details.retryAfterMs ? `Code not accepted. ${describeRateLimit(details)}` : 'Code not accepted',
   sms_unavailable: 'Codes cannot be sent by text message here. Use your e-mail address instead.',
   delivery_failed: 'The code could not be sent. Check what you entered, or try another number or address.',
   slot_closed: 'The trail is closed on that date.',
@@ -36,6 +39,12 @@ const MESSAGES: Record<ErrorCode, string | ((details: ErrorDetails) => string)> 
   insufficient_capacity: ({ count = 0 }) =>
     count > 0 ? `Only ${formatCount(count, 'place')} left` : 'No places left in this slot',
   quota_below_usage: ({ count }) => `The quota cannot be lower than the ${count} already booked or held.`,
+  capacity_available: 'This slot has room now. Tap it to book.',
+  slot_in_use: 'This slot has bookings, holds or a waiting list, so it cannot be deleted.',
+  hold_limit:
+    'Places are short on this date, and you have used today’s 45 minutes of holding them without paying. Choose another date, or try tomorrow.',
+  waitlist_refused: ({ reason }) => WAITLIST_REFUSALS[reason as WaitlistRefusal],
+  storage_full: 'This account has too many ID files. Those that are not in use are deleted after 30 days.',
   hold_expired: 'Your hold has ended. Hold the places again to continue.',
   already_paid: 'This booking is already paid. Its ticket is in Trips.',
   party_invalid: 'The passengers do not match the places held. Check the Passengers step.',

@@ -30,6 +30,7 @@ export const GUEST_OPERATIONS: readonly OperationName[] = [
   'reportError',
   'requestCode',
   'verifyCode',
+  'checkAccount',
   'refreshWeather',
 ];
 

@@ -30,6 +30,8 @@ export const TRAIL_OPERATIONS = {
     input: z.object({ slotId: idSchema, quota: quotaSchema }),
     errors: ['quota_below_usage'],
   },
+  /** Gives a slot the pattern's quota again, or deletes it if the pattern does not have it. */
+  resetSlot: { access: 'admin', input: z.object({ slotId: idSchema }), errors: ['slot_in_use'] },
   previewClosure: { access: 'admin', input: dateRangeSchema, errors: ['date_already_closed'] },
   closeDates: {
     access: 'admin',

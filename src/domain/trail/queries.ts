@@ -1,5 +1,6 @@
 import type { QuerySpec } from '@/domain/common/query';
 import type { Slot } from './slot';
+import type { WaitlistEntry } from './waitlist';
 
 export function selectSlots(firstDate: string, lastDate: string): QuerySpec<'slots', keyof Slot> {
   return {
@@ -9,4 +10,8 @@ export function selectSlots(firstDate: string, lastDate: string): QuerySpec<'slo
       ['date', '<=', lastDate],
     ],
   };
+}
+
+export function selectWaitlistEntries(userId: string): QuerySpec<'waitlistEntries', keyof WaitlistEntry> {
+  return { collection: 'waitlistEntries', filters: [['userId', '==', userId]] };
 }

@@ -1,8 +1,10 @@
 import { AppError } from '@/domain/common/errors';
 import { sumBy } from '@/domain/common/objects';
 import { BOOKING_WINDOW_DAYS, DAY_MS, getStartOfDay, toEpochMs } from '@/domain/common/time';
+import { createParser } from '@/lib/parser';
 import type { SlotTemplate } from './slotSchemas';
 import { TREK_ID } from './trek';
+import type { WaitingParty } from './waitlist';
 
 export const MAX_SLOTS_PER_DATE = 12;
 export const MAX_CLOSURE_DAYS = 120;
@@ -13,13 +15,21 @@ export interface Slot {
   date: string;
   startTime: string;
   startsAt: number;
+  /** As the pattern or the administrator set it. After a cut it can be less than `booked`. */
   quota: number;
   booked: number;
+  /** Includes the capacity that is kept for offers to the waiting list. */
   held: number;
+  /** Free capacity that is not on sale, because another slot of the date is over its quota. */
+  withheld: number;
+  /** In order of joining. */
+  waitlist: WaitingParty[];
+  /** When the next offer lapses or the list ends. Null while the list is empty. */
+  waitlistDueAt: number | null;
   status: 'open' | 'closed';
   /** True when an administrator set this slot individually. The daily pattern then skips it. */
   isCustom: boolean;
-  /** True once the slot has left the daily pattern. It keeps its bookings and sells no more. */
+  /** True once the slot has left the daily pattern. It keeps its bookings, and a quota only if `isCustom`. */
   isRetired: boolean;
   /** Lower bound on the expiry of this slot's holds. Null when `held` is 0. */
   minHoldExpiresAt: number | null;
@@ -39,6 +49,16 @@ export interface Schedule {
   version: number;
 }
 
+export const parseSlot = createParser<Slot>(
+  { id: 'string', startsAt: 'number', quota: 'number', booked: 'number', held: 'number' },
+  (stored) => ({
+    // Format 1 gives a retired slot a quota, and sells none of it.
+    withheld: stored.isRetired ? stored.quota : 0,
+    waitlist: [],
+    waitlistDueAt: null,
+  }),
+);
+
 export function getSlotDate(slotId: string): string {
   return `${slotId.slice(0, 4)}-${slotId.slice(4, 6)}-${slotId.slice(6, 8)}`;
 }
@@ -53,6 +73,9 @@ export function createSlot(date: string, template: SlotTemplate, status: Slot['s
     quota: template.quota,
     booked: 0,
     held: 0,
+    withheld: 0,
+    waitlist: [],
+    waitlistDueAt: null,
     status,
     isCustom: false,
     isRetired: false,
@@ -60,38 +83,17 @@ export function createSlot(date: string, template: SlotTemplate, status: Slot['s
   };
 }
 
-/**
- * Returns the future, non-custom `slots` of one date with the quotas of `pattern`. Capacity that is
- * taken beyond a slot's quota is deducted from the others, in order, so the date keeps the pattern's total.
- */
-export function applyPattern(slots: readonly Slot[], pattern: readonly SlotTemplate[], now: number): Slot[] {
-  const usages = slots
-    .filter(({ isCustom }) => !isCustom)
-    .map((slot) => {
-      const template = pattern.find(({ startTime }) => startTime === slot.startTime);
-      const takenCount = slot.booked + slot.held;
-      return { slot, isRetired: !template, takenCount, freeCount: (template?.quota ?? 0) - takenCount };
-    });
-  let excessCount = usages.reduce((total, { freeCount }) => total + Math.max(0, -freeCount), 0);
-
-  const updatedSlots: Slot[] = [];
-  for (const { slot, isRetired, takenCount, freeCount } of usages) {
-    if (slot.startsAt <= now) continue;
-    updatedSlots.push({ ...slot, isRetired, quota: takenCount + Math.max(0, freeCount - excessCount) });
-    if (freeCount > 0) excessCount = Math.max(0, excessCount - freeCount);
-  }
-  return updatedSlots;
-}
-
 export function getRemainingCount(slot: Slot): number {
-  return slot.isRetired ? 0 : slot.quota - slot.booked - slot.held;
+  return Math.max(0, slot.quota - slot.booked - slot.held - slot.withheld);
 }
 
-/** True when the slots of a date have at most a fifth of their quota, or one full party, left to sell. */
-export function isShortOfCapacity(slots: readonly Slot[]): boolean {
-  const quota = sumBy(slots, (slot) => slot.quota);
-  const remainingCount = sumBy(slots, getRemainingCount);
-  return remainingCount < quota && remainingCount <= Math.max(10, quota / 5);
+export function isSlotUnused(slot: Slot): boolean {
+  return slot.booked + slot.held + slot.waitlist.length === 0;
+}
+
+/** True if `slots` would have at most a fifth of their quota left after `addedCount` more passengers. */
+export function isShortOfCapacity(slots: readonly Slot[], addedCount = 0): boolean {
+  return sumBy(slots, getRemainingCount) - addedCount <= sumBy(slots, (slot) => slot.quota) / 5;
 }
 
 /** Returns the reason that `count` more passengers cannot be added to `slot`, or null if they can. */

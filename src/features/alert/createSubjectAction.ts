@@ -9,6 +9,10 @@ export function createSubjectAction({ kind, id }: NotificationSubject) {
       return CommonActions.navigate('Notice', { noticeId: id });
     case 'booking':
       return CommonActions.navigate('Ticket', { bookingId: id });
+    case 'trips':
+      return useSessionStore.getState().session?.role === 'trekker'
+        ? StackActions.popTo('Tabs', { screen: 'Trips' })
+        : CommonActions.navigate('StaffTrips');
     case 'sos':
       return CommonActions.navigate('SosDetail', { sosId: id });
     case 'overdue':

@@ -14,8 +14,7 @@ import { Screen } from '@/components/Screen';
 import { CONTACT_INPUT_PROPS } from '@/components/TextField';
 import { COLORS } from '@/constants/colors';
 import { RADII } from '@/constants/layout';
-import { signIn } from '@/core/account';
-import { callOperation, useOperation } from '@/core/server';
+import { requestCode, signIn } from '@/core/account';
 import { formatContact } from '@/domain/common/contact';
 import { formatCountdown, SECOND_MS } from '@/domain/common/time';
 import { OPERATIONS } from '@/domain/contract';
@@ -25,17 +24,21 @@ import { useNow } from '@/lib/hooks/useNow';
 interface CodeRequest {
   contact: string;
   resendAt: number;
+  codeLength: number;
 }
 
-function ContactStep({ onSent }: { onSent: (request: CodeRequest) => void }) {
+function ContactStep({
+  initialContact,
+  onSent,
+}: {
+  initialContact: string;
+  onSent: (request: CodeRequest) => void;
+}) {
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(OPERATIONS.requestCode.input),
-    defaultValues: { contact: '' },
+    defaultValues: { contact: initialContact },
   });
-  const request = useAction(
-    async (contact: string) => ({ contact, ...(await callOperation('requestCode', { contact })) }),
-    onSent,
-  );
+  const request = useAction(requestCode, onSent);
   const submitForm = handleSubmit(({ contact }) => request.run(contact));
   return (
     <>
@@ -47,7 +50,7 @@ function ContactStep({ onSent }: { onSent: (request: CodeRequest) => void }) {
         control={control}
         name="contact"
         label="Mobile number or e-mail"
-        hint="We will send you a 6-digit code. No password needed."
+        hint="We will send you a code. No password needed."
         {...CONTACT_INPUT_PROPS}
         autoComplete="username"
         onSubmitEditing={() => submitForm()}
@@ -72,7 +75,7 @@ function CodeStep({ request, onSignedIn, onChangeContact }: CodeStepProps) {
     defaultValues: { code: '' },
   });
   const verification = useAction((code: string) => signIn(contact, code, requestId), onSignedIn);
-  const resend = useOperation('requestCode', verification.reset);
+  const resend = useAction(requestCode, verification.reset);
   const resendDelayMs = (resend.result ?? request).resendAt - useNow(SECOND_MS);
   const submitForm = handleSubmit(({ code }) => verification.run(code));
   return (
@@ -84,7 +87,7 @@ function CodeStep({ request, onSignedIn, onChangeContact }: CodeStepProps) {
       <FormTextField
         control={control}
         name="code"
-        label="6-digit code"
+        label={`${(resend.result ?? request).codeLength}-digit code`}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
@@ -100,7 +103,7 @@ function CodeStep({ request, onSignedIn, onChangeContact }: CodeStepProps) {
           isCompact
           isDisabled={resendDelayMs > 0}
           isLoading={resend.isPending}
-          onPress={() => resend.run({ contact })}
+          onPress={() => resend.run(contact)}
         />
         <Button label="Change number or e-mail" variant="text" isCompact onPress={onChangeContact} />
       </Row>
@@ -111,6 +114,13 @@ function CodeStep({ request, onSignedIn, onChangeContact }: CodeStepProps) {
 export function SignInScreen({ navigation, route }: RouteProps<{ shouldReturn: boolean } | undefined>) {
   const [request, setRequest] = useState<CodeRequest | null>(null);
 
+  const [isEditing, setIsEditing] = useState(true);
+
+  function showCodeStep(sentRequest: CodeRequest): void {
+    setRequest(sentRequest);
+    setIsEditing(false);
+  }
+
   function leaveScreen(): void {
     if (route.params?.shouldReturn) navigation.goBack();
     else navigation.reset({ routes: [{ name: 'Tabs' }] });
@@ -118,10 +128,10 @@ export function SignInScreen({ navigation, route }: RouteProps<{ shouldReturn: b
 
   return (
     <Screen title="Sign in">
-      {request ? (
-        <CodeStep request={request} onSignedIn={leaveScreen} onChangeContact={() => setRequest(null)} />
+      {request && !isEditing ? (
+        <CodeStep request={request} onSignedIn={leaveScreen} onChangeContact={() => setIsEditing(true)} />
       ) : (
-        <ContactStep onSent={setRequest} />
+        <ContactStep initialContact={request?.contact ?? ''} onSent={showCodeStep} />
       )}
       <Button
         label="Privacy notice"

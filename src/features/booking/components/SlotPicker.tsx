@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Calendar, type DayStatus } from '@/components/Calendar';
@@ -52,6 +52,8 @@ interface SlotPickerProps {
   currentSlotId?: string;
   /** A slot with less capacity is disabled. */
   minCount?: number;
+  /** Rendered below the slots of the selected date, once for each. */
+  renderSlotFooter?: (slot: Slot) => ReactNode;
 }
 
 export function SlotPicker({
@@ -64,6 +66,7 @@ export function SlotPicker({
   heldSlotId,
   currentSlotId,
   minCount = 1,
+  renderSlotFooter,
 }: SlotPickerProps) {
   const notices = useNoticeStore((state) => state.notices);
   const [firstOpenDate] = useState(
@@ -125,6 +128,7 @@ export function SlotPicker({
           />
         ))}
       </Row>
+      {renderSlotFooter && listDateSlots(selectedDate).map(renderSlotFooter)}
       <NoticeLinks notices={listDateNotices(selectedDate)} />
     </Column>
   );

@@ -8,11 +8,13 @@ import { Screen } from '@/components/Screen';
 import { type DraftHold, useDraftStore, useIsDraftHeld } from '@/core/booking';
 import { usePendingPayment } from '@/core/payment';
 import { useSlots, useTrailStore } from '@/core/trail';
+import { useWaitlistStore } from '@/core/waitlist';
 import { formatRupees } from '@/domain/common/money';
 import { formatCount } from '@/domain/common/text';
 import { MIN_AGE } from '@/domain/party';
 import type { Trek } from '@/domain/trail';
 import { CheckingPayment } from '@/features/payment';
+import { WaitlistPrompt } from '@/features/waitlist';
 import { useIsOffline } from '@/lib/hooks/useIsOffline';
 import { useNow } from '@/lib/hooks/useNow';
 import { ConnectToBook } from '../components/ConnectToBook';
@@ -48,6 +50,10 @@ export function BookScreen() {
   const trek = useTrailStore((state) => state.trek);
   const hold = useDraftStore((state) => state.hold);
   const isHeld = useIsDraftHeld(now);
+  const heldSlotId = isHeld ? hold?.slotId : undefined;
+  const offer = useWaitlistStore(({ entries }) =>
+    entries.find(({ offerExpiresAt }) => (offerExpiresAt ?? 0) > now),
+  );
   const pendingPayment = usePendingPayment(hold?.bookingId);
   // The chosen size applies until the hold changes. The hold's own size then takes over.
   const [choice, setChoice] = useState<{ count: number; hold: DraftHold | null }>();
@@ -90,8 +96,13 @@ export function BookScreen() {
                 now={now}
                 loadingSlotId={loadingSlotId}
                 selectedSlotId={hold?.slotId}
-                heldSlotId={isHeld ? hold?.slotId : undefined}
-                onSelect={(slot) => selectSlot(slot.id, count)}
+                heldSlotId={heldSlotId ?? offer?.slotId}
+                renderSlotFooter={(slot) =>
+                  slot.id !== heldSlotId && (
+                    <WaitlistPrompt key={slot.id} slot={slot} count={count} now={now} />
+                  )
+                }
+                onSelect={(slot) => selectSlot(slot.id, slot.id === offer?.slotId ? offer.count : count)}
                 onDateChange={clearError}
               />
             </Column>

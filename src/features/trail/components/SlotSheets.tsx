@@ -7,10 +7,20 @@ import { Sheet } from '@/components/Sheet';
 import { useOperation } from '@/core/server';
 import { formatDateTime, formatShortDate } from '@/domain/common/time';
 import { OPERATIONS } from '@/domain/contract';
-import type { Slot } from '@/domain/trail';
+import { isSlotUnused, type Slot, type SlotTemplate } from '@/domain/trail';
 import { StartTimeField } from './StartTimeField';
 
-export function QuotaSheet({ slot, onClose }: { slot: Slot; onClose: () => void }) {
+/** `template` is the slot's entry in the daily pattern, if it has one. */
+export function QuotaSheet({
+  slot,
+  template,
+  onClose,
+}: {
+  slot: Slot;
+  template?: SlotTemplate;
+  onClose: () => void;
+}) {
+  const reset = useOperation('resetSlot', onClose);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(OPERATIONS.setQuota.input),
     defaultValues: { slotId: slot.id, quota: slot.quota },
@@ -25,12 +35,21 @@ export function QuotaSheet({ slot, onClose }: { slot: Slot; onClose: () => void 
         inputMode="numeric"
         hint="A quota of 0 hides the slot. The daily pattern will no longer change this one."
       />
-      <ErrorBanner error={saving.error} />
+      <ErrorBanner error={saving.error ?? reset.error} />
       <Button
         label="Save quota"
         isLoading={saving.isPending}
         onPress={handleSubmit((input) => saving.run(input))}
       />
+      {(template ? slot.isCustom : isSlotUnused(slot)) && (
+        <Button
+          label={template ? `Use the pattern's quota of ${template.quota}` : 'Delete this slot'}
+          variant="outlined"
+          isDestructive={!template}
+          isLoading={reset.isPending}
+          onPress={() => reset.run({ slotId: slot.id })}
+        />
+      )}
     </Sheet>
   );
 }

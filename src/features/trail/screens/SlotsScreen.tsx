@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Calendar, type DayStatus } from '@/components/Calendar';
@@ -12,6 +13,8 @@ import { ConfirmSheet } from '@/components/Sheet';
 import { useLiveDocument, useOperation } from '@/core/server';
 import { useSlots } from '@/core/trail';
 import { dateSchema } from '@/domain/common/fields';
+import { sumBy } from '@/domain/common/objects';
+import { formatCount, formatPeople } from '@/domain/common/text';
 import {
   BOOKING_WINDOW_DAYS,
   countDates,
@@ -21,24 +24,45 @@ import {
   listDates,
   toTrailDate,
 } from '@/domain/common/time';
-import { type Closure, type Schedule, type Slot, TREK_ID } from '@/domain/trail';
+import {
+  type Closure,
+  getRemainingCount,
+  type Schedule,
+  type Slot,
+  type SlotTemplate,
+  TREK_ID,
+} from '@/domain/trail';
 import { OfflineBanner, StaffTabScreen } from '@/features/shell';
 import { useNow } from '@/lib/hooks/useNow';
 import { SetupChecklist } from '../components/SetupChecklist';
 import { AddSlotSheet, QuotaSheet } from '../components/SlotSheets';
 
-function SlotCard({ slot }: { slot: Slot }) {
+function describeAvailability(slot: Slot): string {
+  const waitingParties = slot.waitlist.filter(({ offerExpiresAt }) => offerExpiresAt === null);
+  return [
+    `${getRemainingCount(slot)} on sale.`,
+    slot.withheld > 0 && `${slot.withheld} kept back, as another slot is over its quota.`,
+    slot.isRetired && 'No longer in the daily pattern.',
+    waitingParties.length > 0 &&
+      `${formatCount(waitingParties.length, 'group')} waiting (${formatPeople(sumBy(waitingParties, ({ count }) => count))}).`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+function SlotCard({ slot, template }: { slot: Slot; template?: SlotTemplate }) {
   const [isEditing, setIsEditing] = useState(false);
   return (
     <Card>
       <ListRow
         icon="clock-outline"
         title={formatTime(slot.startsAt)}
-        description={`${slot.booked} booked · ${slot.held} held · ${slot.isRetired ? 'off sale' : `quota ${slot.quota}`}`}
+        description={`${slot.booked} booked · ${slot.held} held · quota ${slot.quota}`}
         onPress={() => setIsEditing(true)}
       />
       <ProgressLine label="Places taken" fraction={(slot.booked + slot.held) / Math.max(1, slot.quota)} />
-      {isEditing && <QuotaSheet slot={slot} onClose={() => setIsEditing(false)} />}
+      {slot.status === 'open' && <AppText variant="caption">{describeAvailability(slot)}</AppText>}
+      {isEditing && <QuotaSheet slot={slot} template={template} onClose={() => setIsEditing(false)} />}
     </Card>
   );
 }
@@ -108,7 +132,11 @@ function SlotCalendar({ slots, schedule, today, selectedDate, onSelectDate }: Sl
         {slots
           .filter((slot) => slot.date === selectedDate)
           .map((slot) => (
-            <SlotCard key={slot.id} slot={slot} />
+            <SlotCard
+              key={slot.id}
+              slot={slot}
+              template={schedule.pattern.find(({ startTime }) => startTime === slot.startTime)}
+            />
           ))}
         {!closure && (
           <Row canWrap gap="md">

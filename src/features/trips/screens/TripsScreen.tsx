@@ -5,12 +5,16 @@ import { Button } from '@/components/Button';
 import { ChoiceGroup, toOptions } from '@/components/Choices';
 import { LoadMoreButton } from '@/components/DataView';
 import { EmptyState } from '@/components/EmptyState';
+import { Column } from '@/components/Layout';
 import { LIST_PROPS, Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { useNeedsSignIn, useRole } from '@/core/account';
 import { useBookingStore, useDraftStore } from '@/core/booking';
+import { useWaitlistStore } from '@/core/waitlist';
 import { type Booking, isPaid } from '@/domain/booking';
+import { getOfferCutoff } from '@/domain/trail';
 import { OfflineBanner } from '@/features/shell';
+import { WaitlistCard } from '@/features/waitlist';
 import { useIsOffline } from '@/lib/hooks/useIsOffline';
 import { useNow } from '@/lib/hooks/useNow';
 import { TripCard } from '../components/TripCard';
@@ -50,6 +54,8 @@ export function TripsScreen() {
   const needsSignIn = useNeedsSignIn();
   const hasServerResult = useBookingStore((state) => state.hasServerResult);
   const draftBookingId = useDraftStore((state) => state.hold?.bookingId);
+  const storedEntries = useWaitlistStore((state) => state.entries);
+  const entries = filter === 'upcoming' ? storedEntries.filter((entry) => now < getOfferCutoff(entry)) : [];
   const isLoading = !isOffline && !needsSignIn && (!hasServerResult || history.isFetching);
 
   function openTrip(booking: Booking): void {
@@ -57,6 +63,7 @@ export function TripsScreen() {
     else navigation.navigate('Ticket', { bookingId: booking.id });
   }
 
+  const emptyContent = isLoading ? <Skeleton /> : <NoTrips filter={filter} />;
   const pinnedContent = (
     <>
       <ChoiceGroup
@@ -75,7 +82,16 @@ export function TripsScreen() {
         {...LIST_PROPS}
         data={trips}
         renderItem={({ item }) => <TripCard booking={item} now={now} onPress={() => openTrip(item)} />}
-        ListEmptyComponent={isLoading ? <Skeleton /> : <NoTrips filter={filter} />}
+        ListHeaderComponent={
+          entries.length > 0 ? (
+            <Column gap="lg">
+              {entries.map((entry) => (
+                <WaitlistCard key={entry.id} entry={entry} now={now} />
+              ))}
+            </Column>
+          ) : null
+        }
+        ListEmptyComponent={entries.length > 0 ? null : emptyContent}
         ListFooterComponent={
           isOffline ? null : (
             <LoadMoreButton

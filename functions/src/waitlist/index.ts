@@ -1,0 +1,2 @@
+export { syncWaitlistEntryTask } from './announcements';
+export { deleteWaitlistEntry, expireOffers, joinWaitlist, leaveWaitlist } from './entries';

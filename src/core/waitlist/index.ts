@@ -1,0 +1,1 @@
+export { startWaitlistSync, useWaitlistStore } from './waitlistStore';

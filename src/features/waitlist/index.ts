@@ -1,0 +1,2 @@
+export { WaitlistCard } from './WaitlistCard';
+export { WaitlistPrompt } from './WaitlistPrompt';
