@@ -51,6 +51,7 @@ service cloud.firestore {
     match /declarationForms/{id} { allow read: if true; }
 
     match /bookings/{id} { allow read: if isOwner(); }
+    match /companionTrips/{id} { allow read: if isOwner(); }
     match /waitlistEntries/{id} { allow read: if isOwner(); }
     match /alerts/{id} { allow read: if isOwner(); }
     match /passengers/{id} { allow read: if isOwner(); }

@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 import type { Role } from '@/domain/account/schemas';
 import type { Booking } from '@/domain/booking/booking';
 import type { OperationInput, OperationName, OperationOutput } from '@/domain/contract/operations';
+import type { Answers } from '@/domain/declaration/declaration';
 import type { Passenger } from '@/domain/party/passengerSchema';
 import { findOrCreateUser } from '../../functions/src/account/users';
 import { runOperation } from '../../functions/src/api/runOperation';
 import type { ServerContext } from '../../functions/src/runtime/context';
 import packageInfo from '../../package.json';
 import type { FakeProcessor } from '../fakes/FakeProcessor';
-import { createOrderInput, createParty } from './party';
+import { createOrderInput, createParty, NEGATIVE_ANSWERS } from './party';
 
 export interface Backend {
   context: ServerContext;
@@ -48,6 +49,27 @@ export class Actor {
       orderId,
       receipt: this.backend.fakes.processor.createPayment(orderId),
     });
+  }
+
+  async invitePassenger(bookingId: string, passengerId: string): Promise<string> {
+    return (
+      (await this.call('createInvitation', { bookingId, passengerId })).booking.invitationCodes[
+        passengerId
+      ] ?? ''
+    );
+  }
+
+  async acceptInvitation(code: string, answers: Answers = {}): Promise<Booking> {
+    const emergencyContact = { name: 'Leela Menon', phone: '+919000000003' };
+    const input = {
+      code,
+      answers: { ...NEGATIVE_ANSWERS, ...answers },
+      rescuerNote: '',
+      formVersion: 1,
+      waiverAccepted: true as const,
+      emergencyContact,
+    };
+    return (await this.call('acceptInvitation', input)).booking;
   }
 
   async bookSlot(slotId: string, passengers?: Passenger[]): Promise<Booking> {

@@ -39,6 +39,7 @@ export function createProductionRuntime(): Promise<Runtime> {
     firebase: { apiKey, projectId, functionsUrl: getFunctionsUrl(projectId) },
     ticketPublicKeys: readTicketPublicKeys(),
     mapTiles: readMapTileSettings(),
+    webUrl: process.env.EXPO_PUBLIC_WEB_URL?.trim().replace(/\/$/, ''),
     paymentSheet: razorpaySheet,
     pushChannel: null,
   });

@@ -26,8 +26,10 @@ import {
   RemovePassengersScreen,
   ReplacePassengerScreen,
   RescheduleScreen,
+  ResponsibleAdultScreen,
   TripDetailsScreen,
 } from '@/features/change';
+import { JoinScreen } from '@/features/companion';
 import {
   DeclarationLookupScreen,
   DeclarationRecordScreen,
@@ -103,6 +105,8 @@ const ROUTE_TABLE = {
   ReplacePassenger: { path: 'ticket/:bookingId/replace/:passengerId', getScreen: () => ReplacePassengerScreen, access: 'user', parent: 'Ticket' },
   CorrectPassenger: { path: 'ticket/:bookingId/correct/:passengerId', getScreen: () => CorrectPassengerScreen, access: 'user', parent: 'Ticket' },
   TripDetails: { path: 'ticket/:bookingId/details', getScreen: () => TripDetailsScreen, access: 'user', parent: 'Ticket' },
+  ResponsibleAdult: { path: 'ticket/:bookingId/adult', getScreen: () => ResponsibleAdultScreen, access: 'user', parent: 'Ticket' },
+  Join: { path: 'join/:code?', getScreen: () => JoinScreen, access: 'guest', parent: 'Trips' },
   // From iOS 26 the back swipe starts anywhere on the screen, and would cancel the SOS hold.
   ActiveTrek: { path: 'ticket/:bookingId/trek', getScreen: () => ActiveTrekScreen, access: 'user', options: { fullScreenGestureEnabled: false } },
 

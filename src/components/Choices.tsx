@@ -21,6 +21,7 @@ export interface ChoiceGroupProps<Value> {
   isLabelHidden?: boolean;
   /** For labels of one or two characters. */
   isDense?: boolean;
+  selectedColor?: string;
   options: readonly Option<Value>[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
@@ -32,6 +33,7 @@ export function ChoiceGroup<Value>({
   label,
   isLabelHidden,
   isDense,
+  selectedColor = COLORS.primary,
   options,
   value,
   onChange,
@@ -51,7 +53,11 @@ export function ChoiceGroup<Value>({
               accessibilityHint={label}
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
-              style={[styles.pill, isDense && styles.densePill, isSelected && styles.selectedPill]}
+              style={[
+                styles.pill,
+                isDense && styles.densePill,
+                isSelected && { borderColor: selectedColor, backgroundColor: selectedColor },
+              ]}
             >
               <AppText variant="label" color={isSelected ? COLORS.onPrimary : COLORS.text} isCentered>
                 {option.label}
@@ -76,5 +82,4 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.surfaceMuted,
   },
   densePill: { paddingHorizontal: SPACING.xs },
-  selectedPill: { borderColor: COLORS.primary, backgroundColor: COLORS.primary },
 });

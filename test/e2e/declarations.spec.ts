@@ -74,7 +74,7 @@ test.describe('the record', { tag: '@declarations' }, () => {
     await phone.tapButton('Save answers');
     await phone.findText('Revision 2').waitFor();
     await phone.tapButton('Back');
-    await expect(phone.findRole('button', 'Cancel or reschedule')).toBeVisible();
+    await expect(phone.findRole('button', 'Remove Ravi Menon')).toBeVisible();
     await expect(phone.findText('Not cleared')).toBeVisible();
     await expect(phone.findText(/surgery/i)).toBeHidden();
   });

@@ -123,6 +123,7 @@ test.describe('the gate', { tag: '@trekday' }, () => {
   test('admits only the passengers who are cleared', async ({ actors, openPhone }) => {
     const booking = await actors.trekker.bookSlot(TODAY_SLOT.id, createParty(5));
     await actors.trekker.call('updateHealthAnswers', {
+      baseRevision: 1,
       bookingId: booking.id,
       passengerId: 'passenger-2',
       answers: { ...NEGATIVE_ANSWERS, pregnancy: true },

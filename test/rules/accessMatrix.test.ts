@@ -29,6 +29,7 @@ const EXPECTED_ACCESS = {
   channelStatuses: allowReads('admin'),
   jobRuns: allowReads('admin'),
   bookings: allowReads('owner'),
+  companionTrips: allowReads('owner'),
   waitlistEntries: allowReads('owner'),
   alerts: allowReads('owner'),
   declarations: allowReads('owner'),
@@ -43,6 +44,7 @@ const EXPECTED_ACCESS = {
   locks: SERVER_ONLY,
   holds: SERVER_ONLY,
   holdUsages: SERVER_ONLY,
+  invitations: SERVER_ONLY,
   orders: SERVER_ONLY,
   pendingReplacements: SERVER_ONLY,
   payments: SERVER_ONLY,
@@ -68,7 +70,10 @@ beforeAll(async () => void (environment = await startRulesEnvironment('demo-rule
 afterAll(() => environment.stop());
 
 describe.each(Object.keys(EXPECTED_ACCESS))('%s', (collection) => {
-  const { id, data } = OWNER_DOCUMENTS[collection] ?? { id: 'document-1', data: { userId: 'owner' } };
+  const { id, data } = OWNER_DOCUMENTS[collection] ?? {
+    id: 'document-1',
+    data: { userId: 'owner', companionUserIds: { 'passenger-1': 'companion' } },
+  };
   const path = `${collection}/${id}`;
 
   function resetDocument(shouldExist) {

@@ -6,6 +6,7 @@ import { DEFAULT_PREFERENCES } from '@/domain/account/user';
 const CALLERS = {
   guest: null,
   owner: { claim: 'trekker', storedRole: 'trekker' },
+  companion: { claim: 'trekker', storedRole: 'trekker' },
   stranger: { claim: 'trekker', storedRole: 'trekker' },
   gate: { claim: 'gate', storedRole: 'gate' },
   admin: { claim: 'admin', storedRole: 'admin' },

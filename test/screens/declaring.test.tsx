@@ -1,7 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { createParty, createPassenger } from '../../dev/sample/party';
+import { FORM, MOBILE_NUMBER } from '../support/builders';
 import { listCalls } from './support/fakeCallables';
-import { chooseAnswer, expectText, fillPassenger, openBookingStep, tap } from './support/interactions';
+import { collections } from './support/fakeFirestore';
+import {
+  chooseAnswer,
+  expectText,
+  fillField,
+  fillPassenger,
+  openBookingStep,
+  publishCollections,
+  tap,
+} from './support/interactions';
 import { HELD_BOOKING_ID } from './support/sampleState';
 
 const [ADULT, SECOND_ADULT] = createParty(2);
@@ -54,13 +64,49 @@ test('a blocking answer can be corrected', async () => {
   expectText('1 of 1 declared');
 });
 
-test("a responsible adult who is not the parent confirms the parent's consent", async () => {
+test("a responsible adult who is not the parent gives the parent's consent and contact", async () => {
   await openBookingStep('/book/declarations', [ADULT, MINOR]);
   await tap('None of these apply');
   await tap(ADULT.name);
   await tap('Teacher or group leader');
   await tap('None of these apply');
-  expectText('1 of 2 declared');
   await tap(/confirms that a parent/);
+  expectText('1 of 2 declared');
+  fillField("Parent's name", 'Leela');
+  fillField("Parent's phone", MOBILE_NUMBER);
   expectText('2 of 2 declared');
+});
+
+describe('a form that is republished during a booking', () => {
+  const ASTHMA = FORM.questions.find(({ id }) => id === 'asthma');
+
+  beforeEach(async () => {
+    await openBookingStep('/book/declarations', [ADULT]);
+    await chooseAnswer(ASTHMA.text, 'Yes');
+    fillField('Note for rescuers (optional)', 'Inhaler in the top pocket');
+    const questions = FORM.questions.map((question) =>
+      question === ASTHMA ? { ...ASTHMA, text: 'Any trouble breathing?' } : question,
+    );
+    collections.declarationForms.current = {
+      ...FORM,
+      version: 2,
+      questions,
+      waiverText: `${FORM.waiverText}\nDrones are forbidden.`,
+    };
+    await publishCollections();
+  });
+
+  test('keeps the earlier note in view', () => {
+    expect(screen.getByDisplayValue('Inhaler in the top pocket')).toBeOnTheScreen();
+  });
+
+  test('does not let the shortcut replace the earlier yes', async () => {
+    await tap('None of the others apply');
+    expectText('You answered Yes to');
+    expectText('0 of 1 declared');
+  });
+
+  test('marks what changed in the waiver', () => {
+    expectText('Drones are forbidden.');
+  });
 });

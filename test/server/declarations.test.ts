@@ -1,4 +1,5 @@
 import { describe, expect } from 'vitest';
+import { listRevisions } from '@/domain/declaration/declaration';
 import { createOrderInput, createPassenger, NEGATIVE_ANSWERS } from '../../dev/sample/party';
 import { INITIAL_FORM } from '../../functions/src/declaration/initialForm';
 import { FUTURE_SLOT } from '../support/builders';
@@ -17,14 +18,15 @@ function publishNewWaiver(server, waiverText = 'A new waiver.') {
   return server.admin.call('publishForm', { baseVersion: 1, content: { ...INITIAL_FORM, waiverText } });
 }
 
-function updateAnswers(server, booking, answers, rescuerNote = '') {
+async function updateAnswers(server, booking, answers, rescuerNote = '') {
   const input = {
     bookingId: booking.id,
     passengerId: 'passenger-0',
     answers: { ...NEGATIVE_ANSWERS, ...answers },
     rescuerNote,
   };
-  return server.trekker.call('updateHealthAnswers', input).then(({ booking }) => booking);
+  const baseRevision = listRevisions(await server.listDocuments('declarations'), input.passengerId).length;
+  return (await server.trekker.call('updateHealthAnswers', { ...input, baseRevision })).booking;
 }
 
 describe('createOrder refuses', () => {
@@ -47,8 +49,8 @@ describe('createOrder refuses', () => {
       (input) => (input.declarations.statements[1].responsibleAdult = null),
     ],
     [
-      'a teacher without parental consent',
-      'consent_missing',
+      'a teacher without the contact of a parent',
+      'parent_missing',
       (input) => (input.declarations.statements[1].responsibleAdult.relationship = 'teacher'),
     ],
   ])('%s', async ([, reason, alterInput], { server }) => {
@@ -198,4 +200,11 @@ describe('publishForm', () => {
       'invalid_input',
     );
   });
+});
+
+test('publishing an unchanged form is refused', async ({ server }) => {
+  await expectRejection(
+    server.admin.call('publishForm', { baseVersion: 1, content: INITIAL_FORM }),
+    'form_unchanged',
+  );
 });

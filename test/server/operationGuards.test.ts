@@ -18,6 +18,7 @@ import { TestServer } from '../support/TestServer';
 
 let server;
 let stranger;
+let companion;
 let inputsWithForeignIds;
 let initialVersions;
 
@@ -42,7 +43,9 @@ async function expectRefusalWithoutChange(promise, code) {
 beforeAll(async () => {
   server = await new TestServer().start();
   stranger = await server.createUser();
-  const paid = await server.trekker.bookSlot(FUTURE_SLOT.id);
+  companion = await server.createUser();
+  const paid = await server.trekker.bookSlot(FUTURE_SLOT.id, createParty(3));
+  await companion.acceptInvitation(await server.trekker.invitePassenger(paid.id, 'passenger-1'));
   const { bookingId, orderId } = await server.trekker.createOrder(FUTURE_SLOT.id);
   inputsWithForeignIds = {
     updateHold: { bookingId, count: 2, outdatedOrderId: null },
@@ -61,7 +64,13 @@ beforeAll(async () => {
       passengerId: 'passenger-0',
       answers: NEGATIVE_ANSWERS,
       rescuerNote: 'Note',
+      baseRevision: 1,
     },
+    setResponsibleAdults: { bookingId: paid.id, responsibleAdults: {} },
+    createInvitation: { bookingId: paid.id, passengerId: 'passenger-2' },
+    withdrawInvitation: { bookingId: paid.id, passengerId: 'passenger-2' },
+    setEmergencyContact: { bookingId: paid.id, emergencyContact: null },
+    leaveTrip: { bookingId: paid.id },
     recordPings: { bookingId: paid.id, positions: [{ lat: 10, lon: 77, accuracyM: 5, at: NOW }] },
     raiseSos: { sosId: 'sos-1', bookingId: paid.id, requestedAt: NOW, position: null },
   };
@@ -96,6 +105,15 @@ const OPERATIONS_WITH_IDS = listOperations('user').filter((name) =>
 test.each(OPERATIONS_WITH_IDS)("%s refuses another user's IDs", async (name) => {
   await expectRefusalWithoutChange(stranger.call(name, inputsWithForeignIds[name]), 'not_found');
 });
+
+const OPEN_TO_COMPANIONS = ['raiseSos', 'recordPings', 'setEmergencyContact', 'leaveTrip'];
+
+test.each(OPERATIONS_WITH_IDS.filter((name) => !OPEN_TO_COMPANIONS.includes(name)))(
+  '%s refuses a companion',
+  async (name) => {
+    await expectRefusalWithoutChange(companion.call(name, inputsWithForeignIds[name]), 'not_found');
+  },
+);
 
 const OPERATIONS_WITH_INPUT = Object.keys(OPERATIONS).filter(
   (name) => Object.keys(OPERATIONS[name].input.shape).length > 0,

@@ -81,6 +81,7 @@ test.for([
   async ([, causeAlert], { server }) => {
     const booking = await server.trekker.bookSlot(TODAY_SLOT.id, createParty(2));
     await server.trekker.call('updateHealthAnswers', {
+      baseRevision: 1,
       bookingId: booking.id,
       passengerId: 'passenger-0',
       answers: { ...NEGATIVE_ANSWERS, recentSurgery: true },

@@ -112,3 +112,11 @@ export const VEHICLE = { id: 'KL06AB1234', regNumber: 'KL06AB1234', type: 'car' 
 
 /** A mother, her child and two other adults. */
 export const FAMILY = [34, 12, 36, 38].map((age, index) => createPassenger(index, { age }));
+
+/** A responsible adult for the child of FAMILY, other than its mother. */
+export const RELATIVE = {
+  passengerId: 'passenger-2',
+  relationship: 'relative' as const,
+  hasParentalConsent: true,
+  parent: { name: 'Asha Nair', phone: MOBILE_NUMBER },
+};

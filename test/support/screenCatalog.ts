@@ -25,6 +25,8 @@ export function listScreens({ bookingId, activeBookingId, noticeId, sosId }) {
       ['ReplacePassenger', `/ticket/${bookingId}/replace/passenger-1`, 'Who takes the place'],
       ['CorrectPassenger', `/ticket/${bookingId}/correct/passenger-1`, 'On the ticket'],
       ['TripDetails', `/ticket/${bookingId}/details`, 'Registration number'],
+      ['ResponsibleAdult', `/ticket/${bookingId}/adult`, 'No child on this booking'],
+      ['Join', '/join', 'Invitation code'],
       ['ActiveTrek', `/ticket/${activeBookingId}/trek`, 'Entered at'],
     ],
     // These need a hold, which only the app itself can put in the draft.

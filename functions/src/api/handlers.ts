@@ -12,7 +12,15 @@ import {
 } from '../change';
 import { createOrder, verifyPayment } from '../checkout';
 import { closeDates, previewClosure, reopenDate } from '../closure';
-import { publishForm, readDeclarations, updateHealthAnswers } from '../declaration';
+import {
+  acceptInvitation,
+  createInvitation,
+  leaveTrip,
+  readInvitation,
+  setEmergencyContact,
+  withdrawInvitation,
+} from '../companion';
+import { publishForm, readDeclarations, setResponsibleAdults, updateHealthAnswers } from '../declaration';
 import { acknowledgeOverdue, syncGateMarks } from '../gate';
 import { endNotice, getNoticeReach, previewNotice, saveNotice } from '../notice';
 import { deleteSavedItem, savePassenger, saveVehicle } from '../party';
@@ -27,6 +35,7 @@ import { joinWaitlist, leaveWaitlist } from '../waitlist';
 export const HANDLERS: { [Name in OperationName]: Handler<Name> } = {
   // Every response carries `serverTime`, so this operation has no work of its own.
   getServerTime: async () => {},
+  acceptInvitation,
   acknowledgeOverdue,
   addSlot,
   cancelBooking,
@@ -34,12 +43,14 @@ export const HANDLERS: { [Name in OperationName]: Handler<Name> } = {
   closeDates,
   correctPassenger,
   createHold,
+  createInvitation,
   createOrder,
   deleteAccount,
   deleteSavedItem,
   endNotice,
   getNoticeReach,
   joinWaitlist,
+  leaveTrip,
   leaveWaitlist,
   markRefundPaid,
   previewClosure,
@@ -47,6 +58,7 @@ export const HANDLERS: { [Name in OperationName]: Handler<Name> } = {
   publishForm,
   raiseSos,
   readDeclarations,
+  readInvitation,
   recordPings,
   refreshWeather,
   releaseHold,
@@ -66,7 +78,9 @@ export const HANDLERS: { [Name in OperationName]: Handler<Name> } = {
   saveTrek,
   saveVehicle,
   sendTestAlert,
+  setEmergencyContact,
   setQuota,
+  setResponsibleAdults,
   setRole,
   setSosStatus,
   syncGateMarks,
@@ -75,4 +89,5 @@ export const HANDLERS: { [Name in OperationName]: Handler<Name> } = {
   updateTripDetails,
   verifyCode,
   verifyPayment,
+  withdrawInvitation,
 };

@@ -2,15 +2,17 @@ import {
   applyCapacityChange,
   type Booking,
   createPendingBooking,
+  findCompanion,
   getNextReminderTime,
   hasUsableTicket,
   isPaid,
   listCapacityChanges,
   STATUS_TRANSITIONS,
+  toCompanionTrip,
 } from '@/domain/booking';
 import { AppError } from '@/domain/common/errors';
-import { getFileExpiry } from '@/domain/common/retention';
-import { toTrailDate } from '@/domain/common/time';
+import { getFileExpiry, UNPAID_RETENTION_DAYS } from '@/domain/common/retention';
+import { DAY_MS, toTrailDate } from '@/domain/common/time';
 import { toRosterEntry } from '@/domain/gate';
 import { DamagedDocumentError } from '../database/faults';
 import type { Reader } from '../database/Reader';
@@ -28,6 +30,48 @@ export async function getOwnBooking(reader: Reader, bookingId: string, userId: s
   return booking;
 }
 
+/** Returns the name of `userId` if that is the booking's organiser or one of its companions. Throws otherwise. */
+export function getMemberName(booking: Booking, userId: string): string {
+  const name = booking.userId === userId ? booking.leadName : findCompanion(booking, userId)?.name;
+  if (name === undefined) throw new AppError('not_found', { field: 'bookings' });
+  return name;
+}
+
+/** Returns what `userId` may see of `booking`. */
+export function toMemberView(booking: Booking, userId: string): Booking {
+  return booking.userId === userId ? booking : toCompanionTrip(booking, userId);
+}
+
+function saveCompanionTrips(unit: UnitOfWork, previous: Booking | null, booking: Booking): void {
+  for (const userId of [
+    ...Object.values(previous?.companionUserIds ?? {}),
+    ...Object.values(booking.companionUserIds),
+  ]) {
+    unit.set('companionTrips', `${booking.id}.${userId}`, toCompanionTrip(booking, userId));
+  }
+}
+
+function saveRosterEntry(unit: UnitOfWork, booking: Booking): void {
+  const isRetained =
+    booking.status === 'entered' || booking.hasSos || unit.now < getFileExpiry(booking.startsAt);
+  if (isRetained) unit.set('roster', booking.id, toRosterEntry(booking));
+  else unit.delete('roster', booking.id);
+}
+
+function keepCurrentPassengers(
+  { passengerIds }: Booking,
+  valuesById: Record<string, string>,
+): Record<string, string> {
+  return Object.fromEntries(Object.entries(valuesById).filter(([id]) => passengerIds.includes(id)));
+}
+
+/** When the retention job first looks at the booking. */
+export function getFirstPurgeTime(booking: Booking): number {
+  return isPaid(booking)
+    ? getFileExpiry(booking.startsAt)
+    : booking.holdExpiresAt + UNPAID_RETENTION_DAYS * DAY_MS;
+}
+
 /** An unpaid booking's hold has the user's ID, which limits an account to one. */
 function findHold({ id: bookingId, userId, count, ...booking }: Booking): Hold | null {
   if (booking.pendingMove)
@@ -43,24 +87,27 @@ function saveHold(unit: UnitOfWork, previous: Booking | null, booking: Booking):
   else if (previousHold) unit.delete('holds', previousHold.id);
 }
 
-/** Writes `next` together with everything derived from it: hold, slot counters, roster entry and timers. */
+/** Writes `next` together with everything derived from it: hold, slot counters, roster entry, companions' copies and timers. */
 function saveBooking(unit: UnitOfWork, previous: Booking | null, next: Booking): Booking {
   const booking = { ...next, version: next.version + 1 };
   if (booking.pendingPayment?.orderId !== booking.openOrderId) booking.pendingPayment = null;
   if (booking.openOrderId === null || booking.status !== 'confirmed') booking.pendingMove = null;
   if (previous?.status !== booking.status || previous.slotId !== booking.slotId) {
     booking.nextReminderAt = getNextReminderTime(booking, unit.now);
-    booking.purgeAt = getFileExpiry(booking.startsAt);
+    booking.purgeAt = getFirstPurgeTime(booking);
     if (hasUsableTicket(booking)) enqueueTask(unit, SYNC_BOOKING_NOTICES, { bookingId: booking.id });
   }
   if (previous && isPaid(previous)) booking.holdCharge = null;
+  booking.companionUserIds = keepCurrentPassengers(booking, booking.companionUserIds);
+  booking.invitationCodes = keepCurrentPassengers(booking, booking.invitationCodes);
   unit.set('bookings', booking.id, booking);
+  saveCompanionTrips(unit, previous, booking);
   for (const change of listCapacityChanges(previous, booking))
     changeSlot(unit, change.slotId, (slot) => applyCapacityChange(slot, change, unit.now));
   if (previous?.status !== booking.status || previous.holdCharge !== booking.holdCharge)
     recordHoldUsage(unit, booking);
   saveHold(unit, previous, booking);
-  if (isPaid(booking)) unit.set('roster', booking.id, toRosterEntry(booking));
+  if (isPaid(booking)) saveRosterEntry(unit, booking);
   return booking;
 }
 

@@ -1,4 +1,12 @@
-export { findIntactBooking, getOwnBooking, readBookingForAlarm, updateBooking } from './bookingStore';
+export {
+  findIntactBooking,
+  getFirstPurgeTime,
+  getMemberName,
+  getOwnBooking,
+  readBookingForAlarm,
+  toMemberView,
+  updateBooking,
+} from './bookingStore';
 export { getHoldAllowance } from './holdAllowance';
 export { expireHolds, reclaimCapacity } from './holdExpiry';
 export { assertHoldActive, createHold, releaseHold, renewHold, updateHold } from './holds';

@@ -1,3 +1,4 @@
+import { getUserContact } from '@/domain/account';
 import type { AppNotification } from '@/domain/alert';
 import type { Booking } from '@/domain/booking';
 import { enqueueMessage, type Message, notifyUser } from '../alert';
@@ -12,8 +13,15 @@ export interface Recipient {
   contact: string;
 }
 
-export async function listRecipients(_reader: Reader, booking: Booking): Promise<Recipient[]> {
-  return [{ userId: booking.userId, contact: booking.leadContact }];
+/** Returns the organiser and then each companion. */
+export async function listRecipients(reader: Reader, booking: Booking): Promise<Recipient[]> {
+  const companions = await Promise.all(
+    Object.values(booking.companionUserIds).map((userId) => reader.find('users', userId)),
+  );
+  return [
+    { userId: booking.userId, contact: booking.leadContact },
+    ...companions.flatMap((user) => (user ? { userId: user.id, contact: getUserContact(user) } : [])),
+  ];
 }
 
 /** Brings what a booking's recipients were told in line with the current notices. The notice domain runs it. */

@@ -1,16 +1,22 @@
 import { createPrivateKey, sign } from 'node:crypto';
 import { createBookingNotification } from '@/domain/alert';
-import { type Booking, encodeTicket, listReceiptRows, type TicketClaims } from '@/domain/booking';
+import {
+  type Booking,
+  encodeTicket,
+  findCompanion,
+  listReceiptRows,
+  type TicketClaims,
+} from '@/domain/booking';
 import { formatBookingId } from '@/domain/common/bookingId';
 import { formatPeople } from '@/domain/common/text';
-import { formatFullDateTime } from '@/domain/common/time';
+import { formatDate, formatFullDateTime } from '@/domain/common/time';
 import { formatVehicle } from '@/domain/party';
 import { getReportingTime, listBriefingItems, type Trek, TREK_ID } from '@/domain/trail';
-import { type Message, toSmsDate, toSmsTime } from '../alert';
+import { enqueueMessage, type Message, notifyUser, toSmsDate, toSmsTime } from '../alert';
 import type { UnitOfWork } from '../database/UnitOfWork';
 import type { ServerContext } from '../runtime/context';
 import { updateBooking } from './bookingStore';
-import { notifyRecipients } from './recipients';
+import { getTicketTopic, listRecipients, notifyRecipients } from './recipients';
 
 // The PKCS #8 header of a raw Ed25519 private key (RFC 8410).
 const PKCS8_PREFIX = Buffer.from('302e020100300506032b657004220420', 'hex');
@@ -77,6 +83,38 @@ export async function sendTicket(
   );
 }
 
+async function notifyDepartedCompanions(
+  context: ServerContext,
+  unit: UnitOfWork,
+  previous: Booking,
+  booking: Booking,
+): Promise<void> {
+  const { id: bookingId, startsAt } = previous;
+  const title = 'You are no longer on a booking';
+  const body = `${booking.leadName} has taken you off booking ${formatBookingId(bookingId)} for ${formatDate(previous.date)}. Do not travel to the trail.`;
+  for (const { userId, contact } of await listRecipients(unit, previous)) {
+    if (userId === booking.userId || findCompanion(booking, userId)) continue;
+    notifyUser(
+      context,
+      unit,
+      userId,
+      createBookingNotification(bookingId, {
+        id: `departed-${bookingId}-v${booking.version}`,
+        title,
+        body,
+        createdAt: unit.now,
+      }),
+    );
+    const sms = { template: 'tripEnded', values: { bookingId, date: toSmsDate(startsAt) } } as const;
+    enqueueMessage(
+      unit,
+      contact,
+      { subject: title, paragraphs: [body], sms },
+      { topic: getTicketTopic(bookingId, userId), bookingId },
+    );
+  }
+}
+
 /** Applies `changes`, signs the ticket for the resulting slot and count, and sends it under `title`. */
 export async function issueTicket(
   context: ServerContext,
@@ -92,6 +130,9 @@ export async function issueTicket(
     qrPayload: signTicket({ bookingId, date, slotId, count }, context.getSetting('TICKET_SIGNING_KEY')),
     ticketDates: [...new Set([...booking.ticketDates, date])],
   });
-  await sendTicket(context, unit, ticket, title);
+  await Promise.all([
+    sendTicket(context, unit, ticket, title),
+    notifyDepartedCompanions(context, unit, booking, ticket),
+  ]);
   return ticket;
 }

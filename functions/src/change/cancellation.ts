@@ -5,7 +5,7 @@ import { AppError, hasErrorCode } from '@/domain/common/errors';
 import { formatRupees } from '@/domain/common/money';
 import { formatDate } from '@/domain/common/time';
 import { type Message, toSmsAmount, toSmsDate, withdrawMessages } from '../alert';
-import { getOwnBooking, getTicketTopic, notifyRecipients, updateBooking } from '../booking';
+import { getOwnBooking, getTicketTopic, listRecipients, notifyRecipients, updateBooking } from '../booking';
 import type { UnitOfWork } from '../database/UnitOfWork';
 import { refundBooking } from '../payment';
 import type { ServerContext } from '../runtime/context';
@@ -64,7 +64,8 @@ export async function refundForClosure(
   booking: Booking,
   closureNoticeId: string,
 ): Promise<Booking> {
-  await withdrawMessages(unit, getTicketTopic(booking.id, booking.userId));
+  for (const { userId } of await listRecipients(unit, booking))
+    await withdrawMessages(unit, getTicketTopic(booking.id, userId));
   // A group that has entered keeps its status, so that the gate still waits for its exit.
   const cancellation = booking.status === 'confirmed' && {
     status: 'cancelled' as const,

@@ -40,7 +40,7 @@ function withName<Person extends { passengerId: string }>(person: Person, passen
 export function createFirstRevision(
   booking: Booking,
   form: DeclarationForm,
-  statement: PassengerStatement,
+  statement: Omit<PassengerStatement, 'identityKey'>,
   signer: Declaration['signer'],
 ): NewDeclaration {
   const { passengerId, answers, rescuerNote, responsibleAdult } = statement;
@@ -80,6 +80,9 @@ export function getDeclarationFields(
       ),
     ),
     notClearedPassengerIds: listNotClearedIds(forms, latestRevisions),
+    selfDeclaredIds: latestRevisions
+      .filter(({ isSelfDeclared }) => isSelfDeclared)
+      .map(({ passengerId }) => passengerId),
   } satisfies Partial<Booking>;
 }
 

@@ -31,7 +31,10 @@ export async function createInitialForm(unit: UnitOfWork): Promise<void> {
 export const publishForm: Handler<'publishForm'> = ({ database }, { baseVersion, content }, caller) =>
   database.runAtomic(async (unit) => {
     const current = await unit.get('declarationForms', CURRENT_FORM_ID);
-    if (current.hash === hashForm(content)) return current;
+    if (current.hash === hashForm(content)) {
+      if (current.version === baseVersion) throw new AppError('form_unchanged');
+      return current;
+    }
     if (current.version !== baseVersion) throw new AppError('edit_conflict');
     recordAudit(unit, caller, 'form_published', `Version ${current.version + 1}`);
     return insertForm(unit, content, current.version + 1);

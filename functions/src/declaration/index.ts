@@ -7,4 +7,10 @@ export {
   getForms,
 } from './declarationStore';
 export { createInitialForm, publishForm } from './forms';
-export { readDeclarations, recordDeclarations, updateHealthAnswers } from './records';
+export {
+  readDeclarations,
+  recordDeclarations,
+  saveDeclarationChanges,
+  setResponsibleAdults,
+  updateHealthAnswers,
+} from './records';

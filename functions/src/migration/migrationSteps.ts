@@ -1,8 +1,7 @@
 import type { Booking } from '@/domain/booking';
-import { getFileExpiry } from '@/domain/common/retention';
 import { selectBookingRefunds } from '@/domain/payment';
 import type { SosEvent } from '@/domain/sos';
-import { updateBooking } from '../booking';
+import { getFirstPurgeTime, updateBooking } from '../booking';
 import { type IdentifiedCollection, processDocuments } from '../database/batchProcessing';
 import type { ServerCollections } from '../database/collections';
 import { BATCH_SIZE } from '../database/dueQuery';
@@ -75,9 +74,9 @@ async function completeBooking(unit: UnitOfWork, booking: Booking): Promise<void
     ...fields,
     notClearedPassengerIds,
     refunds: refunds.reduce(withRefund, booking.refunds),
+    // Format 1 kept ID numbers and unpaid bookings, so the retention job must see every booking again.
+    purgeAt: getFirstPurgeTime(booking),
   });
-  if (booking.status !== 'entered' && getFileExpiry(booking.startsAt) <= unit.now && !booking.hasSos)
-    unit.delete('roster', booking.id);
 }
 
 export const MIGRATION_STEPS: Record<string, MigrationStep> = {

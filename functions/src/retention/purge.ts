@@ -1,47 +1,20 @@
-import { type Booking, isPaid } from '@/domain/booking';
-import { getFileExpiry, getHealthExpiry } from '@/domain/common/retention';
+import { getFileExpiry } from '@/domain/common/retention';
 import { DAY_MS } from '@/domain/common/time';
-import { selectBookingsWithIdDocument, updateBooking } from '../booking';
+import { selectBookingsWithIdDocument } from '../booking';
 import { awaitAll, deleteMatches, processEach } from '../database/batchProcessing';
 import type { Database } from '../database/Database';
-import type { UnitOfWork } from '../database/UnitOfWork';
 import { deleteIdFile, type IdDocument } from '../party';
 import type { ServerContext } from '../runtime/context';
-import { selectBookingPings } from '../sos';
+import { purgeBooking } from './bookingPurge';
 import {
   EXPIRING_COLLECTIONS,
   selectBookingsToPurge,
   selectExpiredDocuments,
   selectIdDocumentsToPurge,
+  selectOldAlerts,
+  selectOldGateMarks,
   selectPassengerWithIdDocument,
 } from './queries';
-
-function purgeDeclarations(unit: UnitOfWork, booking: Booking): Partial<Booking> {
-  if (!isPaid(booking)) {
-    for (const id of booking.declarationIds) unit.delete('declarations', id);
-    return { purgeAt: null, declarationIds: [], passengers: [], emergencyContact: null };
-  }
-  if (unit.now < getHealthExpiry(booking.startsAt)) return { purgeAt: getHealthExpiry(booking.startsAt) };
-
-  // The record of who accepted which waiver is kept.
-  for (const id of booking.declarationIds) {
-    unit.merge('declarations', id, { answers: {}, rescuerNote: '', erasedAt: unit.now });
-  }
-  return { purgeAt: null, notClearedPassengerIds: [], emergencyContact: null };
-}
-
-function purgeBooking(database: Database, bookingId: string): Promise<void> {
-  return database.runAtomic(async (unit) => {
-    const booking = await unit.get('bookings', bookingId);
-    if (booking.hasSos) {
-      updateBooking(unit, booking, { purgeAt: null });
-      return;
-    }
-    await deleteMatches(database, selectBookingPings(bookingId));
-    updateBooking(unit, booking, purgeDeclarations(unit, booking));
-    if (booking.status !== 'entered') unit.delete('roster', bookingId);
-  });
-}
 
 function purgeIdFile(database: Database, document: IdDocument): Promise<void> {
   return database.runAtomic(async (unit) => {
@@ -64,6 +37,8 @@ export async function purgeExpiredData({ database, clock }: ServerContext): Prom
   await awaitAll([
     processEach(database, selectBookingsToPurge(now), (booking) => purgeBooking(database, booking.id)),
     processEach(database, selectIdDocumentsToPurge(now), (document) => purgeIdFile(database, document)),
+    deleteMatches(database, selectOldAlerts(now)),
+    deleteMatches(database, selectOldGateMarks(now)),
     ...EXPIRING_COLLECTIONS.map((collection) =>
       deleteMatches(database, selectExpiredDocuments(collection, now)),
     ),

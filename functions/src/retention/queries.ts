@@ -1,3 +1,5 @@
+import { MESSAGE_RETENTION_DAYS } from '@/domain/common/retention';
+import { DAY_MS } from '@/domain/common/time';
 import type { ServerQuery } from '../database/collections';
 import { BATCH_SIZE, selectDue } from '../database/dueQuery';
 
@@ -25,6 +27,7 @@ export const EXPIRING_COLLECTIONS = [
   'signInCodes',
   'rateLimits',
   'holdUsages',
+  'invitations',
   'faults',
   'messages',
   'noticeDeliveries',
@@ -40,7 +43,15 @@ export function selectExpiredDocuments(
   return selectDue(collection, 'expiresAt', now);
 }
 
-export type OwnedCollection = 'passengers' | 'vehicles' | 'alerts' | 'acknowledgements' | 'idDocuments';
+export type OwnedCollection =
+  | 'passengers'
+  | 'vehicles'
+  | 'alerts'
+  | 'acknowledgements'
+  | 'idDocuments'
+  | 'bookings'
+  | 'companionTrips'
+  | 'declarations';
 
 export function selectOwnedDocuments<Name extends OwnedCollection>(
   collection: Name,
@@ -58,4 +69,20 @@ export function selectUnfinishedRefund(userId: string): ServerQuery<'refunds'> {
     ],
     limit: 1,
   };
+}
+
+export function selectBookingOrders(bookingId: string): ServerQuery<'orders'> {
+  return { collection: 'orders', filters: [['bookingId', '==', bookingId]] };
+}
+
+export function selectBookingCompanionTrips(bookingId: string): ServerQuery<'companionTrips'> {
+  return { collection: 'companionTrips', filters: [['id', '==', bookingId]] };
+}
+
+export function selectOldAlerts(now: number): ServerQuery<'alerts'> {
+  return selectDue('alerts', 'createdAt', now - MESSAGE_RETENTION_DAYS * DAY_MS);
+}
+
+export function selectOldGateMarks(now: number): ServerQuery<'gateMarks'> {
+  return selectDue('gateMarks', 'receivedAt', now - MESSAGE_RETENTION_DAYS * DAY_MS);
 }

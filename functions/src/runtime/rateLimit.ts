@@ -20,6 +20,8 @@ export const RATE_LIMITS = {
   holds: { name: 'holds', maxCount: 60, windowMs: HOUR_MS },
   orders: { name: 'orders', maxCount: 60, windowMs: HOUR_MS },
   paymentChecks: { name: 'paymentChecks', maxCount: 1500, windowMs: HOUR_MS },
+  invitationReads: { name: 'invitationReads', maxCount: 30, windowMs: HOUR_MS },
+  invitationReadsPerAddress: { name: 'addressInvitationReads', maxCount: 600, windowMs: HOUR_MS },
   waitlistJoins: { name: 'waitlistJoins', maxCount: 30, windowMs: DAY_MS },
   healthUpdates: { name: 'healthUpdates', maxCount: 60, windowMs: DAY_MS },
   bookingEdits: { name: 'bookingEdits', maxCount: 100, windowMs: DAY_MS },

@@ -1,5 +1,6 @@
+import { getRescueContact } from '@/domain/account';
 import { createStaffNotification, getRoleTopic } from '@/domain/alert';
-import { type Booking, getDayContact, isPaid, isSosAvailable } from '@/domain/booking';
+import { type Booking, findCompanion, getDayContact, isPaid, isSosAvailable } from '@/domain/booking';
 import { AppError } from '@/domain/common/errors';
 import { DAY_MS } from '@/domain/common/time';
 import { countPassengersOnTrail, toRosterEntry } from '@/domain/gate';
@@ -13,7 +14,7 @@ import {
   type SosRequest,
 } from '@/domain/sos';
 import { enqueuePush } from '../alert';
-import { readBookingForAlarm, updateBooking } from '../booking';
+import { getMemberName, readBookingForAlarm, updateBooking } from '../booking';
 import type { Handler } from '../runtime/handler';
 import { consumeRateLimit, RATE_LIMITS } from '../runtime/rateLimit';
 import { ALARM_INTERVAL_MS } from './sosMessage';
@@ -23,6 +24,7 @@ function createEvent(
   { sosId, requestedAt }: SosRequest,
   booking: Booking,
   userId: string,
+  contact: string,
   now: number,
 ): SosEvent {
   return {
@@ -31,8 +33,8 @@ function createEvent(
     requestIds: [],
     bookingId: booking.id,
     userId,
-    leadName: booking.leadName,
-    leadContact: getDayContact(booking),
+    leadName: getMemberName(booking, userId),
+    leadContact: contact,
     count: 0,
     lat: null,
     lon: null,
@@ -99,7 +101,8 @@ export const raiseSos: Handler<'raiseSos'> = async (context, request, { userId }
   const { sosId, bookingId } = request;
   const sosEvent = await context.database.runAtomic(async (unit) => {
     const booking = await readBookingForAlarm(unit, bookingId);
-    if (booking.userId !== userId) throw new AppError('not_found', { field: 'bookings' });
+    const companion = findCompanion(booking, userId) && (await unit.get('users', userId));
+    if (booking.userId !== userId && !companion) throw new AppError('not_found', { field: 'bookings' });
     if (!isPaid(booking)) throw new AppError('forbidden');
     const [events, sameIdEvent, withdrawal] = await Promise.all([
       unit.list(selectBookingSosEvents(userId, bookingId)),
@@ -126,7 +129,14 @@ export const raiseSos: Handler<'raiseSos'> = async (context, request, { userId }
       if (!openEvent && !booking.isDamaged)
         updateBooking(unit, booking, { hasSos: true, openSosIds: [...booking.openSosIds, sosId] });
       event = applyNewRequest(
-        openEvent ?? createEvent(request, booking, userId, unit.now),
+        openEvent ??
+          createEvent(
+            request,
+            booking,
+            userId,
+            companion ? getRescueContact(companion) : getDayContact(booking),
+            unit.now,
+          ),
         request,
         unit.now,
       );

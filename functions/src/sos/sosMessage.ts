@@ -1,5 +1,6 @@
-import type { Booking } from '@/domain/booking';
+import { type Booking, getDayContact } from '@/domain/booking';
 import { formatBookingId } from '@/domain/common/bookingId';
+import { isEmail } from '@/domain/common/contact';
 import { formatPeople } from '@/domain/common/text';
 import { formatAge, formatDateTime, MINUTE_MS } from '@/domain/common/time';
 import { describePassengersOnTrail, toRosterEntry } from '@/domain/gate';
@@ -41,7 +42,7 @@ export function createSosMessage(event: SosEvent, booking: Booking, now: number)
       safeAt === null
         ? ''
         : `They said on ${formatDateTime(safeAt)} IST that they are safe now. Confirm that, then resolve the SOS in Shola Pass.`,
-      `A group of ${formatPeople(event.count)} asked for help ${formatAge(requestedAt, now)}, on ${formatDateTime(requestedAt)} IST.`,
+      `${event.leadName}, in a group of ${formatPeople(event.count)}, asked for help ${formatAge(requestedAt, now)}, on ${formatDateTime(requestedAt)} IST.`,
       exitedAt === null ? '' : `The gate marked their exit after that, on ${formatDateTime(exitedAt)}.`,
       firstPosition && firstPosition.at !== event.locatedAt
         ? describePosition('First position', firstPosition)
@@ -51,6 +52,11 @@ export function createSosMessage(event: SosEvent, booking: Booking, now: number)
       `Group: ${describePassengersOnTrail(toRosterEntry(booking))}`,
       event.status === 'open' && safeAt === null ? ALARM_REPEAT_NOTE : '',
     ],
-    sms: createSosSms(event, exitedAt, now),
+    // If the sender has no number, the organiser's is the best one to call.
+    sms: createSosSms(
+      isEmail(event.leadContact) ? { ...event, leadContact: getDayContact(booking) } : event,
+      exitedAt,
+      now,
+    ),
   };
 }

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import type { Booking } from '@/domain/booking';
-import { isPaid, parseBooking } from '@/domain/booking/boot';
+import { isOrganiser, isPaid, parseBooking } from '@/domain/booking/boot';
 import {
   discardEntry,
   getKeyPrefix,
@@ -66,7 +66,8 @@ export function applyServerBookings(bookings: readonly Booking[]): void {
   const serverIds = new Set(bookings.map((booking) => booking.id));
   const bookingsById: Record<string, Booking> = {};
   for (const booking of listBookings()) {
-    if (isPaid(booking) || serverIds.has(booking.id)) bookingsById[booking.id] = booking;
+    if (isPaid(booking) || !isOrganiser(booking) || serverIds.has(booking.id))
+      bookingsById[booking.id] = booking;
     else void discardEntry(getBookingKey(booking.id));
   }
   useBookingStore.setState({ bookingsById, hasServerResult: true });

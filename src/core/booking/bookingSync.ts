@@ -2,11 +2,11 @@ import { useProfileStore } from '@/core/account';
 import { scheduleNotifications, useNotificationPermission } from '@/core/alert';
 import { fetchDocuments, subscribeToQuery } from '@/core/server';
 import { useTrailStore } from '@/core/trail';
-import { listReminders, selectBookingsFrom } from '@/domain/booking';
+import { listReminders, selectBookingsFrom, selectCompanionTrips } from '@/domain/booking';
 import { DAY_MS, toEpochMs, toTrailDate } from '@/domain/common/time';
 import { getNow, useClockStore } from '@/lib/device/clockStore';
-import { type Disposer, startWorker } from '@/lib/worker';
-import { applyServerBookings, listBookings, useBookingStore } from './bookingStore';
+import { combineDisposers, type Disposer, startWorker } from '@/lib/worker';
+import { applyServerBookings, listBookings, storeBooking, useBookingStore } from './bookingStore';
 
 const RECENT_PERIOD_MS = 3 * DAY_MS;
 /** Bookings that start before this time are history: they are paged on demand, not listened to. */
@@ -25,10 +25,14 @@ function createCurrentBookingsQuery(userId: string, today: string) {
 /** Stores the user's current bookings without a listener. */
 export async function refreshBookings(userId: string): Promise<void> {
   applyServerBookings(await fetchDocuments(createCurrentBookingsQuery(userId, toTrailDate(getNow()))));
+  await Promise.all((await fetchDocuments(selectCompanionTrips(userId))).map(storeBooking));
 }
 
 export function startBookingSync(userId: string, today: string): Disposer {
-  return subscribeToQuery(createCurrentBookingsQuery(userId, today), applyServerBookings);
+  return combineDisposers([
+    subscribeToQuery(createCurrentBookingsQuery(userId, today), applyServerBookings),
+    subscribeToQuery(selectCompanionTrips(userId), (trips) => trips.forEach(storeBooking)),
+  ]);
 }
 
 export function scheduleReminders(): Promise<void> {

@@ -3,6 +3,7 @@ import { formatBookingId } from '@/domain/common/bookingId';
 import { MINUTE_MS } from '@/domain/common/time';
 import type { ParsedInput } from '@/domain/contract';
 import { enqueueItem, listPendingPayloads, type OutboxKind } from '@/lib/outbox/outboxStore';
+import { useBookingStore } from './bookingStore';
 import { findDraftBooking } from './holdActions';
 
 type TripDetails = ParsedInput<'updateTripDetails'>;
@@ -11,7 +12,13 @@ export const TRIP_DETAILS_OUTBOX: OutboxKind<TripDetails> = {
   name: 'tripDetails',
   owner: 'account',
   maxBackoffMs: MINUTE_MS,
-  send: ([details]) => sendOperation('updateTripDetails', details),
+  send([details]) {
+    const { bookingId, emergencyContact = null } = details;
+    const isCompanion = Boolean(useBookingStore.getState().bookingsById[bookingId]?.ownPassengerId);
+    return isCompanion
+      ? sendOperation('setEmergencyContact', { bookingId, emergencyContact })
+      : sendOperation('updateTripDetails', details);
+  },
   describe: ({ bookingId }) => `A change to booking ${formatBookingId(bookingId)}`,
 };
 

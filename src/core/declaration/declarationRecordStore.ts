@@ -15,8 +15,10 @@ import { discardEntry, getKeyPrefix, getStorageAccountId, persistEntry } from '@
 import { readEntry } from '@/lib/storage/storage';
 import { type Disposer, startWorker } from '@/lib/worker';
 
+type StoredRecord = Pick<DeclarationRecord, 'forms' | 'declarations'>;
+
 // Format 1 has one `form`.
-const parseRecord = createParser<DeclarationRecord & { form?: DeclarationForm; declarationIds: string[] }>(
+const parseRecord = createParser<StoredRecord & { form?: DeclarationForm; declarationIds: string[] }>(
   { declarations: 'array' },
   (stored) => ({
     forms: stored.form ? [stored.form] : [],
@@ -30,7 +32,7 @@ function getRecordKey(booking: Booking): string {
 }
 
 /** Returns the stored record if it is current. Otherwise downloads and stores it. */
-async function loadDeclarationRecord(booking: Booking): Promise<DeclarationRecord> {
+async function loadDeclarationRecord(booking: Booking): Promise<StoredRecord> {
   const stored = readEntry(getRecordKey(booking), parseRecord);
   const { declarationIds } = booking;
   if (stored?.declarationIds.join() === declarationIds.join()) return stored;
@@ -59,6 +61,8 @@ export function useDeclarationRecord(bookingId: string) {
     record.data && {
       ...record.data,
       declarations: listCurrentDeclarations(record.data.declarations, booking.passengers),
+      notClearedPassengerIds: booking.notClearedPassengerIds,
+      privatePassengerIds: booking.selfDeclaredIds,
     };
   return { booking, record: { ...record, data, error: bookingError ?? record.error } };
 }
@@ -70,7 +74,8 @@ async function storeUpcomingRecords(): Promise<void> {
 
 export function startDeclarationSync(): Disposer {
   for (const booking of listBookings()) {
-    if (getHealthExpiry(booking.startsAt) <= getNow()) void discardEntry(getRecordKey(booking));
+    if (booking.isDiscarded || getHealthExpiry(booking.startsAt) <= getNow())
+      void discardEntry(getRecordKey(booking));
   }
   return startWorker(storeUpcomingRecords, [useBookingStore, useConnectivityStore]);
 }

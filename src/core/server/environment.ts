@@ -7,6 +7,8 @@ export interface Environment {
   firebase: FirebaseSettings;
   ticketPublicKeys: string[];
   mapTiles: { url: string; key: string; headers: Record<string, string> } | null;
+  /** Where the operator serves the web build, if they do. Links in invitations lead there. */
+  webUrl?: string;
   paymentSheet: PaymentSheet;
   pushChannel: PushChannel | null;
 }

@@ -5,6 +5,7 @@ export { type Preferences, preferencesSchema, type Role } from './schemas';
 export {
   DEFAULT_PREFERENCES,
   getEffectiveRole,
+  getRescueContact,
   getUserContact,
   parsePreferences,
   ROLE_LABELS,

@@ -27,6 +27,11 @@ export function getUserContact(user: User): string {
   return user.phone ?? user.email ?? '';
 }
 
+/** Prefers a number that rescuers can call. */
+export function getRescueContact(user: User): string {
+  return user.phone ?? user.mobileNumber ?? getUserContact(user);
+}
+
 /** A token's role claim cannot be revoked, so it is valid only while it equals `storedRole`. */
 export function getEffectiveRole(claimedRole: unknown, storedRole: Role): Role {
   return claimedRole === storedRole ? storedRole : 'trekker';

@@ -70,6 +70,14 @@ export interface Booking extends Fare, GateState {
   signerId: string | null;
   /** The ID of each minor's responsible adult. */
   responsibleAdultIds: Record<string, string>;
+  /** The unused invitation of each passenger who has one. */
+  invitationCodes: Record<string, string>;
+  /** The account of each passenger who has accepted an invitation. */
+  companionUserIds: Record<string, string>;
+  /** The passengers whose latest declaration is their own, and is hidden from the organiser. */
+  selfDeclaredIds: string[];
+  /** Set only in a companion's copy, whose `userId` is the companion's. */
+  ownPassengerId: string | null;
   /** The party size as first paid. */
   initialCount: number;
   replacementCount: number;

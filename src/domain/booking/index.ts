@@ -30,6 +30,18 @@ export {
 } from './bookingChanges';
 export { createPendingBooking, parseBooking } from './bookingFormat';
 export { applyCapacityChange, listCapacityChanges } from './capacity';
+export { COMPANION_OPERATIONS, type CompanionOutputs, type InvitationSummary } from './companionOperations';
+export {
+  areInvitationsOpen,
+  findCompanion,
+  formatInvitationCode,
+  INVITATION_CODE_LENGTH,
+  INVITATION_REFUSALS,
+  type InvitationRefusal,
+  isInvitable,
+  isOrganiser,
+  toCompanionTrip,
+} from './companions';
 export { calculateFare, describeFareLine, type Fare } from './fare';
 export { BOOKING_OPERATIONS, type BookingOutputs } from './operations';
 export {
@@ -46,7 +58,7 @@ export {
   withoutPassengers,
   withPassenger,
 } from './partyChanges';
-export { selectBookingsBefore, selectBookingsFrom } from './queries';
+export { selectBookingsBefore, selectBookingsFrom, selectCompanionTrips } from './queries';
 export { listReceiptRows } from './receipt';
 export { getNextReminderTime, listReminders } from './reminders';
 export { encodeTicket, type TicketClaims, verifyTicket } from './ticketSignature';

@@ -168,7 +168,17 @@ export const BOOKING_OPERATIONS = {
   },
   updateHealthAnswers: {
     access: 'user',
-    input: healthStatementSchema.extend({ bookingId: bookingIdSchema, passengerId: idSchema }),
+    /** `baseRevision` is the revision that the user edited. */
+    input: healthStatementSchema.extend({
+      bookingId: bookingIdSchema,
+      passengerId: idSchema,
+      baseRevision: z.int().min(1),
+    }),
+    errors: ['declarations_invalid', 'declarations_locked', 'answers_changed', 'rate_limited'],
+  },
+  setResponsibleAdults: {
+    access: 'user',
+    input: z.object({ bookingId: bookingIdSchema, responsibleAdults: responsibleAdultsSchema }),
     errors: ['declarations_invalid', 'declarations_locked', 'rate_limited'],
   },
 } satisfies Record<string, OperationSpec>;
@@ -193,4 +203,5 @@ export interface BookingOutputs {
   /** `order` is null when no fare difference is due and the booking has been moved. */
   rescheduleBooking: BookingOutput & { order: PaymentOrder | null };
   updateHealthAnswers: BookingOutput;
+  setResponsibleAdults: BookingOutput;
 }

@@ -33,7 +33,7 @@ export function findPartyRestriction(passengers: readonly Passenger[]): ChangeRe
   return codes.find((code) => code === 'adult_missing' || code === 'duplicate_passenger') ?? null;
 }
 
-/** Returns the booking's minors whose responsible adult is not among `passengers`. */
+/** Returns the minors among `passengers` who are on the booking and whose responsible adult is not among them. */
 export function listMinorsLosingAdult(booking: Booking, passengers: readonly Passenger[]): Passenger[] {
   const adultIds = listAdults(passengers).map(({ id }) => id);
   return passengers.filter(

@@ -13,6 +13,16 @@ export function selectBookingsFrom(userId: string, startsAt: number): QuerySpec<
   };
 }
 
+/** Includes the trips that the user has left, so that their stored tickets are replaced. */
+export function selectCompanionTrips(userId: string): QuerySpec<'companionTrips', keyof Booking> {
+  return {
+    collection: 'companionTrips',
+    filters: [['userId', '==', userId]],
+    orderBy: ['startsAt', 'desc'],
+    limit: PAGE_SIZE,
+  };
+}
+
 export function selectBookingsBefore(userId: string, startsAt: number): QuerySpec<'bookings', keyof Booking> {
   return {
     collection: 'bookings',

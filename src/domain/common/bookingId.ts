@@ -5,8 +5,13 @@ const ALPHABET = '34679ACDEFHJKMNPRTWXY';
 const ID_LENGTH = 8;
 const ID_PATTERN = new RegExp(`^[${ALPHABET}]{${ID_LENGTH}}$`);
 
+/** Returns one character for each byte. */
+export function encodeReadableCode(bytes: Uint8Array): string {
+  return Array.from(bytes, (byte) => ALPHABET[byte % ALPHABET.length]).join('');
+}
+
 export function encodeBookingId(bytes: Uint8Array): string {
-  return Array.from(bytes.subarray(0, ID_LENGTH), (byte) => ALPHABET[byte % ALPHABET.length]).join('');
+  return encodeReadableCode(bytes.subarray(0, ID_LENGTH));
 }
 
 export function parseBookingId(text: string): string | null {

@@ -33,7 +33,7 @@ export function createParagraphSchema(maxLength: number, requiredMessage?: strin
 export function createParsedSchema<Value>(parse: (text: string) => Value | null, message: string) {
   return z
     .string()
-    .max(320, message)
+    .max(1000, message)
     .transform((text, context) => {
       const value = parse(text);
       if (value !== null) return value;

@@ -8,3 +8,7 @@ export function pickFields<Source, Field extends keyof Source>(
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
   return items.reduce((total, item) => total + getValue(item), 0);
 }
+
+export function omitKey<Value>(record: Record<string, Value>, omittedKey: string): Record<string, Value> {
+  return Object.fromEntries(Object.entries(record).filter(([key]) => key !== omittedKey));
+}

@@ -13,3 +13,6 @@ export function getHealthExpiry(startsAt: number): number {
 }
 
 export const MESSAGE_RETENTION_DAYS = 90;
+
+/** Longer than any bank takes to report a payment. */
+export const UNPAID_RETENTION_DAYS = 7;

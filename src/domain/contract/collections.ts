@@ -31,6 +31,7 @@ export interface AppCollections {
   passengers: SavedPassenger;
   vehicles: SavedVehicle;
   bookings: Booking;
+  companionTrips: Booking;
   refunds: Refund;
   declarationForms: DeclarationForm;
   declarations: Declaration;
@@ -51,6 +52,7 @@ export interface AppCollections {
 
 const PARSERS: { [Name in keyof AppCollections]?: Parser<AppCollections[Name]> } = {
   bookings: parseBooking,
+  companionTrips: parseBooking,
   notices: parseNotice,
   noticeRevisions: parseNotice,
   roster: parseRosterEntry,

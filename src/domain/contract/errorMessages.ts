@@ -1,4 +1,9 @@
-import { type ChangeRestriction, RESTRICTION_MESSAGES } from '@/domain/booking';
+import {
+  type ChangeRestriction,
+  INVITATION_REFUSALS,
+  type InvitationRefusal,
+  RESTRICTION_MESSAGES,
+} from '@/domain/booking';
 import { AppError, type ErrorCode, isAppError } from '@/domain/common/errors';
 import { formatRupees } from '@/domain/common/money';
 import { formatCount } from '@/domain/common/text';
@@ -51,7 +56,13 @@ const MESSAGES: Record<ErrorCode, string | ((details: ErrorDetails) => string)> 
   id_document_missing: 'An ID file is missing. Upload it again.',
   declarations_invalid: 'The declarations are not complete.',
   form_outdated: 'The declaration form has just changed. Review the changes and accept again.',
-  declarations_locked: 'Health answers can be changed only before entry.',
+  declarations_locked: ({ reason }) =>
+    reason === 'self_declared'
+      ? 'This person has answered for themselves, so only they can change it.'
+      : 'Health answers can be changed only before entry.',
+  answers_changed: 'These answers were changed on another phone, so yours were not saved.',
+  form_unchanged: 'Nothing has changed, so there is nothing to publish.',
+  invitation_refused: ({ reason }) => INVITATION_REFUSALS[reason as InvitationRefusal],
   fare_changed: ({ amount = 0 }) => `The fare has changed. The amount to pay is now ${formatRupees(amount)}.`,
   payment_unavailable: 'The payment service is not answering. Try again in a moment.',
   payment_in_progress: 'Another payment is still being checked. Try again when it has finished.',
@@ -70,6 +81,7 @@ const MESSAGES: Record<ErrorCode, string | ((details: ErrorDetails) => string)> 
   account_in_use: ({ reason }) => {
     if (reason === 'refund')
       return 'A refund to you is still on its way. You can delete your account once it is done.';
+    if (reason === 'on_trail') return 'Your group is on the trail. Try again once everyone is back.';
     if (reason === 'hold') return 'You have an unfinished booking. Discard it, or wait until its hold ends.';
     return 'You have an upcoming booking. You can delete your account after the trek, or once it is cancelled.';
   },

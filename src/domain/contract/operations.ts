@@ -1,7 +1,13 @@
 import type { z } from 'zod';
 import { ACCOUNT_OPERATIONS, type AccountOutputs } from '@/domain/account';
 import { ALERT_OPERATIONS, type AlertOutputs } from '@/domain/alert';
-import { type Booking, BOOKING_OPERATIONS, type BookingOutputs } from '@/domain/booking';
+import {
+  type Booking,
+  BOOKING_OPERATIONS,
+  type BookingOutputs,
+  COMPANION_OPERATIONS,
+  type CompanionOutputs,
+} from '@/domain/booking';
 import { DECLARATION_OPERATIONS, type DeclarationOutputs } from '@/domain/declaration';
 import { GATE_OPERATIONS, type GateOutputs, type RosterEntry } from '@/domain/gate';
 import { NOTICE_OPERATIONS, type NoticeOutputs } from '@/domain/notice';
@@ -20,6 +26,7 @@ export const OPERATIONS = {
   ...DECLARATION_OPERATIONS,
   ...PAYMENT_OPERATIONS,
   ...BOOKING_OPERATIONS,
+  ...COMPANION_OPERATIONS,
   ...GATE_OPERATIONS,
   ...NOTICE_OPERATIONS,
   ...SOS_OPERATIONS,
@@ -31,6 +38,7 @@ type Outputs = AlertOutputs &
   TrailOutputs &
   DeclarationOutputs &
   BookingOutputs &
+  CompanionOutputs &
   GateOutputs &
   NoticeOutputs &
   SosOutputs;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { emergencyContactSchema } from '@/domain/common/contactFields';
 import { createParagraphSchema, idSchema } from '@/domain/common/fields';
 import { getIdentityKey, isMinor, listAdults, MAX_PARTY_SIZE, type Passenger } from '@/domain/party';
 import { type DeclarationForm, MAX_QUESTION_COUNT, type Question } from './declarationForm';
@@ -30,6 +31,8 @@ const responsibleAdultSchema = z.object({
   passengerId: idSchema,
   relationship: relationshipSchema,
   hasParentalConsent: z.boolean(),
+  /** The minor's parent or guardian, if the responsible adult is neither. */
+  parent: emergencyContactSchema.nullish(),
 });
 
 export type ResponsibleAdult = z.infer<typeof responsibleAdultSchema>;
@@ -67,7 +70,11 @@ export const declarationSchema = healthStatementSchema.extend({
   responsibleAdult: responsibleAdultSchema.extend({ name: z.string() }).nullable(),
   waiverAccepted: z.boolean(),
   acceptedAt: z.number(),
-  /** When the retention job removed `answers` and `rescuerNote`. */
+  /** True if the passenger answered from their own account, which `userId` then is. Otherwise the organiser did. */
+  isSelfDeclared: z.boolean().optional(),
+  /** Only a passenger who declares for themselves has their own. */
+  emergencyContact: emergencyContactSchema.nullish(),
+  /** When the retention job removed the answers, the note and the contacts. */
   erasedAt: z.number().nullable(),
 });
 export type Declaration = z.infer<typeof declarationSchema>;
@@ -79,6 +86,7 @@ export interface DeclarationProblem {
     | 'blocked'
     | 'responsible_adult_missing'
     | 'consent_missing'
+    | 'parent_missing'
     | 'signer_invalid'
     | 'waiver_not_accepted';
   passenger?: Passenger;
@@ -130,7 +138,9 @@ export function findResponsibleAdultProblem(
   adultIds: readonly string[],
 ) {
   if (!adult || !adultIds.includes(adult.passengerId)) return 'responsible_adult_missing';
-  return requiresParentalConsent(adult.relationship) && !adult.hasParentalConsent ? 'consent_missing' : null;
+  if (!requiresParentalConsent(adult.relationship)) return null;
+  if (!adult.parent) return 'parent_missing';
+  return adult.hasParentalConsent ? null : 'consent_missing';
 }
 
 export function findDeclarationProblems(
@@ -165,6 +175,9 @@ export interface DeclarationRecord {
   /** Each version of the form that `declarations` use, the booking's own first. */
   forms: DeclarationForm[];
   declarations: Declaration[];
+  notClearedPassengerIds: string[];
+  /** The passengers whose own answers replace those in `declarations`, and may not be read by this user. */
+  privatePassengerIds: string[];
 }
 
 export function getQuestions(forms: readonly DeclarationForm[], { formVersion }: Declaration): Question[] {

@@ -1,3 +1,4 @@
+import { type EmergencyContact, emergencyContactSchema } from '@/domain/common/contactFields';
 import { getIdentityKey, getPartyKey, isMinor, listAdults, type Passenger } from '@/domain/party';
 import {
   type Answers,
@@ -6,6 +7,7 @@ import {
   listAffirmedQuestions,
   type PassengerStatement,
   type Relationship,
+  requiresParentalConsent,
   type ResponsibleAdult,
 } from './declaration';
 import type { DeclarationForm, Question } from './declarationForm';
@@ -17,6 +19,8 @@ export interface DraftStatement {
   adultIdentityKey: string | null;
   relationship: Relationship | null;
   hasParentalConsent: boolean;
+  /** As typed. */
+  parent?: EmergencyContact;
 }
 
 export interface DeclarationDraft {
@@ -25,6 +29,8 @@ export interface DeclarationDraft {
   signerId: string | null;
   /** The value of `getAcceptanceKey` when the waiver was accepted. */
   acceptanceKey: string | null;
+  /** The version that the user first saw. What has changed since then is marked. */
+  seenFormVersion?: number;
 }
 
 export const EMPTY_DECLARATION_DRAFT: DeclarationDraft = {
@@ -61,11 +67,35 @@ export function toHealthStatement(
   return { answers, rescuerNote: statement.rescuerNote };
 }
 
+/** An answer to an earlier wording of a question. */
+export interface OutdatedAnswer {
+  key: string;
+  questionId: string;
+  text: string;
+  answer: boolean;
+}
+
+export function listOutdatedAnswers(
+  questions: readonly Question[],
+  statement: DraftStatement,
+): OutdatedAnswer[] {
+  return Object.entries(statement.answersByQuestionKey).flatMap(([key, answer]) => {
+    const [questionId, text] = JSON.parse(key) as [string, string];
+    const question = questions.find(({ id }) => id === questionId);
+    return question && getQuestionKey(question) !== key ? { key, questionId, text, answer } : [];
+  });
+}
+
+/** Keeps each outdated answer of `previous` until its question is answered again. */
 export function fromHealthStatement(
   questions: readonly Question[],
   { answers, rescuerNote }: HealthStatement,
+  previous: DraftStatement = EMPTY_STATEMENT,
 ) {
   const answersByQuestionKey: Record<string, boolean> = {};
+  for (const { key, questionId, answer } of listOutdatedAnswers(questions, previous)) {
+    if (answers[questionId] === undefined) answersByQuestionKey[key] = answer;
+  }
   for (const question of questions) {
     const answer = answers[question.id];
     if (answer !== undefined) answersByQuestionKey[getQuestionKey(question)] = answer;
@@ -103,7 +133,11 @@ export function toResponsibleAdult(
 ): ResponsibleAdult | null {
   const adult = findResponsibleAdult(statement, passengers);
   const { relationship, hasParentalConsent } = statement;
-  return adult && relationship ? { passengerId: adult.id, relationship, hasParentalConsent } : null;
+  if (!adult || !relationship) return null;
+  const parent = requiresParentalConsent(relationship)
+    ? emergencyContactSchema.safeParse(statement.parent).data
+    : null;
+  return { passengerId: adult.id, relationship, hasParentalConsent, parent: parent ?? null };
 }
 
 export function toPassengerStatement(

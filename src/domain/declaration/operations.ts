@@ -8,7 +8,7 @@ export const DECLARATION_OPERATIONS = {
   publishForm: {
     access: 'admin',
     input: z.object({ baseVersion: z.int().min(1), content: formContentSchema }),
-    errors: ['edit_conflict'],
+    errors: ['edit_conflict', 'form_unchanged'],
   },
   readDeclarations: { access: 'admin', input: z.object({ bookingId: bookingIdSchema }), errors: [] },
 } satisfies Record<string, OperationSpec>;
@@ -16,7 +16,8 @@ export const DECLARATION_OPERATIONS = {
 export interface DeclarationOutputs {
   publishForm: DeclarationForm;
   readDeclarations: DeclarationRecord & {
-    notClearedPassengerIds: string[];
+    /** Each companion's own number or address, by passenger ID. */
+    companionContacts: Record<string, string>;
     emergencyContact: EmergencyContact | null;
   };
 }

@@ -19,6 +19,7 @@ export interface SosEvent {
   requestIds: string[];
   bookingId: string;
   userId: string;
+  /** The name of the person who asked for help, who is the organiser or a companion. */
   leadName: string;
   leadContact: string;
   count: number;
@@ -44,6 +45,8 @@ export interface LocationPing extends Position {
   id: string;
   bookingId: string;
   userId: string;
+  /** Whose position it is. Absent in format 1, where it is always the organiser's. */
+  name?: string;
 }
 
 export function getSosPosition({ lat, lon, accuracyM, locatedAt }: SosEvent): Position | null {

@@ -1,7 +1,10 @@
 export { ChangeBooking } from './components/ChangeBooking';
+export { NotClearedBanners } from './components/NotClearedBanners';
 export { PassengerActionsSheet } from './components/PassengerActionsSheet';
 export { CorrectPassengerScreen } from './screens/CorrectPassengerScreen';
 export { RemovePassengersScreen } from './screens/RemovePassengersScreen';
 export { ReplacePassengerScreen } from './screens/ReplacePassengerScreen';
 export { RescheduleScreen } from './screens/RescheduleScreen';
+export { ResponsibleAdultScreen } from './screens/ResponsibleAdultScreen';
 export { TripDetailsScreen } from './screens/TripDetailsScreen';
+export { useChangeBlocker } from './useChangeBlocker';

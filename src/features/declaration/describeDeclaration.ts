@@ -7,6 +7,7 @@ import {
   RELATIONSHIP_LABELS,
   requiresParentalConsent,
 } from '@/domain/declaration';
+import { describeEmergencyContact } from '@/features/party';
 
 export function describeDeclarationProblem({ code, passenger }: DeclarationProblem): string {
   const name = passenger?.name;
@@ -16,6 +17,7 @@ export function describeDeclarationProblem({ code, passenger }: DeclarationProbl
     blocked: `${name} cannot join this trek`,
     responsible_adult_missing: `Name the responsible adult for ${name}`,
     consent_missing: `Confirm a parent's consent for ${name}`,
+    parent_missing: `Give a parent's name and phone for ${name}`,
     signer_invalid: 'An adult must accept the waiver',
     waiver_not_accepted: 'Accept the waiver',
   }[code];
@@ -26,18 +28,38 @@ export function describeResponsibleAdult({ responsibleAdult: adult }: Declaratio
   const consent = requiresParentalConsent(adult.relationship)
     ? ", with a parent's or guardian's consent"
     : '';
-  return `Responsible adult: ${adult.name} (${RELATIONSHIP_LABELS[adult.relationship].toLowerCase()}${consent})`;
+  const parent = adult.parent ? `. Parent: ${describeEmergencyContact(adult.parent)}` : '';
+  return `Responsible adult: ${adult.name} (${RELATIONSHIP_LABELS[adult.relationship].toLowerCase()}${consent})${parent}`;
 }
 
-export function describeRevision({ revision, acceptedAt }: Declaration): string {
-  return `${revision === 1 ? 'Declared' : `Revision ${revision},`} ${formatFullDateTime(acceptedAt)}`;
+export const PRIVATE_ANSWERS_TEXT =
+  'They have answered for themselves. Only they and rescuers can see their answers.';
+
+export function describeRevision({
+  revision,
+  acceptedAt,
+  isSelfDeclared,
+  passengerId,
+  passengerName,
+  signer,
+}: Declaration): string {
+  const organiser =
+    signer.passengerId === passengerId
+      ? `${passengerName}, the organiser`
+      : `the organiser for ${passengerName}`;
+  return `${revision === 1 ? 'Answered' : `Revision ${revision}, answered`} by ${isSelfDeclared ? passengerName : organiser}, ${formatFullDateTime(acceptedAt)}`;
 }
 
 /** States who accepted the waiver of `form`, for whom and when, with one line for each acceptance. */
 export function describeAcceptance(form: DeclarationForm, declarations: readonly Declaration[]): string {
   const namesByAcceptance = new Map<string, string[]>();
-  for (const { revision, formVersion, signer, acceptedAt, passengerName } of declarations) {
-    if (revision !== 1 || formVersion !== form.version) continue;
+  for (const declaration of declarations) {
+    const { formVersion, signer, acceptedAt, passengerId, passengerName, userId } = declaration;
+    // The waiver is accepted with the first revision that an account makes for a passenger.
+    const isAcceptance =
+      declarations.find((other) => other.passengerId === passengerId && other.userId === userId) ===
+      declaration;
+    if (!isAcceptance || formVersion !== form.version) continue;
     const acceptance = `Accepted by ${signer.name} on ${formatFullDateTime(acceptedAt)} IST`;
     namesByAcceptance.set(acceptance, [...(namesByAcceptance.get(acceptance) ?? []), passengerName]);
   }

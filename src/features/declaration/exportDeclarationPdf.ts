@@ -5,10 +5,16 @@ import {
   type DeclarationRecord,
   getQuestions,
   listAffirmedQuestions,
+  listLatestRevisions,
   type Question,
 } from '@/domain/declaration';
 import { deviceFiles } from '@/lib/device/files';
-import { describeAcceptance, describeResponsibleAdult, describeRevision } from './describeDeclaration';
+import {
+  describeAcceptance,
+  describeResponsibleAdult,
+  describeRevision,
+  PRIVATE_ANSWERS_TEXT,
+} from './describeDeclaration';
 
 function renderDeclaration(questions: readonly Question[], declaration: Declaration): string[] {
   const { answers, rescuerNote, erasedAt } = declaration;
@@ -29,14 +35,20 @@ function renderDeclaration(questions: readonly Question[], declaration: Declarat
 
 export function exportDeclarationPdf(
   bookingId: string,
-  { forms, declarations }: DeclarationRecord,
+  { forms, declarations, privatePassengerIds }: DeclarationRecord,
 ): Promise<void> {
   const title = `Declarations ${formatBookingId(bookingId)}`;
   const html = renderDocument(title, [
     renderText('h1', title),
-    ...declarations.flatMap((declaration) =>
-      renderDeclaration(getQuestions(forms, declaration), declaration),
-    ),
+    ...declarations
+      .filter(({ passengerId }) => !privatePassengerIds.includes(passengerId))
+      .flatMap((declaration) => renderDeclaration(getQuestions(forms, declaration), declaration)),
+    ...listLatestRevisions(declarations)
+      .filter(({ passengerId }) => privatePassengerIds.includes(passengerId))
+      .flatMap(({ passengerName }) => [
+        renderText('h3', passengerName),
+        renderText('p', PRIVATE_ANSWERS_TEXT),
+      ]),
     ...forms.flatMap((form) => [
       renderText('h2', 'Waiver'),
       renderText('p', form.waiverKeyPoints),

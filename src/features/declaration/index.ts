@@ -1,12 +1,12 @@
 export { DeclarationCardList } from './components/DeclarationCardList';
 export { HealthSummary, NotClearedChip } from './components/DeclarationRecordView';
-export { HealthQuestions } from './components/HealthQuestions';
+export { DraftHealthQuestions } from './components/HealthQuestions';
 export { OutdatedAcceptanceBanner } from './components/OutdatedAcceptanceBanner';
 export { ResponsibleAdultFields } from './components/ResponsibleAdultFields';
 export { WaiverAcceptance } from './components/WaiverAcceptance';
 export { WaiverPanel } from './components/WaiverPanel';
 export { describeDeclarationProblem } from './describeDeclaration';
-export { useDeclarationDraft } from './hooks/useDeclarationDraft';
+export { useDeclarationDraft, useEarlierDraftForm } from './hooks/useDeclarationDraft';
 export { DeclarationLookupScreen } from './screens/DeclarationLookupScreen';
 export { DeclarationRecordScreen } from './screens/DeclarationRecordScreen';
 export { FormEditorScreen } from './screens/FormEditorScreen';

@@ -1,5 +1,9 @@
 import { NAME_INPUT_PROPS, TextField } from '@/components/TextField';
-import { type EmergencyContact, parseEmergencyContact } from '@/domain/common/contactFields';
+import {
+  type EmergencyContact,
+  emergencyContactSchema,
+  parseEmergencyContact,
+} from '@/domain/common/contactFields';
 
 export const BLANK_EMERGENCY_CONTACT: EmergencyContact = { name: '', phone: '' };
 
@@ -7,16 +11,25 @@ interface EmergencyContactFieldsProps {
   value: EmergencyContact;
   onChange: (value: EmergencyContact) => void;
   shouldShowErrors: boolean;
+  personLabel?: string;
+  isRequired?: boolean;
 }
 
-export function EmergencyContactFields({ value, onChange, shouldShowErrors }: EmergencyContactFieldsProps) {
-  const issues = shouldShowErrors ? parseEmergencyContact(value).error?.issues : undefined;
+export function EmergencyContactFields({
+  value,
+  onChange,
+  shouldShowErrors,
+  personLabel = 'Contact',
+  isRequired,
+}: EmergencyContactFieldsProps) {
+  const { error } = isRequired ? emergencyContactSchema.safeParse(value) : parseEmergencyContact(value);
+  const issues = shouldShowErrors ? error?.issues : undefined;
   const findError = (field: keyof EmergencyContact) =>
     issues?.find((issue) => issue.path[0] === field)?.message;
   return (
     <>
       <TextField
-        label="Contact's name"
+        label={`${personLabel}'s name`}
         {...NAME_INPUT_PROPS}
         autoComplete="off"
         value={value.name}
@@ -24,7 +37,7 @@ export function EmergencyContactFields({ value, onChange, shouldShowErrors }: Em
         errorMessage={findError('name')}
       />
       <TextField
-        label="Contact's phone"
+        label={`${personLabel}'s phone`}
         inputMode="tel"
         autoComplete="off"
         value={value.phone}

@@ -1,6 +1,10 @@
+import { formatContact } from '@/domain/common/contact';
+import type { EmergencyContact } from '@/domain/common/contactFields';
 import { formatIdSummary, getCountryName, type PartyProblem, type Passenger } from '@/domain/party';
 
+/** Empty for another passenger in a companion's copy, which has only their name. */
 export function describePassenger({ age, nationality, idType, idNumber }: Passenger): string {
+  if (!idNumber) return '';
   return `${age} · ${getCountryName(nationality)} · ${formatIdSummary(idType, idNumber)}`;
 }
 
@@ -12,4 +16,8 @@ export function describePartyProblem({ code, passenger }: PartyProblem): string 
     id_type_not_allowed: `A voter ID is for Indian citizens. Choose another ID for ${passenger?.name}`,
     id_document_missing: `Upload an ID for ${passenger?.name}`,
   }[code];
+}
+
+export function describeEmergencyContact(contact: EmergencyContact | null): string {
+  return contact ? `${contact.name}, ${formatContact(contact.phone)}` : 'None given';
 }

@@ -1,4 +1,4 @@
-export { describePartyProblem, describePassenger } from './describePassenger';
+export { describeEmergencyContact, describePartyProblem, describePassenger } from './describePassenger';
 export { BLANK_EMERGENCY_CONTACT, EmergencyContactFields } from './EmergencyContactFields';
 export { IdFileSheet } from './IdFileSheet';
 export { IdUploadRow } from './IdUploadRow';

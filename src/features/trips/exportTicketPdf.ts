@@ -1,6 +1,12 @@
 import { toString as renderQrCode } from 'qrcode';
 import { COLORS } from '@/constants/colors';
-import { type Booking, describeFareLine, hasUsableTicket, listReceiptRows } from '@/domain/booking';
+import {
+  type Booking,
+  describeFareLine,
+  hasUsableTicket,
+  isOrganiser,
+  listReceiptRows,
+} from '@/domain/booking';
 import { formatBookingId } from '@/domain/common/bookingId';
 import { formatContact } from '@/domain/common/contact';
 import { formatRupees } from '@/domain/common/money';
@@ -9,9 +15,8 @@ import { formatPeople } from '@/domain/common/text';
 import { formatFullDateTime } from '@/domain/common/time';
 import { formatVehicle } from '@/domain/party';
 import { listBriefingItems, type Trek } from '@/domain/trail';
-import { describePassenger } from '@/features/party';
+import { describeEmergencyContact, describePassenger } from '@/features/party';
 import { deviceFiles } from '@/lib/device/files';
-import { describeEmergencyContact } from './components/TicketDetails';
 import { TRIP_STATUS_STYLES } from './tripStatus';
 
 // Sized so that ten passengers fit on one page of A4 or US Letter.
@@ -57,6 +62,11 @@ export async function exportTicketPdf(booking: Booking, trek: Trek | null): Prom
     describePassenger(passenger),
   ]);
   const fareRows = booking.fareLines.map((line) => [describeFareLine(line), formatRupees(line.amount)]);
+  const organiserBlocks = [
+    renderTable([['Emergency contact', describeEmergencyContact(booking.emergencyContact)]]),
+    renderText('h3', 'Receipt'),
+    renderTable([...fareRows, ...listReceiptRows(booking, trek)]),
+  ];
   const blocks = [
     renderGroup('pass', [
       renderGroup('header', [
@@ -73,13 +83,8 @@ export async function exportTicketPdf(booking: Booking, trek: Trek | null): Prom
           ]),
     ]),
     renderText('h3', 'Passengers'),
-    renderTable([
-      ...passengerRows,
-      ['Vehicle', formatVehicle(booking.vehicle)],
-      ['Emergency contact', describeEmergencyContact(booking.emergencyContact)],
-    ]),
-    renderText('h3', 'Receipt'),
-    renderTable([...fareRows, ...listReceiptRows(booking, trek)]),
+    renderTable([...passengerRows, ['Vehicle', formatVehicle(booking.vehicle)]]),
+    ...(isOrganiser(booking) ? organiserBlocks : []),
     renderText('p', `Control room: ${formatContact(booking.controlRoomPhone)}. All emergencies: 112.`),
   ];
   await deviceFiles.exportPdf(title, renderDocument(title, blocks, PASS_STYLES));

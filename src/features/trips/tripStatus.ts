@@ -1,6 +1,6 @@
 import type { StatusStyle } from '@/components/StatusChip';
 import { usePendingPayment } from '@/core/payment';
-import { type Booking, getTripStatus, isPaid, type TripStatus } from '@/domain/booking';
+import { type Booking, getTripStatus, isOrganiser, isPaid, type TripStatus } from '@/domain/booking';
 
 export const TRIP_STATUS_STYLES: Record<TripStatus, StatusStyle> = {
   pending_payment: { label: 'Awaiting payment', tone: 'warning', icon: 'timer-outline' },
@@ -15,7 +15,15 @@ export const TRIP_STATUS_STYLES: Record<TripStatus, StatusStyle> = {
 /** An unpaid booking is neither awaiting payment nor expired while its payment is being checked. */
 export function useTripStatusStyle(booking: Booking, now: number): StatusStyle {
   const isChecking = usePendingPayment(booking.id) !== undefined && !isPaid(booking);
-  return isChecking
-    ? { label: 'Checking payment', tone: 'info', icon: 'bank-outline' }
-    : TRIP_STATUS_STYLES[getTripStatus(booking, now)];
+  if (isChecking) return { label: 'Checking payment', tone: 'info', icon: 'bank-outline' };
+  const status = getTripStatus(booking, now);
+  const notClearedCount = booking.notClearedPassengerIds.length;
+  if (status !== 'confirmed' || notClearedCount === 0) return TRIP_STATUS_STYLES[status];
+  return {
+    label: isOrganiser(booking)
+      ? `Confirmed, ${notClearedCount} of ${booking.count} not cleared`
+      : 'You are not cleared',
+    tone: 'warning',
+    icon: 'alert-outline',
+  };
 }

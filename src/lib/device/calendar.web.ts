@@ -1,5 +1,5 @@
+import { downloadFile } from './browserExport';
 import type { AddCalendarEvent } from './contracts';
-import { downloadFile } from './browserDownload';
 
 export const addCalendarEvent: AddCalendarEvent = async ({
   id,

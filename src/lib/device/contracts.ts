@@ -59,3 +59,6 @@ export interface BackgroundTasks {
 
 /** Asks before the page is reloaded or closed. Returns a function that removes the warning. */
 export type UnloadWarning = () => (() => void) | undefined;
+
+/** Opens the share sheet. A browser that has none copies `text` instead. */
+export type ShareText = (text: string) => Promise<'shared' | 'copied'>;

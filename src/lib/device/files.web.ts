@@ -1,5 +1,5 @@
+import { downloadFile, openShareSheet } from './browserExport';
 import type { DeviceFiles } from './contracts';
-import { downloadFile } from './browserDownload';
 
 const PRINT_FRAME_ID = 'print-frame';
 
@@ -40,8 +40,6 @@ export const deviceFiles: DeviceFiles = {
     if (!image) throw new Error(`The canvas of "${fileName}" could not be encoded`);
     const file = new window.File([image], `${fileName}.png`, { type: image.type });
     if (!navigator.canShare?.({ files: [file] })) return downloadFile(file);
-    await navigator.share({ files: [file] }).catch((error: Error) => {
-      if (error.name !== 'AbortError') throw error;
-    });
+    await openShareSheet({ files: [file] });
   },
 };

@@ -13,6 +13,7 @@ import { hasUnsentSos, SOS_OUTBOX, useSosStore } from '@/core/sos';
 import { formatCount } from '@/domain/common/text';
 import { useAction } from '@/lib/hooks/useAction';
 import { useOutboxStore, usePendingPayloads } from '@/lib/outbox/outboxStore';
+import { ACCOUNT_DELETION_EFFECTS } from '../accountDeletion';
 
 function SignOutSheet({ onClose }: { onClose: () => void }) {
   const action = useAction(signOut);
@@ -70,7 +71,7 @@ function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   return (
     <ConfirmSheet
       title="Delete your account?"
-      message="Your sign-in, profile, saved passengers, vehicles, ID files and alerts are deleted for good. The operator keeps past bookings, payments and waivers as its records. Location pings are erased 30 days after a trek and health answers after a year. If a trek had an SOS, its records are kept."
+      message={ACCOUNT_DELETION_EFFECTS.join('\n\n')}
       confirmLabel="Delete my account"
       cancelLabel="Keep my account"
       status={action}

@@ -5,29 +5,39 @@ import { Button } from '@/components/Button';
 import { Section } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { useTrailStore } from '@/core/trail';
-import { FILE_RETENTION_DAYS } from '@/domain/common/retention';
+import {
+  FILE_RETENTION_DAYS,
+  MESSAGE_RETENTION_DAYS,
+  UNPAID_RETENTION_DAYS,
+} from '@/domain/common/retention';
+import { ACCOUNT_DELETION_EFFECTS } from '../accountDeletion';
 
 const SECTIONS = {
   'What we collect, and why': [
-    'Your mobile number or e-mail address, to sign you in and to send tickets and safety notices.',
+    'Your mobile number or e-mail address, to sign you in and to send tickets, offers from a waiting list and safety notices.',
     "Each passenger's name, age, gender, nationality and ID, to issue the pass and check it at the gate. Of an Aadhaar number, only the last four digits are kept.",
     'An ID file where the rules need one, and a vehicle number for parking.',
-    'Health answers, notes for rescuers and an emergency contact, to keep the trek safe.',
-    'Your position when you send an SOS, and during a trek if you turn sharing on.',
+    "Health answers, notes for rescuers, an emergency contact, a number for the day, and a parent's name and phone for a child who comes without them, to keep the trek safe.",
+    'Your position when you send an SOS or report an animal, and during a trek if you turn sharing on.',
+    'If the app fails, the kind of error and where in the code it happened, with nothing that you typed.',
   ],
   'Who sees it': [
-    "Gate staff see names, ages, the last four characters of each ID, the vehicle and the lead's contact, and ID files on the trek date. They see whether someone is cleared, never why.",
-    'Administrators can read declarations and ID files. Each such read is logged.',
-    "If you send an SOS or are overdue, the control room is sent your group's names and ages, who was not cleared, and the lead's contact.",
+    "Gate staff see names, ages, the last four characters of each ID, the vehicle and the organiser's contact, and ID files on the trek date. They see whether someone is cleared, never why.",
+    'Administrators see bookings, payments, shared positions and who reported an animal. They can read declarations and ID files, and each such read is logged.',
+    "If you join by invitation, the organiser sees whether you are cleared, never your answers. You see the others' names and the vehicle, and nothing else about them.",
+    'If you send an SOS or are overdue, the control room is sent the names and ages of those who are out, a contact, the vehicle and the last position.',
     'Razorpay handles your payment. We never see your card or UPI details.',
     "Google stores the data and serves the map. Google's terms and privacy policy, linked below, apply to the map.",
   ],
   'How long we keep it': [
-    `ID files and location pings: ${FILE_RETENTION_DAYS} days after the trek. A saved passenger's ID file stays while they are saved.`,
-    'Health answers and notes: one year after the trek.',
-    'Bookings, payments and who accepted which waiver stay as business records.',
-    'If a trek had an SOS, all its records are kept.',
+    `ID files, shared positions and the number for the day: ${FILE_RETENTION_DAYS} days after the trek. ID numbers in the booking are then cut to four characters. A saved passenger keeps their number and file while they are saved.`,
+    "Health answers, notes, emergency contacts and a parent's details: one year after the trek.",
+    `A booking that was never paid: ${UNPAID_RETENTION_DAYS} days after its hold, once no payment can arrive. If a payment was refunded, the payer's name and contact stay.`,
+    `Alerts, records of messages sent, animal reports and the gate phones' reports: ${MESSAGE_RETENTION_DAYS} days.`,
+    "Paid bookings stay as business records: names, ages, the organiser's contact, the vehicle, payments, entry and exit times, and who accepted which waiver.",
+    'If a trek had an SOS, its booking, declarations, ID files and positions are kept whole.',
   ],
+  'If you delete your account': ACCOUNT_DELETION_EFFECTS,
   'Your choices': [
     'Change or remove saved passengers, vehicles and your emergency contact in Profile.',
     'Turn location sharing off at any time.',

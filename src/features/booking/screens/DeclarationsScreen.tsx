@@ -13,6 +13,7 @@ import {
   DeclarationCardList,
   describeDeclarationProblem,
   useDeclarationDraft,
+  useEarlierDraftForm,
   WaiverAcceptance,
   WaiverPanel,
 } from '@/features/declaration';
@@ -24,6 +25,7 @@ export function DeclarationsScreen({ navigation }: RouteProps) {
   const returnToStep = useReturnToStep();
   const { passengers, hold } = useDraftStore();
   const { formSource, problems, emergencyContactFields } = useDeclarationDraft();
+  const earlierForm = useEarlierDraftForm(formSource.data);
   const { scrollRef, scrollToEnd } = useScrollToEnd();
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [partyProblem] = findPartyProblems(passengers, hold?.count ?? 0);
@@ -66,8 +68,13 @@ export function DeclarationsScreen({ navigation }: RouteProps) {
       <DataView source={formSource}>
         {(form) => (
           <>
-            <DeclarationCardList form={form} problems={problems} onCardOpened={scrollToCard} />
-            <WaiverPanel form={form}>
+            <DeclarationCardList
+              form={form}
+              earlierForm={earlierForm}
+              problems={problems}
+              onCardOpened={scrollToCard}
+            />
+            <WaiverPanel form={form} earlierForm={earlierForm}>
               <WaiverAcceptance form={form} />
             </WaiverPanel>
           </>
@@ -84,7 +91,7 @@ export function DeclarationsScreen({ navigation }: RouteProps) {
       <Banner
         tone="neutral"
         icon="shield-lock-outline"
-        message="Only you and the trail's administrators can see health answers, and each of their reads is logged. The gate sees only whether someone is cleared. Answers are erased a year after the trek, unless there was an SOS."
+        message="Answer as best you know: after paying, you can invite each adult to answer for themselves. Only you and the trail's administrators can see what you enter, and each of their reads is logged. The gate sees only whether someone is cleared. Answers are erased a year after the trek, unless there was an SOS."
       />
     </BookingStepScreen>
   );

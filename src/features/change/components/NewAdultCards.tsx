@@ -9,15 +9,18 @@ import {
   type ResponsibleAdult,
   toResponsibleAdult,
 } from '@/domain/declaration';
-import { listAdults, type Passenger } from '@/domain/party';
+import { isMinor, listAdults, type Passenger } from '@/domain/party';
 import { ResponsibleAdultFields } from '@/features/declaration';
 
-/** The form state for the minors who need another responsible adult once the party is `passengers`. */
+/** The form state for the minors whose responsible adult is not a cleared one among `passengers`. */
 export function useNewAdults(booking: Booking, passengers: readonly Passenger[]) {
   const [statementsById, setStatementsById] = useState<Record<string, DraftStatement>>({});
   const clearedPassengers = passengers.filter(({ id }) => !booking.notClearedPassengerIds.includes(id));
   const candidates = listAdults(clearedPassengers).length > 0 ? clearedPassengers : passengers;
-  const minors = listAdults(passengers).length > 0 ? listMinorsLosingAdult(booking, passengers) : [];
+  const minors =
+    listAdults(passengers).length > 0
+      ? listMinorsLosingAdult(booking, [...listAdults(candidates), ...passengers.filter(isMinor)])
+      : [];
   const getStatement = (minor: Passenger) => statementsById[minor.id] ?? EMPTY_STATEMENT;
 
   const responsibleAdults: Record<string, ResponsibleAdult> = {};

@@ -21,13 +21,11 @@ import {
   type DeclarationForm,
   EMPTY_STATEMENT,
   findPassengerProblem,
-  fromHealthStatement,
-  toHealthStatement,
   toPassengerStatement,
 } from '@/domain/declaration';
 import { isMinor, listAdults, type Passenger } from '@/domain/party';
 import type { Trek } from '@/domain/trail';
-import { HealthQuestions, ResponsibleAdultFields, WaiverPanel } from '@/features/declaration';
+import { DraftHealthQuestions, ResponsibleAdultFields, WaiverPanel } from '@/features/declaration';
 import { PassengerRow } from '@/features/party';
 import { CheckingPaymentBanner, PaymentResultBanner } from '@/features/payment';
 import { useAction } from '@/lib/hooks/useAction';
@@ -59,6 +57,7 @@ export function ReplacementDeclaration({
   onEdit,
 }: ReplacementDeclarationProps) {
   const now = useNow();
+  const [earlierForm] = useState(form);
   const [draft, setDraft] = useState(EMPTY_STATEMENT);
   const [acceptedVersion, setAcceptedVersion] = useState<number | null>(null);
   const replacement = useAction(submitReplacement);
@@ -135,14 +134,15 @@ export function ReplacementDeclaration({
             onChange={(changes) => setDraft({ ...draft, ...changes })}
           />
         )}
-        <HealthQuestions
+        <DraftHealthQuestions
           questions={form.questions}
-          value={toHealthStatement(form.questions, draft)}
-          onChange={(health) => setDraft({ ...draft, ...fromHealthStatement(form.questions, health) })}
+          earlierForm={earlierForm}
+          statement={draft}
+          onChange={setDraft}
         />
       </Card>
       <NewAdultCards newAdults={newAdults} />
-      <WaiverPanel form={form}>
+      <WaiverPanel form={form} earlierForm={earlierForm}>
         <Checkbox
           label={`I, ${signerName}, have read the waiver and accept it for ${newcomer.name}.`}
           value={isAccepted}

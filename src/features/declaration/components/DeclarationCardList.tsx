@@ -7,18 +7,19 @@ import { useDraftStore } from '@/core/booking';
 import { useTrailStore } from '@/core/trail';
 import { calculateFare } from '@/domain/booking';
 import { formatRupees } from '@/domain/common/money';
-import type { DeclarationForm, DeclarationProblem } from '@/domain/declaration';
+import type { DeclarationForm, DeclarationProblem, FormContent } from '@/domain/declaration';
 import { PassengerDeclarationCard } from './PassengerDeclarationCard';
 
 interface DeclarationCardListProps {
   form: DeclarationForm;
+  earlierForm?: FormContent | null;
   problems: DeclarationProblem[];
   /** Receives the scroll offset of a card that has just opened. */
   onCardOpened: (offsetY: number) => void;
 }
 
 /** The cards are direct children of the scroll content, so a card's layout offset is its scroll offset. */
-export function DeclarationCardList({ form, problems, onCardOpened }: DeclarationCardListProps) {
+export function DeclarationCardList({ form, earlierForm, problems, onCardOpened }: DeclarationCardListProps) {
   const passengers = useDraftStore((state) => state.passengers);
   const trek = useTrailStore((state) => state.trek);
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -54,6 +55,7 @@ export function DeclarationCardList({ form, problems, onCardOpened }: Declaratio
           key={passenger.id}
           passenger={passenger}
           questions={form.questions}
+          earlierForm={earlierForm}
           problem={problems.find((problem) => problem.passenger?.id === passenger.id)}
           isExpanded={passenger.id === expandedId}
           onExpand={() => setSelectedId(passenger.id)}

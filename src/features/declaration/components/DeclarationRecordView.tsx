@@ -6,15 +6,21 @@ import { Card, Column, DashedRule, DetailRow, Row } from '@/components/Layout';
 import { StatusChip } from '@/components/StatusChip';
 import {
   type Declaration,
+  type DeclarationForm,
   type DeclarationRecord,
   getQuestions,
   listAffirmedQuestions,
   listLatestRevisions,
-  listNotClearedIds,
   listRevisions,
   type Question,
 } from '@/domain/declaration';
-import { describeAcceptance, describeResponsibleAdult, describeRevision } from '../describeDeclaration';
+import { describeEmergencyContact } from '@/features/party';
+import {
+  describeAcceptance,
+  describeResponsibleAdult,
+  describeRevision,
+  PRIVATE_ANSWERS_TEXT,
+} from '../describeDeclaration';
 import { WaiverPanel } from './WaiverPanel';
 
 export function NotClearedChip() {
@@ -34,27 +40,21 @@ export function HealthSummary({
   const affirmedQuestions = listAffirmedQuestions(questions, declaration.answers);
   return (
     <>
-      {affirmedQuestions.length === 0 && <AppText>Answered no to every question.</AppText>}
+      {affirmedQuestions.length === 0 && <AppText>No to every question.</AppText>}
       {affirmedQuestions.map(({ id, text, advice, isBlocking }) => (
-        <Banner key={id} tone={isBlocking ? 'warning' : 'info'} title={`${text} Yes`} message={advice} />
+        <Banner key={id} tone={isBlocking ? 'danger' : 'warning'} title={`${text} Yes`} message={advice} />
       ))}
       {declaration.rescuerNote ? <AppText>Note for rescuers: {declaration.rescuerNote}</AppText> : null}
     </>
   );
 }
 
-function RevisionList({
-  questions,
-  revisions,
-}: {
-  questions: readonly Question[];
-  revisions: Declaration[];
-}) {
+function RevisionList({ forms, revisions }: { forms: readonly DeclarationForm[]; revisions: Declaration[] }) {
   return revisions.map((declaration) => (
     <Column key={declaration.id} gap="sm">
       <DashedRule />
       <AppText variant="label">{describeRevision(declaration)}</AppText>
-      {questions.map(({ id, text }) => (
+      {getQuestions(forms, declaration).map(({ id, text }) => (
         <DetailRow key={id} label={text} value={declaration.answers[id] ? 'Yes' : 'No'} />
       ))}
       {declaration.rescuerNote ? <AppText variant="caption">Note: {declaration.rescuerNote}</AppText> : null}
@@ -62,44 +62,67 @@ function RevisionList({
   ));
 }
 
-export function DeclarationRecordView({
-  record,
-  onUpdate,
-}: {
+interface RecordProps {
   record: DeclarationRecord;
   onUpdate?: (passengerId: string) => void;
-}) {
-  const { forms, declarations } = record;
-  const latestRevisions = listLatestRevisions(declarations);
-  const notClearedIds = listNotClearedIds(forms, latestRevisions);
+}
+
+function DeclarationDetails({ record, declaration, onUpdate }: RecordProps & { declaration: Declaration }) {
+  const { passengerId, passengerName, emergencyContact } = declaration;
+  const questions = getQuestions(record.forms, declaration);
+  const adultText = describeResponsibleAdult(declaration);
+  const isAdultNotCleared = record.notClearedPassengerIds.includes(
+    declaration.responsibleAdult?.passengerId ?? '',
+  );
   return (
     <>
-      {latestRevisions.map((declaration) => {
-        const questions = getQuestions(forms, declaration);
+      <AppText variant="caption">{describeRevision(declaration)}</AppText>
+      <HealthSummary questions={questions} declaration={declaration} />
+      {adultText && <AppText>{adultText}</AppText>}
+      {isAdultNotCleared && (
+        <Banner tone="warning" message={`That adult is not cleared, so ${passengerName} needs another.`} />
+      )}
+      {emergencyContact && <AppText>Emergency contact: {describeEmergencyContact(emergencyContact)}</AppText>}
+      {declaration.erasedAt === null && (
+        <Disclosure title="Every answer" icon="format-list-checks">
+          <RevisionList forms={record.forms} revisions={listRevisions(record.declarations, passengerId)} />
+        </Disclosure>
+      )}
+      {onUpdate && (
+        <Button
+          label="Update health answers"
+          accessibleLabel={`Update health answers for ${passengerName}`}
+          variant="outlined"
+          isCompact
+          onPress={() => onUpdate(passengerId)}
+        />
+      )}
+    </>
+  );
+}
+
+export function DeclarationRecordView({ record, onUpdate }: RecordProps) {
+  const { forms, declarations, notClearedPassengerIds, privatePassengerIds } = record;
+  return (
+    <>
+      {listLatestRevisions(declarations).map((declaration) => {
         const { passengerId, passengerName } = declaration;
-        const adultText = describeResponsibleAdult(declaration);
         return (
           <Card key={passengerId} role="group" aria-label={passengerName} gap="sm">
             <Row isSpread canWrap>
               <AppText variant="subheading">{passengerName}</AppText>
-              {notClearedIds.includes(passengerId) && <NotClearedChip />}
+              {notClearedPassengerIds.includes(passengerId) ? (
+                <NotClearedChip />
+              ) : (
+                declaration.erasedAt === null && (
+                  <StatusChip label="Cleared" tone="success" icon="check-circle-outline" />
+                )
+              )}
             </Row>
-            <AppText variant="caption">{describeRevision(declaration)}</AppText>
-            <HealthSummary questions={questions} declaration={declaration} />
-            {adultText && <AppText>{adultText}</AppText>}
-            {declaration.erasedAt === null && (
-              <Disclosure title="Every answer" icon="format-list-checks">
-                <RevisionList questions={questions} revisions={listRevisions(declarations, passengerId)} />
-              </Disclosure>
-            )}
-            {onUpdate && (
-              <Button
-                label="Update health answers"
-                accessibleLabel={`Update health answers for ${passengerName}`}
-                variant="outlined"
-                isCompact
-                onPress={() => onUpdate(passengerId)}
-              />
+            {privatePassengerIds.includes(passengerId) ? (
+              <AppText variant="caption">{PRIVATE_ANSWERS_TEXT}</AppText>
+            ) : (
+              <DeclarationDetails record={record} declaration={declaration} onUpdate={onUpdate} />
             )}
           </Card>
         );

@@ -1,95 +1,104 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { ChoiceGroup } from '@/components/Choices';
+import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
 import { TextField } from '@/components/TextField';
-import { Touchable } from '@/components/Touchable';
-import { COLORS } from '@/constants/colors';
+import { TONES } from '@/constants/colors';
 import {
+  type DraftStatement,
+  type FormContent,
+  fromHealthStatement,
   hasBlockingAnswer,
   type HealthStatement,
   listAffirmedQuestions,
+  listOutdatedAnswers,
   MAX_NOTE_LENGTH,
+  type OutdatedAnswer,
   type Question,
+  toHealthStatement,
 } from '@/domain/declaration';
+import { QuestionRow } from './QuestionRow';
 
-const ANSWER_OPTIONS = [
-  { value: true, label: 'Yes' },
-  { value: false, label: 'No' },
-];
-
-interface QuestionRowProps {
-  question: Question;
-  answer: boolean | undefined;
-  onAnswer: (answer: boolean) => void;
-}
-
-function QuestionRow({ question, answer, onAnswer }: QuestionRowProps) {
-  const [isReasonVisible, setIsReasonVisible] = useState(false);
-  return (
-    <Column gap="xs">
-      <Row canWrap>
-        <Touchable
-          label={`${question.text} Why we ask`}
-          aria-expanded={isReasonVisible}
-          onPress={() => setIsReasonVisible(!isReasonVisible)}
-          style={styles.question}
-        >
-          <AppText style={styles.questionText}>{question.text}</AppText>
-          <AppText variant="chip" color={COLORS.primary}>
-            Why we ask
-          </AppText>
-        </Touchable>
-        <ChoiceGroup
-          label={question.text}
-          isLabelHidden
-          options={ANSWER_OPTIONS}
-          value={answer}
-          onChange={onAnswer}
-        />
-      </Row>
-      {isReasonVisible && <AppText variant="caption">{question.reason}</AppText>}
-      {answer === true && <Banner tone={question.isBlocking ? 'danger' : 'info'} message={question.advice} />}
-    </Column>
-  );
-}
+const GROUPS = [
+  {
+    isBlocking: true,
+    title: 'A yes here means no trek',
+    icon: 'hand-back-left-outline',
+    color: TONES.danger.text,
+  },
+  { isBlocking: false, title: 'A yes here only helps rescuers', icon: 'lifebuoy', color: TONES.info.text },
+] as const;
 
 interface HealthQuestionsProps {
   questions: readonly Question[];
   value: HealthStatement;
   onChange: (value: HealthStatement) => void;
+  outdatedAnswers?: readonly OutdatedAnswer[];
+  /** The form as the user saw it before. Questions that it lacks are marked as new. */
+  earlierForm?: FormContent | null;
   /** Called after the shortcut has answered no to every question. */
   onNoneApply?: () => void;
 }
 
-export function HealthQuestions({ questions, value, onChange, onNoneApply }: HealthQuestionsProps) {
+export function HealthQuestions({
+  questions,
+  value,
+  onChange,
+  outdatedAnswers = [],
+  earlierForm,
+  onNoneApply,
+}: HealthQuestionsProps) {
+  const [areReasonsVisible, setAreReasonsVisible] = useState(false);
   const { answers } = value;
-  const hasUnanswered = questions.some(({ id }) => answers[id] === undefined);
-  const hasAffirmed = listAffirmedQuestions(questions, answers).length > 0;
+  const findOutdatedAnswer = (id: string) => outdatedAnswers.find(({ questionId }) => questionId === id);
+  // The shortcut never turns an earlier yes into a no.
+  const shortcutQuestions = questions.filter(
+    ({ id }) => answers[id] === undefined && !findOutdatedAnswer(id)?.answer,
+  );
+  const hasAffirmed =
+    listAffirmedQuestions(questions, answers).length > 0 || outdatedAnswers.some(({ answer }) => answer);
   const isBlocked = hasBlockingAnswer(questions, answers);
 
   function answerRemainingWithNo(): void {
     onChange({
       ...value,
-      answers: Object.fromEntries(questions.map(({ id }) => [id, answers[id] ?? false])),
+      answers: { ...answers, ...Object.fromEntries(shortcutQuestions.map(({ id }) => [id, false])) },
     });
     if (!hasAffirmed) onNoneApply?.();
   }
 
+  const groups = GROUPS.map((group) => ({
+    ...group,
+    members: questions.filter(({ isBlocking }) => isBlocking === group.isBlocking),
+  }));
   return (
-    <Column gap="xs">
-      {questions.map((question) => (
-        <QuestionRow
-          key={question.id}
-          question={question}
-          answer={answers[question.id]}
-          onAnswer={(answer) => onChange({ ...value, answers: { ...answers, [question.id]: answer } })}
-        />
-      ))}
-      {hasUnanswered && !isBlocked && (
+    <Column gap="sm">
+      {groups
+        .filter(({ members }) => members.length > 0)
+        .map(({ title, icon, color, members }) => (
+          <Column key={title} gap="none">
+            <Row style={styles.groupTitle}>
+              <Icon name={icon} size={18} color={color} />
+              <AppText variant="label" role="heading" color={color}>
+                {title}
+              </AppText>
+            </Row>
+            {members.map((question) => (
+              <QuestionRow
+                key={question.id}
+                question={question}
+                answer={answers[question.id]}
+                outdatedAnswer={findOutdatedAnswer(question.id)}
+                isNew={earlierForm?.questions.every(({ id }) => id !== question.id) ?? false}
+                isReasonVisible={areReasonsVisible}
+                onAnswer={(answer) => onChange({ ...value, answers: { ...answers, [question.id]: answer } })}
+              />
+            ))}
+          </Column>
+        ))}
+      {shortcutQuestions.length > 0 && (
         <Button
           label={hasAffirmed ? 'None of the others apply' : 'None of these apply'}
           icon="check-all"
@@ -107,11 +116,35 @@ export function HealthQuestions({ questions, value, onChange, onNoneApply }: Hea
           onChangeText={(rescuerNote) => onChange({ ...value, rescuerNote })}
         />
       )}
+      <Button
+        label={areReasonsVisible ? 'Hide the reasons' : 'Why we ask'}
+        variant="text"
+        isCompact
+        onPress={() => setAreReasonsVisible(!areReasonsVisible)}
+      />
     </Column>
   );
 }
 
-const styles = StyleSheet.create({
-  question: { flex: 1, minWidth: '50%' },
-  questionText: { lineHeight: 21 },
-});
+interface DraftHealthQuestionsProps extends Pick<
+  HealthQuestionsProps,
+  'questions' | 'earlierForm' | 'onNoneApply'
+> {
+  statement: DraftStatement;
+  onChange: (statement: DraftStatement) => void;
+}
+
+/** Edits a statement for the live form, which can be republished while it is open. */
+export function DraftHealthQuestions({ statement, onChange, ...props }: DraftHealthQuestionsProps) {
+  const { questions } = props;
+  return (
+    <HealthQuestions
+      {...props}
+      value={toHealthStatement(questions, statement)}
+      outdatedAnswers={listOutdatedAnswers(questions, statement)}
+      onChange={(health) => onChange({ ...statement, ...fromHealthStatement(questions, health, statement) })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ groupTitle: { paddingVertical: 6 } });

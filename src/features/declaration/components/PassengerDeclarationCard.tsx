@@ -12,16 +12,17 @@ import { SPACING } from '@/constants/layout';
 import { removeDraftPassenger, updateStatement, useDraftStore, voidDraftOrder } from '@/core/booking';
 import {
   type DeclarationProblem,
+  type DraftStatement,
+  type FormContent,
   fromHealthStatement,
   getDraftStatement,
-  type HealthStatement,
   listAffirmedQuestions,
   type Question,
   toHealthStatement,
 } from '@/domain/declaration';
 import { isMinor, type Passenger } from '@/domain/party';
 import { useAction } from '@/lib/hooks/useAction';
-import { HealthQuestions } from './HealthQuestions';
+import { DraftHealthQuestions } from './HealthQuestions';
 import { ResponsibleAdultFields } from './ResponsibleAdultFields';
 
 function getStatusStyle(problem: DeclarationProblem | undefined): StatusStyle {
@@ -68,6 +69,7 @@ function BlockedPanel({ passenger, questions, onCorrect }: BlockedPanelProps) {
 interface PassengerDeclarationCardProps {
   passenger: Passenger;
   questions: readonly Question[];
+  earlierForm?: FormContent | null;
   problem: DeclarationProblem | undefined;
   isExpanded: boolean;
   onExpand: () => void;
@@ -78,6 +80,7 @@ interface PassengerDeclarationCardProps {
 export function PassengerDeclarationCard({
   passenger,
   questions,
+  earlierForm,
   problem,
   isExpanded,
   onExpand,
@@ -93,10 +96,10 @@ export function PassengerDeclarationCard({
   const isBlocked = blockingQuestions.length > 0;
   const status = getStatusStyle(problem);
 
-  function storeHealth(nextHealth: HealthStatement): void {
+  function storeStatement(changes: Partial<DraftStatement>): void {
     // Keeps the card open after its last answer, so that advice can be read and a note written.
     onExpand();
-    updateStatement(passenger, fromHealthStatement(questions, nextHealth));
+    updateStatement(passenger, changes);
     voidDraftOrder();
   }
 
@@ -104,7 +107,9 @@ export function PassengerDeclarationCard({
     const keptAnswers = Object.entries(health.answers).filter(
       ([id]) => !blockingQuestions.some((question) => question.id === id),
     );
-    storeHealth({ ...health, answers: Object.fromEntries(keptAnswers) });
+    storeStatement(
+      fromHealthStatement(questions, { ...health, answers: Object.fromEntries(keptAnswers) }, statement),
+    );
   }
 
   return (
@@ -141,15 +146,16 @@ export function PassengerDeclarationCard({
                 minor={passenger}
                 passengers={passengers}
                 statement={statement}
-                onChange={(changes) => updateStatement(passenger, changes)}
+                onChange={storeStatement}
               />
               <DashedRule />
             </>
           )}
-          <HealthQuestions
+          <DraftHealthQuestions
             questions={questions}
-            value={health}
-            onChange={storeHealth}
+            earlierForm={earlierForm}
+            statement={statement}
+            onChange={storeStatement}
             onNoneApply={onFinish}
           />
           {!problem && (

@@ -7,6 +7,7 @@ import {
   requiresParentalConsent,
 } from '@/domain/declaration';
 import { getIdentityKey, listAdults, type Passenger } from '@/domain/party';
+import { BLANK_EMERGENCY_CONTACT, EmergencyContactFields } from '@/features/party';
 
 interface ResponsibleAdultFieldsProps {
   minor: Passenger;
@@ -47,11 +48,20 @@ export function ResponsibleAdultFields({
         />
       )}
       {adult && statement.relationship && requiresParentalConsent(statement.relationship) && (
-        <Checkbox
-          label={`${adult.name} confirms that a parent or legal guardian of ${minor.name} has agreed to this trek and to the waiver.`}
-          value={statement.hasParentalConsent}
-          onChange={(hasParentalConsent) => onChange({ hasParentalConsent })}
-        />
+        <>
+          <EmergencyContactFields
+            personLabel="Parent"
+            isRequired
+            value={statement.parent ?? BLANK_EMERGENCY_CONTACT}
+            onChange={(parent) => onChange({ parent })}
+            shouldShowErrors={statement.hasParentalConsent}
+          />
+          <Checkbox
+            label={`${adult.name} confirms that a parent or legal guardian of ${minor.name} has agreed to this trek and to the waiver.`}
+            value={statement.hasParentalConsent}
+            onChange={(hasParentalConsent) => onChange({ hasParentalConsent })}
+          />
+        </>
       )}
     </>
   );

@@ -110,11 +110,16 @@ function FormEditor({ currentForm }: { currentForm: DeclarationForm }) {
   });
   const publishing = useOperation('publishForm');
 
+  function openPreview(content: FormContent): void {
+    publishing.reset();
+    setPreview({ content, baseVersion: currentForm.version });
+  }
+
   return (
     <FormScreen
       title={TITLE}
       submitLabel="Preview and publish"
-      onSubmit={handleSubmit((content) => setPreview({ content, baseVersion: currentForm.version }))}
+      onSubmit={handleSubmit(openPreview)}
       isDirty={formState.isDirty}
       hasFieldErrors={Object.keys(formState.errors).length > 0}
       status={{ ...publishing, error: null }}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
 import { DataView } from '@/components/DataView';
 import { FormScreen } from '@/components/FormScreen';
 import { Card } from '@/components/Layout';
@@ -8,6 +9,7 @@ import type { RouteProps } from '@/components/RouteProps';
 import { useBooking } from '@/core/booking';
 import { useDeclarationRecord } from '@/core/declaration';
 import { useOperation } from '@/core/server';
+import { hasErrorCode } from '@/domain/common/errors';
 import { formatList } from '@/domain/common/text';
 import {
   getQuestions,
@@ -21,7 +23,7 @@ import { HealthQuestions } from '../components/HealthQuestions';
 export function HealthUpdateScreen({ route }: RouteProps<{ bookingId: string; passengerId: string }>) {
   const { bookingId, passengerId } = route.params;
   const { record } = useDeclarationRecord(bookingId);
-  const [editedStatement, setEditedStatement] = useState<HealthStatement>();
+  const [editedStatement, setEditedStatement] = useState<HealthStatement & { revision: number }>();
   const update = useOperation('updateHealthAnswers');
 
   const { forms = [], declarations = [] } = record.data ?? {};
@@ -37,21 +39,36 @@ export function HealthUpdateScreen({ route }: RouteProps<{ bookingId: string; pa
   const minorsText =
     minorNames.length > 0 ? ` ${formatList(minorNames)} will then need another responsible adult.` : '';
 
+  function showLatestAnswers(): void {
+    setEditedStatement(undefined);
+    update.reset();
+  }
+
   return (
     <FormScreen
       title="Update health answers"
       submitLabel="Save answers"
       onSubmit={() =>
-        statement && update.run({ bookingId, passengerId, ...omitHiddenNote(questions, statement) })
+        statement &&
+        update.run({
+          bookingId,
+          passengerId,
+          baseRevision: statement.revision,
+          ...omitHiddenNote(questions, statement),
+        })
       }
       isDirty={editedStatement !== undefined}
       status={update}
       footer={
-        isBlocked && (
-          <Banner
-            tone="warning"
-            message={`${latest?.passengerName} will show as “Not cleared” on the ticket and at the gate. The reason stays private.${minorsText}`}
-          />
+        hasErrorCode(update.error, 'answers_changed') ? (
+          <Button label="Show the latest answers" variant="outlined" onPress={showLatestAnswers} />
+        ) : (
+          isBlocked && (
+            <Banner
+              tone="warning"
+              message={`${latest?.passengerName} will show as “Not cleared” on the ticket and at the gate. The reason stays private.${minorsText}`}
+            />
+          )
         )
       }
     >
@@ -62,7 +79,11 @@ export function HealthUpdateScreen({ route }: RouteProps<{ bookingId: string; pa
             <AppText variant="caption">
               Saving adds a new revision. The earlier answers stay on record.
             </AppText>
-            <HealthQuestions questions={questions} value={value} onChange={setEditedStatement} />
+            <HealthQuestions
+              questions={questions}
+              value={value}
+              onChange={(edited) => setEditedStatement({ ...edited, revision: value.revision })}
+            />
           </Card>
         )}
       </DataView>

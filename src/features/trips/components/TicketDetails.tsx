@@ -4,10 +4,17 @@ import { Card, Column, Section } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { type Step, Stepper } from '@/components/Stepper';
 import { useTrailStore } from '@/core/trail';
-import { type Booking, type BookingStatus, canEditDetails, listReceiptRows } from '@/domain/booking';
+import {
+  type Booking,
+  type BookingStatus,
+  canEditDetails,
+  isOrganiser,
+  listReceiptRows,
+} from '@/domain/booking';
 import { formatContact, isEmail } from '@/domain/common/contact';
-import type { EmergencyContact } from '@/domain/common/contactFields';
 import { formatVehicle } from '@/domain/party';
+import { CompanionDetails } from '@/features/companion';
+import { describeEmergencyContact } from '@/features/party';
 import { FareSummary } from '@/features/payment';
 import { TicketPassengers } from './TicketPassengers';
 
@@ -17,10 +24,6 @@ const TRACKER_STEPS: (Step & { status: BookingStatus })[] = [
   { status: 'entered', label: 'On the trail', icon: 'hiking' },
   { status: 'exited', label: 'Back safe', icon: 'flag-checkered' },
 ];
-
-export function describeEmergencyContact(contact: EmergencyContact | null): string {
-  return contact ? `${contact.name}, ${formatContact(contact.phone)}` : 'None given';
-}
 
 function Receipt({ booking }: { booking: Booking }) {
   const trek = useTrailStore((state) => state.trek);
@@ -41,43 +44,53 @@ function Receipt({ booking }: { booking: Booking }) {
   );
 }
 
-export function TicketDetails({ booking, now }: { booking: Booking; now: number }) {
+function OrganiserDetails({ booking, now }: { booking: Booking; now: number }) {
   const navigation = useNavigation();
-  const trackerIndex = TRACKER_STEPS.findIndex(({ status }) => status === booking.status);
   const openDetails = canEditDetails(booking, now)
     ? () => navigation.navigate('TripDetails', { bookingId: booking.id })
     : undefined;
   return (
+    <Card>
+      <ListRow
+        icon="car-outline"
+        title="Vehicle"
+        description={formatVehicle(booking.vehicle)}
+        onPress={openDetails}
+      />
+      <ListRow
+        icon="phone-alert-outline"
+        title="Emergency contact"
+        description={describeEmergencyContact(booking.emergencyContact)}
+        onPress={openDetails}
+      />
+      {isEmail(booking.leadContact) && (
+        <ListRow
+          icon="cellphone"
+          title="Mobile number for the day"
+          description={booking.leadPhone ? formatContact(booking.leadPhone) : 'None given'}
+          onPress={openDetails}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function TicketDetails({ booking, now }: { booking: Booking; now: number }) {
+  const trackerIndex = TRACKER_STEPS.findIndex(({ status }) => status === booking.status);
+  return (
     <>
       <TicketPassengers booking={booking} now={now} />
-      <Card>
-        <ListRow
-          icon="car-outline"
-          title="Vehicle"
-          description={formatVehicle(booking.vehicle)}
-          onPress={openDetails}
-        />
-        <ListRow
-          icon="phone-alert-outline"
-          title="Emergency contact"
-          description={describeEmergencyContact(booking.emergencyContact)}
-          onPress={openDetails}
-        />
-        {isEmail(booking.leadContact) && (
-          <ListRow
-            icon="cellphone"
-            title="Mobile number for the day"
-            description={booking.leadPhone ? formatContact(booking.leadPhone) : 'None given'}
-            onPress={openDetails}
-          />
-        )}
-      </Card>
+      {isOrganiser(booking) ? (
+        <OrganiserDetails booking={booking} now={now} />
+      ) : (
+        <CompanionDetails booking={booking} now={now} />
+      )}
       {trackerIndex >= 0 && (
         <Card>
           <Stepper steps={TRACKER_STEPS} currentIndex={trackerIndex} />
         </Card>
       )}
-      <Receipt booking={booking} />
+      {isOrganiser(booking) && <Receipt booking={booking} />}
     </>
   );
 }

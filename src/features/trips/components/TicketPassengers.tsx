@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Card, Column, DashedRule, Section } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
-import { type Booking, canEditDetails } from '@/domain/booking';
+import { type Booking, canEditDetails, isOrganiser } from '@/domain/booking';
 import type { Passenger } from '@/domain/party';
 import { PassengerActionsSheet } from '@/features/change';
 import { NotClearedChip } from '@/features/declaration';
@@ -11,7 +11,7 @@ import { PassengerRow } from '@/features/party';
 export function TicketPassengers({ booking, now }: { booking: Booking; now: number }) {
   const navigation = useNavigation();
   const [selected, setSelected] = useState<Passenger | null>(null);
-  const canEdit = canEditDetails(booking, now);
+  const canEdit = isOrganiser(booking) && canEditDetails(booking, now);
   return (
     <Section title="Passengers">
       <Card>

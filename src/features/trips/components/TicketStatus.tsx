@@ -6,6 +6,7 @@ import { StatusChip } from '@/components/StatusChip';
 import { storeBooking, useBookingStore } from '@/core/booking';
 import { usePendingPayment } from '@/core/payment';
 import { type Booking, getTripStatus, hasUsableTicket, isPaid } from '@/domain/booking';
+import { NotClearedBanners } from '@/features/change';
 import { CheckingPaymentBanner } from '@/features/payment';
 import { useTripStatusStyle } from '../tripStatus';
 
@@ -35,11 +36,11 @@ export function TicketStatus({ booking, now }: { booking: Booking; now: number }
       {booking.closureNoticeId !== null && isPaid(booking) && (
         <Banner
           tone="warning"
-          message="The trail was closed on this date, so your fare is refunded in full."
+          message="The trail was closed on this date, so the fare is refunded in full to whoever paid."
         />
       )}
-      {tripStatus === 'confirmed' && booking.notClearedPassengerIds.length === booking.count && (
-        <Banner tone="danger" message="No adult on this ticket is cleared, so nobody will be admitted." />
+      {tripStatus === 'confirmed' && booking.notClearedPassengerIds.length > 0 && (
+        <NotClearedBanners booking={booking} now={now} />
       )}
       {pendingPayment && <CheckingPaymentBanner payment={pendingPayment} />}
       {tripStatus === 'expired' && !pendingPayment && (

@@ -5,6 +5,7 @@ import { ErrorBanner } from '@/components/Banner';
 import { Button, IconButton } from '@/components/Button';
 import { DataView } from '@/components/DataView';
 import { Deferred } from '@/components/Deferred';
+import { EmptyState } from '@/components/EmptyState';
 import type { BookingRouteProps } from '@/components/RouteProps';
 import { Screen } from '@/components/Screen';
 import { COLORS } from '@/constants/colors';
@@ -12,11 +13,19 @@ import { useNeedsSignIn } from '@/core/account';
 import { useBooking } from '@/core/booking';
 import { useIsSosOffered } from '@/core/sos';
 import { useTrailStore } from '@/core/trail';
-import { getTripStatus, hasUsableTicket, isPaid, isUpcoming } from '@/domain/booking';
+import {
+  areInvitationsOpen,
+  getTripStatus,
+  hasUsableTicket,
+  isOrganiser,
+  isPaid,
+  isUpcoming,
+} from '@/domain/booking';
 import { formatBookingId } from '@/domain/common/bookingId';
 import { describeReporting } from '@/domain/trail';
 import { NotificationPrompt } from '@/features/alert';
 import { ChangeBooking } from '@/features/change';
+import { GroupInvitations } from '@/features/companion';
 import { CriticalNoticeBanner, TripNotices } from '@/features/notice';
 import { RefundList } from '@/features/payment';
 import { Briefing } from '@/features/trail';
@@ -63,6 +72,19 @@ export function TicketScreen({ navigation, route }: BookingRouteProps) {
     );
   }
 
+  if (booking.isDiscarded && !isOrganiser(booking)) {
+    return (
+      <Screen title="Ticket">
+        <EmptyState
+          icon="account-off-outline"
+          tone="neutral"
+          title="You are no longer on this booking"
+          message={`If that is a mistake, speak to ${booking.leadName}.`}
+        />
+      </Screen>
+    );
+  }
+
   const isEntered = booking.status === 'entered';
   const isConfirmed = getTripStatus(booking, now) === 'confirmed';
   const footer = isSosOffered && (
@@ -98,14 +120,19 @@ export function TicketScreen({ navigation, route }: BookingRouteProps) {
       <Deferred>
         {() => (
           <>
-            {isPaid(booking) && <TicketExports booking={booking} now={now} />}
+            {(isOrganiser(booking) ? isPaid(booking) : hasUsableTicket(booking)) && (
+              <TicketExports booking={booking} now={now} />
+            )}
             <RefundList refunds={booking.refunds} />
-            {isConfirmed && <SaveGroupOffer booking={booking} />}
+            {isOrganiser(booking) && areInvitationsOpen(booking, now) && (
+              <GroupInvitations booking={booking} />
+            )}
+            {isConfirmed && isOrganiser(booking) && <SaveGroupOffer booking={booking} />}
             {isUpcoming(booking, now) && <TripNotices startsAt={Math.max(booking.startsAt, now)} />}
             {isConfirmed && <NotificationPrompt />}
             {isConfirmed && <Briefing startsAt={booking.startsAt} />}
             {isPaid(booking) && <TicketDetails booking={booking} now={now} />}
-            {isConfirmed && <ChangeBooking booking={booking} now={now} />}
+            {isConfirmed && isOrganiser(booking) && <ChangeBooking booking={booking} now={now} />}
           </>
         )}
       </Deferred>

@@ -77,7 +77,21 @@ export function TripsScreen() {
     </>
   );
   return (
-    <Screen title="Trips" isTab={role === 'trekker'} hasOwnScroll pinnedContent={pinnedContent}>
+    <Screen
+      title="Trips"
+      isTab={role === 'trekker'}
+      hasOwnScroll
+      pinnedContent={pinnedContent}
+      headerAction={
+        <Button
+          label="Join a trip"
+          icon="account-multiple-plus-outline"
+          variant="text"
+          isCompact
+          onPress={() => navigation.navigate('Join')}
+        />
+      }
+    >
       <FlatList
         {...LIST_PROPS}
         data={trips}
