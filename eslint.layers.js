@@ -41,6 +41,7 @@ const LAYERS = {
     'party',
     'trail',
     'notice',
+    'sighting',
     'alert',
     'declaration',
     'payment',

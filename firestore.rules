@@ -61,6 +61,7 @@ service cloud.firestore {
     match /refunds/{id} { allow read: if isOwner() || hasRole(['admin']); }
     match /sosEvents/{id} { allow read: if isOwner() || hasRole(['admin']); }
 
+    match /sightingReports/{id} { allow read: if isOwner() || hasRole(['admin']); }
     match /pings/{id} { allow read: if isOwner() || hasRole(['admin']); }
     match /roster/{id} { allow read: if hasRole(['gate', 'admin']); }
     match /noticeRevisions/{id} { allow read: if hasRole(['admin']); }

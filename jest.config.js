@@ -1,6 +1,6 @@
 // Packages that are published as untranspiled source or as ES modules only.
 const TRANSPILED_PACKAGES =
-  '(jest-)?react-native|@react-native|@?expo|@react-navigation|standard-navigation|@noble|@scure|p-timeout|p-limit|yocto-queue|react-error-boundary';
+  '(jest-)?react-native|@react-native|@?expo|@react-navigation|standard-navigation|@noble|@scure|p-timeout|p-limit|yocto-queue|react-error-boundary|cheap-ruler';
 
 module.exports = {
   testTimeout: 120_000,

@@ -33,6 +33,7 @@ export function createDevSettings(ports: {
     SMS_PASSWORD,
     SMS_SENDER: 'SHOLAP',
     WEATHER_URL: `${fakesUrl}/weather`,
+    WEATHER_CREDIT_URL: 'https://example.com/weather',
     WEATHER_CREDIT: 'Sample weather data',
   };
 }

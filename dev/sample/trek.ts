@@ -15,6 +15,7 @@ export const SAMPLE_TREK: Trek = {
   // Rhodo Valley to the summit. © OpenStreetMap contributors, ODbL.
   routePolyline:
     '_ms|@{|bvMX]Hk@^e@t@K`@QvAALk@QYP[J[KM[GESc@MYk@GmBVeCD}@P_@n@i@v@eAjAs@Pa@RITe@Xe@Ha@Xa@b@GnDqEV]`As@`@u@r@HbAUDElByA^M`AwAdAClAcA`AsAF{@~@uBGe@J[E[t@uCKw@IUUg@YO`@oA~CcCxAcEvA{@^[Nk@|Aq@X@|@w@fAu@|@Qh@m@v@Y',
+  elevationsM: [],
   routeCredit: '© OpenStreetMap contributors',
   landmarks: [
     { name: 'Rhodo Valley', lat: 10.0986, lon: 77.1882 },

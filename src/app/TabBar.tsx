@@ -8,6 +8,7 @@ import { PAPER_THEME } from '@/components/paperTheme';
 import { Touchable } from '@/components/Touchable';
 import { COLORS } from '@/constants/colors';
 import { CONTENT_COLUMN, SPACING } from '@/constants/layout';
+import { usePendingReportStore } from '@/core/notice';
 import { useControlRoomStore } from '@/core/sos';
 import { useUnreadCount } from '@/features/alert';
 import { CriticalNoticeBanner } from '@/features/notice';
@@ -18,6 +19,8 @@ function useTabBadge(routeName: string): { count: number; unit: string } | undef
   const incidentCount = useControlRoomStore(
     (room) => (room.unresolvedEvents?.length ?? 0) + room.overdueEntries.length,
   );
+  const reportCount = usePendingReportStore((state) => state.reports.length);
+  if (routeName === 'Notices' && reportCount > 0) return { count: reportCount, unit: 'reported' };
   if (routeName === 'Alerts' && unreadCount > 0) return { count: unreadCount, unit: 'unread' };
   return routeName === 'Sos' && incidentCount > 0 ? { count: incidentCount, unit: 'active' } : undefined;
 }

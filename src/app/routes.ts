@@ -42,6 +42,7 @@ import { OnTrailScreen, ScanScreen } from '@/features/gate';
 import { NoticeEditorScreen, NoticeListScreen, NoticeReachScreen, NoticeScreen } from '@/features/notice';
 import { AuditLogScreen, StaffMenuScreen, StaffScreen } from '@/features/office';
 import { RefundsScreen } from '@/features/payment';
+import { ReportSightingScreen } from '@/features/sighting';
 import { ActiveTrekScreen, SosDetailScreen, SosListScreen } from '@/features/sos';
 import { SystemStatusScreen } from '@/features/system';
 import {
@@ -110,6 +111,7 @@ const ROUTE_TABLE = {
   // From iOS 26 the back swipe starts anywhere on the screen, and would cancel the SOS hold.
   ActiveTrek: { path: 'ticket/:bookingId/trek', getScreen: () => ActiveTrekScreen, access: 'user', options: { fullScreenGestureEnabled: false } },
 
+  ReportSighting: { path: 'report', getScreen: () => ReportSightingScreen, access: 'user' },
   ProfileDetails: { path: 'profile/details', getScreen: () => ProfileDetailsScreen, access: 'user', parent: 'Profile' },
   SavedPassenger: { path: 'profile/passenger', getScreen: () => SavedPassengerScreen, access: 'user', parent: 'Profile' },
   SavedVehicle: { path: 'profile/vehicle', getScreen: () => SavedVehicleScreen, access: 'user', parent: 'Profile' },

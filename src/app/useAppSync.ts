@@ -6,7 +6,12 @@ import { startBookingSync, startReminderSync } from '@/core/booking';
 import { startDeclarationSync } from '@/core/declaration';
 import { startCheckoutRecovery, startDeletedAccountCheck, startOutbox } from '@/core/flows';
 import { clearRoster, startGateSync } from '@/core/gate';
-import { startAcknowledgementSync, startNoticeSync, useNoticeStore } from '@/core/notice';
+import {
+  startAcknowledgementSync,
+  startNoticeSync,
+  startPendingReportSync,
+  useNoticeStore,
+} from '@/core/notice';
 import { startDeviceSync } from '@/core/server';
 import { startControlRoomSync, startLocationSharing, startSosRefinement, startSosSync } from '@/core/sos';
 import { startTrailSync } from '@/core/trail';
@@ -67,5 +72,11 @@ export function useAppSync(): void {
     () => (role === 'gate' ? undefined : runDetached('roster_removal_failed', clearRoster())),
     [role],
   );
-  useEffect(() => (userId && role === 'admin' ? startControlRoomSync() : undefined), [userId, role]);
+  useEffect(
+    () =>
+      userId && role === 'admin'
+        ? combineDisposers([startControlRoomSync(), startPendingReportSync()])
+        : undefined,
+    [userId, role],
+  );
 }

@@ -130,7 +130,7 @@ test.describe('the administrator', { tag: '@changes' }, () => {
     for (const [label, text] of Object.entries(TREK_FIELDS)) await adminPhone.fillField(label, text);
     await adminPhone.selectOption('Hard');
     await chooseFile(adminPhone, 'Import a GPX file', 'test/support/route.gpx');
-    await adminPhone.findText('Named places: Rhodo Valley').waitFor();
+    await adminPhone.findText('Start: Rhodo Valley').waitFor();
     await adminPhone.tapButton('Save trek details');
     await adminPhone.tapButton('Set the daily pattern');
     await adminPhone.fillField('Start time', '6 am');

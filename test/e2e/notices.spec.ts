@@ -77,7 +77,7 @@ test.describe('publishing', { tag: '@notices' }, () => {
     await phone.tapButton('Gaur');
     await phone.findRole('group', 'Route map').scrollIntoViewIfNeeded();
     await expect(async () => {
-      await phone.page.locator('canvas').click();
+      await phone.findRole('img', /^Route map/).click({ force: true });
       await expect(phone.findText('Sighting')).toBeVisible({ timeout: 1000 });
     }).toPass();
     await phone.tapButton('Publish');

@@ -18,7 +18,7 @@ test.describe('acceptance', { tag: '@trekday' }, () => {
     await adminPhone.tapTab('SOS');
     await holdSosButton(phone);
     await expect(adminPhone.findText('10.09310, 77.19720 (within 12 m)')).toBeVisible();
-    await expect(adminPhone.findText('SOS pin: Asha Nair')).toBeVisible();
+    await expect(adminPhone.findText('SOS: Asha Nair')).toBeVisible();
   });
 });
 

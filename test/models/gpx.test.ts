@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { MAX_GPX_BYTES, parseGpx } from '@/domain/trail/gpx';
-import { decodeRoute } from '@/domain/trail/route';
+import { formatDistance, getLengthM } from '@/domain/trail/route';
+import { buildRoute } from '@/domain/trail/routeBuilder';
 
 const GPX = readFileSync('test/support/route.gpx', 'utf8');
 
@@ -9,18 +10,45 @@ function parseText(text) {
   return parseGpx(Buffer.from(text));
 }
 
-test('joins the segments of a track', () => {
-  expect(decodeRoute(parseText(GPX).routePolyline).map(({ lat }) => lat)).toEqual([
-    10.0986, 10.0972, 10.08756, 10.0901,
-  ]);
+function createTrack(name, ...latitudes) {
+  return `<trk><name>${name}</name><trkseg>${latitudes.map((lat) => `<trkpt lat="${lat}" lon="77"/>`).join('')}</trkseg></trk>`;
+}
+
+function listLengths(body) {
+  return parseText(`<gpx xmlns:g="urn:garmin">${body}</gpx>`).pieces.map(
+    ({ name, points }) => `${name}: ${formatDistance(getLengthM(points))}`,
+  );
+}
+
+test('joins the pieces that meet, in any order, and no others', () => {
+  const tracks = [
+    createTrack('Upper', 10.0101, 10.02),
+    createTrack('Road', 10.1, 10.105),
+    createTrack('Lower', 10, 10.01),
+  ];
+  expect(listLengths(tracks.join(''))).toEqual(['Road: 600 m', 'Lower: 2.2 km']);
+});
+
+test("follows the shaping points in a Garmin route's extension", () => {
+  const route =
+    '<rte><name>Bend</name><rtept lat="10" lon="77"><extensions><g:RoutePointExtension><g:rpt lat="10.01" lon="77"/></g:RoutePointExtension></extensions></rtept><rtept lat="10.01" lon="77.01"/></rte>';
+  expect(listLengths(route)).toEqual(['Bend: 2.2 km']);
 });
 
 test('takes the highest point as the summit', () => {
-  expect(parseText(GPX).summit).toEqual({ lat: 10.08756, lon: 77.20443 });
+  expect(buildRoute(parseText(GPX).pieces).summit).toEqual({ lat: 10.08756, lon: 77.20443 });
 });
 
-test('has no summit without elevations', () => {
-  expect(parseText(GPX.replace(/<ele>.*?<\/ele>/g, '')).summit).toBeNull();
+test('samples the elevations from the first point to the last', () => {
+  const { elevationsM } = buildRoute(parseText(GPX).pieces);
+  expect([elevationsM[0], elevationsM.at(-1)]).toEqual([2414, 2480]);
+});
+
+test('without elevations, has no profile and takes the last point as the summit', () => {
+  expect(buildRoute(parseText(GPX.replace(/<ele>.*?<\/ele>/g, '')).pieces)).toMatchObject({
+    elevationsM: [],
+    summit: { lat: 10.0901 },
+  });
 });
 
 test('reads waypoints as landmarks', () => {

@@ -1,24 +1,25 @@
 import { describe, expect, test } from 'vitest';
 import { isMuted, mergeReadMarks } from '@/domain/alert/notification';
 import { DAY_MS, HOUR_MS, toEpochMs } from '@/domain/common/time';
-import { affectsBooking, formatNoticePeriod, listExploreNotices, NO_END } from '@/domain/notice/notice';
+import { affectsBooking, formatNoticePeriod, listActiveNotices, NO_END } from '@/domain/notice/notice';
 import { createNoticeNotification } from '@/domain/notice/noticeNotification';
 import { createBooking, createNotice, FUTURE_SLOT, NOW, TODAY_SLOT } from '../support/builders';
 
-test('Explore lists active closures, then active notices newest first, then coming closures', () => {
+test('active notices are ordered as closures, then by severity, then newest first', () => {
   const notices = [
     createNotice({ id: 'coming-closure', type: 'closure', startsAt: NOW + DAY_MS }),
     createNotice({ id: 'older', notifiedAt: NOW - 2 }),
     createNotice({ id: 'coming-notice', startsAt: NOW + DAY_MS }),
     createNotice({ id: 'newer', notifiedAt: NOW - 1 }),
+    createNotice({ id: 'critical', severity: 'critical', notifiedAt: NOW - 4 }),
     createNotice({ id: 'ended', endsAt: NOW }),
     createNotice({ id: 'active-closure', type: 'closure', notifiedAt: NOW - 3 }),
   ];
-  expect(listExploreNotices(notices, NOW).map(({ id }) => id)).toEqual([
+  expect(listActiveNotices(notices, NOW).map(({ id }) => id)).toEqual([
     'active-closure',
+    'critical',
     'newer',
     'older',
-    'coming-closure',
   ]);
 });
 

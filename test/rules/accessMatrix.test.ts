@@ -23,6 +23,7 @@ const EXPECTED_ACCESS = {
   vehicles: allowReads('owner'),
   readMarks: { get: OWNER, create: OWNER, update: OWNER },
   acknowledgements: { ...allowReads('owner'), create: OWNER, update: OWNER },
+  sightingReports: allowReads('owner', 'admin'),
   pings: allowReads('owner', 'admin'),
   faults: allowReads('admin'),
   messages: allowReads('admin'),

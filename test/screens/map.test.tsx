@@ -24,12 +24,12 @@ test('the identity headers name the app as its platform requires', () => {
 
 test('the session and viewport requests carry the identity headers', async () => {
   globalThis.fetch = jest.fn(async () => ({ json: async () => ({ session: 'id', copyright: 'Google' }) }));
-  await fetchTileSource(BOUNDS);
+  await fetchTileSource(BOUNDS, 14);
   expect(jest.mocked(fetch).mock.calls.map(([, { headers }]) => headers)).toMatchObject([HEADERS, HEADERS]);
 });
 
 test('the tile requests carry the identity headers', () => {
-  render(<NativeMap route={[]} markers={[]} bounds={BOUNDS} />);
+  render(<NativeMap tileUrlTemplate="tiles" center={{ lat: 10, lon: 77 }} zoom={13} />);
   expect(TransformRequestManager.addHeader).toHaveBeenCalledWith(
     expect.objectContaining({ name: 'X-Identity', value: 'app.sholapass' }),
   );

@@ -57,6 +57,7 @@ export function createNotice(overrides = {}) {
     notifiedAt: NOW,
     changedFields: [],
     closedDates: [],
+    earlierSightings: [],
     isAllClear: false,
     lastRequestId: 'request-1',
     publishedAt: NOW,
@@ -119,4 +120,12 @@ export const RELATIVE = {
   relationship: 'relative' as const,
   hasParentalConsent: true,
   parent: { name: 'Asha Nair', phone: MOBILE_NUMBER },
+};
+
+export const SIGHTING = {
+  species: 'elephant' as const,
+  count: 3,
+  seenAt: NOW,
+  locationName: 'Summit',
+  coordinates: { lat: 10.08756, lon: 77.20443 },
 };

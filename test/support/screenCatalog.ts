@@ -27,6 +27,7 @@ export function listScreens({ bookingId, activeBookingId, noticeId, sosId }) {
       ['TripDetails', `/ticket/${bookingId}/details`, 'Registration number'],
       ['ResponsibleAdult', `/ticket/${bookingId}/adult`, 'No child on this booking'],
       ['Join', '/join', 'Invitation code'],
+      ['ReportSighting', '/report', 'Nilgiri tahr'],
       ['ActiveTrek', `/ticket/${activeBookingId}/trek`, 'Entered at'],
     ],
     // These need a hold, which only the app itself can put in the draft.
@@ -45,7 +46,7 @@ export function listScreens({ bookingId, activeBookingId, noticeId, sosId }) {
     admin: [
       ['Slots', '/admin/slots', 'quota 50'],
       ['Notices', '/admin/notices', 'Wildlife'],
-      ['Sos', '/admin/sos', 'SOS pin'],
+      ['Sos', '/admin/sos', 'Resolved events'],
       ['StaffMenu', '/staff/menu', 'Activity log'],
       ['TrekEditor', '/admin/trek', 'Trek name'],
       ['DailyPattern', '/admin/pattern', 'Slot 2'],

@@ -18,12 +18,10 @@ const WMO_CODES: [WeatherCondition, number[]][] = [
   ['thunderstorm', [95, 96, 99]],
 ];
 
-const conditionSchema = z.int().transform((code, context) => {
-  const condition = WMO_CODES.find(([, codes]) => codes.includes(code))?.[0];
-  if (condition) return condition;
-  context.addIssue({ code: 'custom', message: `Unknown WMO code ${code}` });
-  return z.NEVER;
-});
+const conditionSchema = z
+  .number()
+  .nullable()
+  .transform((code) => WMO_CODES.find(([, codes]) => code !== null && codes.includes(code))?.[0] ?? null);
 
 const temperatureSchema = z.number().min(-60).max(60);
 
@@ -45,6 +43,8 @@ const forecastSchema = z.object({
   }),
   daily: z.object({
     time: z.array(z.iso.date()).min(FORECAST_DAYS),
+    weather_code: z.array(conditionSchema).default([]),
+    wind_speed_10m_max: z.array(z.number().nullable()).default([]),
     temperature_2m_max: createSeriesSchema(temperatureSchema),
     temperature_2m_min: createSeriesSchema(temperatureSchema),
     precipitation_probability_max: createSeriesSchema(z.number().min(0).max(100)),
@@ -59,7 +59,8 @@ export function createOpenMeteoSource(baseUrl: string, getSetting: SettingReader
         longitude: String(lon),
         elevation: String(altitudeM),
         current: 'temperature_2m,weather_code,wind_speed_10m,precipitation',
-        daily: 'temperature_2m_max,temperature_2m_min,precipitation_probability_max',
+        daily:
+          'weather_code,wind_speed_10m_max,temperature_2m_max,temperature_2m_min,precipitation_probability_max',
         forecast_days: String(FORECAST_DAYS),
         timezone: 'Asia/Kolkata',
       });
@@ -75,11 +76,14 @@ export function createOpenMeteoSource(baseUrl: string, getSetting: SettingReader
         precipMm: current.precipitation,
         forecast: daily.time.slice(0, FORECAST_DAYS).map((date, index) => ({
           date,
+          condition: daily.weather_code[index] ?? null,
+          windKph: daily.wind_speed_10m_max[index] ?? null,
           maxC: daily.temperature_2m_max[index] ?? null,
           minC: daily.temperature_2m_min[index] ?? null,
           chanceOfRain: daily.precipitation_probability_max[index] ?? null,
         })),
         credit: getSetting('WEATHER_CREDIT'),
+        creditUrl: getSetting('WEATHER_CREDIT_URL') ?? '',
       };
     },
   };

@@ -66,6 +66,8 @@ export const SMS_TEXTS = {
     'Read the new advice in the Shola Pass app. The {subject} notice for your trek on {date} is no longer critical.',
   noticeLifted:
     'The {subject} notice that we sent no longer applies to booking {bookingId}. Any other notices are in the Shola Pass app.',
+  sightingReported:
+    'Review a report in Shola Pass: {species} seen at {time} hrs on {date}. Nothing is public until you publish it.',
   sosLocated: `SOS: help a party of {count} at ${POSITION} (fix {fixTime} hrs). Asked {minutes} min ago. Booking {bookingId}, phone {phone}. Shola Pass`,
   sosUnlocated:
     'SOS: help a party of {count}, position unknown. Asked {minutes} min ago. Booking {bookingId}, phone {phone}. Shola Pass',

@@ -22,7 +22,15 @@ import {
 } from '../companion';
 import { publishForm, readDeclarations, setResponsibleAdults, updateHealthAnswers } from '../declaration';
 import { acknowledgeOverdue, syncGateMarks } from '../gate';
-import { endNotice, getNoticeReach, previewNotice, saveNotice } from '../notice';
+import {
+  dismissReport,
+  endNotice,
+  getNoticeReach,
+  mergeReport,
+  previewNotice,
+  reportSighting,
+  saveNotice,
+} from '../notice';
 import { deleteSavedItem, savePassenger, saveVehicle } from '../party';
 import { markRefundPaid, retryRefund } from '../payment';
 import { deleteAccount } from '../retention';
@@ -47,12 +55,14 @@ export const HANDLERS: { [Name in OperationName]: Handler<Name> } = {
   createOrder,
   deleteAccount,
   deleteSavedItem,
+  dismissReport,
   endNotice,
   getNoticeReach,
   joinWaitlist,
   leaveTrip,
   leaveWaitlist,
   markRefundPaid,
+  mergeReport,
   previewClosure,
   previewNotice,
   publishForm,
@@ -67,6 +77,7 @@ export const HANDLERS: { [Name in OperationName]: Handler<Name> } = {
   reopenDate,
   replacePassenger,
   reportError,
+  reportSighting,
   requestCode,
   rescheduleBooking,
   resetSlot,

@@ -36,6 +36,7 @@ const SETTING_SCHEMAS = {
   WEATHER_URL: httpUrlSchema.optional(),
   WEATHER_API_KEY: z.string().optional(),
   WEATHER_CREDIT: z.string(),
+  WEATHER_CREDIT_URL: z.url({ protocol: /^https?$/ }).optional(),
 };
 
 export type SettingName = keyof typeof SETTING_SCHEMAS;

@@ -1,4 +1,3 @@
-import { UNREACHED_STATUSES } from '@/domain/alert';
 import { type Booking, isPaid } from '@/domain/booking';
 import { getEndOfDay, getStartOfDay } from '@/domain/common/time';
 import {
@@ -8,11 +7,9 @@ import {
   mayBeOnTrail,
   type NoticeScope,
 } from '@/domain/notice';
-import { selectNoticeMessages } from '../alert';
 import { selectBookingsClosedBy, selectBookingsStarting, selectEnteredBookings } from '../booking';
 import type { Database } from '../database/Database';
 import type { Handler } from '../runtime/handler';
-import { selectAcknowledgements } from './queries';
 
 function selectCancelledToday(now: number) {
   return selectBookingsStarting('cancelled', { from: getStartOfDay(now), until: getEndOfDay(now) });
@@ -58,7 +55,7 @@ export async function* listAudiencePages(database: Database, scope: NoticeScope,
 }
 
 /** Runs the queries concurrently, for a report. */
-async function listAudience(database: Database, scope: NoticeScope, now: number): Promise<Booking[]> {
+export async function listAudience(database: Database, scope: NoticeScope, now: number): Promise<Booking[]> {
   const results = await Promise.all(listAudienceQueries(scope, now).map((spec) => database.listAll(spec)));
   return results.flat().filter(createAudienceFilter(scope, now));
 }
@@ -70,36 +67,4 @@ export const previewNotice: Handler<'previewNotice'> = async ({ database, clock 
     appliesToday(period, now) ? countGroupsPossiblyOnTrail(database, now) : 0,
   ]);
   return { bookingCount: confirmedCount + onTrailCount };
-};
-
-export const getNoticeReach: Handler<'getNoticeReach'> = async ({ database, clock }, { noticeId }) => {
-  const notice = await database.get('notices', noticeId);
-  const [bookings, acknowledgements, messages] = await Promise.all([
-    listAudience(database, notice, clock.getTime()),
-    database.list(selectAcknowledgements(noticeId, notice.notifiedRevision)),
-    database.list(selectNoticeMessages(noticeId)),
-  ]);
-  const failedCount = messages.filter(({ status }) => UNREACHED_STATUSES.includes(status)).length;
-  const sentCount = messages.filter(({ status }) => status === 'sent' || status === 'delivered').length;
-  const pendingCount = messages.length - failedCount - sentCount;
-
-  const acknowledgedUserIds = new Set(acknowledgements.map(({ userId }) => userId));
-  const unacknowledged = bookings
-    .filter((booking) => !acknowledgedUserIds.has(booking.userId))
-    .sort((first, second) => first.startsAt - second.startsAt)
-    .map(({ id, leadName, leadContact, startsAt, status }) => ({
-      id,
-      leadName,
-      leadContact,
-      startsAt,
-      status,
-    }));
-
-  return {
-    bookingCount: bookings.length,
-    sentCount,
-    failedCount,
-    pendingCount,
-    unacknowledged,
-  };
 };

@@ -1,4 +1,4 @@
-export { getNoticeReach, previewNotice } from './audience';
+export { previewNotice } from './audience';
 export {
   distributeNoticeTask,
   getInstructionKey,
@@ -9,3 +9,5 @@ export type { NoticeDelivery } from './documents';
 export { createInstructionMessage, createLiftedMessage } from './noticeMessages';
 export { insertNotice, reviseNotice } from './noticeStore';
 export { endNotice, saveNotice } from './publishing';
+export { getNoticeReach } from './reach';
+export { dismissReport, mergeReport, reportSighting } from './reports';

@@ -12,7 +12,7 @@ import {
 import type { Species } from '@/domain/trail';
 import { type Message, type SmsContent, toSmsDate } from '../alert';
 
-const SMS_SPECIES_NAMES: Record<Species, string> = {
+export const SMS_SPECIES_NAMES: Record<Species, string> = {
   elephant: 'elephants',
   gaur: 'gaur',
   slothBear: 'bear',

@@ -33,6 +33,7 @@ export function insertNotice(
     notifiedRevision: 1,
     notifiedAt: unit.now,
     changedFields: [],
+    earlierSightings: [],
     isAllClear: false,
     publishedAt: unit.now,
     updatedAt: unit.now,

@@ -1,8 +1,15 @@
 import { AppError } from '@/domain/common/errors';
-import { isEscalation, listChangedFields, type Notice } from '@/domain/notice';
+import {
+  FUTURE_SIGHTING_MESSAGE,
+  isFutureSighting,
+  listChangedFields,
+  type Notice,
+  requiresNotification,
+} from '@/domain/notice';
 import { recordAudit } from '../account';
 import type { Handler } from '../runtime/handler';
 import { insertNotice, reviseNotice } from './noticeStore';
+import { resolveReport } from './reports';
 
 const FIELDS_FIXED_BY_CLOSURE: Notice['changedFields'] = ['type', 'startsAt', 'endsAt'];
 
@@ -22,10 +29,21 @@ export const saveNotice: Handler<'saveNotice'> = (context, input, caller) =>
         reason: 'The end must be in the future',
       });
     }
+    if (content.sighting && isFutureSighting(content.sighting, unit.now)) {
+      throw new AppError('invalid_input', {
+        field: 'content.sighting.seenAt',
+        reason: FUTURE_SIGHTING_MESSAGE,
+      });
+    }
     recordAudit(unit, caller, previous ? 'notice_edited' : 'notice_published', content.title);
 
     if (!previous) {
       if (input.baseRevision !== 0) throw new AppError('not_found', { field: 'notices' });
+      if (input.reportId)
+        resolveReport(context, unit, caller, await unit.get('sightingReports', input.reportId), {
+          status: 'published',
+          noticeId,
+        });
       return insertNotice(context, unit, { ...content, id: noticeId, closedDates: [], lastRequestId });
     }
     assertEditable(previous, input.baseRevision, unit.now);
@@ -39,7 +57,7 @@ export const saveNotice: Handler<'saveNotice'> = (context, input, caller) =>
       unit,
       previous,
       { ...content, lastRequestId },
-      input.shouldNotify || isEscalation(previous, content),
+      input.shouldNotify || requiresNotification(previous, content),
     );
   });
 

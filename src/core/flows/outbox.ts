@@ -2,7 +2,7 @@ import { PREFERENCES_OUTBOX, useAuthStore } from '@/core/account';
 import { READ_MARKS_OUTBOX } from '@/core/alert';
 import { TRIP_DETAILS_OUTBOX } from '@/core/booking';
 import { GATE_MARK_OUTBOX } from '@/core/gate';
-import { ACKNOWLEDGEMENT_OUTBOX } from '@/core/notice';
+import { ACKNOWLEDGEMENT_OUTBOX, REPORT_OUTBOX } from '@/core/notice';
 import { SAVED_ITEM_OUTBOX } from '@/core/party';
 import { PAYMENT_OUTBOX } from '@/core/payment';
 import { ERROR_REPORT_OUTBOX } from '@/core/server';
@@ -19,6 +19,7 @@ import { combineDisposers, type Disposer } from '@/lib/worker';
 const OUTBOX_KINDS: OutboxKind<unknown>[] = [
   SOS_OUTBOX,
   GATE_MARK_OUTBOX,
+  REPORT_OUTBOX,
   TRIP_DETAILS_OUTBOX,
   PAYMENT_OUTBOX,
   PING_OUTBOX,

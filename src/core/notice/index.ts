@@ -6,3 +6,4 @@ export {
 } from './acknowledgements';
 export { useNoticeStore } from './noticeStore';
 export { refreshNotices, startNoticeSync } from './noticeSync';
+export { queueReport, REPORT_OUTBOX, startPendingReportSync, usePendingReportStore } from './reportStore';

@@ -3,7 +3,6 @@ import { getEnvironment } from '@/core/server';
 import type { Bounds } from '@/domain/trail';
 import { withTimeout } from '@/lib/timeout';
 
-const ATTRIBUTION_ZOOM = 14;
 const SESSION_REQUEST = { mapType: 'terrain', layerTypes: ['layerRoadmap'], language: 'en-IN', region: 'IN' };
 
 export interface TileSource {
@@ -20,7 +19,10 @@ async function fetchJson<Output>(
 }
 
 /** Opens a Google Map Tiles session. Returns null if no key is set. */
-export async function fetchTileSource([west, south, east, north]: Bounds): Promise<TileSource | null> {
+export async function fetchTileSource(
+  [west, south, east, north]: Bounds,
+  tileZoom: number,
+): Promise<TileSource | null> {
   const { mapTiles } = getEnvironment();
   if (!mapTiles) return null;
   const { url, key, headers } = mapTiles;
@@ -35,7 +37,7 @@ export async function fetchTileSource([west, south, east, north]: Bounds): Promi
     },
   );
   const credentials = new URLSearchParams({ session, key });
-  const viewport = `zoom=${ATTRIBUTION_ZOOM}&north=${north}&south=${south}&east=${east}&west=${west}`;
+  const viewport = `zoom=${tileZoom}&north=${north}&south=${south}&east=${east}&west=${west}`;
   const { copyright } = await fetchJson(
     z.object({ copyright: z.string() }),
     `${url}/tile/v1/viewport?${credentials}&${viewport}`,

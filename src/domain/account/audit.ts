@@ -12,6 +12,7 @@ export const AUDIT_ACTION_LABELS = {
   trek_saved: 'Saved trek details',
   pattern_saved: 'Saved the daily pattern',
   slot_added: 'Added a slot',
+  report_handled: 'Dealt with an animal report',
   slot_deleted: 'Deleted a slot',
   quota_reset: "Gave a slot the pattern's quota",
   quota_set: 'Changed a quota',

@@ -28,6 +28,8 @@ export type ErrorCode =
   | 'insufficient_capacity'
   | 'capacity_available'
   | 'hold_limit'
+  | 'report_outside_trek'
+  | 'report_handled'
   | 'invitation_refused'
   | 'answers_changed'
   | 'form_unchanged'

@@ -3,7 +3,7 @@ import type { MessageRecord, PersonalAlert, ReadMarks } from '@/domain/alert';
 import { type Booking, parseBooking } from '@/domain/booking';
 import type { Declaration, DeclarationForm } from '@/domain/declaration';
 import { parseRosterEntry, type RosterEntry } from '@/domain/gate';
-import { type Acknowledgement, type Notice, parseNotice } from '@/domain/notice';
+import { type Acknowledgement, type Notice, parseNotice, type SightingReport } from '@/domain/notice';
 import type { SavedPassenger, SavedVehicle } from '@/domain/party';
 import type { Refund } from '@/domain/payment';
 import { type LocationPing, parseSosEvent, type SosEvent } from '@/domain/sos';
@@ -37,6 +37,7 @@ export interface AppCollections {
   declarations: Declaration;
   notices: Notice;
   noticeRevisions: Notice;
+  sightingReports: SightingReport;
   alerts: PersonalAlert;
   readMarks: ReadMarks;
   acknowledgements: Acknowledgement;

@@ -72,6 +72,8 @@ const MESSAGES: Record<ErrorCode, string | ((details: ErrorDetails) => string)> 
     `The refund is now ${formatRupees(amount)}. Confirm again if you still want to go ahead.`,
   edit_conflict: 'Someone else changed this while you were working on it.',
   notice_ended: 'This notice has already ended.',
+  report_outside_trek: 'Animals can be reported on the day of your trek.',
+  report_handled: 'Another administrator has already dealt with this report.',
   notice_has_closed_dates: 'This notice belongs to a closed date. Reopen the date in Slots to end it.',
   date_already_closed: 'Those dates are already closed.',
   closure_in_progress: 'Bookings on this date are still being refunded. Try again in a minute.',
@@ -93,7 +95,8 @@ const MESSAGES: Record<ErrorCode, string | ((details: ErrorDetails) => string)> 
   file_type_unsupported:
     'That file is not a JPEG photo or a PDF. Choose another file, or take a photo of the ID.',
   gpx_invalid: ({ reason }) => `That file could not be used. ${reason}`,
-  gpx_too_large: 'That file is too large. Use a GPX file of one trail, up to 10 MB and 50 waypoints.',
+  gpx_too_large:
+    'That file is too large. Use a GPX file of one trail, up to 10 MB, 200 pieces and 50 waypoints.',
 };
 
 export function getErrorMessage(error: unknown): string {

@@ -7,23 +7,31 @@ export {
   getCoveredStartRange,
   getDatedTitle,
   getNoticePhase,
+  groupExploreNotices,
   isEscalation,
-  isPeriodExtended,
   isUrgent,
-  listExploreNotices,
+  listActiveNotices,
   listTripNotices,
   mayBeOnTrail,
   NO_END,
   type Notice,
   NOTICE_TYPE_LABELS,
   type NoticePhase,
-  type NoticeReach,
+  type NoticeRecipient,
   type NoticeScope,
   type NoticeType,
   parseNotice,
+  sortNotices,
 } from './notice';
 export { createNoticeNotification } from './noticeNotification';
-export { listChangedFields, type NoticeContent, noticeContentSchema, type Sighting } from './noticeSchema';
+export {
+  listChangedFields,
+  type NoticeContent,
+  noticeContentSchema,
+  requiresNotification,
+  type Sighting,
+  sightingSchema,
+} from './noticeSchema';
 export { NOTICE_OPERATIONS, type NoticeOutputs } from './operations';
 export {
   selectCurrentNotices,
@@ -31,4 +39,19 @@ export {
   selectLatestNotices,
   selectNoticeRevisions,
   selectOwnAcknowledgements,
+  selectOwnReports,
+  selectPendingReports,
 } from './queries';
+export {
+  applyLocationName,
+  applySighting,
+  createReportNotification,
+  createSightingTitle,
+  describeAnimals,
+  FUTURE_SIGHTING_MESSAGE,
+  isFutureSighting,
+  MAX_EARLIER_SIGHTINGS,
+  REPORT_STATUS_LABELS,
+  type SightingReport,
+  SPECIES_SEVERITIES,
+} from './sighting';

@@ -12,9 +12,9 @@ import {
   MAX_EPOCH_MS,
   toTrailDate,
 } from '@/domain/common/time';
-import { FIELD_GUIDE } from '@/domain/trail';
 import { createParser } from '@/lib/parser';
 import type { NoticeContent, Sighting } from './noticeSchema';
+import { describeAnimals } from './sighting';
 
 /** The `endsAt` of a notice that applies until further notice. A number keeps range queries simple. */
 export const NO_END = MAX_EPOCH_MS;
@@ -37,6 +37,8 @@ export interface Notice extends NoticeContent {
   changedFields: (keyof NoticeContent)[];
   /** The dates whose sales this notice's closure stopped. Empty for a notice written in the editor. */
   closedDates: string[];
+  /** Other sightings of the same animals, newest first. `sighting` is the latest. */
+  earlierSightings: Sighting[];
   isAllClear: boolean;
   lastRequestId: string;
   publishedAt: number;
@@ -54,7 +56,15 @@ export const parseNotice = createParser<Notice>(
     revision: 'number',
     notifiedRevision: 'number',
   },
-  () => ({ body: '', advice: '', sighting: null, changedFields: [], closedDates: [], isAllClear: false }),
+  () => ({
+    body: '',
+    advice: '',
+    sighting: null,
+    changedFields: [],
+    closedDates: [],
+    earlierSightings: [],
+    isAllClear: false,
+  }),
 );
 
 export type NoticePeriod = Pick<Notice, 'startsAt' | 'endsAt'>;
@@ -72,28 +82,37 @@ export function isEscalation(previous: NoticeContent, next: NoticeContent): bool
   return isSeverityRaised || (next.type === 'closure' && previous.type !== 'closure');
 }
 
-export function isPeriodExtended(previous: NoticePeriod, next: NoticePeriod): boolean {
-  return next.startsAt < previous.startsAt || next.endsAt > previous.endsAt;
-}
-
 /** An urgent notice cannot be muted, and is also sent by e-mail or SMS. */
 export function isUrgent(notice: Pick<Notice, 'type' | 'severity'>): boolean {
   return notice.type === 'closure' || notice.severity === 'critical';
 }
 
-/** Orders notices for Explore: active closures, other active notices newest first, coming closures. */
-export function listExploreNotices(notices: readonly Notice[], now: number): Notice[] {
-  const active = notices
-    .filter((notice) => getNoticePhase(notice, now) === 'active')
-    .sort((first, second) => second.notifiedAt - first.notifiedAt);
-  const comingClosures = notices
-    .filter((notice) => notice.type === 'closure' && getNoticePhase(notice, now) === 'coming')
-    .sort((first, second) => first.startsAt - second.startsAt);
-  return [
-    ...active.filter((notice) => notice.type === 'closure'),
-    ...active.filter((notice) => notice.type !== 'closure'),
-    ...comingClosures,
-  ];
+/** Orders closures first, then by severity, then newest first. */
+export function sortNotices(notices: readonly Notice[]): Notice[] {
+  return [...notices].sort(
+    (first, second) =>
+      Number(second.type === 'closure') - Number(first.type === 'closure') ||
+      SEVERITIES.indexOf(second.severity) - SEVERITIES.indexOf(first.severity) ||
+      second.notifiedAt - first.notifiedAt,
+  );
+}
+
+export function listActiveNotices(notices: readonly Notice[], now: number): Notice[] {
+  return sortNotices(notices.filter((notice) => getNoticePhase(notice, now) === 'active'));
+}
+
+/** Explore shows active closures, advisories and warnings, and folds routine and coming notices into one line. */
+export function groupExploreNotices(notices: readonly Notice[], now: number) {
+  const isRoutine = (notice: Notice) =>
+    notice.severity === 'info' && notice.type !== 'closure' && notice.type !== 'wildlife';
+  const active = listActiveNotices(notices, now);
+  return {
+    prominent: active.filter((notice) => !isRoutine(notice)),
+    routine: active.filter(isRoutine),
+    coming: notices
+      .filter((notice) => getNoticePhase(notice, now) === 'coming')
+      .sort((first, second) => first.startsAt - second.startsAt),
+  };
 }
 
 /** Returns the half-open range of trip start times that `period` covers. A trip lasts until midnight. */
@@ -112,7 +131,9 @@ function coversTrip(scope: NoticeScope, tripStartsAt: number, now: number): bool
 }
 
 export function listTripNotices(notices: readonly Notice[], tripStartsAt: number, now: number): Notice[] {
-  return notices.filter((notice) => notice.endsAt > now && coversTrip(notice, tripStartsAt, now));
+  return sortNotices(
+    notices.filter((notice) => notice.endsAt > now && coversTrip(notice, tripStartsAt, now)),
+  );
 }
 
 /** True if the notice applies at some time between `now` and midnight. */
@@ -152,8 +173,20 @@ export function formatNoticePeriod({
   return formatDateRange(toTrailDate(startsAt), toTrailDate(endsAt - 1));
 }
 
-export function formatSighting({ species, locationName, seenAt }: Sighting): string {
-  return `Sighting: ${FIELD_GUIDE[species].name}, ${locationName}, ${formatDateTime(seenAt)}.`;
+export function formatSighting(sighting: Sighting): string {
+  return `Sighting: ${describeAnimals(sighting)}, ${sighting.locationName}, ${formatDateTime(sighting.seenAt)}.`;
+}
+
+/** An organiser or a companion. */
+export interface NoticeRecipient {
+  bookingId: string;
+  name: string;
+  contact: string;
+  startsAt: number;
+  isOnTrail: boolean;
+  /** Their e-mail or SMS failed. */
+  isUnreached: boolean;
+  hasAcknowledged: boolean;
 }
 
 export interface NoticeReach {
@@ -161,8 +194,8 @@ export interface NoticeReach {
   sentCount: number;
   failedCount: number;
   pendingCount: number;
-  /** Soonest first. */
-  unacknowledged: Pick<Booking, 'id' | 'leadName' | 'leadContact' | 'startsAt' | 'status'>[];
+  /** Those who were not reached or have not acknowledged: on the trail first, then unreached, then soonest. */
+  outstanding: NoticeRecipient[];
 }
 
 export interface Acknowledgement {

@@ -1,9 +1,13 @@
 import type { AppNotification } from '@/domain/alert';
-import { formatSighting, isUrgent, type Notice } from './notice';
+import { formatNoticePeriod, formatSighting, getDatedTitle, isUrgent, type Notice } from './notice';
 
-function summarizeNotice({ isAllClear, sighting, body, advice }: Notice): string {
+function summarizeNotice(notice: Notice): string {
+  const { isAllClear, sighting, body, advice } = notice;
   if (isAllClear) return 'This notice no longer applies.';
-  return sighting ? `${formatSighting(sighting)} ${body || advice}` : body || advice;
+  const period = `Applies: ${formatNoticePeriod(notice)}.`;
+  // The advice of a notice that has not begun would read as an order for now.
+  if (notice.startsAt > notice.notifiedAt) return `${period} ${body}`.trim();
+  return [sighting && formatSighting(sighting), body || advice, period].filter(Boolean).join('\n');
 }
 
 export function createNoticeNotification(notice: Notice): AppNotification {
@@ -12,7 +16,7 @@ export function createNoticeNotification(notice: Notice): AppNotification {
     category: notice.type,
     severity: notice.isAllClear ? 'info' : notice.severity,
     canBeMuted: !isUrgent(notice),
-    title: notice.isAllClear ? `All clear: ${notice.title}` : notice.title,
+    title: notice.isAllClear ? `All clear: ${notice.title}` : getDatedTitle(notice, notice.notifiedAt),
     body: summarizeNotice(notice),
     subject: { kind: 'notice', id: notice.id },
     createdAt: notice.notifiedAt,

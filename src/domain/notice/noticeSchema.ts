@@ -7,12 +7,14 @@ import {
   epochMsSchema,
 } from '@/domain/common/fields';
 import { SPECIES } from '@/domain/trail';
-import type { Notice } from './notice';
+import { isEscalation, type Notice } from './notice';
 
-const sightingSchema = z.object({
+export const sightingSchema = z.object({
+  /** Null if unknown. Absent in format 1. */
+  count: z.int().min(1).max(99).nullish(),
   species: z.enum(SPECIES),
   seenAt: epochMsSchema,
-  locationName: createLineSchema(60, 'Choose a place, tap the route or type where it was'),
+  locationName: createLineSchema(80, 'Choose a place, tap the map or type where it was'),
   coordinates: coordinatesSchema.nullable(),
 });
 
@@ -21,7 +23,7 @@ export type Sighting = z.infer<typeof sightingSchema>;
 const noticeFieldsSchema = z.object({
   type: z.enum(['notice', 'wildlife', 'weather', 'closure', 'safety']),
   severity: z.enum(SEVERITIES),
-  title: createLineSchema(90, 'Enter a title'),
+  title: createLineSchema(100, 'Enter a title'),
   body: createParagraphSchema(2000),
   advice: createParagraphSchema(1000),
   startsAt: epochMsSchema,
@@ -48,4 +50,14 @@ export function listChangedFields(previous: NoticeContent, next: NoticeContent):
   return noticeFieldsSchema
     .keyof()
     .options.filter((field) => JSON.stringify(previousFields[field]) !== JSON.stringify(nextFields[field]));
+}
+
+const INSTRUCTION_FIELDS: Notice['changedFields'] = ['sighting', 'startsAt', 'endsAt', 'advice'];
+
+/** An escalation, or a changed place, time or instruction, always notifies and needs a new acknowledgement. */
+export function requiresNotification(previous: NoticeContent, next: NoticeContent): boolean {
+  return (
+    isEscalation(previous, next) ||
+    listChangedFields(previous, next).some((field) => INSTRUCTION_FIELDS.includes(field))
+  );
 }

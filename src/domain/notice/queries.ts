@@ -1,5 +1,6 @@
 import { MAX_IN_VALUES, PAGE_SIZE, type QuerySpec } from '@/domain/common/query';
 import type { Acknowledgement, Notice } from './notice';
+import type { SightingReport } from './sighting';
 
 export function selectCurrentNotices(now: number): QuerySpec<'notices', keyof Notice> {
   return { collection: 'notices', filters: [['endsAt', '>', now]] };
@@ -32,5 +33,18 @@ export function selectOwnAcknowledgements(
       ['userId', '==', userId],
       ['noticeId', 'in', noticeIds.slice(0, MAX_IN_VALUES)],
     ],
+  };
+}
+
+export function selectPendingReports(): QuerySpec<'sightingReports', keyof SightingReport> {
+  return { collection: 'sightingReports', filters: [['status', '==', 'pending']] };
+}
+
+export function selectOwnReports(userId: string): QuerySpec<'sightingReports', keyof SightingReport> {
+  return {
+    collection: 'sightingReports',
+    filters: [['userId', '==', userId]],
+    orderBy: ['createdAt', 'desc'],
+    limit: 5,
   };
 }

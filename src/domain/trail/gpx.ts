@@ -1,37 +1,86 @@
-import polyline from '@mapbox/polyline';
 import { gpx } from '@tmcw/togeojson';
-import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
+import { type Document as XmlDocument, DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
 import type { Feature, Position } from 'geojson';
-import simplify from 'simplify-js';
 import { AppError } from '@/domain/common/errors';
 import { type Coordinates, coordinatesSchema } from '@/domain/common/fields';
-import { MAX_LANDMARK_COUNT, MAX_POLYLINE_LENGTH } from './trek';
+import { normalizeLine } from '@/domain/common/text';
+import { getLengthM } from './route';
+import { MAX_LANDMARK_COUNT } from './trek';
 import { type Landmark, landmarkSchema } from './trekSchema';
 
 export const MAX_GPX_BYTES = 10 * 1024 * 1024;
-// About 3 m, below the accuracy of a handheld GPS receiver.
-const SIMPLIFY_TOLERANCE_DEGREES = 0.00003;
+// A recording that is paused and resumed at one spot drifts by less than this.
+const MAX_JOIN_GAP_M = 75;
+const MAX_PIECE_COUNT = 200;
 
-export interface ImportedRoute {
-  routePolyline: string;
+export interface TrackPoint extends Coordinates {
+  elevationM: number | undefined;
+}
+
+/** A continuous line. */
+export interface TrackPiece {
+  name: string;
+  points: TrackPoint[];
+}
+
+export interface GpxContent {
+  /** No piece starts where another ends. */
+  pieces: TrackPiece[];
   landmarks: Landmark[];
-  /** The highest point, or null if the file has no elevations. */
-  summit: Coordinates | null;
+}
+
+/** Garmin keeps the shape between two route points in an extension of the first. */
+function promoteShapingPoints(xmlDocument: XmlDocument): void {
+  for (const routePoint of Array.from(xmlDocument.getElementsByTagName('rtept'))) {
+    const { nextSibling } = routePoint;
+    for (const shapingPoint of Array.from(routePoint.getElementsByTagNameNS('*', 'rpt'))) {
+      const promoted = xmlDocument.createElement('rtept');
+      for (const name of ['lat', 'lon']) promoted.setAttribute(name, shapingPoint.getAttribute(name) ?? '');
+      routePoint.parentNode?.insertBefore(promoted, nextSibling);
+    }
+  }
 }
 
 function parseFeatures(xml: string): Feature[] {
   if (!xml.trim()) throw new AppError('gpx_invalid', { reason: 'It is empty.' });
   try {
-    return gpx(new DOMParser({ onError: onErrorStopParsing }).parseFromString(xml.trim(), 'text/xml'))
-      .features;
+    const xmlDocument = new DOMParser({ onError: onErrorStopParsing }).parseFromString(
+      xml.trim(),
+      'text/xml',
+    );
+    promoteShapingPoints(xmlDocument);
+    return gpx(xmlDocument).features;
   } catch {
     throw new AppError('gpx_invalid', { reason: 'It is not valid GPX saved as UTF-8.' });
   }
 }
 
-function listLinePositions({ geometry }: Feature): Position[] {
-  if (geometry.type === 'LineString') return geometry.coordinates;
-  return geometry.type === 'MultiLineString' ? geometry.coordinates.flat() : [];
+function listPieces({ geometry, properties }: Feature): TrackPiece[] {
+  if (geometry.type !== 'LineString' && geometry.type !== 'MultiLineString') return [];
+  const lines = geometry.type === 'LineString' ? [geometry.coordinates] : geometry.coordinates;
+  return lines.map((line) => ({
+    name: normalizeLine(String(properties?.name ?? '')) || 'Unnamed track',
+    points: line.map((position) => ({ ...toCoordinates(position), elevationM: position[2] })),
+  }));
+}
+
+/** The distance from the end of `first` to the start of `second`. */
+export function getGapM(first: readonly Coordinates[], second: readonly Coordinates[]): number {
+  return getLengthM([...first.slice(-1), ...second.slice(0, 1)]);
+}
+
+function joinMeetingPieces(pieces: readonly TrackPiece[]): TrackPiece[] {
+  for (const piece of pieces) {
+    const next = pieces.find(
+      (other) => other !== piece && getGapM(piece.points, other.points) <= MAX_JOIN_GAP_M,
+    );
+    if (!next) continue;
+    const joined = { name: piece.name, points: [...piece.points, ...next.points] };
+    return joinMeetingPieces(
+      pieces.filter((other) => other !== next).map((other) => (other === piece ? joined : other)),
+    );
+  }
+  return [...pieces];
 }
 
 function toCoordinates([lon, lat]: Position): Coordinates {
@@ -52,24 +101,16 @@ function listLandmarks(features: readonly Feature[]): Landmark[] {
   });
 }
 
-export function parseGpx(bytes: Uint8Array): ImportedRoute {
+export function parseGpx(bytes: Uint8Array): GpxContent {
   if (bytes.length > MAX_GPX_BYTES) throw new AppError('gpx_too_large');
   const features = parseFeatures(new TextDecoder().decode(bytes));
   // Exports often hold the same path as both a track and a route. The track is more detailed.
   const tracks = features.filter((feature) => feature.properties?._gpxType === 'trk');
-  const positions = (tracks.length > 0 ? tracks : features).flatMap(listLinePositions);
-  if (positions.length < 2) throw new AppError('gpx_invalid', { reason: 'It has no track or route.' });
-
-  const points = positions.map(toCoordinates).map(({ lat, lon }) => ({ x: lon, y: lat }));
-  const routePolyline = polyline.encode(
-    simplify(points, SIMPLIFY_TOLERANCE_DEGREES).map(({ x, y }) => [y, x]),
-  );
+  const pieces = (tracks.length > 0 ? tracks : features).flatMap(listPieces);
+  if (pieces.length === 0) throw new AppError('gpx_invalid', { reason: 'It has no track or route.' });
   const landmarks = listLandmarks(features);
-  if (routePolyline.length > MAX_POLYLINE_LENGTH || landmarks.length > MAX_LANDMARK_COUNT) {
+  if (pieces.length > MAX_PIECE_COUNT || landmarks.length > MAX_LANDMARK_COUNT)
     throw new AppError('gpx_too_large');
-  }
-  const summit = positions.reduce((highest, position) =>
-    (position[2] ?? 0) >= (highest[2] ?? 0) ? position : highest,
-  );
-  return { routePolyline, landmarks, summit: summit[2] ? toCoordinates(summit) : null };
+  const uniquePieces = new Map(pieces.map((piece) => [JSON.stringify(piece.points), piece]));
+  return { pieces: joinMeetingPieces([...uniquePieces.values()]), landmarks };
 }

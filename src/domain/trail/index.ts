@@ -1,9 +1,20 @@
-export { FIELD_GUIDE, getGuideAdvice, type Species, SPECIES } from './fieldGuide';
-export { type ImportedRoute, MAX_GPX_BYTES, parseGpx } from './gpx';
+export { FIELD_GUIDE, getGuideAdvice, type GuideTopic, type Species, SPECIES } from './fieldGuide';
+export { type GpxContent, MAX_GPX_BYTES, parseGpx, type TrackPiece } from './gpx';
 export { closureReasonSchema, TRAIL_OPERATIONS, type TrailOutputs } from './operations';
+export { describeDistanceTo, describeProgress, findFixProblem, type WalkingDirection } from './progress';
 export { selectSlots, selectWaitlistEntries } from './queries';
 export { applyPattern } from './quotas';
-export { type Bounds, decodeRoute, findNearestPoint, getBounds } from './route';
+export {
+  type Bounds,
+  decodeRoute,
+  describeLocation,
+  formatDistance,
+  getBounds,
+  getDistanceM,
+  getLengthM,
+  locateOnRoute,
+} from './route';
+export { buildRoute, type BuiltRoute } from './routeBuilder';
 export {
   assertSlotBookable,
   type Closure,
@@ -41,4 +52,11 @@ export {
   type WaitlistEntry,
   type WaitlistRefusal,
 } from './waitlist';
-export { isWeatherStale, parseWeather, type Weather, type WeatherCondition } from './weather';
+export {
+  getWeatherRisk,
+  isWeatherStale,
+  parseWeather,
+  type Weather,
+  type WeatherCondition,
+  type WeatherRisk,
+} from './weather';

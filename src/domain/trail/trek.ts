@@ -7,6 +7,7 @@ import type { Trek } from './trekSchema';
 export const TREK_ID = 'main';
 export const MAX_POLYLINE_LENGTH = 40_000;
 export const MAX_LANDMARK_COUNT = 50;
+export const ELEVATION_SAMPLE_COUNT = 60;
 
 export const DIFFICULTY_LABELS = { easy: 'Easy', moderate: 'Moderate', hard: 'Hard' } as const;
 
@@ -21,6 +22,7 @@ export const parseTrek = createParser<Trek>(
     childMaxAge: 'number',
   },
   () => ({
+    elevationsM: [],
     meetingPoint: '',
     directions: '',
     reportMinutes: 0,

@@ -9,7 +9,7 @@ import {
   createParsedSchema,
 } from '@/domain/common/fields';
 import { PAISE_PER_RUPEE } from '@/domain/common/money';
-import { MAX_LANDMARK_COUNT, MAX_POLYLINE_LENGTH } from './trek';
+import { ELEVATION_SAMPLE_COUNT, MAX_LANDMARK_COUNT, MAX_POLYLINE_LENGTH } from './trek';
 
 export const landmarkSchema = coordinatesSchema.extend({ name: createLineSchema(60, 'Enter a name') });
 
@@ -43,6 +43,8 @@ export const trekSchema = z.object({
     .string()
     .max(MAX_POLYLINE_LENGTH)
     .regex(/^[?-~]*$/),
+  /** At even distances along the route. Empty if its file had no elevations. */
+  elevationsM: z.array(z.number().min(-500).max(9000)).max(ELEVATION_SAMPLE_COUNT),
   routeCredit: createLineSchema(120),
   landmarks: z.array(landmarkSchema).max(MAX_LANDMARK_COUNT),
   farePerAdult: createFareSchema(2),

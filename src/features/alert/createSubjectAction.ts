@@ -13,6 +13,10 @@ export function createSubjectAction({ kind, id }: NotificationSubject) {
       return useSessionStore.getState().session?.role === 'trekker'
         ? StackActions.popTo('Tabs', { screen: 'Trips' })
         : CommonActions.navigate('StaffTrips');
+    case 'report':
+      return useSessionStore.getState().session?.role === 'admin'
+        ? StackActions.popTo('Tabs', { screen: 'Notices' })
+        : CommonActions.navigate('ReportSighting');
     case 'sos':
       return CommonActions.navigate('SosDetail', { sosId: id });
     case 'overdue':

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -14,23 +13,19 @@ import { Screen } from '@/components/Screen';
 import { COLORS } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
 import { useBookings } from '@/core/booking';
-import { useNoticeStore } from '@/core/notice';
 import { useTrailStore } from '@/core/trail';
-import { findTrekDayTicket } from '@/domain/booking';
+import { findTrekDayTicket, getTripStatus } from '@/domain/booking';
 import { formatRupees } from '@/domain/common/money';
-import { formatNumber } from '@/domain/common/text';
-import { listExploreNotices } from '@/domain/notice';
+import { formatNumber, formatPeople } from '@/domain/common/text';
+import { formatShortDate, formatTime } from '@/domain/common/time';
 import { DIFFICULTY_LABELS, type Trek } from '@/domain/trail';
-import { RouteMap } from '@/features/map';
-import { NoticeLinks } from '@/features/notice';
 import { OfflineBanner } from '@/features/shell';
+import { WildlifeMap } from '@/features/sighting';
 import { Briefing, FieldGuideLink, WeatherPanel } from '@/features/trail';
 import { useNow } from '@/lib/hooks/useNow';
-
-const COLLAPSED_NOTICE_COUNT = 4;
+import { ExploreNotices } from './ExploreNotices';
 
 function TrekCard({ trek }: { trek: Trek }) {
-  const navigation = useNavigation();
   return (
     <Card gap="none" style={styles.trekCard}>
       <RidgeDrawing />
@@ -38,6 +33,9 @@ function TrekCard({ trek }: { trek: Trek }) {
         <Column gap="xs">
           <AppText variant="title" role="heading" isScaleLimited>
             {trek.name}
+          </AppText>
+          <AppText variant="label" color={COLORS.primary}>
+            Run by {trek.operatorName}
           </AppText>
           {trek.summary ? <AppText variant="caption">{trek.summary}</AppText> : null}
         </Column>
@@ -53,10 +51,6 @@ function TrekCard({ trek }: { trek: Trek }) {
             { icon: 'clock-outline', label: 'Duration', value: `${trek.durationH} h` },
           ]}
         />
-        <Button
-          label={`Book a pass · ${formatRupees(trek.farePerAdult)}`}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Book' })}
-        />
       </Column>
     </Card>
   );
@@ -64,7 +58,13 @@ function TrekCard({ trek }: { trek: Trek }) {
 
 function TrekDayLink({ now }: { now: number }) {
   const navigation = useNavigation();
-  const ticket = findTrekDayTicket(useBookings(), now);
+  const bookings = useBookings();
+  const todaysTicket = findTrekDayTicket(bookings, now);
+  const ticket =
+    todaysTicket ??
+    bookings
+      .filter((booking) => getTripStatus(booking, now) === 'confirmed')
+      .sort((first, second) => first.startsAt - second.startsAt)[0];
   if (!ticket) return null;
   const params = { bookingId: ticket.id };
   return (
@@ -79,8 +79,8 @@ function TrekDayLink({ now }: { now: number }) {
       ) : (
         <ListRow
           icon="qrcode"
-          title="Your trek is today"
-          description="Open your ticket"
+          title={todaysTicket ? 'Your trek is today' : 'Your next trek'}
+          description={`${formatShortDate(ticket.date)} · ${formatTime(ticket.startsAt)} · ${formatPeople(ticket.count)}`}
           onPress={() => navigation.navigate('Ticket', params)}
         />
       )}
@@ -91,27 +91,17 @@ function TrekDayLink({ now }: { now: number }) {
 export function ExploreScreen() {
   const now = useNow();
   const { trek, updatedAt } = useTrailStore();
-  const notices = useNoticeStore((state) => state.notices);
-  const [isExpanded, setIsExpanded] = useState(false);
-  const exploreNotices = listExploreNotices(notices, now);
-  const visibleNotices = isExpanded
-    ? exploreNotices
-    : exploreNotices.filter(
-        (notice, index) => index < COLLAPSED_NOTICE_COUNT || notice.severity === 'critical',
-      );
-
+  const navigation = useNavigation();
+  const footer = trek && (
+    <Button
+      label={`Book a pass · ${formatRupees(trek.farePerAdult)}`}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Book' })}
+    />
+  );
   return (
-    <Screen title="Explore" isTab>
+    <Screen title="Explore" isTab footer={footer}>
       <OfflineBanner />
-      <NoticeLinks notices={visibleNotices} />
-      {visibleNotices.length < exploreNotices.length && (
-        <Button
-          label={`Show all ${exploreNotices.length} notices`}
-          variant="text"
-          isCompact
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
+      <ExploreNotices now={now} />
       <TrekDayLink now={now} />
       {trek === null && updatedAt !== null ? (
         <EmptyState
@@ -130,10 +120,10 @@ export function ExploreScreen() {
                     <Section title="Weather at the summit">
                       <WeatherPanel now={now} />
                     </Section>
-                    <Briefing />
                     <Section title="Route">
-                      <RouteMap />
+                      <WildlifeMap now={now} />
                     </Section>
+                    <Briefing />
                   </>
                 )}
               </Deferred>

@@ -1,12 +1,11 @@
 import { lazy, Suspense } from 'react';
 import type { MapCanvasProps } from './mapStyle';
-import { RouteSketch } from './RouteSketch';
 
 const NativeMap = lazy(() => import('./NativeMap'));
 
 export function MapCanvas(props: MapCanvasProps) {
   return (
-    <Suspense fallback={<RouteSketch {...props} />}>
+    <Suspense>
       <NativeMap {...props} />
     </Suspense>
   );

@@ -1,7 +1,6 @@
 import type { Map as MapLibreMap } from 'maplibre-gl';
 import { useEffect, useRef, useState } from 'react';
-import { createMapStyle, MAP_PADDING, type MapCanvasProps, MARKER_PAINT, toMarkerFeatures } from './mapStyle';
-import { RouteSketch } from './RouteSketch';
+import { createMapStyle, type MapCanvasProps } from './mapStyle';
 
 /** Creates a map in `container` once it scrolls into view. Returns a function that disposes of it. */
 function createMapWhenVisible(container: HTMLElement, onCreated: (map: MapLibreMap) => void): () => void {
@@ -11,21 +10,14 @@ function createMapWhenVisible(container: HTMLElement, onCreated: (map: MapLibreM
   async function createMap(): Promise<void> {
     const maplibre = await import('maplibre-gl');
     if (isDisposed) return;
-    // Panning and wheel zoom are off, so that those gestures scroll the screen around the map.
-    map = new maplibre.Map({
-      container,
-      attributionControl: false,
-      dragPan: false,
-      scrollZoom: false,
-      dragRotate: false,
-    });
+    map = new maplibre.Map({ container, attributionControl: false, interactive: false });
     onCreated(map);
   }
 
   const observer = new IntersectionObserver((entries) => {
     if (!entries.some((entry) => entry.isIntersecting)) return;
     observer.disconnect();
-    // Fails without WebGL. The sketch below the container then stays visible.
+    // Fails without WebGL. The route is then drawn without tiles.
     createMap().catch(() => {});
   });
   observer.observe(container);
@@ -36,36 +28,11 @@ function createMapWhenVisible(container: HTMLElement, onCreated: (map: MapLibreM
   };
 }
 
-/** MapLibre GL JS applies only the difference between two styles, so the markers can be part of it. */
-function createStyleWithMarkers(props: MapCanvasProps) {
-  const style = createMapStyle(props);
-  style.sources.markers = { type: 'geojson', data: toMarkerFeatures(props.markers) };
-  style.layers.push({ id: 'markers', type: 'circle', source: 'markers', paint: MARKER_PAINT });
-  return style;
-}
-
-export function MapCanvas(props: MapCanvasProps) {
+export function MapCanvas({ tileUrlTemplate, center: { lat, lon }, zoom }: MapCanvasProps) {
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<MapLibreMap>();
-  const styleJson = JSON.stringify(createStyleWithMarkers(props));
-  const { onPress } = props;
-  const [west, south, east, north] = props.bounds;
-
   useEffect(() => (container.current ? createMapWhenVisible(container.current, setMap) : undefined), []);
-  useEffect(() => void map?.setStyle(JSON.parse(styleJson)), [map, styleJson]);
-  useEffect(
-    () => void map?.fitBounds([west, south, east, north], { padding: MAP_PADDING, animate: false }),
-    [map, west, south, east, north],
-  );
-  useEffect(
-    () => map?.on('click', ({ lngLat }) => onPress?.({ lat: lngLat.lat, lon: lngLat.lng })).unsubscribe,
-    [map, onPress],
-  );
-
-  return (
-    <>
-      <RouteSketch {...props} />
-      <div ref={container} style={{ position: 'absolute', inset: 0 }} />
-    </>
-  );
+  useEffect(() => void map?.jumpTo({ center: [lon, lat], zoom }), [map, lat, lon, zoom]);
+  useEffect(() => void map?.setStyle(createMapStyle(tileUrlTemplate)), [map, tileUrlTemplate]);
+  return <div ref={container} aria-hidden style={{ position: 'absolute', inset: 0 }} />;
 }

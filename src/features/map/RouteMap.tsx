@@ -1,88 +1,185 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { Column, Row } from '@/components/Layout';
+import { IconButton } from '@/components/Button';
+import { Column } from '@/components/Layout';
 import { COLORS, TONES } from '@/constants/colors';
-import { RADII } from '@/constants/layout';
+import { RADII, SPACING } from '@/constants/layout';
 import { useTileSource, useTrailStore } from '@/core/trail';
 import type { Coordinates } from '@/domain/common/fields';
-import { decodeRoute, getBounds, type Trek } from '@/domain/trail';
+import {
+  decodeRoute,
+  formatDistance,
+  getBounds,
+  getDistanceM,
+  getLengthM,
+  locateOnRoute,
+  type Trek,
+} from '@/domain/trail';
+import { ElevationProfile } from './ElevationProfile';
 import { MapCanvas } from './MapCanvas';
-import type { MapMarker } from './mapStyle';
-import { RouteSketch } from './RouteSketch';
+import { type MapMarker, MapOverlay } from './MapOverlay';
+import { createViewport } from './viewport';
+
+const MAP_HEIGHT = 260;
+const CLOSE_UP_DEGREES = 0.0015;
+const SAME_PLACE_DISTANCE_M = 100;
+
+type Geography = Pick<Trek, 'routePolyline' | 'routeCredit' | 'landmarks' | 'elevationsM' | 'lat' | 'lon'>;
 
 interface RouteMapProps {
+  /** Most important first. */
   markers?: readonly MapMarker[];
+  tracks?: readonly (readonly Coordinates[])[];
+  /** The point that the zoom button enlarges, and that the elevation profile marks. */
+  focus?: Coordinates;
+  hasProfile?: boolean;
   onPress?: (coordinates: Coordinates) => void;
 }
 
-function Legend({ markers }: { markers: readonly MapMarker[] }) {
-  const colorsByName = new Map(markers.map(({ name, color }) => [name, color]));
-  return (
-    <Row canWrap gap="md">
-      {[...colorsByName].map(([name, color]) => (
-        <Row key={name} gap="xs" style={styles.legendItem}>
-          <View style={[styles.legendDot, { backgroundColor: color }]} />
-          <AppText variant="chip">{name}</AppText>
-        </Row>
-      ))}
-    </Row>
-  );
+function listLandmarkMarkers(
+  { landmarks, lat, lon }: Geography,
+  start: Coordinates | undefined,
+): MapMarker[] {
+  const findLandmarkAt = (point: Coordinates) =>
+    landmarks.find((landmark) => getDistanceM(landmark, point) < SAME_PLACE_DISTANCE_M);
+  const startLandmark = start && findLandmarkAt(start);
+  const places = [
+    ...(start ? [{ ...start, name: startLandmark ? `Start: ${startLandmark.name}` : 'Start' }] : []),
+    ...(findLandmarkAt({ lat, lon }) ? [] : [{ lat, lon, name: 'Summit' }]),
+    ...landmarks.filter((landmark) => landmark !== startLandmark),
+  ];
+  return places.map(({ name, ...coordinates }) => ({
+    ...coordinates,
+    label: name,
+    color: COLORS.primaryDark,
+    isLandmark: true,
+  }));
 }
 
-function TrekMap({ trek, markers: extraMarkers = [], onPress }: RouteMapProps & { trek: Trek }) {
-  const route = useMemo(() => decodeRoute(trek.routePolyline), [trek.routePolyline]);
-  const summit = { lat: trek.lat, lon: trek.lon, name: 'Summit', color: COLORS.primaryDark };
-  const tileSource = useTileSource(getBounds([...route, summit]));
-  const markers = [summit, ...extraMarkers];
-  const content = { route, markers, bounds: getBounds([...route, ...markers]) };
-  const credits = ['Indicative route: follow your guide', trek.routeCredit, tileSource?.copyright].filter(
-    Boolean,
+export function TrailMap({
+  geography,
+  markers = [],
+  tracks = [],
+  focus,
+  hasProfile,
+  onPress,
+}: RouteMapProps & { geography: Geography }) {
+  const route = useMemo(() => decodeRoute(geography.routePolyline), [geography.routePolyline]);
+  const [width, setWidth] = useState(useWindowDimensions().width - 2 * SPACING.lg);
+  const [isZoomed, setIsZoomed] = useState(false);
+  const shownPoints =
+    isZoomed && focus
+      ? [-CLOSE_UP_DEGREES, CLOSE_UP_DEGREES].map((offset) => ({
+          lat: focus.lat + offset,
+          lon: focus.lon + offset,
+        }))
+      : [...route, geography, ...markers];
+  const viewport = createViewport(getBounds(shownPoints), width, MAP_HEIGHT);
+  const tileSource = useTileSource(
+    getBounds(
+      [
+        { x: 0, y: 0 },
+        { x: width, y: MAP_HEIGHT },
+      ].map(viewport.toCoordinates),
+    ),
+    viewport.zoom,
   );
+  const allMarkers = [...markers, ...listLandmarkMarkers(geography, route[0])];
+  const location = focus && locateOnRoute(route, focus);
+  const credits = [
+    route.length > 1 && `Indicative route, ${formatDistance(getLengthM(route))}: follow your guide`,
+    geography.routeCredit,
+    tileSource?.copyright,
+  ];
 
   return (
     <Column gap="sm">
-      <View role="group" aria-label="Route map" style={styles.map}>
-        <ErrorBoundary fallback={<RouteSketch {...content} />}>
-          <MapCanvas {...content} tileUrlTemplate={tileSource?.urlTemplate} onPress={onPress} />
-        </ErrorBoundary>
+      {/* A hidden screen is laid out with no width. */}
+      <View style={styles.map} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
+        <View
+          accessible
+          role="img"
+          aria-label={`Route map: ${allMarkers.map(({ label }) => label).join('; ')}`}
+          style={styles.drawing}
+        >
+          <ErrorBoundary fallback={null}>
+            {tileSource && (
+              <MapCanvas
+                tileUrlTemplate={tileSource.urlTemplate}
+                center={viewport.center}
+                zoom={viewport.zoom}
+              />
+            )}
+          </ErrorBoundary>
+          <View>
+            <MapOverlay viewport={viewport} route={route} tracks={tracks} markers={allMarkers} />
+          </View>
+        </View>
+        {onPress && (
+          <View
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={({ nativeEvent }) =>
+              onPress(viewport.toCoordinates({ x: nativeEvent.locationX, y: nativeEvent.locationY }))
+            }
+          />
+        )}
         {tileSource && (
           <AppText variant="label" color={COLORS.textSecondary} isScaleLimited style={styles.provider}>
             Google Maps
           </AppText>
         )}
+        {focus && (
+          <View style={styles.zoomButton}>
+            <IconButton
+              icon={isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
+              label={isZoomed ? 'Show the whole route' : 'Zoom in'}
+              onPress={() => setIsZoomed(!isZoomed)}
+            />
+          </View>
+        )}
       </View>
-      <Legend markers={markers} />
       <AppText variant="tiny" color={COLORS.textSecondary}>
-        {credits.join(' · ')}
+        {credits.filter(Boolean).join(' · ')}
       </AppText>
+      {hasProfile && geography.elevationsM.length > 1 && (
+        <ElevationProfile
+          elevationsM={geography.elevationsM}
+          progress={location ? location.alongM / getLengthM(route) : undefined}
+        />
+      )}
     </Column>
   );
 }
 
 export function RouteMap(props: RouteMapProps) {
   const trek = useTrailStore((state) => state.trek);
-  return trek && <TrekMap {...props} trek={trek} />;
+  return trek && <TrailMap {...props} geography={trek} />;
 }
 
 const styles = StyleSheet.create({
   map: {
-    height: 240,
+    height: MAP_HEIGHT,
     borderRadius: RADII.card,
-    borderWidth: 1,
-    borderColor: COLORS.border,
     overflow: 'hidden',
     backgroundColor: TONES.success.tint,
   },
+  drawing: { flex: 1, pointerEvents: 'none' },
   provider: {
     position: 'absolute',
-    left: 8,
-    bottom: 8,
+    left: 6,
+    bottom: 6,
     paddingHorizontal: 6,
     borderRadius: 6,
     backgroundColor: COLORS.surface,
   },
-  legendItem: { maxWidth: '100%' },
-  legendDot: { width: 10, height: 10, borderRadius: 5 },
+  zoomButton: {
+    position: 'absolute',
+    left: 6,
+    bottom: 30,
+    borderRadius: RADII.pill,
+    backgroundColor: COLORS.surface,
+  },
 });

@@ -1,3 +1,2 @@
-export type { MapMarker } from './mapStyle';
-export { RouteMap } from './RouteMap';
-export { RouteSketch } from './RouteSketch';
+export type { MapMarker } from './MapOverlay';
+export { RouteMap, TrailMap } from './RouteMap';

@@ -1,6 +1,9 @@
 export { CriticalNoticeBanner } from './components/CriticalNoticeBanner';
 export { NoticeLinks, TripNotices } from './components/NoticeCard';
+export { listSightingMarkers } from './components/NoticeDetails';
+export { SightingFields } from './components/SightingFields';
 export { CATEGORY_STYLES, SEVERITY_STYLES } from './noticeStyles';
+export { createSighting } from './noticeTemplates';
 export { NoticeEditorScreen } from './screens/NoticeEditorScreen';
 export { NoticeListScreen } from './screens/NoticeListScreen';
 export { NoticeReachScreen } from './screens/NoticeReachScreen';

@@ -1,7 +1,15 @@
 import type { Option } from '@/components/Choices';
-import { DAY_MS, getEndOfDay, HOUR_MS } from '@/domain/common/time';
-import { NO_END, type NoticeContent, type Sighting } from '@/domain/notice';
-import { FIELD_GUIDE, getGuideAdvice, type Landmark, type Species } from '@/domain/trail';
+import { pickFields } from '@/domain/common/objects';
+import { DAY_MS, getEndOfDay, HOUR_MS, MINUTE_MS } from '@/domain/common/time';
+import {
+  applySighting,
+  NO_END,
+  type NoticeContent,
+  type Sighting,
+  SPECIES_SEVERITIES,
+} from '@/domain/notice';
+import { getGuideAdvice, type Species } from '@/domain/trail';
+import { getNow } from '@/lib/device/clockStore';
 
 type Template = Partial<NoticeContent> & { species?: Species };
 
@@ -35,42 +43,8 @@ export const NOTICE_TEMPLATES: Record<string, Template> = {
   },
 };
 
-function createSightingTitle(sighting: Sighting | null): string {
-  if (!sighting) return '';
-  return `${FIELD_GUIDE[sighting.species].name} near ${sighting.locationName || 'the trail'}`;
-}
-
-/** Sets the sighting. The title and the advice follow it unless the administrator has edited them. */
-export function applySighting(content: NoticeContent, sighting: Sighting | null): NoticeContent {
-  const getAdvice = (source: Sighting | null) => (source ? getGuideAdvice(source.species) : '');
-  return {
-    ...content,
-    sighting,
-    title:
-      content.title === createSightingTitle(content.sighting) ? createSightingTitle(sighting) : content.title,
-    advice: content.advice === getAdvice(content.sighting) ? getAdvice(sighting) : content.advice,
-  };
-}
-
-/** Sets a typed location name. A pin that came from a landmark follows the name; a tapped pin stays. */
-export function applyLocationName(
-  sighting: Sighting,
-  locationName: string,
-  landmarks: readonly Landmark[],
-): Sighting {
-  const pin = sighting.coordinates;
-  const isPinTapped = pin !== null && !landmarks.some(({ lat, lon }) => lat === pin.lat && lon === pin.lon);
-  if (isPinTapped) return { ...sighting, locationName };
-  const landmark = landmarks.find(({ name }) => name.toLowerCase() === locationName.trim().toLowerCase());
-  return {
-    ...sighting,
-    locationName,
-    coordinates: landmark ? { lat: landmark.lat, lon: landmark.lon } : null,
-  };
-}
-
-export function createSighting(species: Species, now: number): Sighting {
-  return { species, seenAt: now, locationName: '', coordinates: null };
+export function createSighting(species: Species): Sighting {
+  return { species, count: null, seenAt: getNow(), locationName: '', coordinates: null };
 }
 
 export function createNoticeDraft(now: number, { species, ...fields }: Template = {}): NoticeContent {
@@ -85,7 +59,7 @@ export function createNoticeDraft(now: number, { species, ...fields }: Template 
     sighting: null,
     ...fields,
   };
-  return species ? applySighting(content, createSighting(species, now)) : content;
+  return species ? applySighting(content, createSighting(species)) : content;
 }
 
 export function listStartPresets(now: number): Option<number>[] {
@@ -118,10 +92,26 @@ export function applyStart(content: NoticeContent, startsAt: number, now: number
   };
 }
 
-export function listSeenPresets(now: number): Option<number>[] {
-  return [
-    { label: 'Just now', value: now },
-    { label: '1 h ago', value: now - HOUR_MS },
-    { label: '3 h ago', value: now - 3 * HOUR_MS },
-  ];
+/** The presets follow the clock. One stays selected only while `seenAt` is within five minutes of it. */
+export function listSeenPresets(now: number, seenAt: number): Option<number>[] {
+  const agesMs = { 'Just now': 0, '15 min ago': 15 * MINUTE_MS, '1 h ago': HOUR_MS, '3 h ago': 3 * HOUR_MS };
+  return Object.entries(agesMs).map(([label, ageMs]) => ({
+    label,
+    value: Math.abs(now - ageMs - seenAt) < 5 * MINUTE_MS ? seenAt : now - ageMs,
+  }));
+}
+
+export function createAdvisoryDraft(now: number, sighting: Sighting): NoticeContent {
+  return applySighting(
+    createNoticeDraft(now, { type: 'wildlife', severity: SPECIES_SEVERITIES[sighting.species] }),
+    sighting,
+  );
+}
+
+/** Returns the text of `notice` with a new period. */
+export function copyNotice(now: number, notice: NoticeContent): NoticeContent {
+  return createNoticeDraft(
+    now,
+    pickFields(notice, ['type', 'severity', 'title', 'body', 'advice', 'sighting']),
+  );
 }

@@ -1,10 +1,10 @@
 import { pickFile } from '@/core/party';
 import { AppError } from '@/domain/common/errors';
-import { type ImportedRoute, MAX_GPX_BYTES, parseGpx } from '@/domain/trail';
+import { type GpxContent, MAX_GPX_BYTES, parseGpx } from '@/domain/trail';
 import { deviceFiles } from '@/lib/device/files';
 
 /** Returns null if the user closes the picker. */
-export async function importGpxFile(): Promise<ImportedRoute | null> {
+export async function importGpxFile(): Promise<GpxContent | null> {
   // Phones have no registered type for GPX, so a narrower filter would hide the file.
   const file = await pickFile(['*/*']);
   if (!file) return null;

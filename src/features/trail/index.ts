@@ -1,3 +1,4 @@
+export { AnimalDrawing } from './components/AnimalDrawing';
 export { Briefing } from './components/Briefing';
 export { FieldGuideLink } from './components/FieldGuideLink';
 export { WeatherPanel } from './components/WeatherPanel';

@@ -56,7 +56,7 @@ export function createOperationHandlers() {
     },
     raiseSos: (request) => ({ sosEvent: createSosEvent(request) }),
     previewNotice: () => ({ bookingCount: 1 }),
-    getNoticeReach: () => ({ bookingCount: 1, unacknowledged: [] }),
+    getNoticeReach: () => ({ bookingCount: 1, outstanding: [] }),
   };
 }
 

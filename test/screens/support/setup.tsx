@@ -10,8 +10,7 @@ jest.mock(
 jest.mock('@maplibre/maplibre-react-native', () => ({
   Map: 'MapLibreMap',
   Camera: 'MapLibreCamera',
-  GeoJSONSource: 'MapLibreSource',
-  Layer: 'MapLibreLayer',
+
   TransformRequestManager: { addHeader: jest.fn() },
 }));
 jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => ({ __esModule: true, default: 'Icon' }));

@@ -12,6 +12,7 @@ import { Row } from '@/components/Layout';
 import { checkBookingId, checkPayload, queueMark } from '@/core/gate';
 import { type CheckResult, type GateMode, isAdmission, type Verdict } from '@/domain/gate';
 import { StaffTabScreen } from '@/features/shell';
+import { ReportSightingButton } from '@/features/sighting';
 import { useAction } from '@/lib/hooks/useAction';
 import { ExitButton } from '../components/ExitButton';
 import { GateSyncStatus } from '../components/GateSyncStatus';
@@ -106,6 +107,7 @@ export function ScanScreen() {
         isLoading={check.isPending}
         onSubmit={(bookingId) => check.run(() => checkBookingId(bookingId, mode))}
       />
+      <ReportSightingButton />
     </StaffTabScreen>
   );
 }

@@ -8,29 +8,33 @@ import { COLORS } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
 import { useBookings } from '@/core/booking';
 import { useAcknowledgementStore, useNoticeStore } from '@/core/notice';
-import { affectsBooking, type Notice } from '@/domain/notice';
+import type { Booking } from '@/domain/booking';
+import { formatShortDate } from '@/domain/common/time';
+import { affectsBooking, getDatedTitle, type Notice } from '@/domain/notice';
 import { useNow } from '@/lib/hooks/useNow';
 
-function useUnacknowledgedCriticalNotice(): Notice | undefined {
+/** Stays until the user has acknowledged a critical notice that affects `booking` or, without one, any of their trips. */
+export function CriticalNoticeBanner({ booking, isInset }: { booking?: Booking; isInset?: boolean }) {
+  const navigation = useNavigation();
   const now = useNow();
   const bookings = useBookings();
   const { revisionsByNotice } = useAcknowledgementStore();
-  return useNoticeStore((state) => state.notices).find(
-    (notice) =>
-      notice.severity === 'critical' &&
-      (revisionsByNotice[notice.id] ?? 0) < notice.notifiedRevision &&
-      bookings.some((booking) => affectsBooking(notice, booking, now)),
-  );
-}
-
-/** Stays until the user has opened and acknowledged a critical notice that affects one of their trips. */
-export function CriticalNoticeBanner({ isInset }: { isInset?: boolean }) {
-  const navigation = useNavigation();
-  const notice = useUnacknowledgedCriticalNotice();
-  if (!notice) return null;
+  const findTrip = (candidate: Notice) =>
+    (booking ? [booking] : bookings).find((trip) => affectsBooking(candidate, trip, now));
+  const [notice] = useNoticeStore((state) => state.notices)
+    .filter(
+      (candidate) =>
+        candidate.severity === 'critical' &&
+        (revisionsByNotice[candidate.id] ?? 0) < candidate.notifiedRevision &&
+        findTrip(candidate),
+    )
+    .sort((first, second) => first.startsAt - second.startsAt);
+  const trip = notice && findTrip(notice);
+  if (!notice || !trip) return null;
+  const title = getDatedTitle(notice, now);
   return (
     <Touchable
-      label={`Read and acknowledge: ${notice.title}`}
+      label={`Read and acknowledge: ${title}`}
       onPress={() => navigation.navigate('Notice', { noticeId: notice.id })}
       style={[styles.banner, isInset && styles.inset]}
     >
@@ -38,10 +42,10 @@ export function CriticalNoticeBanner({ isInset }: { isInset?: boolean }) {
         <Icon name="alert-octagon" size={26} color={COLORS.onPrimary} />
         <Column gap="none" isFlexible>
           <AppText variant="strong" color={COLORS.onPrimary} isScaleLimited>
-            {notice.title}
+            {title}
           </AppText>
           <AppText variant="caption" color={COLORS.onPrimary} isScaleLimited>
-            Critical for your trip. Tap to acknowledge.
+            Critical for your trip on {formatShortDate(trip.date)}. Tap to acknowledge.
           </AppText>
         </Column>
         <Icon name="chevron-right" color={COLORS.onPrimary} />

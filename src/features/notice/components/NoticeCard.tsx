@@ -7,26 +7,30 @@ import { Touchable } from '@/components/Touchable';
 import { TONES } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
 import { useNoticeStore } from '@/core/notice';
-import { formatAge } from '@/domain/common/time';
+import { formatAge, formatDateTime } from '@/domain/common/time';
 import {
   formatNoticePeriod,
   getNoticePhase,
   listTripNotices,
+  NO_END,
   type Notice,
   type NoticeContent,
 } from '@/domain/notice';
 import { useNow } from '@/lib/hooks/useNow';
 import { CATEGORY_STYLES, SEVERITY_STYLES } from '../noticeStyles';
 
-function describeNoticeKind({ severity, type }: NoticeContent): string {
-  return `${SEVERITY_STYLES[severity].label} · ${CATEGORY_STYLES[type].label}`;
+const INACTIVE_STYLE = { tone: 'neutral', icon: 'calendar-clock' } as const;
+
+function describeNoticeKind(notice: NoticeContent, now: number): string {
+  const prefix = { active: '', coming: 'Coming · ', ended: 'Ended · ' }[getNoticePhase(notice, now)];
+  return `${prefix}${SEVERITY_STYLES[notice.severity].label} · ${CATEGORY_STYLES[notice.type].label}`;
 }
 
 function getNoticeCaption(notice: NoticeContent & Partial<Notice>, now: number): string {
   // The title of a notice that closed dates already names them.
   if (notice.closedDates?.length) return notice.body;
   if (notice.sighting && getNoticePhase(notice, now) === 'active')
-    return `Seen ${formatAge(notice.sighting.seenAt, now)}`;
+    return `Seen ${formatAge(notice.sighting.seenAt, now)} · Until ${notice.endsAt === NO_END ? 'further notice' : formatDateTime(notice.endsAt)}`;
   return formatNoticePeriod(notice);
 }
 
@@ -39,14 +43,15 @@ export function NoticeSummary({
   now: number;
   hasChevron?: boolean;
 }) {
-  const { tone, icon } = SEVERITY_STYLES[notice.severity];
+  const { tone, icon } =
+    getNoticePhase(notice, now) === 'active' ? SEVERITY_STYLES[notice.severity] : INACTIVE_STYLE;
   const { text, tint } = TONES[tone];
   return (
     <Row gap="md" style={[styles.card, { backgroundColor: tint }]}>
       <Icon name={icon} size={26} color={text} />
       <Column gap="none" isFlexible>
         <AppText variant="chip" color={text}>
-          {describeNoticeKind(notice)}
+          {describeNoticeKind(notice, now)}
         </AppText>
         <AppText variant="strong">{notice.title}</AppText>
         <AppText variant="caption" numberOfLines={2}>
@@ -60,7 +65,7 @@ export function NoticeSummary({
 
 export function NoticeCard({ notice, now, onPress }: { notice: Notice; now: number; onPress: () => void }) {
   return (
-    <Touchable label={`${describeNoticeKind(notice)}: ${notice.title}`} onPress={onPress}>
+    <Touchable label={`${describeNoticeKind(notice, now)}: ${notice.title}`} onPress={onPress}>
       <NoticeSummary notice={notice} now={now} hasChevron />
     </Touchable>
   );

@@ -4,10 +4,17 @@ import { BulletList } from '@/components/BulletList';
 import { Card, Column, Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { StatusChip } from '@/components/StatusChip';
-import { COLORS } from '@/constants/colors';
+import { TONES } from '@/constants/colors';
+import type { Severity } from '@/domain/alert';
 import { formatList, splitListItems } from '@/domain/common/text';
-import { formatAge, formatDateTime } from '@/domain/common/time';
-import { formatNoticePeriod, type Notice, type Sighting } from '@/domain/notice';
+import { formatAge, formatDateTime, formatFullDateTime } from '@/domain/common/time';
+import {
+  describeAnimals,
+  formatNoticePeriod,
+  getNoticePhase,
+  type Notice,
+  type Sighting,
+} from '@/domain/notice';
 import { FIELD_GUIDE } from '@/domain/trail';
 import { type MapMarker, RouteMap } from '@/features/map';
 import { CATEGORY_STYLES, SEVERITY_STYLES } from '../noticeStyles';
@@ -23,8 +30,13 @@ const FIELD_LABELS: Record<Notice['changedFields'][number], string> = {
   sighting: 'the sighting',
 };
 
-export function listSightingMarkers({ coordinates }: Sighting): MapMarker[] {
-  return coordinates ? [{ ...coordinates, name: 'Sighting', color: COLORS.danger }] : [];
+export function listSightingMarkers(
+  { coordinates, species, seenAt }: Sighting,
+  severity: Severity,
+  now: number,
+): MapMarker[] {
+  const label = `${FIELD_GUIDE[species].name}, ${formatAge(seenAt, now)}`;
+  return coordinates ? [{ ...coordinates, label, color: TONES[SEVERITY_STYLES[severity].tone].text }] : [];
 }
 
 export function NoticeDetails({ notice, now }: { notice: Notice; now: number }) {
@@ -36,6 +48,14 @@ export function NoticeDetails({ notice, now }: { notice: Notice; now: number }) 
         <Banner
           tone="success"
           message={notice.isAllClear ? 'All clear. This notice no longer applies.' : 'This notice has ended.'}
+        />
+      )}
+      {getNoticePhase(notice, now) === 'coming' && (
+        <Banner
+          tone="neutral"
+          icon="calendar-clock"
+          title="Not in force yet"
+          message={`This applies from ${formatFullDateTime(notice.startsAt)}.`}
         />
       )}
       <Column gap="sm">
@@ -69,10 +89,15 @@ export function NoticeDetails({ notice, now }: { notice: Notice; now: number }) 
           <ListRow
             icon="paw"
             tone="warning"
-            title={`${FIELD_GUIDE[sighting.species].name} · ${sighting.locationName}`}
+            title={`${describeAnimals(sighting)} · ${sighting.locationName}`}
             description={`Seen ${formatAge(sighting.seenAt, now)} (${formatDateTime(sighting.seenAt)})`}
           />
-          {sighting.coordinates && <RouteMap markers={listSightingMarkers(sighting)} />}
+          {sighting.coordinates && <RouteMap markers={listSightingMarkers(sighting, notice.severity, now)} />}
+          {notice.earlierSightings.map((earlier, index) => (
+            <AppText key={index} variant="caption">
+              Earlier: {describeAnimals(earlier)}, {earlier.locationName}, {formatDateTime(earlier.seenAt)}
+            </AppText>
+          ))}
         </Card>
       )}
     </>

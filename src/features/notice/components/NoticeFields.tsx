@@ -4,18 +4,22 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ChoiceGroup, toOptions } from '@/components/Choices';
 import { DateTimeField } from '@/components/DateFields';
+import { Card } from '@/components/Layout';
 import { TextField } from '@/components/TextField';
 import { SEVERITY_LABELS } from '@/domain/alert';
 import { toTrailDate } from '@/domain/common/time';
-import { NOTICE_TYPE_LABELS, type NoticeContent, type NoticeType } from '@/domain/notice';
 import {
   applySighting,
-  applyStart,
-  createSighting,
-  listEndPresets,
-  listStartPresets,
-} from '../noticeTemplates';
+  NOTICE_TYPE_LABELS,
+  type NoticeContent,
+  type NoticeType,
+  type Sighting,
+} from '@/domain/notice';
+import { FIELD_GUIDE, SPECIES } from '@/domain/trail';
+import { applyStart, createSighting, listEndPresets, listStartPresets } from '../noticeTemplates';
 import { SightingFields } from './SightingFields';
+
+const SPECIES_OPTIONS = SPECIES.map((species) => ({ value: species, label: FIELD_GUIDE[species].name }));
 
 interface NoticeFieldsProps {
   value: NoticeContent;
@@ -30,13 +34,18 @@ interface NoticeFieldsProps {
 export function NoticeFields({ value, onChange, openedAt, isPeriodFixed, findError }: NoticeFieldsProps) {
   const navigation = useNavigation();
   const today = toTrailDate(openedAt);
+  const { sighting } = value;
   // Restored if the type changes back to wildlife.
-  const [lastSighting, setLastSighting] = useState(() => createSighting('elephant', openedAt));
+  const [lastSighting, setLastSighting] = useState<Sighting | null>(null);
 
   function selectType(type: NoticeType): void {
-    const sighting = value.sighting ?? lastSighting;
-    setLastSighting(sighting);
-    onChange(applySighting({ ...value, type }, type === 'wildlife' ? sighting : null));
+    setLastSighting(sighting ?? lastSighting);
+    onChange(
+      applySighting(
+        { ...value, type },
+        type === 'wildlife' ? (sighting ?? lastSighting ?? createSighting('elephant')) : null,
+      ),
+    );
   }
 
   return (
@@ -64,13 +73,20 @@ export function NoticeFields({ value, onChange, openedAt, isPeriodFixed, findErr
         value={value.severity}
         onChange={(severity) => onChange({ ...value, severity })}
       />
-      {value.sighting && (
-        <SightingFields
-          value={value.sighting}
-          onChange={(sighting) => onChange(applySighting(value, sighting))}
-          now={openedAt}
-          locationError={findError('sighting')}
-        />
+      {sighting && (
+        <Card>
+          <SightingFields
+            value={sighting}
+            onChange={(edited) => onChange(applySighting(value, edited))}
+            locationError={findError('sighting')}
+          />
+          <ChoiceGroup
+            label="Species"
+            options={SPECIES_OPTIONS}
+            value={sighting.species}
+            onChange={(species) => onChange(applySighting(value, { ...sighting, species }))}
+          />
+        </Card>
       )}
       <TextField
         label="Title"

@@ -4,35 +4,52 @@ import { Button } from '@/components/Button';
 import { ContactButton } from '@/components/ContactButton';
 import { DataView } from '@/components/DataView';
 import { Facts } from '@/components/Facts';
-import { Card, Column, DashedRule, Section } from '@/components/Layout';
+import { Card, Column, Row, Section } from '@/components/Layout';
+import { COLORS, TONES } from '@/constants/colors';
 import { useOperationQuery } from '@/core/server';
 import { formatBookingId } from '@/domain/common/bookingId';
+import { formatContact, isEmail } from '@/domain/common/contact';
 import { PAGE_SIZE } from '@/domain/common/query';
 import { formatDateTime } from '@/domain/common/time';
-import { isUrgent, type Notice, type NoticeReach } from '@/domain/notice';
+import { isUrgent, type Notice, type NoticeRecipient } from '@/domain/notice';
 
-function UnacknowledgedList({ bookings }: { bookings: NoticeReach['unacknowledged'] }) {
+function RecipientRow({ recipient }: { recipient: NoticeRecipient }) {
+  const { bookingId, name, contact, startsAt, isOnTrail, isUnreached } = recipient;
+  return (
+    <Row canWrap>
+      <Column gap="none" isFlexible>
+        <AppText variant="label" color={isUnreached ? COLORS.danger : COLORS.text}>
+          {name} {isUnreached ? 'was not reached' : 'has not acknowledged'}
+        </AppText>
+        <AppText variant="caption" color={isOnTrail ? TONES.warning.text : undefined}>
+          {isOnTrail ? 'On the trail' : formatDateTime(startsAt)} · {formatBookingId(bookingId)}
+        </AppText>
+      </Column>
+      <ContactButton
+        contact={contact}
+        label={isEmail(contact) ? 'E-mail' : 'Call'}
+        accessibleLabel={`${isEmail(contact) ? 'E-mail' : 'Call'} ${formatContact(contact)}`}
+        variant="text"
+      />
+    </Row>
+  );
+}
+
+function RecipientList({ recipients }: { recipients: NoticeRecipient[] }) {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   return (
-    <>
-      {bookings.slice(0, visibleCount).map(({ id, leadName, leadContact, startsAt, status }) => (
-        <Column key={id} gap="sm">
-          <DashedRule />
-          <AppText variant="strong">{leadName} has not acknowledged</AppText>
-          <AppText variant="caption">
-            {formatBookingId(id)} · {status === 'entered' ? 'On the trail' : formatDateTime(startsAt)}
-          </AppText>
-          <ContactButton contact={leadContact} />
-        </Column>
+    <Column gap="xs">
+      {recipients.slice(0, visibleCount).map((recipient, index) => (
+        <RecipientRow key={index} recipient={recipient} />
       ))}
-      {bookings.length > visibleCount && (
+      {recipients.length > visibleCount && (
         <Button
           label="Show more"
           variant="outlined"
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}
-    </>
+    </Column>
   );
 }
 
@@ -53,17 +70,20 @@ export function ReachSection({ notice, hasEnded }: { notice: Notice; hasEnded: b
       }
     >
       <DataView source={reach}>
-        {({ bookingCount, sentCount, failedCount, pendingCount, unacknowledged }) => (
+        {({ bookingCount, sentCount, failedCount, pendingCount, outstanding }) => (
           <Card>
             {!hasEnded && (
               <Facts
                 facts={[
                   { label: 'Bookings touched', value: bookingCount },
-                  { label: 'Not acknowledged', value: unacknowledged.length },
+                  {
+                    label: 'Not acknowledged',
+                    value: outstanding.filter(({ hasAcknowledged }) => !hasAcknowledged).length,
+                  },
                 ]}
               />
             )}
-            {isUrgent(notice) ? (
+            {isUrgent(notice) || sentCount + pendingCount + failedCount > 0 ? (
               <Facts
                 facts={[
                   { label: 'Messages sent', value: sentCount },
@@ -76,7 +96,7 @@ export function ReachSection({ notice, hasEnded }: { notice: Notice; hasEnded: b
                 Only closures and critical notices go by e-mail or SMS.
               </AppText>
             )}
-            <UnacknowledgedList bookings={unacknowledged} />
+            <RecipientList recipients={outstanding} />
           </Card>
         )}
       </DataView>

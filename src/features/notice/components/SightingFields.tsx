@@ -1,26 +1,31 @@
 import { ChoiceGroup } from '@/components/Choices';
 import { DateTimeField } from '@/components/DateFields';
-import { Card } from '@/components/Layout';
 import { TextField } from '@/components/TextField';
+import { COLORS } from '@/constants/colors';
 import { useTrailStore } from '@/core/trail';
 import type { Coordinates } from '@/domain/common/fields';
 import { addDays, toTrailDate } from '@/domain/common/time';
-import type { Sighting } from '@/domain/notice';
-import { decodeRoute, FIELD_GUIDE, findNearestPoint, type Landmark, SPECIES } from '@/domain/trail';
+import { applyLocationName, FUTURE_SIGHTING_MESSAGE, isFutureSighting, type Sighting } from '@/domain/notice';
+import { decodeRoute, describeLocation, type Landmark, locateOnRoute } from '@/domain/trail';
 import { RouteMap } from '@/features/map';
-import { applyLocationName, listSeenPresets } from '../noticeTemplates';
-import { listSightingMarkers } from './NoticeDetails';
+import { useNow } from '@/lib/hooks/useNow';
+import { listSeenPresets } from '../noticeTemplates';
 
-const SPECIES_OPTIONS = SPECIES.map((species) => ({ value: species, label: FIELD_GUIDE[species].name }));
+const SNAP_DISTANCE_M = 100;
+const COUNT_OPTIONS = [
+  { value: null, label: 'Not sure' },
+  ...[1, 2, 3, 4, 5, 6, 8, 10, 15, 20].map((value) => ({ value, label: String(value) })),
+];
 
 interface SightingFieldsProps {
   value: Sighting;
   onChange: (sighting: Sighting) => void;
-  now: number;
   locationError?: string;
 }
 
-export function SightingFields({ value, onChange, now, locationError }: SightingFieldsProps) {
+/** The place, number and time of a sighting. */
+export function SightingFields({ value, onChange, locationError }: SightingFieldsProps) {
+  const now = useNow();
   const trek = useTrailStore((state) => state.trek);
   const landmarks = trek?.landmarks ?? [];
 
@@ -28,16 +33,21 @@ export function SightingFields({ value, onChange, now, locationError }: Sighting
     onChange({ ...value, locationName: name, coordinates: { lat, lon } });
   }
 
-  function selectRoutePoint(tappedPoint: Coordinates): void {
-    const coordinates = findNearestPoint(decodeRoute(trek?.routePolyline ?? ''), tappedPoint) ?? tappedPoint;
+  function selectMapPoint(tappedPoint: Coordinates): void {
+    const location = locateOnRoute(decodeRoute(trek?.routePolyline ?? ''), tappedPoint);
+    const coordinates = location && location.offsetM <= SNAP_DISTANCE_M ? location.point : tappedPoint;
     const isNameTyped =
-      value.locationName !== '' && !landmarks.some(({ name }) => name === value.locationName);
-    const nearestName = findNearestPoint(landmarks, coordinates)?.name ?? 'the trail';
-    onChange({ ...value, coordinates, locationName: isNameTyped ? value.locationName : nearestName });
+      value.locationName !== '' &&
+      value.locationName !== (value.coordinates && describeLocation(landmarks, value.coordinates));
+    onChange({
+      ...value,
+      coordinates,
+      locationName: isNameTyped ? value.locationName : describeLocation(landmarks, coordinates),
+    });
   }
 
   return (
-    <Card>
+    <>
       {landmarks.length > 0 && (
         <ChoiceGroup
           label="Where"
@@ -48,26 +58,32 @@ export function SightingFields({ value, onChange, now, locationError }: Sighting
       )}
       <TextField
         label="Place name"
-        hint="Type a place, or tap the route."
+        hint="Type a place, or tap the map."
         value={value.locationName}
         onChangeText={(locationName) => onChange(applyLocationName(value, locationName, landmarks))}
         errorMessage={locationError}
       />
-      <RouteMap markers={listSightingMarkers(value)} onPress={selectRoutePoint} />
-      <ChoiceGroup
-        label="Species"
-        options={SPECIES_OPTIONS}
-        value={value.species}
-        onChange={(species) => onChange({ ...value, species })}
+      <RouteMap
+        markers={
+          value.coordinates ? [{ ...value.coordinates, label: 'Seen here', color: COLORS.danger }] : []
+        }
+        onPress={selectMapPoint}
+      />
+      <ChoiceGroup<number | null>
+        label="About how many"
+        options={COUNT_OPTIONS}
+        value={value.count ?? null}
+        onChange={(count) => onChange({ ...value, count })}
       />
       <DateTimeField
         label="Seen"
         minDate={addDays(toTrailDate(now), -6)}
-        presets={listSeenPresets(now)}
+        presets={listSeenPresets(now, value.seenAt)}
         defaultValue={now}
         value={value.seenAt}
         onChange={(seenAt) => onChange({ ...value, seenAt })}
+        errorMessage={isFutureSighting(value, now) ? FUTURE_SIGHTING_MESSAGE : undefined}
       />
-    </Card>
+    </>
   );
 }

@@ -5,13 +5,14 @@ import { ChoiceGroup, toOptions } from '@/components/Choices';
 import { DataView, LoadMoreButton } from '@/components/DataView';
 import { EmptyState } from '@/components/EmptyState';
 import type { RouteProps } from '@/components/RouteProps';
-import { useNoticeStore } from '@/core/notice';
+import { useNoticeStore, usePendingReportStore } from '@/core/notice';
 import { usePagedQuery } from '@/core/server';
-import { getNoticePhase, type NoticePhase, selectEndedNotices } from '@/domain/notice';
+import { getNoticePhase, type NoticePhase, selectEndedNotices, sortNotices } from '@/domain/notice';
 import { OfflineBanner, StaffTabScreen } from '@/features/shell';
 import { getNow } from '@/lib/device/clockStore';
 import { useNow } from '@/lib/hooks/useNow';
 import { NoticeCard } from '../components/NoticeCard';
+import { PendingReportCard } from '../components/PendingReportCard';
 
 const PHASE_OPTIONS = toOptions<NoticePhase>({ active: 'Active', coming: 'Coming', ended: 'Ended' });
 
@@ -22,9 +23,8 @@ export function NoticeListScreen({ route }: RouteProps<{ phase: string } | undef
   const [selectedAt, setSelectedAt] = useState(now);
   const { notices, hasServerResult } = useNoticeStore();
   const endedNotices = usePagedQuery(phase === 'ended' ? selectEndedNotices(selectedAt) : null);
-  const currentNotices = notices
-    .filter((notice) => getNoticePhase(notice, now) === phase)
-    .sort((first, second) => second.notifiedAt - first.notifiedAt);
+  const currentNotices = sortNotices(notices.filter((notice) => getNoticePhase(notice, now) === phase));
+  const reports = usePendingReportStore((state) => state.reports);
 
   function selectPhase(nextPhase: NoticePhase): void {
     setSelectedAt(getNow());
@@ -46,6 +46,9 @@ export function NoticeListScreen({ route }: RouteProps<{ phase: string } | undef
       footer={<Button label="New notice" icon="plus" onPress={() => navigation.navigate('NoticeEditor')} />}
     >
       <OfflineBanner />
+      {reports.map((report) => (
+        <PendingReportCard key={report.id} report={report} now={now} />
+      ))}
       <DataView
         source={
           phase === 'ended'

@@ -69,7 +69,14 @@ export function NoticeReachScreen({ navigation, route }: RouteProps<{ noticeId: 
   const [isEnding, setIsEnding] = useState(false);
 
   const closedDate = source.data?.closedDates.find((date) => date >= toTrailDate(now));
-  const footer = source.data && source.data.endsAt > now && (
+  const copyButton = (
+    <Button
+      label="Copy as a new notice"
+      icon="content-copy"
+      onPress={() => navigation.navigate('NoticeEditor', { copiedId: route.params.noticeId })}
+    />
+  );
+  const editButtons = (
     <Row canWrap gap="md">
       {closedDate ? (
         <Button
@@ -88,7 +95,10 @@ export function NoticeReachScreen({ navigation, route }: RouteProps<{ noticeId: 
     </Row>
   );
   return (
-    <Screen title="Published notice" footer={footer}>
+    <Screen
+      title="Published notice"
+      footer={source.data && (source.data.endsAt > now ? editButtons : copyButton)}
+    >
       <DataView source={source}>
         {(notice) => (
           <>

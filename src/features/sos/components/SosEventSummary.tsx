@@ -19,7 +19,9 @@ const STATUS_STYLES: Record<SosStatus, StatusStyle> = {
 /** `label` is drawn on the pin, to tell several events apart. */
 export function listSosMarkers(event: SosEvent, label?: string): MapMarker[] {
   const position = getSosPosition(event);
-  return position ? [{ ...position, name: `SOS pin: ${event.leadName}`, label, color: COLORS.danger }] : [];
+  return position
+    ? [{ ...position, label: `SOS${label ? ` ${label}` : ''}: ${event.leadName}`, color: COLORS.danger }]
+    : [];
 }
 
 export function SosEventSummary({

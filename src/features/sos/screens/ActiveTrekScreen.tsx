@@ -10,19 +10,19 @@ import { Card, Section } from '@/components/Layout';
 import type { BookingRouteProps } from '@/components/RouteProps';
 import { Screen } from '@/components/Screen';
 import { SwitchRow } from '@/components/Toggles';
-import { TONES } from '@/constants/colors';
 import { useProfileStore } from '@/core/account';
 import { useBooking } from '@/core/booking';
 import { trackPosition, useIsSosOffered, usePositionStore, useSharingStore } from '@/core/sos';
 import { type Booking, hasUsableTicket } from '@/domain/booking';
 import { formatAge, formatDuration, formatTime } from '@/domain/common/time';
 import { formatPosition } from '@/domain/sos';
-import { RouteMap } from '@/features/map';
 import { CriticalNoticeBanner, TripNotices } from '@/features/notice';
+import { OwnReports, ReportSightingButton, WildlifeMap } from '@/features/sighting';
 import { FieldGuideLink } from '@/features/trail';
 import { useLocationPermission } from '@/lib/device/permissionStore';
 import { useNow } from '@/lib/hooks/useNow';
 import { SosPanel } from '../components/SosPanel';
+import { useWalkingDirection } from '../useWalkingDirection';
 
 function SharingToggle({ bookingId, hasEntered }: { bookingId: string; hasEntered: boolean }) {
   const { isEnabledByBooking } = useSharingStore();
@@ -54,13 +54,14 @@ function SharingToggle({ bookingId, hasEntered }: { bookingId: string; hasEntere
   );
 }
 
-function PositionSection({ now }: { now: number }) {
+function PositionSection({ booking, now }: { booking: Booking; now: number }) {
   const permission = useLocationPermission();
   const position = usePositionStore((state) => state.position);
+  const direction = useWalkingDirection(position, booking, now);
   useFocusEffect(useCallback(() => (permission === 'granted' ? trackPosition() : undefined), [permission]));
   return (
     <Section title="Where you are">
-      <RouteMap markers={position ? [{ ...position, name: 'You', color: TONES.info.text }] : []} />
+      <WildlifeMap now={now} position={position} direction={direction} />
       <AppText variant="caption" selectable>
         {position
           ? `${formatPosition(position)}, ${formatAge(position.at, now)}`
@@ -75,7 +76,7 @@ function ActiveTrek({ booking, now }: { booking: Booking; now: number }) {
   const enteredAt = booking.status === 'entered' ? booking.enteredAt : null;
   return (
     <>
-      <CriticalNoticeBanner />
+      <CriticalNoticeBanner booking={booking} />
       {enteredAt !== null && (
         <Card>
           <Facts
@@ -104,9 +105,11 @@ function ActiveTrek({ booking, now }: { booking: Booking; now: number }) {
         </Banner>
       )}
       <SosPanel booking={booking} />
+      <PositionSection booking={booking} now={now} />
+      <ReportSightingButton />
       {hasUsableTicket(booking) && <SharingToggle bookingId={booking.id} hasEntered={enteredAt !== null} />}
       <TripNotices startsAt={now} />
-      <PositionSection now={now} />
+      <OwnReports />
       <FieldGuideLink />
     </>
   );

@@ -59,10 +59,8 @@ function SosDetail({ event }: { event: SosEvent }) {
   const exitedAt = rosterEntry?.status === 'exited' ? rosterEntry.exitedAt : null;
   const firstPosition = event.firstPosition?.at === event.locatedAt ? null : event.firstPosition;
   const markers = [
-    ...(firstPosition
-      ? [{ ...firstPosition, name: 'Where help was asked for', color: TONES.warning.text }]
-      : []),
-    ...pings.map((ping) => ({ ...ping, name: 'Shared positions', color: TONES.info.text })),
+    ...(firstPosition ? [{ ...firstPosition, label: 'Help asked for here', color: TONES.warning.text }] : []),
+    ...pings.map((ping) => ({ ...ping, label: 'Shared position', color: TONES.info.text })),
     ...listSosMarkers(event),
   ];
   return (

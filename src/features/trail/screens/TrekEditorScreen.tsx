@@ -1,32 +1,26 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { AppText } from '@/components/AppText';
-import { ErrorBanner } from '@/components/Banner';
-import { Button } from '@/components/Button';
 import { toOptions } from '@/components/Choices';
 import { DataView } from '@/components/DataView';
 import { FormChoiceGroup, FormTextField } from '@/components/FormFields';
 import { FormScreen } from '@/components/FormScreen';
-import { Card, Section } from '@/components/Layout';
+import { Section } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { useLiveDocument, useOperation } from '@/core/server';
 import { createNumberSchema } from '@/domain/common/fields';
 import { PAISE_PER_RUPEE } from '@/domain/common/money';
 import {
-  decodeRoute,
+  type BuiltRoute,
   DIFFICULTY_LABELS,
-  getBounds,
-  type ImportedRoute,
   type Landmark,
   type Trek,
   TREK_ID,
   trekSchema,
 } from '@/domain/trail';
-import { RouteSketch } from '@/features/map';
-import { useAction } from '@/lib/hooks/useAction';
-import { importGpxFile } from '../importGpxFile';
+import { TrailMap } from '@/features/map';
+import { RouteImporter } from '../components/RouteImporter';
 
 const TITLE = 'Trek details';
 
@@ -50,23 +44,9 @@ function toFormValues(trek: Trek | null): Partial<TrekFormValues> {
   return {
     ...Object.fromEntries(Object.keys(trekSchema.shape).map((field) => [field, ''])),
     landmarks: [],
+    elevationsM: [],
     reportMinutes: 30,
   };
-}
-
-function RoutePreview({ routePolyline, landmarks }: { routePolyline: string; landmarks: Landmark[] }) {
-  const route = decodeRoute(routePolyline);
-  const landmarkNames = landmarks.map(({ name }) => name).join(', ');
-  return (
-    <Card>
-      <View style={styles.sketch}>
-        <RouteSketch route={route} markers={[]} bounds={getBounds(route)} />
-      </View>
-      <AppText variant="caption">
-        {landmarkNames ? `Named places: ${landmarkNames}` : 'The file has no named waypoints.'}
-      </AppText>
-    </Card>
-  );
 }
 
 function TrekForm({ trek }: { trek: Trek | null }) {
@@ -74,18 +54,25 @@ function TrekForm({ trek }: { trek: Trek | null }) {
     resolver: zodResolver(trekFormSchema),
     defaultValues: toFormValues(trek),
   });
-  const [routePolyline, landmarks] = useWatch({ control, name: ['routePolyline', 'landmarks'] });
+  const geography = trekSchema
+    .pick({
+      routePolyline: true,
+      landmarks: true,
+      lat: true,
+      lon: true,
+      routeCredit: true,
+      elevationsM: true,
+    })
+    .safeParse(useWatch({ control })).data;
   const saving = useOperation('saveTrek');
 
-  function applyRoute(route: ImportedRoute | null): void {
-    if (!route) return;
-    setValue('routePolyline', route.routePolyline, { shouldDirty: true });
-    setValue('landmarks', route.landmarks);
-    if (!route.summit) return;
-    setValue('lat', route.summit.lat, { shouldValidate: true });
-    setValue('lon', route.summit.lon, { shouldValidate: true });
+  function applyRoute({ routePolyline, elevationsM, summit }: BuiltRoute, landmarks: Landmark[]): void {
+    setValue('routePolyline', routePolyline, { shouldDirty: true });
+    setValue('elevationsM', elevationsM);
+    setValue('landmarks', landmarks);
+    setValue('lat', summit.lat, { shouldValidate: true });
+    setValue('lon', summit.lon, { shouldValidate: true });
   }
-  const routeImport = useAction(importGpxFile, applyRoute);
 
   return (
     <FormScreen
@@ -144,15 +131,8 @@ function TrekForm({ trek }: { trek: Trek | null }) {
         <FormTextField control={control} name="helpPhone" label="Help number" inputMode="tel" />
       </Section>
       <Section title="Route">
-        {routePolyline ? <RoutePreview routePolyline={routePolyline} landmarks={landmarks} /> : null}
-        <ErrorBanner error={routeImport.error} />
-        <Button
-          label="Import a GPX file"
-          icon="map-marker-path"
-          variant="outlined"
-          isLoading={routeImport.isPending}
-          onPress={routeImport.run}
-        />
+        {geography?.routePolyline ? <TrailMap geography={geography} hasProfile /> : null}
+        <RouteImporter onImport={applyRoute} />
         <FormTextField
           control={control}
           name="lat"
@@ -195,5 +175,3 @@ export function TrekEditorScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ sketch: { height: 160 } });

@@ -116,7 +116,7 @@ export function TicketScreen({ navigation, route }: BookingRouteProps) {
         )}
       </TicketPass>
       <TicketStatus booking={booking} now={now} />
-      <CriticalNoticeBanner />
+      <CriticalNoticeBanner booking={booking} />
       <Deferred>
         {() => (
           <>

@@ -1,0 +1,3 @@
+export { OwnReports } from './OwnReports';
+export { ReportSightingButton, ReportSightingScreen } from './ReportSightingScreen';
+export { WildlifeMap } from './WildlifeMap';
