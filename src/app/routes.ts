@@ -38,12 +38,12 @@ import {
   HealthUpdateScreen,
 } from '@/features/declaration';
 import { ExploreScreen } from '@/features/explore';
-import { OnTrailScreen, ScanScreen } from '@/features/gate';
+import { OfficeOnTrailScreen, OnTrailScreen, ScanScreen, TodayScreen } from '@/features/gate';
 import { NoticeEditorScreen, NoticeListScreen, NoticeReachScreen, NoticeScreen } from '@/features/notice';
 import { AuditLogScreen, StaffMenuScreen, StaffScreen } from '@/features/office';
 import { RefundsScreen } from '@/features/payment';
 import { ReportSightingScreen } from '@/features/sighting';
-import { ActiveTrekScreen, SosDetailScreen, SosListScreen } from '@/features/sos';
+import { ActiveTrekScreen, GroupScreen, SosDetailScreen, SosListScreen } from '@/features/sos';
 import { SystemStatusScreen } from '@/features/system';
 import {
   CloseDatesScreen,
@@ -120,6 +120,9 @@ const ROUTE_TABLE = {
   StaffMenu: { path: 'staff/menu', getScreen: () => StaffMenuScreen, access: 'gate' },
   StaffTrips: { path: 'staff/trips', getScreen: () => TripsScreen, access: 'gate' },
 
+  Today: { path: 'gate/today', getScreen: () => TodayScreen, access: 'gate' },
+  Group: { path: 'staff/group/:bookingId', getScreen: () => GroupScreen, access: 'gate' },
+  OfficeOnTrail: { path: 'admin/on-trail', getScreen: () => OfficeOnTrailScreen, access: 'admin', parent: 'Sos' },
   TrekEditor: { path: 'admin/trek', getScreen: () => TrekEditorScreen, access: 'admin' },
   DailyPattern: { path: 'admin/pattern', getScreen: () => DailyPatternScreen, access: 'admin' },
   CloseDates: { path: 'admin/close-dates', getScreen: () => CloseDatesScreen, access: 'admin' },

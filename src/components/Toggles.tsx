@@ -6,23 +6,33 @@ import { Touchable } from './Touchable';
 
 interface ToggleProps {
   label: string;
+  description?: string;
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
-export function Checkbox({ label, value, onChange }: ToggleProps) {
+export function Checkbox({ label, description, value, onChange }: ToggleProps) {
   return (
-    <Touchable role="checkbox" label={label} aria-checked={value} onPress={() => onChange(!value)}>
+    <Touchable
+      role="checkbox"
+      label={label}
+      accessibilityHint={description}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+    >
       <Row gap="md">
         <Icon name={value ? 'checkbox-marked' : 'checkbox-blank-outline'} size={28} />
-        <AppText>{label}</AppText>
+        <Column gap="none" isFlexible>
+          <AppText variant={description ? 'strong' : 'body'}>{label}</AppText>
+          {description ? <AppText variant="caption">{description}</AppText> : null}
+        </Column>
       </Row>
     </Touchable>
   );
 }
 
 /** The whole row is the control, because a platform switch alone is smaller than 44 points. */
-export function SwitchRow({ label, description, value, onChange }: ToggleProps & { description?: string }) {
+export function SwitchRow({ label, description, value, onChange }: ToggleProps) {
   return (
     <Touchable
       role="switch"

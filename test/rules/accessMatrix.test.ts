@@ -25,6 +25,7 @@ const EXPECTED_ACCESS = {
   acknowledgements: { ...allowReads('owner'), create: OWNER, update: OWNER },
   sightingReports: allowReads('owner', 'admin'),
   pings: allowReads('owner', 'admin'),
+  gateDevices: allowReads('admin'),
   faults: allowReads('admin'),
   messages: allowReads('admin'),
   channelStatuses: allowReads('admin'),

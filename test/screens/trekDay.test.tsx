@@ -17,7 +17,7 @@ import { enqueueItem } from '@/lib/outbox/outboxStore';
 import { createBooking, createMark, NOW, TODAY_SLOT } from '../support/builders';
 import { listCalls } from './support/fakeCallables';
 import { collections } from './support/fakeFirestore';
-import { setOnline } from './support/interactions';
+import { setOnline, tap } from './support/interactions';
 import { advanceTimers, renderApp, startRuntime } from './support/renderApp';
 import { ACTIVE_BOOKING } from './support/sampleState';
 
@@ -160,6 +160,23 @@ describe('the gate', () => {
     expect(Haptics.notificationAsync).toHaveBeenCalledWith('error');
   });
 
+  test.each([
+    [1000, 0],
+    [4000, 1],
+  ])('after %i ms out of view, the same code gives %i verdicts', async (absenceMs, expected) => {
+    const showCode = () =>
+      fireEvent(screen.UNSAFE_getByType('CameraView'), 'barcodeScanned', { data: 'code' });
+    await renderApp('/gate/scan', 'gate');
+    showCode();
+    await advanceTimers();
+    await tap('Scan next');
+    fireEvent(screen.UNSAFE_getByType('CameraView'), 'cameraReady');
+    await advanceTimers(absenceMs);
+    showCode();
+    await advanceTimers();
+    expect(screen.queryAllByText('Not a ticket')).toHaveLength(expected);
+  });
+
   test('turns the torch on', async () => {
     await renderApp('/gate/scan', 'gate');
     fireEvent.press(screen.getByLabelText('Turn torch on'));
@@ -201,6 +218,7 @@ describe('an open verdict', () => {
     await lookUpValidTicket();
     await act(() => upsertRosterEntries([{ ...ENTRY, status: 'cancelled', version: ENTRY.version + 1 }]));
     expect(screen.getByText('Cancelled')).toBeOnTheScreen();
+    expect(jest.mocked(Haptics.notificationAsync).mock.calls).toEqual([['success'], ['error']]);
   });
 
   test('expires at midnight', async () => {

@@ -91,7 +91,7 @@ test.for([
     await causeAlert(server, booking);
     const [{ text }] = await listControlRoomMail(server);
     expect(text).toContain('1 person');
-    expect(text).toContain('Group: Ravi Menon (31). Booked, but not cleared to enter: Asha Nair (30)');
+    expect(text).toContain('Group: Ravi Menon (31). Did not enter: Asha Nair (30)');
   },
 );
 

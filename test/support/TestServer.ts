@@ -106,9 +106,12 @@ export class TestServer {
     });
   }
 
-  async markAtGate(kind, booking, markedAt = this.now) {
-    return (await this.gate.call('syncGateMarks', { marks: [createMark(kind, booking, markedAt)] }))
-      .rosterEntries;
+  async markAtGate(kind, booking, markedAt = this.now, fields = {}) {
+    return (
+      await this.gate.call('syncGateMarks', {
+        marks: [{ ...createMark(kind, booking, markedAt), ...fields }],
+      })
+    ).rosterEntries;
   }
 
   listTexts(recipient) {

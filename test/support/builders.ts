@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { createPendingBooking } from '@/domain/booking/bookingFormat';
 import { calculateFare } from '@/domain/booking/fare';
+import { applyMarks, listPartyMembers } from '@/domain/booking/headcount';
 import { getPartyFields } from '@/domain/booking/partyChanges';
 import { DAY_MS, toEpochMs } from '@/domain/common/time';
-import { applyGateMark } from '@/domain/gate/gate';
+import { toBookingMark } from '@/domain/gate/gate';
 import { createSlot } from '@/domain/trail/slot';
 import { createParty, createPassenger, createSubmission } from '../../dev/sample/party';
 import { SAMPLE_TREK } from '../../dev/sample/trek';
@@ -86,8 +87,10 @@ export const CONTROL_ROOM_PHONE = '+919000000000';
 export const CONTROL_ROOM_EMAIL = 'control-room@example.com';
 export const MOBILE_NUMBER = '+919847012345';
 
-export function markBooking(booking, kind, markedAt) {
-  return applyGateMark(booking, createMark(kind, booking, markedAt));
+export function markBooking(booking, kind, markedAt, fields = {}) {
+  return applyMarks(booking, listPartyMembers(booking), [
+    toBookingMark({ ...createMark(kind, booking, markedAt), ...fields }),
+  ]);
 }
 
 /** A valid `replacePassenger` input. A minor gets the first passenger as their responsible adult. */

@@ -41,6 +41,7 @@ export function listScreens({ bookingId, activeBookingId, noticeId, sosId }) {
     gate: [
       ['Scan', '/gate/scan', 'Roster updated'],
       ['OnTrail', '/gate/on-trail', 'out for'],
+      ['Today', '/gate/today', 'arrived'],
       ['StaffTrips', '/staff/trips', 'No trips yet'],
     ],
     admin: [
@@ -54,6 +55,8 @@ export function listScreens({ bookingId, activeBookingId, noticeId, sosId }) {
       ['NoticeEditor', `/admin/notice-editor?noticeId=${noticeId}`, 'Touches'],
       ['NoticeReach', `/admin/notices/${noticeId}`, 'Bookings touched'],
       ['SosDetail', `/admin/sos/${sosId}`, 'For rescuers'],
+      ['OfficeOnTrail', '/admin/on-trail', 'out for'],
+      ['Group', `/staff/group/${activeBookingId}`, 'At the gate'],
       ['Refunds', '/admin/refunds', 'No failed refunds'],
       ['Staff', '/admin/staff', 'gate@example.com'],
       ['SystemStatus', '/admin/status', 'No message has failed'],

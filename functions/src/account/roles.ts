@@ -22,6 +22,6 @@ export const setRole: Handler<'setRole'> = ({ database }, { contact, role }, cal
     const user = await findOrCreateUser(unit, contact);
     if (user.role === role) return;
     await assertRoleRemovable(unit, user, caller.userId);
-    unit.set('users', user.id, { ...user, role });
+    unit.set('users', user.id, { ...user, role, ...(role === 'trekker' && { roleRemovedAt: unit.now }) });
     recordAudit(unit, caller, 'role_set', `${contact}: ${ROLE_LABELS[role]}`);
   });

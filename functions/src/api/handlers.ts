@@ -21,7 +21,7 @@ import {
   withdrawInvitation,
 } from '../companion';
 import { publishForm, readDeclarations, setResponsibleAdults, updateHealthAnswers } from '../declaration';
-import { acknowledgeOverdue, syncGateMarks } from '../gate';
+import { acknowledgeOverdue, confirmSafe, reportGateSync, submitLateMarks, syncGateMarks } from '../gate';
 import {
   dismissReport,
   endNotice,
@@ -49,6 +49,7 @@ export const HANDLERS: { [Name in OperationName]: Handler<Name> } = {
   cancelBooking,
   checkAccount,
   closeDates,
+  confirmSafe,
   correctPassenger,
   createHold,
   createInvitation,
@@ -77,6 +78,7 @@ export const HANDLERS: { [Name in OperationName]: Handler<Name> } = {
   reopenDate,
   replacePassenger,
   reportError,
+  reportGateSync,
   reportSighting,
   requestCode,
   rescheduleBooking,
@@ -94,6 +96,7 @@ export const HANDLERS: { [Name in OperationName]: Handler<Name> } = {
   setResponsibleAdults,
   setRole,
   setSosStatus,
+  submitLateMarks,
   syncGateMarks,
   updateHealthAnswers,
   updateHold,

@@ -65,7 +65,7 @@ export const previewClosure: Handler<'previewClosure'> = async ({ database }, { 
   return {
     bookingCount: bookings.length,
     passengerCount: countPassengers(bookings),
-    onTrailCount: countPassengers(entered),
+    onTrailCount: sumBy(entered, ({ onTrailIds }) => onTrailIds.length),
     refundAmount: sumBy(bookings, calculateFullRefund),
   };
 };

@@ -1,2 +1,2 @@
-export { syncGateMarks } from './gateMarks';
+export { confirmSafe, reportGateSync, submitLateMarks, syncGateMarks } from './gateMarks';
 export { acknowledgeOverdue, alertOverdueGroups } from './overdue';

@@ -12,7 +12,7 @@ import {
   toRosterEntry,
 } from '@/domain/gate';
 import { formatVehicle } from '@/domain/party';
-import { formatPosition, type Position, selectLatestPings } from '@/domain/sos';
+import { formatPosition, type LocationPing, selectLatestPings } from '@/domain/sos';
 import { recordAudit } from '../account';
 import {
   enqueuePush,
@@ -36,7 +36,7 @@ function getOverdueTopic(bookingId: string): string {
   return `overdue-${bookingId}`;
 }
 
-function createOverdueMessage(entry: RosterEntry, position: Position | undefined, now: number): Message {
+function createOverdueMessage(entry: RosterEntry, position: LocationPing | undefined, now: number): Message {
   const enteredAt = entry.enteredAt ?? now;
   const count = countPassengersOnTrail(entry);
   const values = {
@@ -49,9 +49,9 @@ function createOverdueMessage(entry: RosterEntry, position: Position | undefined
   return {
     subject: `Overdue group: booking ${formatBookingId(entry.id)}`,
     paragraphs: [
-      `${formatPeople(count)} entered on ${formatDateTime(enteredAt)} IST, and no exit has been recorded.`,
+      `No exit has been recorded for ${formatPeople(count)} of a group that entered on ${formatDateTime(enteredAt)} IST.`,
       position
-        ? `Last position: ${formatPosition(position)}, taken ${formatDateTime(position.at)}`
+        ? `Last position: ${formatPosition(position)}, taken ${formatDateTime(position.at)} by ${position.name ?? entry.leadName}`
         : 'Last position: none was shared',
       `Group: ${describePassengersOnTrail(entry)}`,
       `Lead: ${entry.leadName}, ${entry.leadContact}`,

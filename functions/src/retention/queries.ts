@@ -28,6 +28,7 @@ export const EXPIRING_COLLECTIONS = [
   'rateLimits',
   'holdUsages',
   'invitations',
+  'gateDevices',
   'sightingReports',
   'faults',
   'messages',

@@ -23,6 +23,7 @@ export const RATE_LIMITS = {
   invitationReads: { name: 'invitationReads', maxCount: 30, windowMs: HOUR_MS },
   invitationReadsPerAddress: { name: 'addressInvitationReads', maxCount: 600, windowMs: HOUR_MS },
   sightingReports: { name: 'sightingReports', maxCount: 20, windowMs: HOUR_MS },
+  lateMarks: { name: 'lateMarks', maxCount: 2000, windowMs: DAY_MS },
   waitlistJoins: { name: 'waitlistJoins', maxCount: 30, windowMs: DAY_MS },
   healthUpdates: { name: 'healthUpdates', maxCount: 60, windowMs: DAY_MS },
   bookingEdits: { name: 'bookingEdits', maxCount: 100, windowMs: DAY_MS },

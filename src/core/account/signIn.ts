@@ -13,7 +13,7 @@ const useDeviceIdStore = createPersistedStore({
   parse: createParser<{ deviceId: string }>({ deviceId: 'string' }),
 });
 
-function getDeviceId(): string {
+export function getDeviceId(): string {
   if (!useDeviceIdStore.getState().deviceId) void useDeviceIdStore.update({ deviceId: randomUUID() });
   return useDeviceIdStore.getState().deviceId;
 }

@@ -1,12 +1,15 @@
+import { base64urlnopad } from '@scure/base';
 import { randomUUID } from 'expo-crypto';
+import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useSessionStore } from '@/core/account';
 import { fetchDocument, getEnvironment, sendOperation } from '@/core/server';
-import { verifyTicket } from '@/domain/booking';
+import { encodeTicket, verifyTicket } from '@/domain/booking';
 import { formatBookingId } from '@/domain/common/bookingId';
-import { AppError } from '@/domain/common/errors';
+import { AppError, hasErrorCode } from '@/domain/common/errors';
 import { SECOND_MS, toTrailDate } from '@/domain/common/time';
 import {
+  applyQueuedMarks,
   type CheckedTicket,
   type CheckResult,
   createUnlistedEntry,
@@ -30,9 +33,14 @@ export const GATE_MARK_OUTBOX: OutboxKind<GateMark> = {
   maxBackoffMs: 30 * SECOND_MS,
   maxBatchSize: MAX_MARKS_PER_SYNC,
   async send(marks) {
-    if ((useSessionStore.getState().session?.role ?? 'trekker') === 'trekker')
-      throw new AppError('unauthenticated');
-    await sendOperation('syncGateMarks', { marks });
+    const role = useSessionStore.getState().session?.role;
+    if (!role) throw new AppError('unauthenticated');
+    try {
+      await sendOperation(role === 'trekker' ? 'submitLateMarks' : 'syncGateMarks', { marks });
+    } catch (error) {
+      // The marks are not at fault. They wait for the phone to learn its new role, or for another checker.
+      throw hasErrorCode(error, 'forbidden', 'account_deleted') ? new AppError('unauthenticated') : error;
+    }
   },
   describe: ({ kind, ticket }) => `The ${kind} of booking ${formatBookingId(ticket.bookingId)}`,
 };
@@ -77,9 +85,41 @@ export async function checkBookingId(bookingId: string, mode: GateMode): Promise
   }
 }
 
-export async function queueMark(kind: GateMode, { claims, entry }: CheckedTicket): Promise<void> {
-  // An exit must not precede the entry that it ends, even if two gates' clocks differ.
-  const markedAt = Math.max(getNow(), entry.lastEnteredAt ?? 0);
+/** The first signature check builds the curve's tables, which takes many times longer than a check. */
+export function warmUpVerification(): void {
+  const { ticketPublicKeys } = getEnvironment();
+  const keyBytes = base64urlnopad.decode(ticketPublicKeys[0] ?? '');
+  // A key is a valid curve point, so this signature is rejected only at the last step.
+  const signature = Uint8Array.from([...keyBytes, ...Array<number>(32).fill(7)]);
+  verifyTicket(
+    encodeTicket({ bookingId: 'AAAAAAAA', date: '2000-01-01', slotId: 'slot', count: 1 }, () => signature),
+    ticketPublicKeys,
+  );
+}
+
+/** Returns the ID of the new mark. */
+export async function queueMark(
+  { claims, entry }: CheckedTicket,
+  fields: Omit<GateMark, 'id' | 'markedAt' | 'ticket'>,
+): Promise<string> {
+  // A mark must follow those that its checker saw, even if two gates' clocks differ.
+  const markedAt = Math.max(getNow(), ...entry.gateMarks.map((mark) => mark.markedAt));
   const id = randomUUID();
-  await enqueueItem(GATE_MARK_OUTBOX, id, { id, kind, markedAt, ticket: claims });
+  await enqueueItem(GATE_MARK_OUTBOX, id, { ...fields, id, markedAt, ticket: claims });
+  return id;
+}
+
+/** Returns the stored roster, with this phone's unsent marks applied. */
+export function useRosterEntries(): RosterEntry[] {
+  const storedEntries = useRosterStore((state) => state.entriesById);
+  const marks = useQueuedMarks();
+  return useMemo(() => {
+    const entriesById = new Map(storedEntries);
+    for (const { ticket } of marks)
+      entriesById.set(
+        ticket.bookingId,
+        applyQueuedMarks(storedEntries.get(ticket.bookingId) ?? createUnlistedEntry(ticket), marks),
+      );
+    return [...entriesById.values()];
+  }, [storedEntries, marks]);
 }

@@ -1,15 +1,19 @@
+import { getDeviceId } from '@/core/account';
 import { presentNotifications } from '@/core/alert';
-import { subscribeToQuery } from '@/core/server';
+import { sendOperation, subscribeToQuery } from '@/core/server';
 import { useTrailStore } from '@/core/trail';
 import { createStaffNotification } from '@/domain/alert';
-import { addDays } from '@/domain/common/time';
+import { addDays, MINUTE_MS } from '@/domain/common/time';
 import {
   countPassengersOnTrail,
   type RosterEntry,
   selectRosterForDates,
   selectRosterOnTrail,
 } from '@/domain/gate';
-import { combineDisposers, type Disposer } from '@/lib/worker';
+import { useConnectivityStore } from '@/lib/device/connectivityStore';
+import { foregroundEvents } from '@/lib/device/foregroundEvents';
+import { combineDisposers, type Disposer, startWorker } from '@/lib/worker';
+import { listQueuedMarks } from './gateStore';
 import { recordRosterSync, replaceRoster } from './rosterStore';
 
 export function announceOverdueGroups(entries: readonly RosterEntry[]): void {
@@ -19,6 +23,13 @@ export function announceOverdueGroups(entries: readonly RosterEntry[]): void {
     return overdueAt === null ? [] : createStaffNotification({ kind: 'overdue', id }, group, overdueAt);
   });
   void presentNotifications(notifications);
+}
+
+const SYNC_REPORT_INTERVAL_MS = 2 * MINUTE_MS;
+
+async function reportSync(): Promise<void> {
+  if (useConnectivityStore.getState().isServerReachable)
+    await sendOperation('reportGateSync', { deviceId: getDeviceId(), unsentCount: listQueuedMarks().length });
 }
 
 export function startGateSync(today: string): Disposer {
@@ -42,6 +53,7 @@ export function startGateSync(today: string): Disposer {
       applyResults();
       announceOverdueGroups(entries);
     }),
+    startWorker(reportSync, [useConnectivityStore, foregroundEvents], SYNC_REPORT_INTERVAL_MS),
     useTrailStore.subscribe((state, previous) => {
       if (state.updatedAt !== previous.updatedAt && datedEntries && onTrailEntries) recordRosterSync();
     }),

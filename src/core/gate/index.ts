@@ -5,6 +5,8 @@ export {
   listQueuedMarks,
   queueMark,
   useQueuedMarks,
+  useRosterEntries,
+  warmUpVerification,
 } from './gateStore';
 export { announceOverdueGroups, startGateSync } from './gateSync';
 export { clearRoster, upsertRosterEntries, useRosterStore } from './rosterStore';

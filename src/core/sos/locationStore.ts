@@ -51,7 +51,10 @@ export function listSharedBookings(): Booking[] {
   const { isEnabledByBooking } = useSharingStore.getState();
   const { shareLocationDefault } = useProfileStore.getState().preferences;
   return listBookings().filter(
-    ({ id, status }) => status === 'entered' && (isEnabledByBooking[id] ?? shareLocationDefault),
+    ({ id, status, ownPassengerId, onTrailIds }) =>
+      status === 'entered' &&
+      (!ownPassengerId || onTrailIds.includes(ownPassengerId)) &&
+      (isEnabledByBooking[id] ?? shareLocationDefault),
   );
 }
 

@@ -20,6 +20,8 @@ export interface User extends Preferences {
   phone: string | null;
   email: string | null;
   role: Role;
+  /** When a staff role was last removed. */
+  roleRemovedAt?: number;
   createdAt: number;
 }
 

@@ -3,6 +3,7 @@ import { getEndOfDay, getStartOfDay, HOUR_MS, MINUTE_MS } from '@/domain/common/
 import type { Passenger, Vehicle } from '@/domain/party';
 import type { RefundSummary } from '@/domain/payment';
 import type { Fare } from './fare';
+import type { BookingMark } from './headcount';
 
 export const HOLD_DURATION_MS = 15 * MINUTE_MS;
 export const SOS_WINDOW_MS = 48 * HOUR_MS;
@@ -11,14 +12,14 @@ export type BookingStatus = 'pending_payment' | 'confirmed' | 'entered' | 'exite
 
 /**
  * Every permitted status change. Transitions out of `cancelled` and `exited`, and confirmed → exited,
- * record marks from offline gates, which arrive late and in any order.
+ * record gate marks, which arrive late and in any order, and can be reversed.
  */
 export const STATUS_TRANSITIONS: Record<BookingStatus, readonly BookingStatus[]> = {
   pending_payment: ['confirmed', 'expired'],
   expired: ['pending_payment', 'confirmed'],
   confirmed: ['entered', 'exited', 'cancelled'],
-  entered: ['exited'],
-  exited: ['entered'],
+  entered: ['exited', 'confirmed', 'cancelled'],
+  exited: ['entered', 'confirmed', 'cancelled'],
   cancelled: ['entered', 'exited'],
 };
 
@@ -33,8 +34,13 @@ export interface BookingPayment {
 export interface GateState {
   status: BookingStatus;
   slotId: string;
+  date: string;
+  /** Every mark, oldest first. The status of a paid booking and the fields below follow from them. */
+  gateMarks: BookingMark[];
+  admittedIds: string[];
+  onTrailIds: string[];
   enteredAt: number | null;
-  lastEnteredAt: number | null;
+
   exitedAt: number | null;
   cancelledAt: number | null;
   entryConflict: 'duplicate_entry' | 'invalid_ticket' | null;

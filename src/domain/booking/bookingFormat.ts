@@ -1,6 +1,7 @@
 import type { Slot } from '@/domain/trail';
 import { createParser } from '@/lib/parser';
 import { type Booking, HOLD_DURATION_MS } from './booking';
+import { deriveHeadcount, listPartyMembers } from './headcount';
 
 /** The fields of a new booking that a stored one may lack without making money or capacity uncertain. */
 const OPTIONAL_FIELDS = {
@@ -48,7 +49,9 @@ const OPTIONAL_FIELDS = {
   overdueAt: null,
   purgeAt: null,
   enteredAt: null,
-  lastEnteredAt: null,
+  gateMarks: [],
+  admittedIds: [],
+  onTrailIds: [],
   exitedAt: null,
   entryConflict: null,
   createdAt: 0,
@@ -124,6 +127,7 @@ export const parseBooking = createParser<Booking>(
   },
   (stored) => ({
     ...OPTIONAL_FIELDS,
+    ...(stored.gateMarks ? {} : deriveHeadcount(stored, listPartyMembers(stored))),
     ticketDates: [stored.date],
     initialCount: stored.count,
     passengerFares: stored.passengerFares ?? derivePassengerFares(stored),

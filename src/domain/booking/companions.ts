@@ -52,7 +52,8 @@ const SHARED_FIELDS = [
   'closureNoticeId',
   'cancelledAt',
   'enteredAt',
-  'lastEnteredAt',
+  'admittedIds',
+  'onTrailIds',
   'exitedAt',
 ] as const;
 

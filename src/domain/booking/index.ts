@@ -43,6 +43,17 @@ export {
   toCompanionTrip,
 } from './companions';
 export { calculateFare, describeFareLine, type Fare } from './fare';
+export {
+  applyMarks,
+  type BookingMark,
+  deriveHeadcount,
+  describeHeadcount,
+  listEffectiveMarks,
+  listMarkedIds,
+  listPartyMembers,
+  type PartyMember,
+  toIndexId,
+} from './headcount';
 export { BOOKING_OPERATIONS, type BookingOutputs } from './operations';
 export {
   canEditDetails,

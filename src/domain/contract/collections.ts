@@ -2,7 +2,7 @@ import type { AuditEntry, User } from '@/domain/account';
 import type { MessageRecord, PersonalAlert, ReadMarks } from '@/domain/alert';
 import { type Booking, parseBooking } from '@/domain/booking';
 import type { Declaration, DeclarationForm } from '@/domain/declaration';
-import { parseRosterEntry, type RosterEntry } from '@/domain/gate';
+import { type GateDevice, parseRosterEntry, type RosterEntry } from '@/domain/gate';
 import { type Acknowledgement, type Notice, parseNotice, type SightingReport } from '@/domain/notice';
 import type { SavedPassenger, SavedVehicle } from '@/domain/party';
 import type { Refund } from '@/domain/payment';
@@ -42,6 +42,7 @@ export interface AppCollections {
   readMarks: ReadMarks;
   acknowledgements: Acknowledgement;
   roster: RosterEntry;
+  gateDevices: GateDevice;
   sosEvents: SosEvent;
   pings: LocationPing;
   auditLog: AuditEntry;

@@ -1,29 +1,14 @@
-import type { GateState, TicketClaims } from '@/domain/booking';
+import { applyMarks, type BookingMark, type TicketClaims, toIndexId } from '@/domain/booking';
 import { createParser } from '@/lib/parser';
 import type { GateMark } from './markSchema';
-import { countClearedPassengers, isUnlisted, type RosterEntry } from './roster';
+import { isUnlisted, listExpectedPassengers, type RosterEntry } from './roster';
 
 export const MAX_MARKS_PER_SYNC = 50;
 
-export type GateMode = GateMark['kind'];
+export type GateMode = 'entry' | 'exit';
 
-function findEntryConflict(state: GateState, mark: GateMark): GateState['entryConflict'] {
-  if (state.enteredAt !== null) return 'duplicate_entry';
-  return state.cancelledAt !== null || state.slotId !== mark.ticket.slotId ? 'invalid_ticket' : null;
-}
-
-/** Applies `mark` to `state`. The result does not depend on the order in which marks are applied. */
-export function applyGateMark<State extends GateState>(state: State, mark: GateMark): State {
-  const next = { ...state };
-  if (mark.kind === 'entry') {
-    next.entryConflict = findEntryConflict(state, mark);
-    next.enteredAt = Math.min(state.enteredAt ?? Infinity, mark.markedAt);
-    next.lastEnteredAt = Math.max(state.lastEnteredAt ?? 0, mark.markedAt);
-  } else {
-    next.exitedAt = Math.max(state.exitedAt ?? 0, mark.markedAt);
-  }
-  next.status = next.exitedAt !== null && next.exitedAt >= (next.lastEnteredAt ?? 0) ? 'exited' : 'entered';
-  return next;
+export function toBookingMark({ ticket, ...mark }: GateMark): BookingMark {
+  return { ...mark, slotId: ticket.slotId };
 }
 
 export type Verdict =
@@ -31,6 +16,7 @@ export type Verdict =
   | 'admit_partial'
   | 'admit_unlisted'
   | 'exit'
+  | 'exit_flagged'
   | 'exit_without_entry'
   | 'not_cleared'
   | 'wrong_date'
@@ -43,34 +29,52 @@ export type Verdict =
   | 'not_found'
   | 'lookup_unavailable';
 
-/** `signedSlotId` is the slot in the scanned QR, or the entry's own slot for a lookup by ID. */
-export function getVerdict(entry: RosterEntry, signedSlotId: string, mode: GateMode, today: string): Verdict {
+/** An earlier QR still works, for no more people than the smaller of its count and the roster's. */
+export function countAdmissible({ claims, entry }: CheckedTicket): number {
+  const remainingCount = Math.max(0, Math.min(claims.count, entry.count) - entry.admittedIds.length);
+  return isUnlisted(entry) ? remainingCount : Math.min(remainingCount, listExpectedPassengers(entry).length);
+}
+
+export function getVerdict(ticket: CheckedTicket, mode: GateMode, today: string): Verdict {
+  const { claims, entry } = ticket;
   if (entry.status === 'exited') return 'already_exited';
-  if (entry.status === 'entered') return mode === 'exit' ? 'exit' : 'already_entered';
-  // No gate can have admitted a ticket before its date, and an exit would invalidate it permanently.
-  if (mode === 'exit')
-    return entry.ticketDates.some((date) => date <= today) ? 'exit_without_entry' : 'wrong_date';
+  if (entry.status === 'entered' && mode === 'entry') return 'already_entered';
+  if (entry.status === 'entered') return entry.hasOpenSos || entry.entryConflict ? 'exit_flagged' : 'exit';
   if (entry.status !== 'confirmed') return 'cancelled';
-  if (entry.slotId !== signedSlotId) return 'rescheduled';
+  if (entry.slotId !== claims.slotId) return 'rescheduled';
+  if (mode === 'exit') return entry.date <= today ? 'exit_without_entry' : 'wrong_date';
   if (entry.date !== today) return 'wrong_date';
   if (isUnlisted(entry)) return 'admit_unlisted';
-  if (countClearedPassengers(entry) === 0) return 'not_cleared';
-  return countClearedPassengers(entry) < entry.count ? 'admit_partial' : 'admit';
+  if (countAdmissible(ticket) === 0) return 'not_cleared';
+  return countAdmissible(ticket) < entry.count ? 'admit_partial' : 'admit';
 }
 
-/** Applies the unsent marks for `entry`, except an entry mark that the server has already applied. */
-export function applyQueuedMarks(entry: RosterEntry, marks: readonly GateMark[]): RosterEntry {
-  return marks
-    .filter(
-      (mark) =>
-        mark.ticket.bookingId === entry.id &&
-        !(mark.kind === 'entry' && mark.markedAt === entry.lastEnteredAt),
-    )
-    .reduce(applyGateMark, entry);
+/**
+ * True if a mark of `mode` can be made. Latecomers can follow their group. An exit is allowed on a cancelled or
+ * moved ticket of today, because an offline gate may have admitted it; without that entry the exit changes nothing.
+ */
+export function canMark(ticket: CheckedTicket, mode: GateMode, today: string): boolean {
+  const { claims, entry } = ticket;
+  if (mode === 'exit')
+    return entry.status === 'entered' || (entry.status !== 'exited' && claims.date <= today);
+  const isUsedUp = entry.status === 'exited' && entry.admittedIds.length === 0;
+  return (
+    entry.cancelledAt === null &&
+    !entry.isClosed &&
+    entry.slotId === claims.slotId &&
+    entry.date === today &&
+    !isUsedUp &&
+    countAdmissible(ticket) > 0
+  );
 }
 
-export function isAdmission(verdict: Verdict): boolean {
-  return verdict === 'admit' || verdict === 'admit_partial' || verdict === 'admit_unlisted';
+export function applyQueuedMarks(entry: RosterEntry, queuedMarks: readonly GateMark[]): RosterEntry {
+  const marks = queuedMarks.filter(({ ticket }) => ticket.bookingId === entry.id).map(toBookingMark);
+  if (marks.length === 0) return entry;
+  const party = isUnlisted(entry)
+    ? Array.from({ length: entry.count }, (_, index) => ({ id: toIndexId(index), isCleared: true }))
+    : entry.passengers;
+  return applyMarks(entry, party, marks);
 }
 
 export interface CheckedTicket {
@@ -97,7 +101,7 @@ export function evaluateTicket(
   today: string,
 ): CheckResult {
   const entry = applyQueuedMarks(storedEntry, queuedMarks);
-  return { verdict: getVerdict(entry, claims.slotId, mode, today), ticket: { claims, entry } };
+  return { verdict: getVerdict({ claims, entry }, mode, today), ticket: { claims, entry } };
 }
 
 export const parseGateMark = createParser<GateMark>({

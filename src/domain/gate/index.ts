@@ -1,29 +1,34 @@
 export {
-  applyGateMark,
   applyQueuedMarks,
+  canMark,
   type CheckedTicket,
   type CheckResult,
+  countAdmissible,
   evaluateTicket,
   type GateMode,
-  isAdmission,
+  getVerdict,
   MAX_MARKS_PER_SYNC,
   parseGateMark,
+  toBookingMark,
   toCheckedTicket,
   type Verdict,
 } from './gate';
 export type { GateMark } from './markSchema';
 export { GATE_OPERATIONS, type GateOutputs } from './operations';
-export { selectOverdueRoster, selectRosterForDates, selectRosterOnTrail } from './queries';
+export { selectGateDevices, selectOverdueRoster, selectRosterForDates, selectRosterOnTrail } from './queries';
 export {
-  countClearedPassengers,
   countPassengersOnTrail,
   createUnlistedEntry,
   describePassengersOnTrail,
+  type GateDevice,
   isOverdue,
   isUnlisted,
+  listExpectedPassengers,
   listOnTrail,
   OVERDUE_AFTER_MS,
   parseRosterEntry,
   type RosterEntry,
+  type RosterPassenger,
   toRosterEntry,
 } from './roster';
+export { createRosterSearch } from './rosterSearch';

@@ -1,5 +1,5 @@
-import type { QuerySpec } from '@/domain/common/query';
-import type { RosterEntry } from './roster';
+import { PAGE_SIZE, type QuerySpec } from '@/domain/common/query';
+import type { GateDevice, RosterEntry } from './roster';
 
 export function selectRosterForDates(dates: readonly string[]): QuerySpec<'roster', keyof RosterEntry> {
   return { collection: 'roster', filters: [['ticketDates', 'array-contains-any', dates]] };
@@ -17,4 +17,8 @@ export function selectOverdueRoster(): QuerySpec<'roster', keyof RosterEntry> {
       ['overdueAt', '>', 0],
     ],
   };
+}
+
+export function selectGateDevices(): QuerySpec<'gateDevices', keyof GateDevice> {
+  return { collection: 'gateDevices', orderBy: ['syncedAt', 'desc'], limit: PAGE_SIZE };
 }

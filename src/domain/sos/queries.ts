@@ -32,7 +32,7 @@ export function selectLatestPings(bookingId: string): QuerySpec<'pings', keyof L
     collection: 'pings',
     filters: [['bookingId', '==', bookingId]],
     orderBy: ['at', 'desc'],
-    limit: 12,
+    limit: 500,
   };
 }
 

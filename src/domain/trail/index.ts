@@ -23,6 +23,7 @@ export {
   findSlotRestriction,
   getRemainingCount,
   getSlotDate,
+  getSlotTime,
   isShortOfCapacity,
   isSlotUnused,
   MAX_SLOTS_PER_DATE,

@@ -63,6 +63,10 @@ export function getSlotDate(slotId: string): string {
   return `${slotId.slice(0, 4)}-${slotId.slice(4, 6)}-${slotId.slice(6, 8)}`;
 }
 
+export function getSlotTime(slotId: string): string {
+  return `${slotId.slice(-4, -2)}:${slotId.slice(-2)}`;
+}
+
 export function createSlot(date: string, template: SlotTemplate, status: Slot['status'] = 'open'): Slot {
   return {
     id: `${date.replaceAll('-', '')}-${template.startTime.replace(':', '')}`,

@@ -20,8 +20,6 @@ export function createSubjectAction({ kind, id }: NotificationSubject) {
     case 'sos':
       return CommonActions.navigate('SosDetail', { sosId: id });
     case 'overdue':
-      return StackActions.popTo('Tabs', {
-        screen: useSessionStore.getState().session?.role === 'gate' ? 'OnTrail' : 'Sos',
-      });
+      return CommonActions.navigate('Group', { bookingId: id });
   }
 }

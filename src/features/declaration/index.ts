@@ -5,7 +5,7 @@ export { OutdatedAcceptanceBanner } from './components/OutdatedAcceptanceBanner'
 export { ResponsibleAdultFields } from './components/ResponsibleAdultFields';
 export { WaiverAcceptance } from './components/WaiverAcceptance';
 export { WaiverPanel } from './components/WaiverPanel';
-export { describeDeclarationProblem } from './describeDeclaration';
+export { describeDeclarationProblem, describeRevision } from './describeDeclaration';
 export { useDeclarationDraft, useEarlierDraftForm } from './hooks/useDeclarationDraft';
 export { DeclarationLookupScreen } from './screens/DeclarationLookupScreen';
 export { DeclarationRecordScreen } from './screens/DeclarationRecordScreen';

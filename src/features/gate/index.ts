@@ -1,4 +1,11 @@
 export { AcknowledgeOverdueButton } from './components/AcknowledgeOverdueButton';
-export { OnTrailCard } from './components/OnTrailCard';
-export { OnTrailScreen } from './screens/OnTrailScreen';
+export { GateDeviceList } from './components/GateSyncStatus';
+export { GroupRow } from './components/GroupRow';
+export { RosterPassengerRow } from './components/HeadcountFields';
+export { MarkHistory } from './components/MarkHistory';
+export { MarkSheet } from './components/MarkSheet';
+export { GroupLink } from './components/ScanResult';
+export { OfficeOnTrailScreen, OnTrailScreen } from './screens/OnTrailScreen';
 export { ScanScreen } from './screens/ScanScreen';
+export { TodayScreen } from './screens/TodayScreen';
+export { listGroupWarnings } from './verdictText';

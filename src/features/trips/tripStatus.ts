@@ -1,6 +1,13 @@
 import type { StatusStyle } from '@/components/StatusChip';
 import { usePendingPayment } from '@/core/payment';
-import { type Booking, getTripStatus, isOrganiser, isPaid, type TripStatus } from '@/domain/booking';
+import {
+  type Booking,
+  describeHeadcount,
+  getTripStatus,
+  isOrganiser,
+  isPaid,
+  type TripStatus,
+} from '@/domain/booking';
 
 export const TRIP_STATUS_STYLES: Record<TripStatus, StatusStyle> = {
   pending_payment: { label: 'Awaiting payment', tone: 'warning', icon: 'timer-outline' },
@@ -17,6 +24,8 @@ export function useTripStatusStyle(booking: Booking, now: number): StatusStyle {
   const isChecking = usePendingPayment(booking.id) !== undefined && !isPaid(booking);
   if (isChecking) return { label: 'Checking payment', tone: 'info', icon: 'bank-outline' };
   const status = getTripStatus(booking, now);
+  if (status === 'entered' && booking.onTrailIds.length < booking.count)
+    return { ...TRIP_STATUS_STYLES.entered, label: `Entered: ${describeHeadcount(booking)}` };
   const notClearedCount = booking.notClearedPassengerIds.length;
   if (status !== 'confirmed' || notClearedCount === 0) return TRIP_STATUS_STYLES[status];
   return {

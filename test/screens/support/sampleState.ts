@@ -4,15 +4,20 @@ import { parseSosEvent } from '@/domain/sos/sos';
 import { getStorageAccountId } from '@/lib/storage/persistence';
 import { NEGATIVE_ANSWERS } from '../../../dev/sample/party';
 import { SAMPLE_PATTERN, SAMPLE_TREK } from '../../../dev/sample/trek';
-import { createBooking, createNotice, FORM, FUTURE_SLOT, NOW, TODAY_SLOT } from '../../support/builders';
+import {
+  createBooking,
+  createNotice,
+  FORM,
+  FUTURE_SLOT,
+  markBooking,
+  NOW,
+  TODAY_SLOT,
+} from '../../support/builders';
 import { collections } from './fakeFirestore';
 
 export const BOOKING = createBooking({ declarationIds: ['declaration-1'] });
 
-export const ACTIVE_BOOKING = createBooking(
-  { id: 'ACDEFHJK', status: 'entered', enteredAt: NOW },
-  TODAY_SLOT,
-);
+export const ACTIVE_BOOKING = markBooking(createBooking({ id: 'ACDEFHJK' }, TODAY_SLOT), 'entry', NOW);
 
 export const NOTICE = createNotice({
   type: 'wildlife',
@@ -92,7 +97,7 @@ export function createCollections() {
     schedules: { main: { pattern: SAMPLE_PATTERN, closuresByDate: {} } },
     slots: { today: TODAY_SLOT, future: FUTURE_SLOT },
     bookings: { booking: BOOKING, activeBooking: ACTIVE_BOOKING },
-    roster: { entry: toRosterEntry(ACTIVE_BOOKING) },
+    roster: { [ACTIVE_BOOKING.id]: toRosterEntry(ACTIVE_BOOKING) },
     notices: { notice: NOTICE },
     alerts: {
       alert: {

@@ -1,8 +1,12 @@
+import { Banner } from '@/components/Banner';
 import { Row } from '@/components/Layout';
 import { StatusChip } from '@/components/StatusChip';
 import { useQueuedMarks, useRosterStore } from '@/core/gate';
+import { useLiveQuery } from '@/core/server';
+import { formatContact } from '@/domain/common/contact';
 import { formatCount } from '@/domain/common/text';
 import { formatAge, MINUTE_MS } from '@/domain/common/time';
+import { selectGateDevices } from '@/domain/gate';
 import { useIsOffline } from '@/lib/hooks/useIsOffline';
 import { useNow } from '@/lib/hooks/useNow';
 
@@ -15,7 +19,7 @@ export function GateSyncStatus() {
   const queuedCount = useQueuedMarks().length;
   const isFresh = syncedAt !== null && now - syncedAt < STALE_AFTER_MS;
   return (
-    <Row canWrap>
+    <Row canWrap style={{ flexShrink: 1 }}>
       {isOffline && <StatusChip label="Offline" tone="neutral" icon="wifi-off" />}
       <StatusChip
         label={syncedAt === null ? 'No roster yet' : `Roster updated ${formatAge(syncedAt, now)}`}
@@ -30,5 +34,27 @@ export function GateSyncStatus() {
         />
       )}
     </Row>
+  );
+}
+
+/** Tells the administrator how current the gate's marks are. */
+export function GateDeviceList() {
+  const now = useNow();
+  const { data: devices } = useLiveQuery(selectGateDevices());
+  if (!devices) return null;
+  const isFresh =
+    devices.length > 0 &&
+    devices.every(({ syncedAt, unsentCount }) => now - syncedAt < STALE_AFTER_MS && unsentCount === 0);
+  const lines = devices.map(
+    ({ contact, syncedAt, unsentCount }) =>
+      `${formatContact(contact)}: synced ${formatAge(syncedAt, now)}${unsentCount > 0 ? `, with ${formatCount(unsentCount, 'mark')} to send` : ''}`,
+  );
+  return (
+    <Banner
+      tone={isFresh ? 'success' : 'warning'}
+      icon="cellphone-wireless"
+      title={isFresh ? 'The gate phones are in touch' : 'Others may be out that the gate has not reported'}
+      message={lines.join('\n') || 'No gate phone has synced.'}
+    />
   );
 }

@@ -1,19 +1,24 @@
 import { CameraView } from 'expo-camera';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { IconButton } from '@/components/Button';
 import { COLORS } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
+import { SECOND_MS } from '@/domain/common/time';
 import { prepareBarcodeDecoder } from '@/lib/device/barcodeDecoder';
 
+const OUT_OF_VIEW_MS = 3 * SECOND_MS;
+
 interface QrScannerProps {
+  /** The previous code. It counts as a new scan only after it has been out of view. */
+  ignoredPayload: string | undefined;
   onScan: (payload: string) => void;
   isTorchOn: boolean;
   onTorchChange: (isOn: boolean) => void;
 }
 
-export function QrScanner({ onScan, isTorchOn, onTorchChange }: QrScannerProps) {
+export function QrScanner({ ignoredPayload, onScan, isTorchOn, onTorchChange }: QrScannerProps) {
   const [cameraState, setCameraState] = useState<'preparing' | 'ready' | 'failed'>('preparing');
 
   useEffect(() => {
@@ -22,6 +27,15 @@ export function QrScanner({ onScan, isTorchOn, onTorchChange }: QrScannerProps) 
       () => setCameraState('failed'),
     );
   }, []);
+
+  // The camera's start-up time does not count as time out of view.
+  const lastSeenAt = useRef(Infinity);
+  const restartViewTimer = useCallback(() => void (lastSeenAt.current = Date.now()), []);
+
+  function handlePayload(payload: string): void {
+    if (payload === ignoredPayload && Date.now() - lastSeenAt.current < OUT_OF_VIEW_MS) restartViewTimer();
+    else onScan(payload);
+  }
 
   if (cameraState === 'failed')
     return <Banner tone="danger" message="The camera could not start. Enter the booking ID below." />;
@@ -33,7 +47,8 @@ export function QrScanner({ onScan, isTorchOn, onTorchChange }: QrScannerProps) 
           facing="back"
           enableTorch={isTorchOn}
           barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
-          onBarcodeScanned={({ data }) => onScan(data)}
+          onCameraReady={restartViewTimer}
+          onBarcodeScanned={({ data }) => handlePayload(data)}
           onMountError={() => setCameraState('failed')}
         />
       )}
@@ -51,7 +66,7 @@ export function QrScanner({ onScan, isTorchOn, onTorchChange }: QrScannerProps) 
 
 const styles = StyleSheet.create({
   preview: {
-    height: 300,
+    height: 260,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.sheet,

@@ -1,78 +1,78 @@
-import { useMemo } from 'react';
-import { FlatList } from 'react-native';
+import { type PropsWithChildren, useMemo } from 'react';
 import { AppText } from '@/components/AppText';
+import { DataView } from '@/components/DataView';
 import { EmptyState } from '@/components/EmptyState';
-import { Column } from '@/components/Layout';
-import { LIST_PROPS } from '@/components/Screen';
-import { useQueuedMarks, useRosterStore } from '@/core/gate';
+import { Screen } from '@/components/Screen';
+import { useRosterEntries } from '@/core/gate';
+import { useLiveQuery } from '@/core/server';
+import { sumBy } from '@/domain/common/objects';
 import { formatCount, formatPeople } from '@/domain/common/text';
 import {
-  applyQueuedMarks,
   countPassengersOnTrail,
-  createUnlistedEntry,
-  type GateMark,
+  type GateMode,
   listOnTrail,
   type RosterEntry,
-  toCheckedTicket,
+  selectRosterOnTrail,
 } from '@/domain/gate';
 import { NotificationPrompt } from '@/features/alert';
-import { StaffTabScreen } from '@/features/shell';
-import { useNow } from '@/lib/hooks/useNow';
-import { ExitButton } from '../components/ExitButton';
-import { GateSyncStatus } from '../components/GateSyncStatus';
-import { OnTrailCard } from '../components/OnTrailCard';
+import { OfflineBanner, StaffTabScreen } from '@/features/shell';
+import { GateDeviceList, GateSyncStatus } from '../components/GateSyncStatus';
+import { GroupList } from '../components/GroupList';
 
-function listGroupsOnTrail(
-  storedEntries: ReadonlyMap<string, RosterEntry>,
-  marks: readonly GateMark[],
-): RosterEntry[] {
-  const entriesById = new Map(storedEntries);
-  for (const { ticket } of marks) {
-    entriesById.set(
-      ticket.bookingId,
-      applyQueuedMarks(storedEntries.get(ticket.bookingId) ?? createUnlistedEntry(ticket), marks),
-    );
-  }
-  return listOnTrail([...entriesById.values()]);
+function OnTrailList({
+  entries,
+  mode,
+  children,
+}: PropsWithChildren<{ entries: readonly RosterEntry[]; mode?: GateMode }>) {
+  const groups = useMemo(() => listOnTrail(entries), [entries]);
+  return (
+    <GroupList
+      entries={groups}
+      mode={mode}
+      header={
+        <>
+          {children}
+          {groups.length > 0 && (
+            <AppText variant="heading">
+              {formatPeople(sumBy(groups, countPassengersOnTrail))} in {formatCount(groups.length, 'group')}
+            </AppText>
+          )}
+        </>
+      }
+      emptyState={
+        <EmptyState
+          icon="hiking"
+          title="Nobody is marked as out"
+          message="A group is listed from its entry until everyone in it is back."
+        />
+      }
+    />
+  );
 }
 
 export function OnTrailScreen() {
-  const now = useNow();
-  const entriesById = useRosterStore((state) => state.entriesById);
-  const marks = useQueuedMarks();
-  const groups = useMemo(() => listGroupsOnTrail(entriesById, marks), [entriesById, marks]);
-  const headCount = groups.reduce((total, entry) => total + countPassengersOnTrail(entry), 0);
-
-  const header = (
-    <Column>
-      <GateSyncStatus />
-      <NotificationPrompt message="Get an alert on this phone when a group is overdue." />
-      {groups.length > 0 && (
-        <AppText variant="strong">
-          {formatPeople(headCount)} in {formatCount(groups.length, 'group')}
-        </AppText>
-      )}
-    </Column>
-  );
   return (
     <StaffTabScreen title="On trail" hasOwnScroll>
-      <FlatList
-        {...LIST_PROPS}
-        data={groups}
-        renderItem={({ item }) => (
-          <OnTrailCard entry={item} now={now}>
-            <ExitButton ticket={toCheckedTicket(item)} isCompact />
-          </OnTrailCard>
-        )}
-        ListHeaderComponent={header}
-        ListEmptyComponent={
-          <EmptyState
-            icon="hiking"
-            title="Nobody is on the trail"
-            message="A group is listed from its entry until its exit is marked."
-          />
-        }
-      />
+      <OnTrailList entries={useRosterEntries()} mode="exit">
+        <GateSyncStatus />
+        <NotificationPrompt message="Get an alert on this phone when a group is overdue." />
+      </OnTrailList>
     </StaffTabScreen>
+  );
+}
+
+export function OfficeOnTrailScreen() {
+  const source = useLiveQuery(selectRosterOnTrail());
+  return (
+    <Screen title="On trail" hasOwnScroll>
+      <DataView source={source}>
+        {(entries) => (
+          <OnTrailList entries={entries}>
+            <OfflineBanner message="This list may be out of date." />
+            <GateDeviceList />
+          </OnTrailList>
+        )}
+      </DataView>
+    </Screen>
   );
 }

@@ -71,19 +71,20 @@ export function NoticeCard({ notice, now, onPress }: { notice: Notice; now: numb
   );
 }
 
-export function NoticeLinks({ notices }: { notices: readonly Notice[] }) {
+/** `onOpen` lets a sheet close before the notice's screen opens beneath it. */
+export function NoticeLinks({ notices, onOpen }: { notices: readonly Notice[]; onOpen?: () => void }) {
   const navigation = useNavigation();
   const now = useNow();
+  function openNotice(noticeId: string): void {
+    onOpen?.();
+    navigation.navigate('Notice', { noticeId });
+  }
+
   if (notices.length === 0) return null;
   return (
     <Column gap="sm">
       {notices.map((notice) => (
-        <NoticeCard
-          key={notice.id}
-          notice={notice}
-          now={now}
-          onPress={() => navigation.navigate('Notice', { noticeId: notice.id })}
-        />
+        <NoticeCard key={notice.id} notice={notice} now={now} onPress={() => openNotice(notice.id)} />
       ))}
     </Column>
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
 import { DataView, LoadMoreButton } from '@/components/DataView';
 import { Disclosure } from '@/components/Disclosure';
 import { EmptyState } from '@/components/EmptyState';
@@ -10,7 +11,7 @@ import { useControlRoomStore } from '@/core/sos';
 import { listOnTrail } from '@/domain/gate';
 import { selectResolvedSosEvents, type SosEvent } from '@/domain/sos';
 import { NotificationPrompt } from '@/features/alert';
-import { AcknowledgeOverdueButton, OnTrailCard } from '@/features/gate';
+import { AcknowledgeOverdueButton, GateDeviceList, GroupRow } from '@/features/gate';
 import { RouteMap } from '@/features/map';
 import { OfflineBanner, StaffTabScreen } from '@/features/shell';
 import { AlarmChannelBanner } from '@/features/system';
@@ -66,6 +67,7 @@ function ResolvedEvents({ now }: { now: number }) {
 
 export function SosListScreen() {
   const now = useNow();
+  const navigation = useNavigation();
   const { unresolvedEvents, overdueEntries } = useControlRoomStore();
   // Numbered by age, so that a number does not move to another event when one is acknowledged.
   const eventsByAge = [...(unresolvedEvents ?? [])].sort(
@@ -75,7 +77,17 @@ export function SosListScreen() {
     eventsByAge.length > 1 ? String(eventsByAge.indexOf(event) + 1) : undefined;
   const markers = eventsByAge.flatMap((event) => listSosMarkers(event, getPinLabel(event)));
   return (
-    <StaffTabScreen title="SOS">
+    <StaffTabScreen
+      title="SOS"
+      footer={
+        <Button
+          label="Who is on the trail"
+          icon="hiking"
+          variant="outlined"
+          onPress={() => navigation.navigate('OfficeOnTrail')}
+        />
+      }
+    >
       <OfflineBanner message="A new SOS will not appear here until you are connected." />
       <AlarmChannelBanner />
       <NotificationPrompt message="Get an alert on this phone for each SOS while the app is open." />
@@ -96,12 +108,13 @@ export function SosListScreen() {
       {overdueEntries.length > 0 && (
         <Section title="Overdue groups">
           {listOnTrail(overdueEntries).map((entry) => (
-            <OnTrailCard key={entry.id} entry={entry} now={now}>
+            <GroupRow key={entry.id} entry={entry} now={now}>
               <AcknowledgeOverdueButton entry={entry} />
-            </OnTrailCard>
+            </GroupRow>
           ))}
         </Section>
       )}
+      <GateDeviceList />
       <Disclosure title="Resolved events" icon="history">
         <ResolvedEvents now={now} />
       </Disclosure>
