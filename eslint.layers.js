@@ -17,6 +17,7 @@ const LAYERS = {
     'gate',
     'notice',
     'sos',
+    'office',
     'contract',
   ],
   'src/core': [
@@ -77,6 +78,7 @@ const LAYERS = {
     'change',
     'checkout',
     'closure',
+    'office',
     'retention',
     'migration',
     'system',

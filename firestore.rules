@@ -64,6 +64,7 @@ service cloud.firestore {
     match /sightingReports/{id} { allow read: if isOwner() || hasRole(['admin']); }
     match /pings/{id} { allow read: if isOwner() || hasRole(['admin']); }
     match /roster/{id} { allow read: if hasRole(['gate', 'admin']); }
+    match /bookingSummaries/{id} { allow read: if hasRole(['admin']); }
     match /gateDevices/{id} { allow read: if hasRole(['admin']); }
     match /noticeRevisions/{id} { allow read: if hasRole(['admin']); }
     match /messages/{id} { allow read: if hasRole(['admin']); }

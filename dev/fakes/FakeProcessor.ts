@@ -12,6 +12,8 @@ export interface FakePayment {
   amount_refunded: number;
   currency: string;
   status: PaymentStatus;
+  /** The part of the order that the payment covers: its amount, plus an offer's discount, less a customer's fee. */
+  coveredAmount?: number;
 }
 
 export interface FakeRefund {
@@ -29,6 +31,8 @@ export interface ProcessorState {
   refunds: FakeRefund[];
 }
 
+const LOW_BALANCE_REFUSAL = 'Your account does not have enough balance to carry out the refund operation.';
+
 export class BadRequestError extends Error {}
 
 function createId(prefix: string): string {
@@ -42,12 +46,14 @@ export class FakeProcessor {
   /** Each entry fails one API request. With `isApplied`, the request takes effect before it fails. */
   readonly faults: { status: number; isApplied?: boolean }[] = [];
   isRefusingRefunds = false;
+  refundRefusal = LOW_BALANCE_REFUSAL;
   initialRefundStatus: RefundStatus = 'processed';
 
   reset(): void {
     this.state = { orders: {}, payments: {}, refunds: [] };
     this.faults.length = 0;
     this.isRefusingRefunds = false;
+    this.refundRefusal = LOW_BALANCE_REFUSAL;
     this.initialRefundStatus = 'processed';
     this.webhooks.reset();
   }
@@ -59,9 +65,21 @@ export class FakeProcessor {
     return order;
   }
 
+  getOrder(orderId: string) {
+    const order = this.state.orders[orderId];
+    if (!order) throw new BadRequestError('The id provided does not exist');
+    const attempts = this.listPayments().filter((payment) => payment.order_id === orderId);
+    const isPaid = attempts.some(
+      ({ status, coveredAmount }) =>
+        ['captured', 'refunded'].includes(status) && coveredAmount === order.amount,
+    );
+    const unpaidStatus = attempts.length > 0 ? 'attempted' : 'created';
+    return { ...order, status: isPaid ? 'paid' : unpaidStatus };
+  }
+
   getPayment(paymentId: string): FakePayment {
     const payment = this.state.payments[paymentId];
-    if (!payment) throw new BadRequestError(`Unknown payment: ${paymentId}`);
+    if (!payment) throw new BadRequestError('The id provided does not exist');
     return payment;
   }
 
@@ -72,7 +90,12 @@ export class FakeProcessor {
   /** Simulates a customer's payment attempt and returns the checkout receipt. */
   createPayment(
     orderId: string,
-    { status = 'captured', amount }: { status?: PaymentStatus; amount?: number } = {},
+    {
+      status = 'captured',
+      amount,
+      discount = 0,
+      fee = 0,
+    }: { status?: PaymentStatus; amount?: number; discount?: number; fee?: number } = {},
   ) {
     const order = this.state.orders[orderId];
     if (!order) throw new BadRequestError(`Unknown order: ${orderId}`);
@@ -81,7 +104,8 @@ export class FakeProcessor {
       ...order,
       id,
       order_id: orderId,
-      amount: amount ?? order.amount,
+      amount: (amount ?? order.amount) - discount + fee,
+      coveredAmount: amount ?? order.amount,
       amount_refunded: 0,
       status,
     };
@@ -116,10 +140,13 @@ export class FakeProcessor {
     if (replayed) return replayed;
 
     const payment = this.getPayment(paymentId);
-    if (this.isRefusingRefunds) throw new BadRequestError('Insufficient merchant balance');
-    if (payment.status !== 'captured' || amount < 100 || amount > payment.amount - payment.amount_refunded) {
-      throw new BadRequestError(`Cannot refund ${amount} of payment ${paymentId}`);
-    }
+    if (this.isRefusingRefunds) throw new BadRequestError(this.refundRefusal);
+    if (payment.status === 'refunded')
+      throw new BadRequestError('The payment has been fully refunded already');
+    if (payment.status !== 'captured') throw new BadRequestError('The payment status should be captured');
+    if (amount < 100) throw new BadRequestError('The amount must be at least INR 1.00');
+    if (amount > payment.amount - payment.amount_refunded)
+      throw new BadRequestError('The refund amount provided is greater than amount captured');
     const refund: FakeRefund = {
       id: createId('rfnd'),
       payment_id: paymentId,

@@ -51,6 +51,10 @@ export function createRazorpayRoutes(processor: FakeProcessor): Router {
       '/orders',
       createHandler(({ body }) => processor.createOrder(body.amount, body.currency)),
     )
+    .get(
+      '/orders/:id',
+      createHandler(({ params }) => processor.getOrder(params.id)),
+    )
     .get('/orders/:id/payments', createHandler(listPayments))
     .get(
       '/payments/:id',

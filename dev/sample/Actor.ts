@@ -4,12 +4,17 @@ import type { Booking } from '@/domain/booking/booking';
 import type { OperationInput, OperationName, OperationOutput } from '@/domain/contract/operations';
 import type { Answers } from '@/domain/declaration/declaration';
 import type { Passenger } from '@/domain/party/passengerSchema';
+import type { SlotTemplate } from '@/domain/trail/slotSchemas';
+import { TREK_ID } from '@/domain/trail/trek';
+import type { Trek } from '@/domain/trail/trekSchema';
 import { findOrCreateUser } from '../../functions/src/account/users';
 import { runOperation } from '../../functions/src/api/runOperation';
 import type { ServerContext } from '../../functions/src/runtime/context';
+import { readSchedule } from '../../functions/src/trail/scheduleStore';
 import packageInfo from '../../package.json';
 import type { FakeProcessor } from '../fakes/FakeProcessor';
 import { createOrderInput, createParty, NEGATIVE_ANSWERS } from './party';
+import { SAMPLE_TREK } from './trek';
 
 export interface Backend {
   context: ServerContext;
@@ -31,6 +36,19 @@ export class Actor {
       token,
       ipAddress: '127.0.0.1',
       appVersion: packageInfo.version,
+    });
+  }
+
+  /** Saves the sample trek with `changes`, over whatever is stored. */
+  async saveTrek(changes: Partial<Trek> = {}): Promise<void> {
+    const baseVersion = (await this.backend.context.database.find('treks', TREK_ID))?.version ?? 0;
+    await this.call('saveTrek', { ...SAMPLE_TREK, ...changes, baseVersion });
+  }
+
+  async savePattern(pattern: SlotTemplate[]): Promise<void> {
+    await this.call('saveDailyPattern', {
+      pattern,
+      basePattern: (await readSchedule(this.backend.context.database)).pattern,
     });
   }
 

@@ -8,7 +8,7 @@ import { createAdministrator } from '../../functions/src/system/installation';
 import { SAMPLE_CONTACTS } from '../constants';
 import { type Actor, type Backend, createActor } from './Actor';
 import { createParty } from './party';
-import { SAMPLE_PATTERN, SAMPLE_TREK } from './trek';
+import { SAMPLE_PATTERN } from './trek';
 
 export function getSlotId(date: string, startTime = '06:00'): string {
   return createSlot(date, { startTime, quota: 0 }).id;
@@ -18,8 +18,8 @@ export function getSlotId(date: string, startTime = '06:00'): string {
 export async function installTrek(backend: Backend): Promise<{ admin: Actor; gate: Actor }> {
   await createAdministrator(backend.context.database, SAMPLE_CONTACTS.admin);
   const admin = await createActor(backend, SAMPLE_CONTACTS.admin);
-  await admin.call('saveTrek', SAMPLE_TREK);
-  await admin.call('saveDailyPattern', { pattern: SAMPLE_PATTERN });
+  await admin.saveTrek();
+  await admin.savePattern(SAMPLE_PATTERN);
   await admin.call('setRole', { contact: SAMPLE_CONTACTS.gate, role: 'gate' });
   return { admin, gate: await createActor(backend, SAMPLE_CONTACTS.gate) };
 }

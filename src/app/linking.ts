@@ -29,9 +29,11 @@ export function createTicketState(bookingId: string): LinkState {
   return createStackState({ name: 'Ticket', params: { bookingId } });
 }
 
-function listPaths(isTab: boolean): Record<string, string> {
+function listPaths(isTab: boolean) {
   const entries = Object.entries(ROUTES).filter(([, route]) => 'tab' in route === isTab);
-  return Object.fromEntries(entries.map(([name, { path }]) => [name, path]));
+  return Object.fromEntries(
+    entries.map(([name, { path, alias = [] }]) => [name, { path, alias: [...alias] }]),
+  );
 }
 
 export const LINKING: LinkingOptions<StackParamList> = {

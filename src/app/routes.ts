@@ -31,7 +31,6 @@ import {
 } from '@/features/change';
 import { JoinScreen } from '@/features/companion';
 import {
-  DeclarationLookupScreen,
   DeclarationRecordScreen,
   FormEditorScreen,
   FormVersionsScreen,
@@ -40,22 +39,26 @@ import {
 import { ExploreScreen } from '@/features/explore';
 import { OfficeOnTrailScreen, OnTrailScreen, ScanScreen, TodayScreen } from '@/features/gate';
 import { NoticeEditorScreen, NoticeListScreen, NoticeReachScreen, NoticeScreen } from '@/features/notice';
-import { AuditLogScreen, StaffMenuScreen, StaffScreen } from '@/features/office';
+import {
+  AuditLogScreen,
+  BookingFileScreen,
+  BookingsScreen,
+  SlotsScreen,
+  StaffMenuScreen,
+  StaffScreen,
+  TakingsScreen,
+} from '@/features/office';
 import { RefundsScreen } from '@/features/payment';
 import { ReportSightingScreen } from '@/features/sighting';
 import { ActiveTrekScreen, GroupScreen, SosDetailScreen, SosListScreen } from '@/features/sos';
 import { SystemStatusScreen } from '@/features/system';
-import {
-  CloseDatesScreen,
-  DailyPatternScreen,
-  FieldGuideScreen,
-  SlotsScreen,
-  TrekEditorScreen,
-} from '@/features/trail';
+import { CloseDatesScreen, DailyPatternScreen, FieldGuideScreen, TrekEditorScreen } from '@/features/trail';
 import { TicketScreen, TripsScreen } from '@/features/trips';
 
 interface RouteBase {
   path: string;
+  /** Other paths that open the screen. */
+  alias?: readonly string[];
   /** A function, so that a screen's module is evaluated only when the screen is first shown. */
   getScreen: () => (props: never) => unknown;
 }
@@ -135,7 +138,9 @@ const ROUTE_TABLE = {
   AuditLog: { path: 'admin/log', getScreen: () => AuditLogScreen, access: 'admin' },
   FormVersions: { path: 'admin/form', getScreen: () => FormVersionsScreen, access: 'admin' },
   FormEditor: { path: 'admin/form-editor', getScreen: () => FormEditorScreen, access: 'admin' },
-  DeclarationLookup: { path: 'admin/declarations', getScreen: () => DeclarationLookupScreen, access: 'admin' },
+  Bookings: { path: 'admin/bookings', alias: ['admin/declarations'], getScreen: () => BookingsScreen, access: 'admin' },
+  BookingFile: { path: 'admin/bookings/:bookingId', getScreen: () => BookingFileScreen, access: 'admin' },
+  Takings: { path: 'admin/takings', getScreen: () => TakingsScreen, access: 'admin' },
 } as const;
 
 export const ROUTES: Record<string, Route> = ROUTE_TABLE;

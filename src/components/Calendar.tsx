@@ -83,6 +83,8 @@ function DayCell({
 }
 
 interface CalendarProps {
+  /** Replaces the names of the months. */
+  title?: string;
   /** Consecutive dates. They continue across month boundaries. */
   dates: readonly string[];
   selectedDate: string;
@@ -91,7 +93,14 @@ interface CalendarProps {
   headerAction?: ReactNode;
 }
 
-export function Calendar({ dates, selectedDate, onSelect, getDayStatus, headerAction }: CalendarProps) {
+export function Calendar({
+  title,
+  dates,
+  selectedDate,
+  onSelect,
+  getDayStatus,
+  headerAction,
+}: CalendarProps) {
   const monthNames = [...new Set(dates.map((date) => formatDate(date, 'LLLL')))];
   const leadingCellCount = dates[0] ? getWeekdayIndex(dates[0]) : 0;
   const weekCount = Math.ceil((leadingCellCount + dates.length) / WEEKDAYS.length);
@@ -99,7 +108,7 @@ export function Calendar({ dates, selectedDate, onSelect, getDayStatus, headerAc
   return (
     <Card gap="sm" style={styles.card}>
       <Row isSpread canWrap style={styles.header}>
-        <AppText variant="strong">{monthNames.join(' – ')}</AppText>
+        <AppText variant="strong">{title ?? monthNames.join(' – ')}</AppText>
         {headerAction}
       </Row>
       <View aria-hidden style={styles.week}>

@@ -6,4 +6,6 @@ export interface QuerySpec<Name extends string = string, Field extends string = 
   filters?: [field: Field, operator: FilterOperator, value: unknown][];
   orderBy?: [field: Field, direction: 'asc' | 'desc'];
   limit?: number;
+  /** The field that an aggregation adds up. It is part of the query's index. */
+  sumField?: Field;
 }

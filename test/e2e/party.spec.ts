@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import { getDocumentProxy } from 'unpdf';
 import { createParty } from '../../dev/sample/party';
@@ -17,6 +16,7 @@ import {
   selectSlot,
   submitPayment,
 } from './support/bookingSteps';
+import { downloadFrom } from './support/files';
 import { test } from './support/fixtures';
 
 const SIX_ADULTS = createParty(6);
@@ -37,11 +37,6 @@ async function finishBooking(phone, passengers) {
   await acceptWaiverAndContinue(phone);
   await submitPayment(phone);
   await phone.findText('Saved on this phone').waitFor();
-}
-
-async function downloadFrom(phone, buttonName) {
-  const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.tapButton(buttonName)]);
-  return readFileSync(await download.path());
 }
 
 test.describe('booking a party', { tag: '@party' }, () => {

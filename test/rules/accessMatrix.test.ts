@@ -26,6 +26,7 @@ const EXPECTED_ACCESS = {
   sightingReports: allowReads('owner', 'admin'),
   pings: allowReads('owner', 'admin'),
   gateDevices: allowReads('admin'),
+  bookingSummaries: allowReads('admin'),
   faults: allowReads('admin'),
   messages: allowReads('admin'),
   channelStatuses: allowReads('admin'),

@@ -27,20 +27,20 @@ describe('slots', () => {
 
   test('a slot that leaves the pattern keeps only its bookings', async ({ server }) => {
     await server.trekker.bookSlot(slotId, createParty(2));
-    await server.admin.call('saveDailyPattern', { pattern: [{ startTime: '7 am', quota: 40 }] });
+    await server.admin.savePattern([{ startTime: '7 am', quota: 40 }]);
     expect(await server.getDocument('slots', slotId)).toMatchObject({ quota: 0, booked: 2 });
   });
 
   test('a slot that leaves the pattern does not resell cancelled capacity', async ({ server }) => {
     const { id } = await server.trekker.bookSlot(slotId);
-    await server.admin.call('saveDailyPattern', { pattern: [{ startTime: '7 am', quota: 40 }] });
+    await server.admin.savePattern([{ startTime: '7 am', quota: 40 }]);
     await server.trekker.call('cancelBooking', { bookingId: id, expectedRefund: 0 });
     await expectRejection(server.trekker.createHold(slotId), 'insufficient_capacity');
   });
 
   test('a new pattern leaves an individually set quota alone', async ({ server }) => {
     await server.admin.call('setQuota', { slotId, quota: 5 });
-    await server.admin.call('saveDailyPattern', { pattern: [{ startTime: '06:00', quota: 80 }] });
+    await server.admin.savePattern([{ startTime: '06:00', quota: 80 }]);
     expect(await getQuota(server)).toBe(5);
   });
 
@@ -91,7 +91,7 @@ describe('roles', () => {
       expect.objectContaining({
         action: 'role_set',
         actorContact: 'admin@example.com',
-        subject: 'gate@example.com: Gate checker',
+        subject: 'gate@example.com: Trekker → Gate checker',
       }),
     );
   });

@@ -113,7 +113,7 @@ describe('a refund', () => {
     async (operation, { server }) => {
       await cancelNewBooking(server);
       await reportRefundStatus(server, 'failed');
-      await server.admin.call(operation, { refundId: (await getRefund(server)).id });
+      await server.admin.call(operation, { refundId: (await getRefund(server)).id, method: 'Cash' });
       await reportRefundStatus(server, 'failed');
       expect((await getRefund(server)).status).toBe('done');
     },
@@ -123,7 +123,7 @@ describe('a refund', () => {
     server.fakes.processor.initialRefundStatus = 'failed';
     await cancelNewBooking(server);
     await server.drainTasks();
-    await server.admin.call('markRefundPaid', { refundId: (await getRefund(server)).id });
+    await server.admin.call('markRefundPaid', { refundId: (await getRefund(server)).id, method: 'Cash' });
     expect((await getRefund(server)).status).toBe('done');
   });
 

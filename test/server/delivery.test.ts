@@ -80,7 +80,7 @@ describe('an SMS', () => {
     await server.closeDates(FUTURE_SLOT.date);
     await server.drainTasks();
     expect(server.listTexts(MOBILE_NUMBER)).toContain(
-      `Do not travel. The trail is closed on 15Jan. Booking ${id} is cancelled with a full refund. Shola Pass`,
+      `Do not travel. Your trek on 15Jan is closed. Booking ${id} is cancelled with a full refund. Shola Pass`,
     );
   });
 });

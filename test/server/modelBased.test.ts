@@ -157,8 +157,9 @@ const COMMANDS = {
       await COMMANDS.completeBooking({ ...step, slot: { id: slotId }, count });
   },
   expireOffers: ({ server }) => server.advanceTime(4 * HOUR_MS),
-  editPattern: ({ server, userIndex, count }) =>
+  editPattern: async ({ server, userIndex, count }) =>
     attemptCall(server.admin, 'saveDailyPattern', {
+      basePattern: (await server.getDocument('schedules', 'main')).pattern,
       pattern: [{ startTime: START_TIMES[userIndex % 2], quota: QUOTA + 1 - count }],
     }),
   markEntry: async ({ server, user }) =>
@@ -168,8 +169,12 @@ const COMMANDS = {
     await server.fakes.processor.webhooks.flush({ isReversed: true });
     await server.drainTasks();
   },
-  changeFare: ({ server, count }) =>
-    server.admin.call('saveTrek', { ...SAMPLE_TREK, farePerAdult: 100_000 + count * 10_100 }),
+  changeFare: async ({ server, count }) =>
+    attemptCall(server.admin, 'saveTrek', {
+      ...SAMPLE_TREK,
+      farePerAdult: 100_000 + count * 10_100,
+      baseVersion: (await server.getDocument('treks', 'main')).version,
+    }),
   toggleRefundRefusal: ({ server }) =>
     (server.fakes.processor.isRefusingRefunds = !server.fakes.processor.isRefusingRefunds),
   async closeAndReopenDate({ server, slot: { date } }) {
@@ -325,6 +330,7 @@ async function runScenario(server, rounds) {
   await server.advanceTime(7 * DAY_MS);
   await assertCapacityInvariants(server);
   await assertMoneyInvariants(server);
+  expect(await server.getTakingsTotals()).toEqual(server.getProcessorTotals());
 }
 
 test(

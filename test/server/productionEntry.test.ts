@@ -39,8 +39,8 @@ test('the production bundle sells a ticket after the documented setup commands',
   onTestFinished(() => host.stop());
 
   const callAsAdmin = await signIn(host, fakes.inbox, 'owner@example.com');
-  await callAsAdmin('saveTrek', SAMPLE_TREK);
-  await callAsAdmin('saveDailyPattern', { pattern: SAMPLE_PATTERN });
+  await callAsAdmin('saveTrek', { ...SAMPLE_TREK, baseVersion: 0 });
+  await callAsAdmin('saveDailyPattern', { pattern: SAMPLE_PATTERN, basePattern: [] });
 
   const callAsTrekker = await signIn(host, fakes.inbox, '+919847012345');
   const slotId = getSlotId(addDays(toTrailDate(Date.now()), 3));

@@ -7,8 +7,7 @@ import { expectRejection, test } from '../support/serverFixture';
 
 async function rescheduleNewBooking(server, fareIncrease = 0) {
   const { id } = await server.trekker.bookSlot(FUTURE_SLOT.id);
-  await server.admin.call('saveTrek', {
-    ...SAMPLE_TREK,
+  await server.admin.saveTrek({
     farePerAdult: SAMPLE_TREK.farePerAdult + fareIncrease,
   });
   return server.trekker.call('rescheduleBooking', {

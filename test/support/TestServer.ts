@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
+import { sumAmounts } from '@/domain/common/money';
+import { sumBy } from '@/domain/common/objects';
+import { toTrailDate } from '@/domain/common/time';
 import { startFakes } from '../../dev/fakes/startFakes';
 import { Actor, createActor } from '../../dev/sample/Actor';
 import { installTrek } from '../../dev/sample/installation';
@@ -13,7 +16,7 @@ import { createSettingReader } from '../../functions/src/common/settings';
 import { createContext } from '../../functions/src/runtime/context';
 import { TASK_QUEUES } from '../../functions/src/tasks/outbox';
 import { selectDueTasks } from '../../functions/src/tasks/queries';
-import { createMark, NOW } from './builders';
+import { createMark, NOW, TODAY } from './builders';
 import { InProcessPushChannel } from './InProcessPushChannel';
 
 /** The real handlers and adapters on an isolated emulator project, with a manual clock. */
@@ -92,9 +95,9 @@ export class TestServer {
 
   /** `quotasByTime` maps each start time to its quota. */
   savePattern(quotasByTime) {
-    return this.admin.call('saveDailyPattern', {
-      pattern: Object.entries(quotasByTime).map(([startTime, quota]) => ({ startTime, quota })),
-    });
+    return this.admin.savePattern(
+      Object.entries(quotasByTime).map(([startTime, quota]) => ({ startTime, quota })),
+    );
   }
 
   closeDates(firstDate, lastDate = firstDate) {
@@ -120,6 +123,27 @@ export class TestServer {
 
   listSubjects(recipient) {
     return this.fakes.inbox.listMessages(recipient).map(({ subject }) => subject);
+  }
+
+  async getTakingsTotals() {
+    const { days } = await this.admin.call('getTakings', {
+      firstDate: TODAY,
+      lastDate: toTrailDate(this.now),
+    });
+    return {
+      collected: sumBy(days, ({ collected }) => collected),
+      refunded: sumBy(days, ({ refunded }) => refunded),
+    };
+  }
+
+  getProcessorTotals() {
+    const payments = this.fakes.processor
+      .listPayments()
+      .filter(({ status }) => ['captured', 'refunded'].includes(status));
+    return {
+      collected: sumAmounts(payments),
+      refunded: sumBy(payments, (payment) => payment.amount_refunded),
+    };
   }
 
   listRefundedAmounts() {

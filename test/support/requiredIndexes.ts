@@ -1,10 +1,10 @@
 const RANGE_OPERATORS = ['<', '<=', '>', '>='];
 
 /** Returns the composite index that `spec` needs. Firestore serves equality-only and one-field queries itself. */
-export function findRequiredIndex({ collection, filters = [], orderBy }) {
+export function findRequiredIndex({ collection, filters = [], orderBy, sumField }) {
   const sortField = orderBy?.[0] ?? filters.find(([, operator]) => RANGE_OPERATORS.includes(operator))?.[0];
   const prefixFilters = filters.filter(([field]) => field !== sortField);
-  if (!sortField || prefixFilters.length === 0) return null;
+  if (!sortField || (prefixFilters.length === 0 && !sumField)) return null;
   return {
     collectionGroup: collection,
     queryScope: 'COLLECTION',
@@ -15,6 +15,7 @@ export function findRequiredIndex({ collection, filters = [], orderBy }) {
           : { fieldPath, order: 'ASCENDING' },
       ),
       { fieldPath: sortField, order: orderBy?.[1] === 'desc' ? 'DESCENDING' : 'ASCENDING' },
+      ...(sumField ? [{ fieldPath: sumField, order: 'ASCENDING' }] : []),
     ],
   };
 }

@@ -63,7 +63,9 @@ export function listScreens({ bookingId, activeBookingId, noticeId, sosId }) {
       ['AuditLog', '/admin/log', 'Published a notice'],
       ['FormVersions', '/admin/form', 'Version '],
       ['FormEditor', '/admin/form-editor', 'Question 1'],
-      ['DeclarationLookup', '/admin/declarations', 'Booking ID'],
+      ['Bookings', '/admin/declarations', 'Name, phone, e-mail or booking ID'],
+      ['BookingFile', `/admin/bookings/${bookingId}`, 'History'],
+      ['Takings', '/admin/takings', 'Collected'],
     ],
   };
 }

@@ -1,5 +1,6 @@
 export { recordAudit } from './audit';
 export { authorizeCaller, type Credentials } from './authorize';
+export { selectAdministrators } from './queries';
 export { assertRoleRemovable, setRole } from './roles';
 export { requestCode, verifyCode } from './signIn';
 export {

@@ -23,5 +23,5 @@ export const setRole: Handler<'setRole'> = ({ database }, { contact, role }, cal
     if (user.role === role) return;
     await assertRoleRemovable(unit, user, caller.userId);
     unit.set('users', user.id, { ...user, role, ...(role === 'trekker' && { roleRemovedAt: unit.now }) });
-    recordAudit(unit, caller, 'role_set', `${contact}: ${ROLE_LABELS[role]}`);
+    recordAudit(unit, caller, 'role_set', `${contact}: ${ROLE_LABELS[user.role]} → ${ROLE_LABELS[role]}`);
   });

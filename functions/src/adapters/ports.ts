@@ -28,23 +28,28 @@ export interface SmsSender {
 export interface ProcessorPayment {
   id: string;
   amount: number;
+  refundedAmount: number;
   currency: string;
   status: 'created' | 'authorized' | 'captured' | 'refunded' | 'failed';
 }
 
 export interface ProcessorRefund {
   id: string;
+  amount: number;
   status: 'pending' | 'processed' | 'failed';
   /** The ID of the document in `refunds`, or null for a refund made outside this system. */
   reference: string | null;
 }
 
-export type PaymentEvent = { orderId: string } | { refundReference: string };
+export interface PaymentEvent {
+  orderId: string;
+}
 
 export interface PaymentProcessor {
   getPublicKeyId(): string;
   /** Returns the order ID. */
   createOrder(amount: number, bookingId: string): Promise<string>;
+  isOrderPaid(orderId: string): Promise<boolean>;
   listPayments(orderId: string): Promise<ProcessorPayment[]>;
   capturePayment(payment: ProcessorPayment): Promise<ProcessorPayment>;
   listRefunds(paymentId: string): Promise<ProcessorRefund[]>;

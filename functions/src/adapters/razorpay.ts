@@ -2,34 +2,51 @@ import { z } from 'zod';
 import { AppError } from '@/domain/common/errors';
 import { idSchema } from '@/domain/common/fields';
 import { computeHmac, isEqualInConstantTime } from '../common/hashing';
+import { ServiceError } from '../common/ServiceError';
 import type { SettingReader } from '../common/settings';
 import { parseJsonResponse, sendRequest } from './http';
 import type { PaymentProcessor } from './ports';
 
 const MAX_PAGE_SIZE = 100;
 
-const paymentSchema = z.object({
-  id: idSchema,
-  amount: z.int(),
-  currency: z.string(),
-  status: z.enum(['created', 'authorized', 'captured', 'refunded', 'failed']),
-});
+const paymentSchema = z
+  .object({
+    id: idSchema,
+    amount: z.int(),
+    amount_refunded: z.int().default(0),
+    currency: z.string(),
+    status: z.enum(['created', 'authorized', 'captured', 'refunded', 'failed']),
+  })
+  .transform(({ amount_refunded: refundedAmount, ...payment }) => ({ ...payment, refundedAmount }));
+
+const errorSchema = z.object({ error: z.object({ description: z.string() }) });
+
+// Razorpay tells its refusals apart only by their text. Any other, such as a low balance, may pass later.
+const PERMANENT_REFUSAL_PATTERN =
+  /refunded already|already.*refunded|(6|six) months|greater than|at ?least|not supported|does not exist/i;
 
 const refundSchema = z
   .object({
     id: idSchema,
+    amount: z.int(),
     status: z.enum(['pending', 'processed', 'failed']),
     // Razorpay serializes empty notes as an array.
     notes: z.object({ reference: idSchema }).nullable().catch(null),
   })
-  .transform(({ id, status, notes }) => ({ id, status, reference: notes?.reference ?? null }));
+  .transform(({ notes, ...refund }) => ({ ...refund, reference: notes?.reference ?? null }));
 
+// Every event that matters, a refund's included, carries its payment.
 const webhookSchema = z.object({
-  payload: z.object({
-    payment: z.object({ entity: z.object({ order_id: idSchema.nullish() }) }).optional(),
-    refund: z.object({ entity: refundSchema }).optional(),
-  }),
+  payload: z.object({ payment: z.object({ entity: z.object({ order_id: idSchema }) }) }),
 });
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
 
 export function createRazorpayProcessor(getSetting: SettingReader): PaymentProcessor {
   function callApi(path: string, body?: object, headers?: Record<string, string>) {
@@ -46,14 +63,22 @@ export function createRazorpayProcessor(getSetting: SettingReader): PaymentProce
   }
 
   async function listItems<Item>(path: string, itemSchema: z.ZodType<Item>): Promise<Item[]> {
-    const response = await callApi(`${path}?count=${MAX_PAGE_SIZE}`);
+    const response = await callApi(path);
     return parseJsonResponse('payment', response, z.object({ items: z.array(itemSchema) })).items;
   }
 
   return {
     getPublicKeyId: () => getSetting('RAZORPAY_KEY_ID'),
     listPayments: (orderId) => listItems(`/orders/${orderId}/payments`, paymentSchema),
-    listRefunds: (paymentId) => listItems(`/payments/${paymentId}/refunds`, refundSchema),
+    listRefunds: (paymentId) =>
+      listItems(`/payments/${paymentId}/refunds?count=${MAX_PAGE_SIZE}`, refundSchema),
+
+    async isOrderPaid(orderId) {
+      return (
+        parseJsonResponse('payment', await callApi(`/orders/${orderId}`), z.object({ status: z.string() }))
+          .status === 'paid'
+      );
+    },
 
     async createOrder(amount, bookingId) {
       const response = await callApi('/orders', { amount, currency: 'INR', notes: { bookingId } });
@@ -73,6 +98,10 @@ export function createRazorpayProcessor(getSetting: SettingReader): PaymentProce
         { amount, notes: { reference } },
         { 'X-Refund-Idempotency': idempotencyKey },
       );
+      const refusal =
+        response.status === 400 && errorSchema.safeParse(parseJson(response.body)).data?.error.description;
+      if (refusal)
+        throw new ServiceError('payment', refusal.slice(0, 300), PERMANENT_REFUSAL_PATTERN.test(refusal));
       return parseJsonResponse('payment', response, refundSchema);
     },
 
@@ -87,9 +116,9 @@ export function createRazorpayProcessor(getSetting: SettingReader): PaymentProce
       if (!isEqualInConstantTime(signature, computeHmac(getSetting('RAZORPAY_WEBHOOK_SECRET'), body))) {
         throw new AppError('signature_invalid');
       }
-      const { payment, refund } = webhookSchema.parse(JSON.parse(body.toString())).payload;
-      if (refund) return refund.entity.reference ? { refundReference: refund.entity.reference } : null;
-      return payment?.entity.order_id ? { orderId: payment.entity.order_id } : null;
+      const orderId = webhookSchema.safeParse(parseJson(body.toString())).data?.payload.payment.entity
+        .order_id;
+      return orderId ? { orderId } : null;
     },
   };
 }

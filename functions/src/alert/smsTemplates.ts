@@ -38,7 +38,7 @@ export const SMS_TEXTS = {
   waitlistEnded:
     'You are no longer on the waiting list for {time} hrs on {date}. Details are in the Shola Pass app.',
   waitlistClosed:
-    'The trail is closed on {date}, so its waiting list has ended. Nothing was charged. Shola Pass',
+    'The slot at {time} hrs on {date} is closed, so its waiting list has ended. Nothing was charged. Shola Pass',
   bookingCancelled:
     'Booking {bookingId} for {date} is cancelled. A refund of Rs {rupees}.{paise} has been started. Shola Pass',
   tripEnded:
@@ -48,10 +48,12 @@ export const SMS_TEXTS = {
     'Your refund of Rs {rupees}.{paise} for booking {bookingId} has been paid. Details are in the Shola Pass app.',
   refundFailed:
     'Your refund of Rs {rupees}.{paise} for booking {bookingId} failed. The trail office has been told, and will send it again or contact you. Shola Pass',
+  refundNeedsAction:
+    'Open Refunds in Shola Pass. A refund of Rs {rupees}.{paise} for booking {bookingId} has failed.',
   closedTurnBack:
-    'Turn back now if you are on the trail. It is closed today. Booking {bookingId} is cancelled with a full refund. Shola Pass',
+    'Turn back now if you are on the trail. Your trek today is closed. Booking {bookingId} is cancelled with a full refund. Shola Pass',
   closedDate:
-    'Do not travel. The trail is closed on {date}. Booking {bookingId} is cancelled with a full refund. Shola Pass',
+    'Do not travel. Your trek on {date} is closed. Booking {bookingId} is cancelled with a full refund. Shola Pass',
   closureToday:
     'Turn back now if you are on the trail. A closure notice applies today, {date}. Details are in the Shola Pass app.',
   wildlifeToday:

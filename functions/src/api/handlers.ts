@@ -11,7 +11,7 @@ import {
   updateTripDetails,
 } from '../change';
 import { createOrder, verifyPayment } from '../checkout';
-import { closeDates, previewClosure, reopenDate } from '../closure';
+import { closeDates, closeSlot, previewClosure, reopenDate, reopenSlot } from '../closure';
 import {
   acceptInvitation,
   createInvitation,
@@ -31,6 +31,7 @@ import {
   reportSighting,
   saveNotice,
 } from '../notice';
+import { cancelForOffice, getTakings, listLedger, readBooking, resendTicket } from '../office';
 import { deleteSavedItem, savePassenger, saveVehicle } from '../party';
 import { markRefundPaid, retryRefund } from '../payment';
 import { deleteAccount } from '../retention';
@@ -47,8 +48,10 @@ export const HANDLERS: { [Name in OperationName]: Handler<Name> } = {
   acknowledgeOverdue,
   addSlot,
   cancelBooking,
+  cancelForOffice,
   checkAccount,
   closeDates,
+  closeSlot,
   confirmSafe,
   correctPassenger,
   createHold,
@@ -59,15 +62,18 @@ export const HANDLERS: { [Name in OperationName]: Handler<Name> } = {
   dismissReport,
   endNotice,
   getNoticeReach,
+  getTakings,
   joinWaitlist,
   leaveTrip,
   leaveWaitlist,
+  listLedger,
   markRefundPaid,
   mergeReport,
   previewClosure,
   previewNotice,
   publishForm,
   raiseSos,
+  readBooking,
   readDeclarations,
   readInvitation,
   recordPings,
@@ -76,12 +82,14 @@ export const HANDLERS: { [Name in OperationName]: Handler<Name> } = {
   removePassengers,
   renewHold,
   reopenDate,
+  reopenSlot,
   replacePassenger,
   reportError,
   reportGateSync,
   reportSighting,
   requestCode,
   rescheduleBooking,
+  resendTicket,
   resetSlot,
   retryMessages,
   retryRefund,

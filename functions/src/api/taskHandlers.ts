@@ -3,7 +3,7 @@ import { processPaymentEventTask } from '../checkout';
 import { processClosureTask } from '../closure';
 import { FORMAT_1_TASK_HANDLERS } from '../migration';
 import { distributeNoticeTask, syncBookingNoticesTask } from '../notice';
-import { processRefundTask } from '../payment';
+import { processRefundTask, reportFailedRefundTask } from '../payment';
 import { deleteUserDataTask } from '../retention';
 import type { ServerContext } from '../runtime/context';
 import { deletePingsAfterExitTask } from '../sos';
@@ -20,6 +20,7 @@ export const TASK_HANDLERS: TaskHandler<unknown>[] = [
   processPaymentEventTask,
   processRefundTask,
   deliverMessageTask,
+  reportFailedRefundTask,
   sendPushTask,
   syncBookingNoticesTask,
   syncWaitlistEntryTask,

@@ -2,6 +2,7 @@ import {
   applyCapacityChange,
   type Booking,
   createPendingBooking,
+  extendChangeLog,
   findCompanion,
   getNextReminderTime,
   hasUsableTicket,
@@ -14,6 +15,7 @@ import { AppError } from '@/domain/common/errors';
 import { getFileExpiry, UNPAID_RETENTION_DAYS } from '@/domain/common/retention';
 import { DAY_MS, toTrailDate } from '@/domain/common/time';
 import { toRosterEntry } from '@/domain/gate';
+import { toBookingSummary } from '@/domain/office';
 import { DamagedDocumentError } from '../database/faults';
 import type { Reader } from '../database/Reader';
 import type { UnitOfWork } from '../database/UnitOfWork';
@@ -97,7 +99,10 @@ function saveBooking(unit: UnitOfWork, previous: Booking | null, next: Booking):
     booking.purgeAt = getFirstPurgeTime(booking);
     if (hasUsableTicket(booking)) enqueueTask(unit, SYNC_BOOKING_NOTICES, { bookingId: booking.id });
   }
-  if (previous && isPaid(previous)) booking.holdCharge = null;
+  if (previous && isPaid(previous)) {
+    booking.holdCharge = null;
+    booking.changeLog = extendChangeLog(previous, booking, unit.now);
+  }
   booking.companionUserIds = keepCurrentPassengers(booking, booking.companionUserIds);
   booking.invitationCodes = keepCurrentPassengers(booking, booking.invitationCodes);
   unit.set('bookings', booking.id, booking);
@@ -108,6 +113,8 @@ function saveBooking(unit: UnitOfWork, previous: Booking | null, next: Booking):
     recordHoldUsage(unit, booking);
   saveHold(unit, previous, booking);
   if (isPaid(booking)) saveRosterEntry(unit, booking);
+  if (isPaid(booking) || booking.refunds.length > 0)
+    unit.set('bookingSummaries', booking.id, toBookingSummary(booking));
   return booking;
 }
 

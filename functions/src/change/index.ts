@@ -1,5 +1,6 @@
-export { cancelBooking, refundForClosure } from './cancellation';
+export { cancelBooking, cancelWithRefund, refundForClosure } from './cancellation';
 export { correctPassenger, updateTripDetails } from './details';
 export { removePassengers } from './removal';
 export { applyPaidReplacement, replacePassenger } from './replacement';
 export { getRescheduleChanges, rescheduleBooking } from './reschedule';
+export { assertUnrestricted } from './restrictions';

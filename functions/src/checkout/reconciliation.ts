@@ -5,7 +5,7 @@ import type { Order } from '../payment';
 import { trackChannel } from '../runtime/channelStatus';
 import type { ServerContext } from '../runtime/context';
 import { selectOrdersToReconcile } from './queries';
-import { settleOrder } from './settlement';
+import { synchronizeOrder } from './synchronizeOrder';
 
 // A bank can authorize a payment up to three days late; one page of the processor's docs says five.
 const RECONCILIATION_PERIOD_MS = 6 * DAY_MS;
@@ -30,7 +30,7 @@ async function reconcileOrder(context: ServerContext, order: Order): Promise<voi
   const now = context.clock.getTime();
   let nextCheckAt = getRetryTime(order, now);
   try {
-    const outcome = await trackChannel(context.database, 'payment', () => settleOrder(context, order));
+    const outcome = await trackChannel(context.database, 'payment', () => synchronizeOrder(context, order));
     nextCheckAt = getNextCheckTime(order, outcome === 'applied', now);
   } catch (error) {
     logFailure(nextCheckAt === null ? 'reconciliation_abandoned' : 'reconciliation_failed', error, {

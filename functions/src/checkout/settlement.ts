@@ -18,14 +18,24 @@ import { getSlot } from '../trail';
 
 const OUTCOME_PRECEDENCE: PaymentOutcome[] = ['applied', 'refunded', 'pending'];
 
-/** Returns the reason that `payment` must be refunded, or null. The ledger checks capacity at commit. */
+/** An offer or a customer's fee changes the amount, so the processor decides whether it pays the order. */
+async function findPaymentProblem(
+  { payments }: ServerContext,
+  order: Order,
+  payment: ProcessorPayment,
+): Promise<RefundReason | undefined> {
+  if (payment.status === 'refunded') return 'office';
+  const paysOrder =
+    payment.currency === 'INR' && (payment.amount === order.amount || (await payments.isOrderPaid(order.id)));
+  return paysOrder ? undefined : 'amount_mismatch';
+}
+
+/** Returns the reason that a payment of `order` must be refunded, or null. The ledger checks capacity at commit. */
 async function findRefundReason(
   unit: UnitOfWork,
   booking: Booking,
   order: Order,
-  payment: ProcessorPayment,
 ): Promise<RefundReason | null> {
-  if (payment.amount !== order.amount || payment.currency !== 'INR') return 'amount_mismatch';
   if (booking.openOrderId !== order.id) return 'order_outdated';
 
   if (isPaid(booking)) {
@@ -56,7 +66,13 @@ async function applyPayment(
 ): Promise<void> {
   const payments = [
     ...booking.payments,
-    { id: payment.id, amount: payment.amount, refundedAmount: 0, paidAt: unit.now },
+    {
+      id: payment.id,
+      amount: payment.amount,
+      orderAmount: order.amount,
+      refundedAmount: 0,
+      paidAt: unit.now,
+    },
   ];
   const { reschedule } = order;
   if (reschedule) {
@@ -95,7 +111,7 @@ function recordSettlement(
     ]);
     if (existing) return existing.outcome;
 
-    const refundReason = knownRefundReason ?? (await findRefundReason(unit, booking, order, payment));
+    const refundReason = knownRefundReason ?? (await findRefundReason(unit, booking, order));
     if (refundReason) refundUnappliedPayment(context, unit, booking, payment, refundReason);
     else await applyPayment(context, unit, booking, order, payment);
 
@@ -120,12 +136,10 @@ async function settlePayment(
 ): Promise<PaymentOutcome> {
   const payment = listed.status === 'authorized' ? await context.payments.capturePayment(listed) : listed;
   if (payment.status === 'failed') return 'unpaid';
-  if (payment.status === 'refunded')
-    return (await context.database.find('payments', payment.id))?.outcome ?? 'refunded';
-  if (payment.status !== 'captured')
+  if (payment.status !== 'captured' && payment.status !== 'refunded')
     return order.abandonedPaymentIds?.includes(payment.id) ? 'unpaid' : 'pending';
   try {
-    return await recordSettlement(context, order, payment);
+    return await recordSettlement(context, order, payment, await findPaymentProblem(context, order, payment));
   } catch (error) {
     if (
       hasErrorCode(
@@ -162,9 +176,13 @@ function recordPendingPayment(database: Database, order: Order, isPending: boole
  * Turns every captured payment of `order` into either a ticket or a full refund, exactly once.
  * The client, the webhook and the reconciliation job all call this. It trusts only the processor's API.
  */
-export async function settleOrder(context: ServerContext, order: Order): Promise<PaymentOutcome> {
+export async function settleOrder(
+  context: ServerContext,
+  order: Order,
+  payments: readonly ProcessorPayment[],
+): Promise<PaymentOutcome> {
   const outcomes: PaymentOutcome[] = [];
-  for (const payment of await context.payments.listPayments(order.id)) {
+  for (const payment of payments) {
     outcomes.push(await settlePayment(context, order, payment));
   }
   const outcome = OUTCOME_PRECEDENCE.find((candidate) => outcomes.includes(candidate)) ?? 'unpaid';

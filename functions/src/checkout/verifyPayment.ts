@@ -28,6 +28,10 @@ export const verifyPayment: Handler<'verifyPayment'> = async (
     }
     return storedOrder;
   });
-  const outcome = await settleOrder(context, isAbandoned ? await abandonAttempts(context, order) : order);
+  const outcome = await settleOrder(
+    context,
+    isAbandoned ? await abandonAttempts(context, order) : order,
+    await payments.listPayments(order.id),
+  );
   return { outcome, booking: await database.get('bookings', order.bookingId) };
 };

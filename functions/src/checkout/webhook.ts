@@ -3,24 +3,26 @@ import type { Request } from 'firebase-functions/https';
 import { AppError } from '@/domain/common/errors';
 import { MAX_REQUEST_BYTES } from '@/domain/contract';
 import type { PaymentEvent } from '../adapters/ports';
-import { synchronizeRefund } from '../payment';
+import { synchronizeRefunds } from '../payment';
 import type { ServerContext } from '../runtime/context';
 import { sendErrorResponse } from '../runtime/errorMapping';
 import { enqueueTask, type TaskHandler } from '../tasks/outbox';
-import { settleOrder } from './settlement';
+import { synchronizeOrder } from './synchronizeOrder';
 
 /** An event only selects what to re-read from the processor, so duplicates and reordering are harmless. */
-export const processPaymentEventTask: TaskHandler<PaymentEvent> = {
+export const processPaymentEventTask: TaskHandler<PaymentEvent | { refundReference: string }> = {
   kind: 'processPaymentEvent',
   queue: 'paymentTasks',
   maxFailureCount: 30,
   async run(context, event) {
+    // Format 1 queued a refund's event by the refund's ID.
     if ('refundReference' in event) {
-      await synchronizeRefund(context, event.refundReference);
+      const refund = await context.database.find('refunds', event.refundReference);
+      if (refund) await synchronizeRefunds(context, refund.paymentId, refund.bookingId);
       return;
     }
     const order = await context.database.find('orders', event.orderId);
-    if (order) await settleOrder(context, order);
+    if (order) await synchronizeOrder(context, order);
   },
 };
 

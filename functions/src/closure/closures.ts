@@ -5,6 +5,7 @@ import {
   countDates,
   formatDateRange,
   formatShortDate,
+  formatTime,
   listDates,
   toStartRange,
   toTrailDate,
@@ -15,6 +16,7 @@ import { recordAudit } from '../account';
 import { selectBookingsStarting } from '../booking';
 import type { UnitOfWork } from '../database/UnitOfWork';
 import { insertNotice, reviseNotice } from '../notice';
+import type { ServerContext } from '../runtime/context';
 import type { Handler } from '../runtime/handler';
 import { enqueueTask } from '../tasks/outbox';
 import { readSchedule, updateSchedule } from '../trail';
@@ -38,12 +40,38 @@ function describeClosedDates(
   };
 }
 
+export function publishClosure(
+  context: ServerContext,
+  unit: UnitOfWork,
+  id: string,
+  reason: string,
+  scope: Pick<Notice, 'title' | 'startsAt' | 'endsAt' | 'closedDates' | 'closedSlotStartsAt'>,
+): void {
+  const firstStep = scope.closedDates.includes(toTrailDate(unit.now))
+    ? 'If you are already on the trail, turn back now.'
+    : 'Do not travel to the trail.';
+  const audience = scope.closedSlotStartsAt
+    ? `This is only for the ${formatTime(scope.closedSlotStartsAt)} slot.\n`
+    : '';
+  insertNotice(context, unit, {
+    ...scope,
+    id,
+    lastRequestId: id,
+    type: 'closure',
+    severity: 'critical',
+    body: reason,
+    advice: `${audience}${firstStep}\nEvery booking that is closed is owed a full refund. You need not ask for it.`,
+    sighting: null,
+  });
+}
+
 function listOpenDates({ closuresByDate }: Schedule, firstDate: string, lastDate: string): string[] {
   return listDates(firstDate, countDates(firstDate, lastDate)).filter((date) => !closuresByDate[date]);
 }
 
 async function setSlotStatus(unit: UnitOfWork, firstDate: string, lastDate: string, status: Slot['status']) {
   for (const slot of await unit.list(selectSlots(firstDate, lastDate))) {
+    if (slot.closure) continue;
     // Without a precondition, so that a closure is not delayed by concurrent holds on the slot.
     unit.mergeUnconditionally('slots', slot.id, { status });
   }
@@ -53,10 +81,14 @@ function countPassengers(bookings: readonly Booking[]): number {
   return bookings.reduce((total, { count }) => total + count, 0);
 }
 
-export const previewClosure: Handler<'previewClosure'> = async ({ database }, { firstDate, lastDate }) => {
+export const previewClosure: Handler<'previewClosure'> = async (
+  { database },
+  { firstDate, lastDate, slotId },
+) => {
   if (listOpenDates(await readSchedule(database), firstDate, lastDate).length === 0)
     throw new AppError('date_already_closed');
-  const range = toStartRange(firstDate, lastDate);
+  const slot = slotId && (await database.get('slots', slotId));
+  const range = slot ? { from: slot.startsAt, until: slot.startsAt + 1 } : toStartRange(firstDate, lastDate);
   const [confirmed, entered] = await Promise.all([
     database.listAll(selectBookingsStarting('confirmed', range)),
     database.listAll(selectBookingsStarting('entered', range)),
@@ -98,19 +130,7 @@ export const closeDates: Handler<'closeDates'> = (
     }
     updateSchedule(unit, schedule, { closuresByDate });
 
-    const firstStep = dates.includes(today)
-      ? 'If you are already on the trail, turn back now.'
-      : 'Do not travel to the trail.';
-    insertNotice(context, unit, {
-      ...description,
-      id: requestId,
-      lastRequestId: requestId,
-      type: 'closure',
-      severity: 'critical',
-      body: reason,
-      advice: `${firstStep}\nEvery booking on a closed date is refunded in full. You need not ask for it.`,
-      sighting: null,
-    });
+    publishClosure(context, unit, requestId, reason, description);
     recordAudit(unit, caller, 'dates_closed', description.title);
   });
 

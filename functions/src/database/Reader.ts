@@ -1,3 +1,4 @@
+import { AggregateField } from 'firebase-admin/firestore';
 import DataLoader from 'dataloader';
 import type { DocumentData, DocumentSnapshot, Firestore, Query } from 'firebase-admin/firestore';
 import { AppError } from '@/domain/common/errors';
@@ -79,6 +80,13 @@ export class Reader {
       .count()
       .get();
     return snapshot.data().count;
+  }
+
+  async sum<Name extends CollectionName>(spec: ServerQuery<Name>): Promise<number> {
+    const snapshot = await this.buildQuery(spec)
+      .aggregate({ total: AggregateField.sum(String(spec.sumField)) })
+      .get();
+    return snapshot.data().total;
   }
 
   reportFault(path: string, error: unknown): Promise<void> {

@@ -1,5 +1,5 @@
 import type { Booking } from '@/domain/booking';
-import { selectBookingRefunds } from '@/domain/payment';
+import { type Refund, selectBookingRefunds } from '@/domain/payment';
 import type { SosEvent } from '@/domain/sos';
 import { getFirstPurgeTime, updateBooking } from '../booking';
 import { type IdentifiedCollection, processDocuments } from '../database/batchProcessing';
@@ -79,10 +79,29 @@ async function completeBooking(unit: UnitOfWork, booking: Booking): Promise<void
   });
 }
 
+/** Adds what the takings and the refund's card need. Format 1 has no payout time, and no method for a manual refund. */
+async function completeRefund(unit: UnitOfWork, refund: Refund): Promise<void> {
+  if (refund.payer !== undefined) return;
+  const booking = await unit.get('bookings', refund.bookingId);
+  const isPaidOut =
+    refund.status === 'done' || (refund.status === 'pending' && refund.processorRefundId !== null);
+  const manualMethod =
+    refund.status === 'done' && refund.processorRefundId === null ? 'Paid by the trail office' : '';
+  const completed = {
+    ...refund,
+    manualMethod,
+    paidOutAt: isPaidOut ? refund.createdAt : null,
+    payer: `${booking.leadName}, ${booking.leadContact}`,
+  };
+  unit.set('refunds', refund.id, completed);
+  updateBooking(unit, booking, { refunds: withRefund(booking.refunds, completed) });
+}
+
 export const MIGRATION_STEPS: Record<string, MigrationStep> = {
   // Format 1 stored taken capacity as quota. Applying the pattern again restores the configured quotas.
   slots: (context) => extendBookingWindow(context).then(() => null),
   bookings: createCollectionStep('bookings', completeBooking),
+  refunds: createCollectionStep('refunds', completeRefund),
   openSosEvents: createCollectionStep('sosEvents', listOpenSosOnBooking),
   noticeDeliveries: createCollectionStep('noticeDeliveries', mergeDelivery),
 };

@@ -25,7 +25,7 @@ function saveRevision(context: ServerContext, unit: UnitOfWork, notice: Notice):
 export function insertNotice(
   context: ServerContext,
   unit: UnitOfWork,
-  fields: NoticeContent & Pick<Notice, 'id' | 'closedDates' | 'lastRequestId'>,
+  fields: NoticeContent & Pick<Notice, 'id' | 'closedDates' | 'closedSlotStartsAt' | 'lastRequestId'>,
 ): Notice {
   const notice: Notice = {
     ...fields,

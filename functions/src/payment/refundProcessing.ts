@@ -4,62 +4,35 @@ import { formatRupees } from '@/domain/common/money';
 import { HOUR_MS } from '@/domain/common/time';
 import type { Refund } from '@/domain/payment';
 import { recordAudit } from '../account';
-import type { ProcessorRefund } from '../adapters/ports';
-import type { UnitOfWork } from '../database/UnitOfWork';
+import { ServiceError } from '../common/ServiceError';
 import { trackChannel } from '../runtime/channelStatus';
 import type { ServerContext } from '../runtime/context';
 import type { Handler } from '../runtime/handler';
 import { enqueueTask, type TaskHandler } from '../tasks/outbox';
 import { PROCESS_REFUND, updateRefund } from './refunds';
-
-const STATUS_BY_PROCESSOR_STATUS = { pending: 'pending', processed: 'done', failed: 'failed' } as const;
-
-/** Ignores the failed attempts that came before the latest retry. */
-async function findProcessorRefund({ payments }: ServerContext, refund: Refund) {
-  return (await payments.listRefunds(refund.paymentId)).find(
-    ({ id, reference, status }) =>
-      reference === refund.id && (status !== 'failed' || id === refund.processorRefundId),
-  );
-}
-
-async function applyProcessorStatus(
-  context: ServerContext,
-  unit: UnitOfWork,
-  refund: Refund,
-  processorRefund: ProcessorRefund,
-): Promise<Refund['status']> {
-  const status = STATUS_BY_PROCESSOR_STATUS[processorRefund.status];
-  await updateRefund(context, unit, refund, { status, processorRefundId: processorRefund.id });
-  return status;
-}
+import { synchronizeRefunds, toRefundChanges } from './refundSynchronization';
 
 /** Submits a pending refund if the processor does not have it yet. Returns the refund's status. */
-function submitRefund(context: ServerContext, refundId: string): Promise<Refund['status']> {
-  return context.database.runAtomic(async (unit) => {
-    const refund = await unit.get('refunds', refundId);
-    if (refund.status !== 'pending') return refund.status;
-    // An earlier request may have succeeded without a response.
-    const processorRefund =
-      (await findProcessorRefund(context, refund)) ??
-      (await context.payments.createRefund({
-        paymentId: refund.paymentId,
-        amount: refund.amount,
-        reference: refund.id,
-        idempotencyKey: `${refund.id}-${refund.retryCount}`,
-      }));
-    return applyProcessorStatus(context, unit, refund, processorRefund);
-  });
-}
+async function submitRefund(context: ServerContext, refundId: string): Promise<Refund['status']> {
+  const storedRefund = await context.database.find('refunds', refundId);
+  // An earlier request may have succeeded without a response, or staff may have sent the money themselves.
+  if (storedRefund?.status === 'pending')
+    await synchronizeRefunds(context, storedRefund.paymentId, storedRefund.bookingId);
 
-/** Stores the processor's final status in any state: a bank can still return a processed refund. */
-export function synchronizeRefund(context: ServerContext, refundId: string): Promise<void> {
   return context.database.runAtomic(async (unit) => {
     const refund = await unit.find('refunds', refundId);
-    const isPaidManually = refund?.status === 'done' && refund.processorRefundId === null;
-    if (!refund || isPaidManually) return;
-    const processorRefund = await findProcessorRefund(context, refund);
-    if (processorRefund && processorRefund.status !== 'pending')
-      await applyProcessorStatus(context, unit, refund, processorRefund);
+    if (refund?.status !== 'pending' || refund.processorRefundId) return refund?.status ?? 'done';
+    const { paymentId, amount, retryCount } = refund;
+    const changes = toRefundChanges(
+      await context.payments.createRefund({
+        paymentId,
+        amount,
+        reference: refundId,
+        idempotencyKey: `${refundId}-${retryCount}`,
+      }),
+    );
+    await updateRefund(context, unit, refund, changes);
+    return changes.status;
   });
 }
 
@@ -73,8 +46,10 @@ export const processRefundTask: TaskHandler<{ refundId: string }> = {
   },
   async recordOutcome(context, unit, { refundId }, error) {
     if (!error) return;
-    const refund = await unit.get('refunds', refundId);
-    if (refund.status === 'pending') await updateRefund(context, unit, refund, { status: 'failed' });
+    const refund = await unit.find('refunds', refundId);
+    const failureReason = error instanceof ServiceError ? error.description : 'An internal error';
+    if (refund?.status === 'pending')
+      await updateRefund(context, unit, refund, { status: 'failed', failureReason });
   },
 };
 
@@ -97,12 +72,16 @@ export const retryRefund: Handler<'retryRefund'> = (context, { refundId }, calle
     recordAudit(unit, caller, 'refund_retried', formatAuditSubject(refund));
   });
 
-/** Records that a failed refund was paid outside this system. */
-export const markRefundPaid: Handler<'markRefundPaid'> = (context, { refundId }, caller) =>
+/** Records that a failed refund was paid outside the processor. */
+export const markRefundPaid: Handler<'markRefundPaid'> = (context, { refundId, method }, caller) =>
   context.database.runAtomic(async (unit) => {
-    const refund = await unit.get('refunds', refundId);
-    if (refund.status === 'done') return;
+    const refund = await unit.find('refunds', refundId);
+    if (!refund || refund.status === 'done') return;
     if (refund.status === 'pending') throw new AppError('edit_conflict');
-    await updateRefund(context, unit, refund, { status: 'done', processorRefundId: null });
-    recordAudit(unit, caller, 'refund_marked_paid', formatAuditSubject(refund));
+    await updateRefund(context, unit, refund, {
+      status: 'done',
+      processorRefundId: null,
+      manualMethod: method,
+    });
+    recordAudit(unit, caller, 'refund_marked_paid', `${formatAuditSubject(refund)}, ${method}`);
   });

@@ -8,7 +8,6 @@ import {
   describeRefund,
   type Refund,
   REFUND_REASON_LABELS,
-  REFUND_SUMMARY_FIELDS,
   type RefundReason,
   type RefundSummary,
 } from '@/domain/payment';
@@ -18,6 +17,7 @@ import { updateBooking } from '../booking';
 import type { UnitOfWork } from '../database/UnitOfWork';
 import type { ServerContext } from '../runtime/context';
 import { enqueueTask, type TaskType } from '../tasks/outbox';
+import { reportFailedRefundTask } from './failureReport';
 
 const SMS_TEMPLATES_BY_STATUS = {
   pending: 'refundStarted',
@@ -61,7 +61,11 @@ function announceRefund(context: ServerContext, unit: UnitOfWork, booking: Booki
 }
 
 export function withRefund(summaries: readonly RefundSummary[], refund: Refund): RefundSummary[] {
-  return [...summaries.filter(({ id }) => id !== refund.id), pickFields(refund, REFUND_SUMMARY_FIELDS)].sort(
+  const summary = {
+    ...pickFields(refund, ['id', 'amount', 'reason', 'status', 'createdAt']),
+    manualMethod: refund.manualMethod ?? '',
+  };
+  return [...summaries.filter(({ id }) => id !== refund.id), summary].sort(
     (first, second) => first.createdAt - second.createdAt,
   );
 }
@@ -76,9 +80,17 @@ export function saveRefund(
   booking: Booking,
   refund: Refund,
 ): Booking {
-  unit.set('refunds', refund.id, refund);
-  if (booking.refunds.find(({ id }) => id === refund.id)?.status !== refund.status)
+  const isPaidOut =
+    refund.status === 'done' || (refund.status === 'pending' && refund.processorRefundId !== null);
+  unit.set('refunds', refund.id, {
+    ...refund,
+    paidOutAt: isPaidOut ? (refund.paidOutAt ?? unit.now) : null,
+    payer: `${booking.leadName}, ${booking.leadContact}`,
+  });
+  if (booking.refunds.find(({ id }) => id === refund.id)?.status !== refund.status) {
     announceRefund(context, unit, booking, refund);
+    if (refund.status === 'failed') enqueueTask(unit, reportFailedRefundTask, { refundId: refund.id });
+  }
   return { ...booking, refunds: withRefund(booking.refunds, refund) };
 }
 

@@ -1,4 +1,4 @@
-import { type Booking, getPartyFields, isPaid } from '@/domain/booking';
+import { type Booking, getPartyFields, isPaid, truncateIdNumbers } from '@/domain/booking';
 import { getHealthExpiry } from '@/domain/common/retention';
 import { HOUR_MS } from '@/domain/common/time';
 import { updateBooking } from '../booking';
@@ -8,20 +8,6 @@ import type { UnitOfWork } from '../database/UnitOfWork';
 import { getDeclarations } from '../declaration';
 import { selectBookingPings } from '../sos';
 import { selectBookingCompanionTrips, selectBookingOrders } from './queries';
-
-/** Returns the booking's ID numbers cut to their last four characters. */
-export function truncateIdNumbers({ passengers, originalIdentities }: Booking): Partial<Booking> {
-  const truncate = <Person extends { idNumber: string }>(person: Person) => ({
-    ...person,
-    idNumber: person.idNumber.slice(-4),
-  });
-  return {
-    passengers: passengers.map(truncate),
-    originalIdentities: Object.fromEntries(
-      Object.entries(originalIdentities).map(([id, identity]) => [id, truncate(identity)]),
-    ),
-  };
-}
 
 async function purgeUnpaidBooking(unit: UnitOfWork, booking: Booking): Promise<void> {
   const orders = await unit.list(selectBookingOrders(booking.id));

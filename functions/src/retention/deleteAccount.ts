@@ -1,5 +1,5 @@
 import { getUserContact } from '@/domain/account';
-import { isPaid, isUpcoming, selectCompanionTrips } from '@/domain/booking';
+import { isPaid, isUpcoming, selectCompanionTrips, truncateIdNumbers } from '@/domain/booking';
 import { AppError } from '@/domain/common/errors';
 import { selectWaitlistEntries } from '@/domain/trail';
 import { assertRoleRemovable, getContactId, getUserLockId } from '../account';
@@ -13,7 +13,6 @@ import type { ServerContext } from '../runtime/context';
 import type { Handler } from '../runtime/handler';
 import { enqueueTask, type TaskHandler } from '../tasks/outbox';
 import { deleteWaitlistEntry } from '../waitlist';
-import { truncateIdNumbers } from './bookingPurge';
 import { selectOwnedDocuments, selectUnfinishedRefund } from './queries';
 
 async function assertNothingOutstanding(unit: UnitOfWork, userId: string): Promise<void> {

@@ -7,5 +7,6 @@ export {
   SYNC_WAITLIST_ENTRY,
 } from './capacityLedger';
 export { refreshWeather } from './refreshWeather';
+export { saveTrek } from './saveTrek';
 export { readSchedule, updateSchedule } from './scheduleStore';
-export { addSlot, extendBookingWindow, resetSlot, saveDailyPattern, saveTrek, setQuota } from './slots';
+export { addSlot, extendBookingWindow, resetSlot, saveDailyPattern, setQuota } from './slots';

@@ -57,22 +57,26 @@ export function extendBookingWindow({ database }: ServerContext): Promise<void> 
   });
 }
 
-export const saveTrek: Handler<'saveTrek'> = ({ database }, trek, caller) =>
-  database.runAtomic((unit) => {
-    unit.set('treks', TREK_ID, trek);
-    recordAudit(unit, caller, 'trek_saved', trek.name);
-  });
+function formatPattern(pattern: readonly SlotTemplate[]): string {
+  return pattern.map(({ startTime, quota }) => `${startTime} × ${quota}`).join(', ') || '(empty)';
+}
 
-export const saveDailyPattern: Handler<'saveDailyPattern'> = ({ database }, { pattern }, caller) =>
+export const saveDailyPattern: Handler<'saveDailyPattern'> = (
+  { database },
+  { pattern, basePattern },
+  caller,
+) =>
   database.runAtomic(async (unit) => {
     const [schedule] = await Promise.all([readSchedule(unit), assertTrekExists(unit)]);
+    if (formatPattern(schedule.pattern) === formatPattern(pattern)) return;
+    if (formatPattern(schedule.pattern) !== formatPattern(basePattern)) throw new AppError('edit_conflict');
     await applyPatternToWindow(unit, schedule, pattern);
     updateSchedule(unit, schedule, { pattern });
     recordAudit(
       unit,
       caller,
       'pattern_saved',
-      pattern.map(({ startTime, quota }) => `${startTime} × ${quota}`).join(', '),
+      `${formatPattern(schedule.pattern)} → ${formatPattern(pattern)}`,
     );
   });
 

@@ -83,7 +83,7 @@ export const syncWaitlistEntryTask: TaskHandler<{ entryId: string }> = {
           entry,
           describeEnd(
             entry,
-            slots.some(({ status }) => status === 'closed'),
+            slots.some(({ id, status }) => id === entry.slotId && status === 'closed'),
           ),
         );
       }

@@ -24,7 +24,7 @@ export function getRoleTopic(role: string): string {
 }
 
 export interface NotificationSubject {
-  kind: 'notice' | 'booking' | 'trips' | 'report' | 'sos' | 'overdue';
+  kind: 'notice' | 'booking' | 'trips' | 'report' | 'refund' | 'sos' | 'overdue';
   id: string;
 }
 

@@ -27,6 +27,8 @@ export interface BookingPayment {
   id: string;
   amount: number;
   refundedAmount: number;
+  /** The fare that it paid for. An offer lowers `amount`, and a customer's fee raises it. Absent in format 1. */
+  orderAmount?: number;
   /** Absent in format 1. */
   paidAt?: number;
 }
@@ -94,6 +96,8 @@ export interface Booking extends Fare, GateState {
   /** Set while the processor has an unanswered attempt for the open order. */
   pendingPayment: { orderId: string; amount: number } | null;
   refunds: RefundSummary[];
+  /** The changes made after payment, oldest first. */
+  changeLog: { at: number; text: string }[];
   emergencyContact: EmergencyContact | null;
   controlRoomPhone: string;
   formVersion: number;

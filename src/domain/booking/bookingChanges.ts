@@ -1,5 +1,5 @@
 import { sumAmounts } from '@/domain/common/money';
-import { pickFields } from '@/domain/common/objects';
+import { pickFields, sumBy } from '@/domain/common/objects';
 import { HOUR_MS } from '@/domain/common/time';
 import type { Booking, BookingPayment } from './booking';
 import { calculateFare, type Fare, type FareTable } from './fare';
@@ -41,6 +41,12 @@ export function getRefundableAmount(payments: readonly BookingPayment[]): number
   return sumAmounts(payments) - getRefundedAmount(payments);
 }
 
+/** Returns what was really paid for `fareAmount`, after any offer or fee. */
+export function toPaidAmount(payments: readonly BookingPayment[], fareAmount: number): number {
+  const orderedAmount = sumBy(payments, ({ amount, orderAmount = amount }) => orderAmount);
+  return orderedAmount > 0 ? Math.round((fareAmount * sumAmounts(payments)) / orderedAmount) : 0;
+}
+
 /** The processor refunds nothing smaller. */
 const MIN_REFUND_PAISE = 100;
 
@@ -50,13 +56,15 @@ export function calculateRefund(
   now: number,
   fareAmount = booking.amount,
 ): number {
-  const amount = Math.ceil((fareAmount * getRefundPercent(booking.startsAt, now)) / 100);
+  const amount = Math.ceil(
+    (toPaidAmount(booking.payments, fareAmount) * getRefundPercent(booking.startsAt, now)) / 100,
+  );
   return Math.min(amount > 0 ? Math.max(amount, MIN_REFUND_PAISE) : 0, getRefundableAmount(booking.payments));
 }
 
 /** The whole fare of the remaining passengers. A fee that was kept for a removal stays kept. */
 export function calculateFullRefund(booking: Pick<Booking, 'payments' | 'amount'>): number {
-  return Math.min(booking.amount, getRefundableAmount(booking.payments));
+  return Math.min(toPaidAmount(booking.payments, booking.amount), getRefundableAmount(booking.payments));
 }
 
 /** Splits `amount` across `payments`, largest balance first, avoiding parts below the processor's minimum. */

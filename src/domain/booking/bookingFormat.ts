@@ -37,6 +37,7 @@ const OPTIONAL_FIELDS = {
   pendingMove: null,
   pendingPayment: null,
   refunds: [],
+  changeLog: [],
   openOrderId: null,
   paymentRef: null,
   ticketDates: [],

@@ -24,12 +24,15 @@ export {
   findCancelRestriction,
   findRescheduleRestriction,
   FULL_REFUND_CUTOFF_MS,
+  getRefundableAmount,
   getRefundPercent,
   quoteReschedule,
   RESTRICTION_MESSAGES,
+  toPaidAmount,
 } from './bookingChanges';
 export { createPendingBooking, parseBooking } from './bookingFormat';
 export { applyCapacityChange, listCapacityChanges } from './capacity';
+export { extendChangeLog } from './changeLog';
 export { COMPANION_OPERATIONS, type CompanionOutputs, type InvitationSummary } from './companionOperations';
 export {
   areInvitationsOpen,
@@ -66,6 +69,7 @@ export {
   listMinorsLosingAdult,
   quoteRemoval,
   quoteReplacement,
+  truncateIdNumbers,
   withoutPassengers,
   withPassenger,
 } from './partyChanges';

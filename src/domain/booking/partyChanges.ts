@@ -1,6 +1,11 @@
 import { findPartyProblems, isMinor, isSamePerson, listAdults, type Passenger } from '@/domain/party';
 import { type Booking, getTripStatus } from './booking';
-import { calculateRefund, type ChangeRestriction, findCancelRestriction } from './bookingChanges';
+import {
+  calculateRefund,
+  type ChangeRestriction,
+  findCancelRestriction,
+  toPaidAmount,
+} from './bookingChanges';
 import { type FareTable, getPassengerFare, totalFares } from './fare';
 
 type Identity = Pick<Passenger, 'name' | 'idNumber'>;
@@ -50,8 +55,12 @@ function omitFares({ passengerFares }: Booking, passengerIds: readonly string[])
 
 export function quoteRemoval(booking: Booking, passengerIds: readonly string[], now: number) {
   const fare = totalFares(omitFares(booking, passengerIds));
-  const paidAmount = booking.amount - fare.amount;
-  return { fare, paidAmount, refundAmount: calculateRefund(booking, now, paidAmount) };
+  const removedFare = booking.amount - fare.amount;
+  return {
+    fare,
+    paidAmount: toPaidAmount(booking.payments, removedFare),
+    refundAmount: calculateRefund(booking, now, removedFare),
+  };
 }
 
 export function countReplacementsLeft({ initialCount, replacementCount }: Booking): number {
@@ -107,4 +116,18 @@ export function findCorrectionRestriction(
     isSamePerson(other, { ...passenger, ...identity }),
   );
   return isDuplicate ? 'duplicate_passenger' : null;
+}
+
+/** Returns the booking's ID numbers cut to their last four characters. */
+export function truncateIdNumbers({ passengers, originalIdentities }: Booking): Partial<Booking> {
+  const truncate = <Person extends { idNumber: string }>(person: Person) => ({
+    ...person,
+    idNumber: person.idNumber.slice(-4),
+  });
+  return {
+    passengers: passengers.map(truncate),
+    originalIdentities: Object.fromEntries(
+      Object.entries(originalIdentities).map(([id, identity]) => [id, truncate(identity)]),
+    ),
+  };
 }

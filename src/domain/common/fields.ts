@@ -3,7 +3,9 @@ import { normalizeDigits, normalizeLine, normalizeParagraphs } from './text';
 import { MAX_EPOCH_MS, parseTime } from './time';
 
 export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,63}$/, 'That is not a valid ID');
-export const dateSchema = z.iso.date('Choose a date');
+export const dateSchema = z.iso
+  .date('Choose a date')
+  .startsWith('20', { error: 'Choose a date in this century', abort: true });
 export const epochMsSchema = z.int().min(0).max(MAX_EPOCH_MS);
 
 export const coordinatesSchema = z.object({

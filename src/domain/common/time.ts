@@ -124,3 +124,9 @@ export const MAX_EPOCH_MS = 253_402_280_999_000;
 export function toStartRange(firstDate: string, lastDate: string): { from: number; until: number } {
   return { from: toEpochMs(firstDate), until: toEpochMs(addDays(lastDate, 1)) };
 }
+
+/** Returns every date in the month of `date`. */
+export function listMonthDates(date: string): string[] {
+  const monthPrefix = date.slice(0, 8);
+  return listDates(`${monthPrefix}01`, 31).filter((candidate) => candidate.startsWith(monthPrefix));
+}

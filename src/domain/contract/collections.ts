@@ -4,6 +4,7 @@ import { type Booking, parseBooking } from '@/domain/booking';
 import type { Declaration, DeclarationForm } from '@/domain/declaration';
 import { type GateDevice, parseRosterEntry, type RosterEntry } from '@/domain/gate';
 import { type Acknowledgement, type Notice, parseNotice, type SightingReport } from '@/domain/notice';
+import type { BookingSummary } from '@/domain/office';
 import type { SavedPassenger, SavedVehicle } from '@/domain/party';
 import type { Refund } from '@/domain/payment';
 import { type LocationPing, parseSosEvent, type SosEvent } from '@/domain/sos';
@@ -14,7 +15,7 @@ import {
   parseWeather,
   type Schedule,
   type Slot,
-  type Trek,
+  type StoredTrek,
   type WaitlistEntry,
   type Weather,
 } from '@/domain/trail';
@@ -23,7 +24,7 @@ import type { Parser } from '@/lib/parser';
 /** The document type of each Firestore collection that the app reads. */
 export interface AppCollections {
   users: User;
-  treks: Trek;
+  treks: StoredTrek;
   schedules: Schedule;
   slots: Slot;
   waitlistEntries: WaitlistEntry;
@@ -32,6 +33,7 @@ export interface AppCollections {
   vehicles: SavedVehicle;
   bookings: Booking;
   companionTrips: Booking;
+  bookingSummaries: BookingSummary;
   refunds: Refund;
   declarationForms: DeclarationForm;
   declarations: Declaration;

@@ -11,6 +11,7 @@ import {
 import { DECLARATION_OPERATIONS, type DeclarationOutputs } from '@/domain/declaration';
 import { GATE_OPERATIONS, type GateOutputs, type RosterEntry } from '@/domain/gate';
 import { NOTICE_OPERATIONS, type NoticeOutputs } from '@/domain/notice';
+import { OFFICE_OPERATIONS, type OfficeOutputs } from '@/domain/office';
 import { PARTY_OPERATIONS } from '@/domain/party';
 import { PAYMENT_OPERATIONS } from '@/domain/payment';
 import { SOS_OPERATIONS, type SosEvent, type SosOutputs } from '@/domain/sos';
@@ -30,6 +31,7 @@ export const OPERATIONS = {
   ...GATE_OPERATIONS,
   ...NOTICE_OPERATIONS,
   ...SOS_OPERATIONS,
+  ...OFFICE_OPERATIONS,
 };
 
 /** An operation that is not listed has no output. */
@@ -41,6 +43,7 @@ type Outputs = AlertOutputs &
   CompanionOutputs &
   GateOutputs &
   NoticeOutputs &
+  OfficeOutputs &
   SosOutputs;
 
 export type OperationName = keyof typeof OPERATIONS;

@@ -37,6 +37,8 @@ export interface Notice extends NoticeContent {
   changedFields: (keyof NoticeContent)[];
   /** The dates whose sales this notice's closure stopped. Empty for a notice written in the editor. */
   closedDates: string[];
+  /** Set if the closure is of the slot that starts at this time, and not of its whole date. */
+  closedSlotStartsAt?: number;
   /** Other sightings of the same animals, newest first. `sighting` is the latest. */
   earlierSightings: Sighting[];
   isAllClear: boolean;
@@ -68,7 +70,7 @@ export const parseNotice = createParser<Notice>(
 );
 
 export type NoticePeriod = Pick<Notice, 'startsAt' | 'endsAt'>;
-export type NoticeScope = NoticePeriod & Pick<Notice, 'id' | 'closedDates'>;
+export type NoticeScope = NoticePeriod & Pick<Notice, 'id' | 'closedDates' | 'closedSlotStartsAt'>;
 export type NoticePhase = 'active' | 'coming' | 'ended';
 
 export function getNoticePhase({ startsAt, endsAt }: NoticePeriod, now: number): NoticePhase {
@@ -125,7 +127,12 @@ function includesDate(closedDates: readonly string[], epochMs: number): boolean 
   return closedDates.length === 0 || closedDates.includes(toTrailDate(epochMs));
 }
 
+function includesSlot({ closedSlotStartsAt }: NoticeScope, startsAt: number): boolean {
+  return closedSlotStartsAt === undefined || closedSlotStartsAt === startsAt;
+}
+
 function coversTrip(scope: NoticeScope, tripStartsAt: number, now: number): boolean {
+  if (!includesSlot(scope, tripStartsAt)) return false;
   const { from, until } = getCoveredStartRange(scope, now);
   return from <= tripStartsAt && tripStartsAt < until && includesDate(scope.closedDates, tripStartsAt);
 }
@@ -153,7 +160,7 @@ export function mayBeOnTrail(booking: Booking, now: number): boolean {
 }
 
 export function affectsBooking(scope: NoticeScope, booking: Booking, now: number): boolean {
-  if (scope.endsAt <= now) return false;
+  if (scope.endsAt <= now || !includesSlot(scope, booking.startsAt)) return false;
   if (mayBeOnTrail(booking, now) && appliesToday(scope, now)) return true;
   const isIncluded = booking.status === 'confirmed' || booking.closureNoticeId === scope.id;
   return isIncluded && coversTrip(scope, booking.startsAt, now);

@@ -7,9 +7,8 @@ export {
   paymentReceiptSchema,
   type Refund,
   REFUND_REASON_LABELS,
-  REFUND_SUMMARY_FIELDS,
   type RefundReason,
   type RefundSummary,
 } from './payment';
 export type { PaymentSheet } from './PaymentSheet';
-export { selectBookingRefunds, selectRefundsByStatus } from './queries';
+export { selectBookingRefunds, selectPaymentRefunds, selectRefundsByStatus } from './queries';

@@ -19,3 +19,7 @@ export function selectRefundsByStatus(status: 'pending' | 'failed'): QuerySpec<'
     limit: PAGE_SIZE,
   };
 }
+
+export function selectPaymentRefunds(paymentId: string): QuerySpec<'refunds', keyof Refund> {
+  return { collection: 'refunds', filters: [['paymentId', '==', paymentId]] };
+}

@@ -38,6 +38,7 @@ export {
   getReportingTime,
   listBriefingItems,
   parseTrek,
+  type StoredTrek,
   TREK_ID,
 } from './trek';
 export { type Landmark, type Trek, trekSchema } from './trekSchema';

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createParagraphSchema, dateSchema, idSchema } from '@/domain/common/fields';
 import type { OperationSpec } from '@/domain/common/operation';
 import { countDates } from '@/domain/common/time';
-import { MAX_CLOSURE_DAYS } from './slot';
+import { MAX_CLOSURE_DAYS, MAX_SLOTS_PER_DATE } from './slot';
 import { dailyPatternSchema, quotaSchema, slotTemplateSchema } from './slotSchemas';
 import { trekSchema } from './trekSchema';
 
@@ -18,8 +18,17 @@ const dateRangeSchema = z
 
 export const TRAIL_OPERATIONS = {
   refreshWeather: { access: 'guest', input: z.object({}), errors: [] },
-  saveTrek: { access: 'admin', input: trekSchema, errors: [] },
-  saveDailyPattern: { access: 'admin', input: dailyPatternSchema, errors: ['trek_missing'] },
+  /** `baseVersion` and `basePattern` are what the administrator edited. */
+  saveTrek: {
+    access: 'admin',
+    input: trekSchema.extend({ baseVersion: z.int().min(0) }),
+    errors: ['edit_conflict'],
+  },
+  saveDailyPattern: {
+    access: 'admin',
+    input: dailyPatternSchema.extend({ basePattern: z.array(slotTemplateSchema).max(MAX_SLOTS_PER_DATE) }),
+    errors: ['trek_missing', 'edit_conflict'],
+  },
   addSlot: {
     access: 'admin',
     input: slotTemplateSchema.extend({ date: dateSchema }),
@@ -32,7 +41,17 @@ export const TRAIL_OPERATIONS = {
   },
   /** Gives a slot the pattern's quota again, or deletes it if the pattern does not have it. */
   resetSlot: { access: 'admin', input: z.object({ slotId: idSchema }), errors: ['slot_in_use'] },
-  previewClosure: { access: 'admin', input: dateRangeSchema, errors: ['date_already_closed'] },
+  previewClosure: {
+    access: 'admin',
+    input: dateRangeSchema.safeExtend({ slotId: idSchema.optional() }),
+    errors: ['date_already_closed'],
+  },
+  closeSlot: {
+    access: 'admin',
+    input: z.object({ requestId: idSchema, slotId: idSchema, reason: closureReasonSchema }),
+    errors: ['date_already_closed'],
+  },
+  reopenSlot: { access: 'admin', input: z.object({ slotId: idSchema }), errors: ['closure_in_progress'] },
   closeDates: {
     access: 'admin',
     input: dateRangeSchema.safeExtend({ requestId: idSchema, reason: closureReasonSchema }),

@@ -40,7 +40,7 @@ function listMoves(sources: readonly Slot[], targets: readonly Slot[]): { source
 
 /**
  * Returns the slots of `date` under `pattern`, which replaces `schedule.pattern`. A slot whose time has moved
- * passes its one-date quota and its waiting list to the new time. An unused slot that has left is omitted.
+ * passes its one-date quota, its closure and its waiting list to the new time. An unused slot that has left is omitted.
  */
 export function applyPattern(
   date: string,
@@ -71,6 +71,8 @@ export function applyPattern(
   );
   for (const { source, target } of listMoves(sources, targets)) {
     if (source.isCustom) Object.assign(target, { quota: source.quota, isCustom: true });
+    if (source.closure)
+      Object.assign(target, { status: 'closed', closure: { ...source.closure, isProcessed: true } });
     target.waitlist = [
       ...target.waitlist,
       ...source.waitlist.filter((party) => party.offerExpiresAt === null),

@@ -27,6 +27,8 @@ export interface Slot {
   /** When the next offer lapses or the list ends. Null while the list is empty. */
   waitlistDueAt: number | null;
   status: 'open' | 'closed';
+  /** Set if this slot alone was closed. The closure of a whole date is in the schedule. */
+  closure: Closure | null;
   /** True when an administrator set this slot individually. The daily pattern then skips it. */
   isCustom: boolean;
   /** True once the slot has left the daily pattern. It keeps its bookings, and a quota only if `isCustom`. */
@@ -56,6 +58,7 @@ export const parseSlot = createParser<Slot>(
     withheld: stored.isRetired ? stored.quota : 0,
     waitlist: [],
     waitlistDueAt: null,
+    closure: null,
   }),
 );
 
@@ -80,6 +83,7 @@ export function createSlot(date: string, template: SlotTemplate, status: Slot['s
     withheld: 0,
     waitlist: [],
     waitlistDueAt: null,
+    closure: null,
     status,
     isCustom: false,
     isRetired: false,
@@ -92,7 +96,7 @@ export function getRemainingCount(slot: Slot): number {
 }
 
 export function isSlotUnused(slot: Slot): boolean {
-  return slot.booked + slot.held + slot.waitlist.length === 0;
+  return slot.booked + slot.held + slot.waitlist.length === 0 && !slot.closure;
 }
 
 /** True if `slots` would have at most a fifth of their quota left after `addedCount` more passengers. */

@@ -11,7 +11,9 @@ export const ELEVATION_SAMPLE_COUNT = 60;
 
 export const DIFFICULTY_LABELS = { easy: 'Easy', moderate: 'Moderate', hard: 'Hard' } as const;
 
-export const parseTrek = createParser<Trek>(
+export type StoredTrek = Trek & { version: number };
+
+export const parseTrek = createParser<StoredTrek>(
   {
     name: 'string',
     altitudeM: 'number',
@@ -22,6 +24,7 @@ export const parseTrek = createParser<Trek>(
     childMaxAge: 'number',
   },
   () => ({
+    version: 0,
     elevationsM: [],
     meetingPoint: '',
     directions: '',

@@ -17,6 +17,8 @@ export function createSubjectAction({ kind, id }: NotificationSubject) {
       return useSessionStore.getState().session?.role === 'admin'
         ? StackActions.popTo('Tabs', { screen: 'Notices' })
         : CommonActions.navigate('ReportSighting');
+    case 'refund':
+      return CommonActions.navigate('Refunds');
     case 'sos':
       return CommonActions.navigate('SosDetail', { sosId: id });
     case 'overdue':

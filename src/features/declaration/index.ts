@@ -1,5 +1,5 @@
 export { DeclarationCardList } from './components/DeclarationCardList';
-export { HealthSummary, NotClearedChip } from './components/DeclarationRecordView';
+export { DeclarationRecordView, HealthSummary, NotClearedChip } from './components/DeclarationRecordView';
 export { DraftHealthQuestions } from './components/HealthQuestions';
 export { OutdatedAcceptanceBanner } from './components/OutdatedAcceptanceBanner';
 export { ResponsibleAdultFields } from './components/ResponsibleAdultFields';
@@ -7,7 +7,6 @@ export { WaiverAcceptance } from './components/WaiverAcceptance';
 export { WaiverPanel } from './components/WaiverPanel';
 export { describeDeclarationProblem, describeRevision } from './describeDeclaration';
 export { useDeclarationDraft, useEarlierDraftForm } from './hooks/useDeclarationDraft';
-export { DeclarationLookupScreen } from './screens/DeclarationLookupScreen';
 export { DeclarationRecordScreen } from './screens/DeclarationRecordScreen';
 export { FormEditorScreen } from './screens/FormEditorScreen';
 export { FormVersionsScreen } from './screens/FormVersionsScreen';

@@ -1,4 +1,4 @@
 export { FareSummary } from './FareSummary';
 export { CheckingPayment, CheckingPaymentBanner, PaymentResultBanner } from './PaymentStatus';
-export { RefundList } from './RefundList';
+export { RefundHeading, RefundList } from './RefundList';
 export { RefundsScreen } from './RefundsScreen';

@@ -1,2 +1,3 @@
 export { AlarmChannelBanner } from './AlarmChannelBanner';
+export { MessageRow } from './MessageRow';
 export { SystemStatusScreen } from './SystemStatusScreen';

@@ -1,9 +1,10 @@
 export { AnimalDrawing } from './components/AnimalDrawing';
 export { Briefing } from './components/Briefing';
 export { FieldGuideLink } from './components/FieldGuideLink';
+export { SetupChecklist } from './components/SetupChecklist';
+export { AddSlotSheet, QuotaSheet } from './components/SlotSheets';
 export { WeatherPanel } from './components/WeatherPanel';
 export { CloseDatesScreen } from './screens/CloseDatesScreen';
 export { DailyPatternScreen } from './screens/DailyPatternScreen';
 export { FieldGuideScreen } from './screens/FieldGuideScreen';
-export { SlotsScreen } from './screens/SlotsScreen';
 export { TrekEditorScreen } from './screens/TrekEditorScreen';

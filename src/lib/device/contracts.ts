@@ -13,6 +13,7 @@ export interface DeviceFiles {
   showPdf(bytes: Uint8Array<ArrayBuffer>): Promise<void>;
   /** Lets the user save or share `html` as a PDF. `fileName` has no extension. */
   exportPdf(fileName: string, html: string): Promise<void>;
+  exportCsv(fileName: string, csv: string): Promise<void>;
   /** Lets the user save or share a picture of `view`, which must not be collapsable. */
   exportImage(fileName: string, view: View): Promise<void>;
 }

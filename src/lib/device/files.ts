@@ -44,6 +44,16 @@ export const deviceFiles: DeviceFiles = {
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: fileName });
   },
 
+  async exportCsv(fileName, csv) {
+    const file = createExportPath(`${fileName}.csv`);
+    file.write(csv);
+    await shareAsync(file.uri, {
+      mimeType: 'text/csv',
+      UTI: 'public.comma-separated-values-text',
+      dialogTitle: fileName,
+    });
+  },
+
   async exportImage(fileName, view) {
     const file = createExportPath(`${fileName}.png`);
     file.write(await captureRef(view, { format: 'png', result: 'base64' }), { encoding: 'base64' });

@@ -34,6 +34,9 @@ export const deviceFiles: DeviceFiles = {
     });
   },
 
+  exportCsv: async (fileName, csv) =>
+    downloadFile(new window.File([csv], `${fileName}.csv`, { type: 'text/csv' })),
+
   async exportImage(fileName, view) {
     const { toBlob } = await import('html-to-image');
     const image = await toBlob(view as unknown as HTMLElement, { pixelRatio: 3, skipFonts: true });

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import type { Phone } from '../../support/Phone';
 
 /** Returns a 4000 × 3000 JPEG of noise, which is larger than 12 MB. */
@@ -16,4 +17,9 @@ export async function createLargePhoto(phone: Phone) {
 /** Returns the document that the app passed to the browser's print dialog. */
 export function findPrintedDocument(phone: Phone) {
   return phone.page.frameLocator('#print-frame').locator('body');
+}
+
+export async function downloadFrom(phone, buttonName) {
+  const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.tapButton(buttonName)]);
+  return readFileSync(await download.path());
 }

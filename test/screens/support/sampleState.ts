@@ -11,6 +11,7 @@ import {
   FUTURE_SLOT,
   markBooking,
   NOW,
+  TODAY,
   TODAY_SLOT,
 } from '../../support/builders';
 import { collections } from './fakeFirestore';
@@ -60,6 +61,8 @@ export function createOperationHandlers() {
       return { booking: heldBooking };
     },
     raiseSos: (request) => ({ sosEvent: createSosEvent(request) }),
+    readBooking: () => ({ details: BOOKING, refunds: [], messages: [], history: [] }),
+    getTakings: () => ({ days: [{ date: TODAY, collected: 200_000, refunded: 0 }] }),
     previewNotice: () => ({ bookingCount: 1 }),
     getNoticeReach: () => ({ bookingCount: 1, outstanding: [] }),
   };

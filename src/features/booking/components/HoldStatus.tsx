@@ -81,7 +81,7 @@ export function HoldRenewal({ hold }: { hold: DraftHold }) {
         <Banner
           tone="warning"
           icon="timer-off-outline"
-          title={isDateClosed ? 'This date was closed' : 'Your hold has expired'}
+          title={isDateClosed ? 'This slot was closed' : 'Your hold has expired'}
           message="Everything you entered is saved."
         />
       )}

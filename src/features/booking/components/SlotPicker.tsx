@@ -6,7 +6,7 @@ import { Column, Row } from '@/components/Layout';
 import { TONES } from '@/constants/colors';
 import { useNoticeStore } from '@/core/notice';
 import { sumBy } from '@/domain/common/objects';
-import { formatDate, listBookingDates, toEpochMs, toTrailDate } from '@/domain/common/time';
+import { formatDate, listBookingDates, toTrailDate } from '@/domain/common/time';
 import { listTripNotices } from '@/domain/notice';
 import { findSlotRestriction, getRemainingCount, isShortOfCapacity, type Slot } from '@/domain/trail';
 import { NoticeLinks } from '@/features/notice';
@@ -29,8 +29,9 @@ function describeAvailability(slot: Slot, now: number, isHeld: boolean): string 
 }
 
 function summarizeDate(slots: readonly Slot[], now: number, heldSlotId?: string): DayStatus {
-  if (slots.some((slot) => slot.status === 'closed')) return { caption: 'Closed', isUnavailable: true };
-  const futureSlots = slots.filter((slot) => slot.startsAt > now);
+  if (slots.length > 0 && slots.every((slot) => slot.status === 'closed'))
+    return { caption: 'Closed', isUnavailable: true };
+  const futureSlots = slots.filter((slot) => slot.startsAt > now && slot.status === 'open');
   if (futureSlots.length === 0) return { caption: slots.length > 0 ? 'Over' : 'None', isUnavailable: true };
   const remainingCount = sumBy(futureSlots, getRemainingCount);
   if (remainingCount > 0) return isShortOfCapacity(futureSlots) ? { caption: `${remainingCount} left` } : {};
@@ -75,8 +76,9 @@ export function SlotPicker({
   const [chosenDate, setChosenDate] = useState<string>();
   const selectedDate = chosenDate ?? slots.find(({ id }) => id === selectedSlotId)?.date ?? firstOpenDate;
   const listDateSlots = (date: string) => slots.filter((slot) => slot.date === date && slot.quota > 0);
-  const listDateNotices = (date: string) =>
-    listTripNotices(notices, listDateSlots(date)[0]?.startsAt ?? toEpochMs(date), now);
+  const listDateNotices = (date: string) => [
+    ...new Set(listDateSlots(date).flatMap(({ startsAt }) => listTripNotices(notices, startsAt, now))),
+  ];
   const dates = listBookingDates(now);
   const datesWithNotices = dates.filter((date) => listDateNotices(date).length > 0);
 

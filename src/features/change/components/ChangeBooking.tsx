@@ -12,6 +12,7 @@ import {
   findRescheduleRestriction,
   getRefundPercent,
   RESTRICTION_MESSAGES,
+  toPaidAmount,
 } from '@/domain/booking';
 import { formatRupees } from '@/domain/common/money';
 import { formatPeople } from '@/domain/common/text';
@@ -31,7 +32,10 @@ function CancelSheet({ booking, now, onClose }: { booking: Booking; now: number;
       onClose={onClose}
     >
       <Card>
-        <DetailRow label={`Paid for ${formatPeople(booking.count)}`} value={formatRupees(booking.amount)} />
+        <DetailRow
+          label={`Paid for ${formatPeople(booking.count)}`}
+          value={formatRupees(toPaidAmount(booking.payments, booking.amount))}
+        />
         <DetailRow
           label={`${getRefundPercent(booking.startsAt, now)}% refund`}
           value={formatRupees(expectedRefund)}

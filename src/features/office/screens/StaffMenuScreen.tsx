@@ -9,12 +9,15 @@ import { formatContact } from '@/domain/common/contact';
 import { AccountActions } from '@/features/account';
 
 const ADMIN_LINKS = [
+  { screen: 'Bookings', icon: 'ticket-outline', title: 'Bookings' },
+  { screen: 'OfficeOnTrail', icon: 'hiking', title: 'On trail' },
+  { screen: 'Takings', icon: 'cash-multiple', title: 'Takings' },
   { screen: 'TrekEditor', icon: 'image-filter-hdr', title: 'Trek details and fares' },
   { screen: 'DailyPattern', icon: 'calendar-sync-outline', title: 'Daily pattern' },
   { screen: 'CloseDates', icon: 'calendar-remove-outline', title: 'Close dates' },
   { screen: 'Refunds', icon: 'cash-refund', title: 'Refunds' },
   { screen: 'FormVersions', icon: 'clipboard-edit-outline', title: 'Declaration form' },
-  { screen: 'DeclarationLookup', icon: 'clipboard-search-outline', title: 'Find declarations' },
+
   { screen: 'Staff', icon: 'account-key-outline', title: 'Staff' },
   { screen: 'SystemStatus', icon: 'heart-pulse', title: 'System status' },
   { screen: 'AuditLog', icon: 'history', title: 'Activity log' },

@@ -15,7 +15,7 @@ import { COLORS } from '@/constants/colors';
 import { useLiveQuery, useOperation } from '@/core/server';
 import { getUserContact, ROLE_LABELS, selectStaff, type User } from '@/domain/account';
 import { formatContact } from '@/domain/common/contact';
-import { OPERATIONS } from '@/domain/contract';
+import { OPERATIONS, type ParsedInput } from '@/domain/contract';
 
 const STAFF_ROLE_OPTIONS = toOptions(ROLE_LABELS).filter(({ value }) => value !== 'trekker');
 
@@ -53,21 +53,40 @@ function StaffRow({ user }: { user: User }) {
   );
 }
 
+function describeRoleChange({ contact, role }: ParsedInput<'setRole'>) {
+  return role === 'admin'
+    ? {
+        title: 'Make an administrator?',
+        message: `Check the contact. Whoever has ${formatContact(contact)} can then run the trail, and read IDs and health answers.`,
+        confirmLabel: 'Make administrator',
+      }
+    : {
+        title: 'Demote an administrator?',
+        message: `${formatContact(contact)} is an administrator now, and loses that access at once.`,
+        confirmLabel: 'Make gate checker',
+      };
+}
+
 export function StaffScreen() {
   const staff = useLiveQuery(selectStaff());
-  const { control, handleSubmit, reset } = useForm({
+  const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(OPERATIONS.setRole.input),
     defaultValues: { contact: '', role: 'gate' as const },
   });
   const granting = useOperation('setRole', () => reset());
-  const [unconfirmedContact, setUnconfirmedContact] = useState<string | null>(null);
-  const submitForm = handleSubmit((input) =>
-    input.role === 'admin' ? setUnconfirmedContact(input.contact) : granting.run(input),
-  );
+  const [unconfirmed, setUnconfirmed] = useState<ParsedInput<'setRole'> | null>(null);
+  const submitForm = handleSubmit((input) => {
+    granting.reset();
+    const isAdministrator = staff.data?.some(
+      (user) => user.role === 'admin' && getUserContact(user) === input.contact,
+    );
+    if (input.role === 'admin' || isAdministrator) setUnconfirmed(input);
+    else granting.run(input);
+  }, granting.reset);
 
-  function confirmAdministrator(contact: string): void {
-    setUnconfirmedContact(null);
-    granting.run({ contact, role: 'admin' });
+  function confirmRole(input: ParsedInput<'setRole'>): void {
+    setUnconfirmed(null);
+    granting.run(input);
   }
 
   return (
@@ -91,19 +110,22 @@ export function StaffScreen() {
         />
         <FormChoiceGroup control={control} name="role" label="Role" options={STAFF_ROLE_OPTIONS} />
         <ErrorBanner error={granting.error} />
-        {granting.isSuccess && (
+        {granting.isSuccess && !formState.isDirty && (
           <Banner tone="success" message="Done. The role starts the next time they sign in." />
         )}
-        <Button label="Give role" isLoading={granting.isPending} onPress={submitForm} />
+        <Button
+          label="Give role"
+          isDisabled={!staff.data}
+          isLoading={granting.isPending}
+          onPress={submitForm}
+        />
       </Section>
-      {unconfirmedContact !== null && (
+      {unconfirmed && (
         <ConfirmSheet
-          title="Make an administrator?"
-          message={`Check the contact. Whoever has ${formatContact(unconfirmedContact)} can then run the trail, and read IDs and health answers.`}
-          confirmLabel="Make administrator"
+          {...describeRoleChange(unconfirmed)}
           cancelLabel="Go back"
-          onConfirm={() => confirmAdministrator(unconfirmedContact)}
-          onClose={() => setUnconfirmedContact(null)}
+          onConfirm={() => confirmRole(unconfirmed)}
+          onClose={() => setUnconfirmed(null)}
         />
       )}
     </Screen>

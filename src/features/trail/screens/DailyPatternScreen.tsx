@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
 import { AppText } from '@/components/AppText';
 import { Button, IconButton } from '@/components/Button';
+import { ConflictButton } from '@/components/ConflictButton';
 import { DataView } from '@/components/DataView';
 import { FormTextField } from '@/components/FormFields';
 import { FormScreen } from '@/components/FormScreen';
@@ -15,7 +17,8 @@ import { StartTimeField } from '../components/StartTimeField';
 const TITLE = 'Daily pattern';
 const BLANK_TEMPLATE = { startTime: '', quota: '' };
 
-function DailyPatternForm({ pattern }: { pattern: SlotTemplate[] }) {
+function DailyPatternForm({ pattern, onReload }: { pattern: SlotTemplate[]; onReload: () => void }) {
+  const [basePattern] = useState(pattern);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(dailyPatternSchema),
     defaultValues: { pattern: pattern.length > 0 ? pattern : [BLANK_TEMPLATE] },
@@ -27,7 +30,8 @@ function DailyPatternForm({ pattern }: { pattern: SlotTemplate[] }) {
     <FormScreen
       title={TITLE}
       submitLabel="Save pattern"
-      onSubmit={handleSubmit((input) => saving.run(input))}
+      onSubmit={handleSubmit((input) => saving.run({ ...input, basePattern }))}
+      footer={<ConflictButton error={saving.error} onReload={onReload} />}
       isDirty={formState.isDirty}
       status={saving}
       hasFieldErrors={formState.errors.pattern !== undefined}
@@ -72,7 +76,15 @@ function DailyPatternForm({ pattern }: { pattern: SlotTemplate[] }) {
 
 export function DailyPatternScreen() {
   const schedule = useLiveDocument('schedules', TREK_ID);
-  if (schedule.data !== undefined) return <DailyPatternForm pattern={schedule.data?.pattern ?? []} />;
+  const [reloadCount, setReloadCount] = useState(0);
+  if (schedule.data !== undefined)
+    return (
+      <DailyPatternForm
+        key={reloadCount}
+        pattern={schedule.data?.pattern ?? []}
+        onReload={() => setReloadCount(reloadCount + 1)}
+      />
+    );
   return (
     <Screen title={TITLE}>
       <DataView source={schedule} />

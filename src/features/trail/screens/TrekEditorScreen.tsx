@@ -1,8 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { AppText } from '@/components/AppText';
 import { toOptions } from '@/components/Choices';
+import { ConflictButton } from '@/components/ConflictButton';
 import { DataView } from '@/components/DataView';
 import { FormChoiceGroup, FormTextField } from '@/components/FormFields';
 import { FormScreen } from '@/components/FormScreen';
@@ -15,6 +17,7 @@ import {
   type BuiltRoute,
   DIFFICULTY_LABELS,
   type Landmark,
+  type StoredTrek,
   type Trek,
   TREK_ID,
   trekSchema,
@@ -49,7 +52,8 @@ function toFormValues(trek: Trek | null): Partial<TrekFormValues> {
   };
 }
 
-function TrekForm({ trek }: { trek: Trek | null }) {
+function TrekForm({ trek, onReload }: { trek: StoredTrek | null; onReload: () => void }) {
+  const [baseVersion] = useState(trek?.version ?? 0);
   const { control, handleSubmit, setValue, formState } = useForm<TrekFormValues, unknown, Trek>({
     resolver: zodResolver(trekFormSchema),
     defaultValues: toFormValues(trek),
@@ -78,7 +82,8 @@ function TrekForm({ trek }: { trek: Trek | null }) {
     <FormScreen
       title={TITLE}
       submitLabel="Save trek details"
-      onSubmit={handleSubmit((input) => saving.run(input))}
+      onSubmit={handleSubmit((input) => saving.run({ ...input, baseVersion }))}
+      footer={<ConflictButton error={saving.error} onReload={onReload} />}
       isDirty={formState.isDirty}
       hasFieldErrors={Object.keys(formState.errors).length > 0}
       status={saving}
@@ -168,7 +173,9 @@ function TrekForm({ trek }: { trek: Trek | null }) {
 
 export function TrekEditorScreen() {
   const trek = useLiveDocument('treks', TREK_ID);
-  if (trek.data !== undefined) return <TrekForm trek={trek.data} />;
+  const [reloadCount, setReloadCount] = useState(0);
+  if (trek.data !== undefined)
+    return <TrekForm key={reloadCount} trek={trek.data} onReload={() => setReloadCount(reloadCount + 1)} />;
   return (
     <Screen title={TITLE}>
       <DataView source={trek} />

@@ -36,7 +36,7 @@ export function TicketStatus({ booking, now }: { booking: Booking; now: number }
       {booking.closureNoticeId !== null && isPaid(booking) && (
         <Banner
           tone="warning"
-          message="The trail was closed on this date, so the fare is refunded in full to whoever paid."
+          message="The trail office closed this trek. Whoever paid is owed the whole fare."
         />
       )}
       {tripStatus === 'confirmed' && booking.notClearedPassengerIds.length > 0 && (

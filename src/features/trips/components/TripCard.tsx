@@ -5,7 +5,7 @@ import { StatusChip } from '@/components/StatusChip';
 import { Touchable } from '@/components/Touchable';
 import { COLORS } from '@/constants/colors';
 import { useTrailStore } from '@/core/trail';
-import { type Booking, hasUsableTicket, isPaid } from '@/domain/booking';
+import { type Booking, hasUsableTicket, isOrganiser, isPaid, toPaidAmount } from '@/domain/booking';
 import { formatBookingId } from '@/domain/common/bookingId';
 import { formatRupees, sumAmounts } from '@/domain/common/money';
 import { formatPeople } from '@/domain/common/text';
@@ -16,7 +16,10 @@ import { useTripStatusStyle } from '../tripStatus';
 /** A cancelled or unpaid booking shows its refund, and any other its fare. */
 function describeMoney(booking: Booking): string {
   const { refunds } = booking;
-  if (isPaid(booking) && booking.status !== 'cancelled') return formatRupees(booking.amount);
+  if (isPaid(booking) && booking.status !== 'cancelled')
+    return isOrganiser(booking)
+      ? formatRupees(toPaidAmount(booking.payments, booking.amount))
+      : `Booked by ${booking.leadName}`;
   const refund = refunds.find(({ status }) => status !== 'done') ?? refunds[0];
   return refund ? `Refund of ${formatRupees(sumAmounts(refunds))} · ${describeRefund(refund).label}` : '';
 }

@@ -1,0 +1,2 @@
+export { cancelForOffice, readBooking, resendTicket } from './bookingFile';
+export { getTakings, listLedger } from './takings';
