@@ -1,8 +1,11 @@
 const path = require('node:path');
 const { version } = require('./package.json');
+const privacyManifests = require('./plugins/privacyManifest');
 
 const PRIMARY_COLOR = '#2E7D32';
 const CAMERA_PURPOSE = 'Shola Pass uses the camera to photograph an ID and to scan tickets at the gate.';
+// 2.1.3 gives 2001003, so every new version is a higher build for both stores.
+const BUILD_NUMBER = version.split('.').reduce((total, part) => total * 1000 + Number(part), 0);
 const APPLICATION_ID = process.env.APPLICATION_ID || 'app.sholapass';
 
 /** @type {(context: import('expo/config').ConfigContext) => import('expo/config').ExpoConfig} */
@@ -20,6 +23,11 @@ module.exports = function createConfig({ projectRoot }) {
     web: { output: 'single', favicon: resolveFile('assets/icon.png'), themeColor: PRIMARY_COLOR },
     ios: {
       bundleIdentifier: APPLICATION_ID,
+      buildNumber: String(BUILD_NUMBER),
+      appleTeamId: process.env.APPLE_TEAM_ID || undefined,
+      // The app uses only HTTPS and signature checks, which are exempt.
+      config: { usesNonExemptEncryption: false },
+      privacyManifests,
       supportsTablet: true,
       entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
       infoPlist: {
@@ -30,6 +38,7 @@ module.exports = function createConfig({ projectRoot }) {
     },
     android: {
       package: APPLICATION_ID,
+      versionCode: BUILD_NUMBER,
       adaptiveIcon: { foregroundImage: resolveFile('assets/adaptive-icon.png'), backgroundColor: '#14451C' },
       allowBackup: false,
       // Without this permission, Android 12 and later may deliver a reminder late.
@@ -46,6 +55,11 @@ module.exports = function createConfig({ projectRoot }) {
     plugins: [
       '@maplibre/maplibre-react-native',
       'expo-background-task',
+      // react-native-razorpay leaves its pod unpinned. This is the version that its own sample app locks.
+      [
+        'expo-build-properties',
+        { ios: { enableSceneSupport: true, extraPods: [{ name: 'razorpay-pod', version: '1.5.2' }] } },
+      ],
       [
         'expo-calendar',
         {
@@ -86,6 +100,7 @@ module.exports = function createConfig({ projectRoot }) {
         { image: resolveFile('assets/splash.png'), imageWidth: 160, backgroundColor: '#FAFCFA' },
       ],
       resolveFile('plugins/withoutDeviceTransfer.js'),
+      resolveFile('plugins/withReleaseSigning.js'),
     ],
   };
 };

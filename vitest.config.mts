@@ -25,6 +25,7 @@ export default defineConfig({
     projects: [
       { extends: true, test: { name: 'models', include: ['test/{models,project}/**/*.test.ts'] } },
       { extends: true, test: { name: 'build', include: ['test/build/*.test.ts'] } },
+      { extends: true, test: { name: 'contract', include: ['test/contract/*.test.ts'] } },
       createEmulatorProject('server', 'test/{server,rules}/**/*.test.ts'),
       createEmulatorProject('integration', 'test/integration/*.test.ts'),
     ],

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type PropsWithChildren, startTransition, useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
+import { KeyboardRoot } from '@/components/keyboard';
 import { ShellContext } from '@/components/ShellContext';
 import { COLORS } from '@/constants/colors';
 import { runAfterPaint } from '@/lib/afterPaint';
@@ -55,7 +56,9 @@ export function MainApp({ launch }: { launch: Launch }) {
         documentTitle={{ enabled: false }}
         onReady={() => runAfterPaint(() => startTransition(() => setHasStarted(true)))}
       >
-        <RootNavigator />
+        <KeyboardRoot>
+          <RootNavigator />
+        </KeyboardRoot>
       </NavigationContainer>
       {hasStarted && <AppEffects />}
     </ShellProvider>

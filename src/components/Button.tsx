@@ -1,8 +1,10 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { IconButton as PaperIconButton } from 'react-native-paper';
 import { COLORS } from '@/constants/colors';
-import { RADII, SPACING } from '@/constants/layout';
+import { MIN_TARGET_SIZE, RADII, SPACING } from '@/constants/layout';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { PAPER_THEME } from './paperTheme';
 import { Touchable } from './Touchable';
 
 export interface ButtonProps {
@@ -18,6 +20,7 @@ export interface ButtonProps {
   isLoading?: boolean;
 }
 
+/** Paper's Button and Chip cut their label to one line, which would hide an amount at large font sizes. */
 export function Button({
   label,
   onPress,
@@ -75,14 +78,14 @@ interface IconButtonProps {
 
 export function IconButton({ icon, label, onPress, color, size = 24, isDisabled }: IconButtonProps) {
   return (
-    <Touchable
-      label={label}
-      onPress={onPress}
+    <PaperIconButton
+      theme={PAPER_THEME}
+      accessibilityLabel={label}
+      icon={() => <Icon name={icon} size={size} color={color} />}
       disabled={isDisabled}
+      onPress={() => onPress()}
       style={[styles.iconButton, isDisabled && styles.disabled]}
-    >
-      <Icon name={icon} size={size} color={color} />
-    </Touchable>
+    />
   );
 }
 
@@ -97,6 +100,6 @@ const styles = StyleSheet.create({
   },
   regular: { minHeight: 54, borderRadius: RADII.card, flexGrow: 1 },
   compact: { borderRadius: RADII.pill },
-  iconButton: { alignItems: 'center' },
+  iconButton: { width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE, margin: 0 },
   disabled: { opacity: 0.5 },
 });

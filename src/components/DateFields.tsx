@@ -17,7 +17,7 @@ import { ChoiceGroup, type Option } from './Choices';
 import { Card, Column, Row } from './Layout';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
-import { TextField } from './TextField';
+import { TimeField } from './TimeField';
 
 const DAYS_PER_PAGE = 28;
 const CUSTOM_VALUE = -1;
@@ -129,10 +129,10 @@ export function DateTimeField({
             value={picker.date}
             onChange={(date) => setPicker({ ...picker, date })}
           />
-          <TextField
+          <TimeField
             label="Time (IST)"
             value={picker.timeText}
-            onChangeText={(timeText) => setPicker({ ...picker, timeText })}
+            onChange={(timeText) => setPicker({ ...picker, timeText })}
             errorMessage={pickedTime ? undefined : 'Enter a time such as 6:30 am'}
           />
           <Button label="Use this time" isDisabled={!pickedTime} onPress={applyPicker} />

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactNode, type Ref, use } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS } from '@/constants/colors';
 import { CONTENT_COLUMN, HEADER_HEIGHT, MIN_TARGET_SIZE, RADII, SHADOWS, SPACING } from '@/constants/layout';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
+import { KeyboardSafeView } from './keyboard';
 import { Column, Row } from './Layout';
 import { useIsScrollLocked } from './scrollLock';
 import { ShellContext } from './ShellContext';
@@ -65,7 +66,7 @@ export function Screen({
   const bottomInset = headerProps.isTab ? 0 : insets.bottom;
   return (
     // Android is edge-to-edge, so its window does not resize for the keyboard either.
-    <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: insets.top }]}>
+    <KeyboardSafeView behavior="padding" style={[styles.page, { paddingTop: insets.top }]}>
       <Header {...headerProps} />
       {pinnedContent && (
         <Column gap="sm" style={styles.pinned}>
@@ -89,7 +90,7 @@ export function Screen({
       ) : (
         <View style={{ height: bottomInset }} />
       )}
-    </KeyboardAvoidingView>
+    </KeyboardSafeView>
   );
 }
 

@@ -1,12 +1,14 @@
 import type { PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS } from '@/constants/colors';
 import { CONTENT_COLUMN, RADII, SPACING } from '@/constants/layout';
 import { AppText } from './AppText';
 import { ErrorBanner } from './Banner';
 import { Button, IconButton } from './Button';
+import { KeyboardSafeView } from './keyboard';
 import { Row } from './Layout';
+import { SwipeDownArea } from './SwipeDownArea';
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -26,22 +28,21 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, { paddingTop: insets.top + SPACING.xl }]}
-      >
+      <KeyboardSafeView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + SPACING.xl }]}>
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
-          <Row isSpread style={styles.header}>
-            <AppText variant="heading" role="heading" isScaleLimited>
-              {title}
-            </AppText>
-            <IconButton icon="close" label="Close" color={COLORS.textSecondary} onPress={onClose} />
-          </Row>
+          <SwipeDownArea onSwipe={onClose}>
+            <Row isSpread style={styles.header}>
+              <AppText variant="heading" role="heading" isScaleLimited>
+                {title}
+              </AppText>
+              <IconButton icon="close" label="Close" color={COLORS.textSecondary} onPress={onClose} />
+            </Row>
+          </SwipeDownArea>
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
         </View>
-      </KeyboardAvoidingView>
+      </KeyboardSafeView>
     </Modal>
   );
 }

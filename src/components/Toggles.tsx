@@ -1,8 +1,13 @@
-import { COLORS } from '@/constants/colors';
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { Checkbox as PaperCheckbox, Switch } from 'react-native-paper';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
 import { Column, Row } from './Layout';
+import { PAPER_THEME } from './paperTheme';
 import { Touchable } from './Touchable';
+
+// The whole row is the control, because Paper's own are smaller than 44 points. They only show its state.
+const INDICATOR_PROPS = { 'aria-hidden': true, inert: true, style: { pointerEvents: 'none' } } as const;
 
 interface ToggleProps {
   label: string;
@@ -11,47 +16,47 @@ interface ToggleProps {
   onChange: (value: boolean) => void;
 }
 
-export function Checkbox({ label, description, value, onChange }: ToggleProps) {
+function ToggleRow({
+  role,
+  label,
+  description,
+  value,
+  onChange,
+  children,
+}: PropsWithChildren<ToggleProps & { role: 'checkbox' | 'switch' }>) {
+  const indicator = <View {...INDICATOR_PROPS}>{children}</View>;
   return (
     <Touchable
-      role="checkbox"
+      role={role}
       label={label}
       accessibilityHint={description}
       aria-checked={value}
       onPress={() => onChange(!value)}
     >
-      <Row gap="md">
-        <Icon name={value ? 'checkbox-marked' : 'checkbox-blank-outline'} size={28} />
+      <Row>
+        {role === 'checkbox' && indicator}
         <Column gap="none" isFlexible>
           <AppText variant={description ? 'strong' : 'body'}>{label}</AppText>
           {description ? <AppText variant="caption">{description}</AppText> : null}
         </Column>
+        {role === 'switch' && indicator}
       </Row>
     </Touchable>
   );
 }
 
-/** The whole row is the control, because a platform switch alone is smaller than 44 points. */
-export function SwitchRow({ label, description, value, onChange }: ToggleProps) {
+export function Checkbox(props: ToggleProps) {
   return (
-    <Touchable
-      role="switch"
-      label={label}
-      accessibilityHint={description}
-      aria-checked={value}
-      onPress={() => onChange(!value)}
-    >
-      <Row gap="md">
-        <Column gap="none" isFlexible>
-          <AppText variant="strong">{label}</AppText>
-          {description ? <AppText variant="caption">{description}</AppText> : null}
-        </Column>
-        <Icon
-          name={value ? 'toggle-switch' : 'toggle-switch-off'}
-          size={52}
-          color={value ? COLORS.primary : COLORS.controlBorder}
-        />
-      </Row>
-    </Touchable>
+    <ToggleRow {...props} role="checkbox">
+      <PaperCheckbox.Android theme={PAPER_THEME} status={props.value ? 'checked' : 'unchecked'} />
+    </ToggleRow>
+  );
+}
+
+export function SwitchRow(props: ToggleProps) {
+  return (
+    <ToggleRow {...props} role="switch">
+      <Switch theme={PAPER_THEME} value={props.value} />
+    </ToggleRow>
   );
 }

@@ -1,9 +1,11 @@
 import { expect } from '@playwright/test';
 import { createActor } from '../../dev/sample/Actor';
 import { NEGATIVE_ANSWERS } from '../../dev/sample/party';
-import { createRemoval, FAMILY, FUTURE_SLOT, MOBILE_NUMBER } from '../support/builders';
-import { openTicket, readQrCode } from './support/bookingSteps';
+import { createRemoval, FAMILY, FUTURE_SLOT, MOBILE_NUMBER, TODAY_SLOT } from '../support/builders';
+import { captureQrCode, openTicket, readQrCode } from './support/bookingSteps';
 import { test } from './support/fixtures';
+import { markEntry, openGate } from './support/gateSteps';
+import { holdSosButton, LOCATION_OPTIONS } from './support/sosSteps';
 
 async function confirmJoin(phone) {
   await phone.tapButton(/^None of (these|the others) apply/);
@@ -95,5 +97,37 @@ test(
     await phone.findRole('checkbox', /has agreed/).click();
     await phone.tapButton('Save');
     await expect(phone.findText('1 of 4 not cleared')).toBeVisible();
+  },
+);
+
+test(
+  'a companion follows a booking that is moved, reduced and partly admitted, and calls for help',
+  { tag: '@companions' },
+  async ({ stack, actors, openPhone }) => {
+    const { id: bookingId } = await actors.trekker.bookSlot(FUTURE_SLOT.id, FAMILY);
+    const account = await createActor(stack, MOBILE_NUMBER);
+    await account.acceptInvitation(await actors.trekker.invitePassenger(bookingId, 'passenger-2'), {
+      asthma: true,
+    });
+    const friend = await openPhone(account, { ...LOCATION_OPTIONS, urlPath: `/ticket/${bookingId}` });
+    await actors.trekker.call('removePassengers', createRemoval(bookingId, 'passenger-3'));
+    await actors.trekker.call('rescheduleBooking', { bookingId, slotId: TODAY_SLOT.id, expectedAmount: 0 });
+    await friend.findText(/10 Jan 2030/).waitFor();
+
+    const gatePhone = await openGate(openPhone, actors);
+    await gatePhone.restartWithCameraImage(await captureQrCode(friend));
+    await gatePhone.findRole('checkbox', 'Ravi Menon').click();
+    await markEntry(gatePhone);
+    await friend.findText('Entered: 2 out, 1 did not enter').waitFor();
+    await friend.tapButton('Active trek and SOS');
+    await holdSosButton(friend);
+
+    const adminPhone = await openPhone(actors.admin, { urlPath: '/admin/sos' });
+    await adminPhone.tapButton('SOS from Fathima Beevi, open');
+    await expect(
+      adminPhone.findText('Asha Nair (34) and Fathima Beevi (36). Did not enter: Ravi Menon (12)'),
+    ).toBeVisible();
+    await adminPhone.tapButton('Show health notes and contact');
+    await expect(adminPhone.findText('Their emergency contact, Leela Menon')).toBeVisible();
   },
 );

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
+import { createActor } from '../../dev/sample/Actor';
 import { createParty } from '../../dev/sample/party';
-import { FUTURE_SLOT, TODAY_SLOT } from '../support/builders';
+import { FAMILY, FUTURE_SLOT, MOBILE_NUMBER, SIGHTING, TODAY_SLOT } from '../support/builders';
 import {
   acceptWaiverAndContinue,
   ADULT,
@@ -8,8 +9,8 @@ import {
   declareNoConditions,
   fillPassengerForm,
   MINOR,
-  openTicket,
   navigateToDeclarations,
+  openTicket,
   submitPayment,
 } from './support/bookingSteps';
 import { test } from './support/fixtures';
@@ -18,7 +19,7 @@ import { seedScreens } from './support/seedScreens';
 import { enterTrail, holdSosButton, LOCATION_OPTIONS } from './support/sosSteps';
 
 async function auditWhenVisible(phone, name, readyText) {
-  await phone.findText(readyText).waitFor();
+  await phone.findText(readyText).scrollIntoViewIfNeeded();
   await auditScreen(phone, name);
 }
 
@@ -88,12 +89,76 @@ test.describe('accessibility and layout', { tag: '@release' }, () => {
     await auditWhenVisible(phone, 'TicketCancelled', /^Refunded$/);
   });
 
+  test("a group's ticket, for its organiser and a companion", async ({ stack, actors, openPhone }) => {
+    const booking = await actors.trekker.bookSlot(FUTURE_SLOT.id, FAMILY);
+    const code = await actors.trekker.invitePassenger(booking.id, 'passenger-2');
+    const account = await createActor(stack, MOBILE_NUMBER);
+    const friend = await openPhone(account, { urlPath: `/join/${code}` });
+    await answerQuestion(friend, 'Pregnant?', 'Yes');
+    await auditWhenVisible(friend, 'JoinForm', 'The reason stays private');
+    await account.acceptInvitation(code, { pregnancy: true });
+
+    const phone = await openPhone(actors.trekker, { urlPath: `/ticket/${booking.id}` });
+    await actors.trekker.invitePassenger(booking.id, 'passenger-3');
+    await auditWhenVisible(phone, 'TicketGroup', /^Code /);
+    await phone.tapButton(/^Ravi Menon/);
+    await auditWhenVisible(phone, 'PassengerActions', 'For a typing mistake');
+    await phone.tapButton(/^Replace,/);
+    await fillPassengerForm(phone, { name: 'Zoya Khan', age: 28 });
+    await phone.tapButton('Continue');
+    await auditWhenVisible(phone, 'ReplacementDeclaration', 'Leaves this booking');
+    await auditWhenVisible(
+      await openPhone(account, { urlPath: `/ticket/${booking.id}` }),
+      'TicketCompanion',
+      'Your emergency contact',
+    );
+  });
+
+  test('the waiting list', async ({ actors, openPhone }) => {
+    await actors.admin.call('setQuota', { slotId: FUTURE_SLOT.id, quota: 1 });
+    await actors.admin.bookSlot(FUTURE_SLOT.id);
+    const phone = await openPhone(actors.trekker, { urlPath: '/book' });
+    await phone.selectOption(/^Tuesday 15 January/);
+    await auditWhenVisible(phone, 'WaitlistPrompt', 'Tell me when');
+    await phone.tapButton(/^Tell me when/);
+    await phone.findText('Number 1').waitFor();
+    await phone.tapTab('Trips');
+    await actors.admin.call('setQuota', { slotId: FUTURE_SLOT.id, quota: 2 });
+    await auditWhenVisible(phone, 'WaitlistOffer', 'Book these places');
+  });
+
+  test("the administrator's cards and sheets", async ({ stack, actors, openPhone }) => {
+    Object.assign(stack.fakes.processor, {
+      isRefusingRefunds: true,
+      refundRefusal: 'The payment is more than 6 months old',
+    });
+    await actors.admin.call('cancelForOffice', {
+      bookingId: (await actors.trekker.bookSlot(FUTURE_SLOT.id)).id,
+      reason: 'Illness',
+    });
+    await actors.gate.call('reportSighting', { reportId: 'report-1', sighting: SIGHTING });
+    const phone = await openPhone(actors.admin, { urlPath: '/admin/notices' });
+    await auditWhenVisible(phone, 'PendingReport', 'Reported, not public');
+    await phone.tapTab('Slots');
+    await phone.tapButton('Open Refunds');
+    await auditWhenVisible(phone, 'FailedRefund', 'Why it failed');
+    await phone.tapButton('Paid another way');
+    await auditWhenVisible(phone, 'ReasonSheet', 'How was it paid?');
+  });
+
   test('a gate verdict', async ({ actors, openPhone }) => {
-    const booking = await actors.trekker.bookSlot(TODAY_SLOT.id, createParty(3));
+    const booking = await actors.trekker.bookSlot(TODAY_SLOT.id, FAMILY);
     const phone = await openPhone(actors.gate);
     await phone.fillField('Booking ID', booking.id);
     await phone.tapButton('Look up');
+    await phone.findRole('checkbox', 'Asha Nair').click();
+    await phone.selectOption('Fathima Beevi');
     await auditWhenVisible(phone, 'Verdict', 'Valid ticket');
+    await phone.tapButton('Mark entry');
+    await auditWhenVisible(phone, 'LastMark', 'Undo');
+    await phone.tapTab('On trail');
+    await phone.tapButton(/^Exit /);
+    await auditWhenVisible(phone, 'MarkSheet', 'Ready to exit');
   });
 
   test('an unsent SOS', async ({ actors, openPhone }) => {

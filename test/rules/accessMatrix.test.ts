@@ -46,6 +46,7 @@ const EXPECTED_ACCESS = {
   rateLimits: SERVER_ONLY,
   locks: SERVER_ONLY,
   holds: SERVER_ONLY,
+  deploymentChecks: SERVER_ONLY,
   holdUsages: SERVER_ONLY,
   invitations: SERVER_ONLY,
   orders: SERVER_ONLY,

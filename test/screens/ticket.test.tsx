@@ -84,6 +84,12 @@ describe('the Ticket screen', () => {
     fireEvent.press(screen.getByLabelText('Save as PDF'));
     await advanceTimers();
     expect(decodeURI(jest.mocked(shareAsync).mock.lastCall[0])).toMatch(/Shola Pass K7M4-9XRT\.pdf$/);
+    expect(jest.mocked(printToFileAsync).mock.lastCall[0].margins.left).toBeGreaterThan(0);
+  });
+
+  test('reads the brightness only on iOS, which needs it to restore it', async () => {
+    await renderApp(`/ticket/${BOOKING.id}`);
+    expect(Brightness.getBrightnessAsync).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
   });
 
   test('shares a picture in one tap', async () => {

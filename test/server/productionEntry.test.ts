@@ -4,6 +4,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { expect, onTestFinished, test } from 'vitest';
 import { verifyTicket } from '@/domain/booking/ticketSignature';
 import { addDays, toTrailDate } from '@/domain/common/time';
+import { JOBS } from '@/domain/system/system';
 import { startFakes } from '../../dev/fakes/startFakes';
 import { getSlotId } from '../../dev/sample/installation';
 import { createOrderInput, createParty } from '../../dev/sample/party';
@@ -35,8 +36,16 @@ test('the production bundle sells a ticket after the documented setup commands',
   Object.assign(process.env, createDevSettings(fakes.ports), keys, { GCLOUD_PROJECT: PROJECT_ID });
   await runNpmScript('build:functions');
   await runNpmScript('admin:create', '--', '--project', PROJECT_ID, 'Owner@Example.com');
-  const host = await startFunctionsHost(createRequire(import.meta.url)('../../functions/lib/index.js'));
+  const functions = createRequire(import.meta.url)('../../functions/lib/index.js');
+  const host = await startFunctionsHost(functions);
   onTestFinished(() => host.stop());
+  for (const name of Object.keys(JOBS)) await functions[name].run();
+  Object.assign(process.env, {
+    EXPO_PUBLIC_FIREBASE_PROJECT_ID: PROJECT_ID,
+    EXPO_PUBLIC_FIREBASE_API_KEY: 'key',
+    FUNCTIONS_URL: host.url,
+  });
+  await runNpmScript('deployment:check', '--', '--address', '127.0.0.1');
 
   const callAsAdmin = await signIn(host, fakes.inbox, 'owner@example.com');
   await callAsAdmin('saveTrek', { ...SAMPLE_TREK, baseVersion: 0 });

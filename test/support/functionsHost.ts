@@ -14,9 +14,15 @@ const HTTP_FUNCTION_NAMES = [
 ];
 
 /** Serves HTTP functions with the body parsing and `rawBody` that the Cloud Functions runtime provides. */
-export async function startFunctionsHost(functions) {
+export async function startFunctionsHost(functions, proxyAddresses = []) {
   const parserOptions = { limit: '32mb', verify: (request, _response, body) => (request.rawBody = body) };
   const app = express().use(json(parserOptions), raw({ ...parserOptions, type: () => true }));
+  app.use(({ headers }, _response, next) => {
+    headers['x-forwarded-for'] = [headers['x-forwarded-for'], '127.0.0.1', ...proxyAddresses]
+      .filter(Boolean)
+      .join(', ');
+    next();
+  });
   for (const name of HTTP_FUNCTION_NAMES) app.use(`/${name}`, functions[name]);
   const server = await startHttpServer(app);
 

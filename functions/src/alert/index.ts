@@ -10,5 +10,5 @@ export { enqueuePush, notifyUser, sendPushTask } from './push';
 export { selectNoticeMessages } from './queries';
 export { type Message, sendMessage } from './sendMessage';
 export { flagUnconfirmedMessages, handleSmsReport } from './smsReports';
-export type { SmsContent } from './smsTemplates';
+export { renderSms, SMS_TEXTS, type SmsContent } from './smsTemplates';
 export { toSmsAmount, toSmsDate, toSmsPhone, toSmsPosition, toSmsTime } from './smsValues';

@@ -18,9 +18,10 @@ const envelopeSchema = z.object({
   input: z.unknown(),
 });
 
-/** Google's front end appends the peer address to X-Forwarded-For. Earlier entries are client input. */
-function getIpAddress({ rawRequest }: CallableRequest): string {
-  return rawRequest.get('x-forwarded-for')?.split(',').at(-1)?.trim() ?? rawRequest.ip ?? '';
+/** Google's front end appends the peer address to X-Forwarded-For, and any further proxy its own. Earlier entries are client input. */
+function getIpAddress({ getSetting }: ServerContext, { rawRequest }: CallableRequest): string {
+  const addresses = rawRequest.get('x-forwarded-for')?.split(',');
+  return addresses?.at(-1 - getSetting('TRUSTED_PROXY_COUNT'))?.trim() ?? rawRequest.ip ?? '';
 }
 
 export async function handleCallable(
@@ -36,7 +37,11 @@ export async function handleCallable(
     }
     const { operation, input } = parseInput(envelopeSchema, envelope);
     const appVersion = parseAppVersion(request.rawRequest.get(APP_VERSION_HEADER));
-    const credentials = { token: request.auth?.token ?? null, ipAddress: getIpAddress(request), appVersion };
+    const credentials = {
+      token: request.auth?.token ?? null,
+      ipAddress: getIpAddress(context, request),
+      appVersion,
+    };
     const output = await runOperation(context, operation, input, credentials);
     return {
       output,

@@ -37,7 +37,7 @@ import { markRefundPaid, retryRefund } from '../payment';
 import { deleteAccount } from '../retention';
 import type { Handler } from '../runtime/handler';
 import { raiseSos, recordPings, setSosStatus } from '../sos';
-import { reportError } from '../system';
+import { inspectDeployment, reportError } from '../system';
 import { addSlot, refreshWeather, resetSlot, saveDailyPattern, saveTrek, setQuota } from '../trail';
 import { joinWaitlist, leaveWaitlist } from '../waitlist';
 
@@ -63,6 +63,7 @@ export const HANDLERS: { [Name in OperationName]: Handler<Name> } = {
   endNotice,
   getNoticeReach,
   getTakings,
+  inspectDeployment,
   joinWaitlist,
   leaveTrip,
   leaveWaitlist,

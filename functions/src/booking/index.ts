@@ -20,4 +20,4 @@ export {
 } from './queries';
 export { getTicketTopic, listRecipients, notifyRecipients, SYNC_BOOKING_NOTICES } from './recipients';
 export { sendDueReminders } from './reminders';
-export { createTicketMessage, issueTicket, sendTicket } from './tickets';
+export { createTicketMessage, issueTicket, parseSigningKey, sendTicket } from './tickets';

@@ -21,13 +21,16 @@ import { getTicketTopic, listRecipients, notifyRecipients } from './recipients';
 // The PKCS #8 header of a raw Ed25519 private key (RFC 8410).
 const PKCS8_PREFIX = Buffer.from('302e020100300506032b657004220420', 'hex');
 
-export function signTicket(claims: TicketClaims, signingKey: string): string {
-  const key = createPrivateKey({
+export function parseSigningKey(signingKey: string) {
+  return createPrivateKey({
     key: Buffer.concat([PKCS8_PREFIX, Buffer.from(signingKey, 'base64url')]),
     format: 'der',
     type: 'pkcs8',
   });
-  return encodeTicket(claims, (message) => sign(null, message, key));
+}
+
+export function signTicket(claims: TicketClaims, signingKey: string): string {
+  return encodeTicket(claims, (message) => sign(null, message, parseSigningKey(signingKey)));
 }
 
 export function createTicketMessage(

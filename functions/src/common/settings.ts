@@ -27,6 +27,7 @@ const SETTING_SCHEMAS = {
   MAIL_FROM: z.string().includes('@'),
   BULK_MAIL_PER_MINUTE: createIntegerSchema(1, 1_000_000).default(20),
   FUNCTIONS_URL: httpUrlSchema.optional(),
+  TRUSTED_PROXY_COUNT: createIntegerSchema(0, 5).catch(0),
   SMS_GATEWAY_URL: httpUrlSchema.optional(),
   SMS_USERNAME: z.string(),
   SMS_PASSWORD: z.string(),
@@ -43,6 +44,8 @@ export type SettingName = keyof typeof SETTING_SCHEMAS;
 export type SettingReader = <Name extends SettingName>(
   name: Name,
 ) => z.output<(typeof SETTING_SCHEMAS)[Name]>;
+
+export const SETTING_NAMES = Object.keys(SETTING_SCHEMAS) as SettingName[];
 
 export const SECRET_NAMES: SettingName[] = [
   'TICKET_SIGNING_KEY',

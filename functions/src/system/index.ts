@@ -1,2 +1,3 @@
 export { reportError } from './errorReports';
+export { inspectDeployment } from './inspection';
 export { createAdministrator } from './installation';

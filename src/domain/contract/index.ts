@@ -10,6 +10,7 @@ export {
 } from './operations';
 export {
   APP_VERSION_HEADER,
+  DEDICATED_CALLABLES,
   FUNCTIONS_REGION,
   getFunctionsUrl,
   GUEST_OPERATIONS,

@@ -15,7 +15,7 @@ import { OFFICE_OPERATIONS, type OfficeOutputs } from '@/domain/office';
 import { PARTY_OPERATIONS } from '@/domain/party';
 import { PAYMENT_OPERATIONS } from '@/domain/payment';
 import { SOS_OPERATIONS, type SosEvent, type SosOutputs } from '@/domain/sos';
-import { SYSTEM_OPERATIONS } from '@/domain/system';
+import { SYSTEM_OPERATIONS, type SystemOutputs } from '@/domain/system';
 import { TRAIL_OPERATIONS, type TrailOutputs } from '@/domain/trail';
 
 export const OPERATIONS = {
@@ -35,7 +35,8 @@ export const OPERATIONS = {
 };
 
 /** An operation that is not listed has no output. */
-type Outputs = AlertOutputs &
+type Outputs = SystemOutputs &
+  AlertOutputs &
   AccountOutputs &
   TrailOutputs &
   DeclarationOutputs &

@@ -13,7 +13,7 @@ export interface OperationResponse<Name extends OperationName> {
 }
 
 // These scale independently of booking traffic. All other operations share the `api` callable's instances.
-const DEDICATED_CALLABLES: readonly OperationName[] = ['requestCode', 'verifyCode', 'raiseSos'];
+export const DEDICATED_CALLABLES: readonly OperationName[] = ['requestCode', 'verifyCode', 'raiseSos'];
 
 export function toCallableRequest(
   operation: OperationName,
@@ -27,6 +27,7 @@ export function toCallableRequest(
 /** Repeats the contract's `access: 'guest'`, so that making a call loads no schema. A test compares them. */
 export const GUEST_OPERATIONS: readonly OperationName[] = [
   'getServerTime',
+  'inspectDeployment',
   'reportError',
   'requestCode',
   'verifyCode',

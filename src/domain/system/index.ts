@@ -1,4 +1,4 @@
-export { SYSTEM_OPERATIONS } from './operations';
+export { type DeploymentReport, SYSTEM_OPERATIONS, type SystemOutputs } from './operations';
 export { selectChannelStatuses, selectFaults, selectJobRuns } from './queries';
 export {
   type Channel,

@@ -5,6 +5,8 @@ import type { DeviceFiles } from './contracts';
 
 import { captureRef } from 'react-native-view-shot';
 
+// In points. iOS ignores the document's @page rule, which Android follows.
+const IOS_PAGE_MARGINS = { top: 34, right: 34, bottom: 34, left: 34 };
 const EXPORT_DIRECTORY_NAME = 'pdfs';
 
 function deleteIfExists(entry: File | Directory): void {
@@ -40,7 +42,7 @@ export const deviceFiles: DeviceFiles = {
 
   async exportPdf(fileName, html) {
     const file = createExportPath(`${fileName}.pdf`);
-    await new File((await printToFileAsync({ html })).uri).move(file);
+    await new File((await printToFileAsync({ html, margins: IOS_PAGE_MARGINS })).uri).move(file);
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: fileName });
   },
 

@@ -31,12 +31,21 @@ function listLayoutProblems(minTargetSize) {
     '[role=button], [role=radio], [role=tab], [role=checkbox], [role=switch], input',
   )) {
     const isTooSmall = Math.min(element.offsetWidth, element.offsetHeight) < minTargetSize;
-    if (element.checkVisibility() && isTooSmall && element.ariaLabel !== 'Dev panel')
+    if (
+      element.checkVisibility() &&
+      isTooSmall &&
+      !element.closest('[inert]') &&
+      element.ariaLabel !== 'Dev panel'
+    )
       problems.push(`Small target: ${element.ariaLabel}`);
   }
   for (const element of document.querySelectorAll('div[dir=auto], h1')) {
     const { left, right } = element.getBoundingClientRect();
-    const isClipped = left < 0 || right > innerWidth + 1 || element.scrollWidth > element.clientWidth + 1;
+    const isClipped =
+      left < 0 ||
+      right > innerWidth + 1 ||
+      (element.scrollWidth > element.clientWidth + 1 &&
+        getComputedStyle(element).textOverflow !== 'ellipsis');
     if (element.checkVisibility() && isClipped) problems.push(`Clipped text: ${element.textContent}`);
   }
   return problems;

@@ -8,10 +8,10 @@ const KEEP_AWAKE_TAG = 'ticket';
 
 /** Returns a function that restores the previous brightness. */
 async function maximizeBrightness(): Promise<() => Promise<void>> {
-  const previousBrightness = await Brightness.getBrightnessAsync();
+  // Android overrides only this activity's brightness. iOS changes the system value, so that is read first.
+  const previousBrightness = Platform.OS === 'android' ? null : await Brightness.getBrightnessAsync();
   await Brightness.setBrightnessAsync(1);
-  // Android overrides only this activity's brightness. iOS changes the system value.
-  return Platform.OS === 'android'
+  return previousBrightness === null
     ? Brightness.restoreSystemBrightnessAsync
     : () => Brightness.setBrightnessAsync(previousBrightness);
 }
