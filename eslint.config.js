@@ -42,7 +42,7 @@ module.exports = defineConfig([
   restrictImports(['src/domain/**'], [FIREBASE, SERVER_PACKAGES, UI_PACKAGES]),
   {
     files: ['src/**'],
-    ignores: ['**/*.web.*'],
+    ignores: ['**/*.web.*', 'src/lib/device/browserExport.ts'],
     rules: {
       'no-restricted-globals': [
         'error',

@@ -136,7 +136,7 @@ export function Calendar({
                   {...getDayStatus?.(date)}
                   date={date}
                   isSelected={date === selectedDate}
-                  startsMonth={date === dates[0] || date.endsWith('-01')}
+                  startsMonth={monthNames.length > 1 && (date === dates[0] || date.endsWith('-01'))}
                   onPress={() => onSelect(date)}
                 />
               );

@@ -42,7 +42,7 @@ export function ChoiceGroup<Value>({
   return (
     <Column gap="xs">
       {!isLabelHidden && <AppText variant="label">{label}</AppText>}
-      <Row canWrap role="radiogroup" aria-label={label}>
+      <Row canWrap style={isDense && styles.denseRow} role="radiogroup" aria-label={label}>
         {options.map((option, index) => {
           const isSelected = option.value === value;
           return (
@@ -81,5 +81,7 @@ const styles = StyleSheet.create({
     borderColor: COLORS.border,
     backgroundColor: COLORS.surfaceMuted,
   },
+  // Seven targets of 44 points must fit a screen that is 360 wide.
+  denseRow: { columnGap: 3 },
   densePill: { paddingHorizontal: SPACING.xs },
 });

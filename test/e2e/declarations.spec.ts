@@ -112,13 +112,16 @@ test.describe('the administrator', { tag: '@declarations' }, () => {
     await actors.trekker.call('updateHealthAnswers', {
       bookingId,
       passengerId: 'passenger-0',
+      baseRevision: 1,
       answers: { ...NEGATIVE_ANSWERS, diabetes: true },
       rescuerNote: '',
     });
     const phone = await openPhone(actors.admin);
     await phone.openPath('/admin/declarations');
-    await phone.fillField('Booking ID', bookingId.toLowerCase());
-    await phone.tapButton('Look up');
+    await phone.fillField('Name, phone, e-mail or booking ID', bookingId.toLowerCase());
+    await phone.tapButton('Search');
+    await phone.tapButton(/^Asha Nair/);
+    await phone.tapButton('Read declarations');
     await expect(phone.findText('Diabetes? Yes')).toBeVisible();
   });
 });

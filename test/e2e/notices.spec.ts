@@ -11,7 +11,6 @@ const CRITICAL = createNoticeContent(NOW, {
   severity: 'critical',
   title: 'Wildfire near the trail',
 });
-const INFO_CARD = `Info · Notice: ${INFO.title}`;
 
 test.describe('acceptance', { tag: '@notices' }, () => {
   test('11: with the source blocked, Explore shows the cached weather and its age', async ({
@@ -75,11 +74,8 @@ test.describe('publishing', { tag: '@notices' }, () => {
     const phone = await openPhone(actors.admin);
     await phone.openPath('/admin/notice-editor');
     await phone.tapButton('Gaur');
-    await phone.findRole('group', 'Route map').scrollIntoViewIfNeeded();
-    await expect(async () => {
-      await phone.findRole('img', /^Route map/).click({ force: true });
-      await expect(phone.findText('Sighting')).toBeVisible({ timeout: 1000 });
-    }).toPass();
+    await phone.findRole('img', /^Route map/).click({ force: true });
+    await phone.findRole('img', /^Route map: Seen here/).waitFor();
     await phone.tapButton('Publish');
     await expect
       .poll(() => stack.context.database.list({ collection: 'notices' }))
@@ -143,8 +139,18 @@ test.describe('reading', { tag: '@notices' }, () => {
 
   test('notices begin and end on time while offline', async ({ actors, openPhone }) => {
     const changeAt = NOW + 30 * MINUTE_MS;
-    await publishNotice(actors.admin, { ...INFO, title: 'Ending notice', endsAt: changeAt });
-    await publishNotice(actors.admin, { ...INFO, title: 'Starting notice', startsAt: changeAt });
+    await publishNotice(actors.admin, {
+      ...INFO,
+      severity: 'warning',
+      title: 'Ending notice',
+      endsAt: changeAt,
+    });
+    await publishNotice(actors.admin, {
+      ...INFO,
+      severity: 'warning',
+      title: 'Starting notice',
+      startsAt: changeAt,
+    });
     const phone = await openPhone();
     await phone.findText('Ending notice').waitFor();
     await phone.setOffline(true);
@@ -198,12 +204,17 @@ test.describe('reading', { tag: '@notices' }, () => {
 
   test('offline, Explore keeps its figures and draws the route', async ({ actors: _actors, openPhone }) => {
     const phone = await openPhone();
-    await phone.findText('Google Maps').waitFor();
+    await phone.findRole('img', /^Route map/).scrollIntoViewIfNeeded();
+    await phone.page.locator('canvas.maplibregl-canvas').waitFor();
     await phone.setOffline(true);
     await phone.restart();
     await expect(phone.findText(/Last updated \d+ \w+, /)).toBeVisible();
     await expect(phone.findRole('group', 'Altitude: 2,640 m')).toBeVisible();
-    await phone.findRole('group', 'Route map').scrollIntoViewIfNeeded();
-    await expect(phone.page.locator('canvas.maplibregl-canvas')).toBeVisible();
+    await expect(
+      phone
+        .findRole('img', /^Route map/)
+        .locator('polyline')
+        .last(),
+    ).toBeVisible();
   });
 });

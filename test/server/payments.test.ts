@@ -126,6 +126,12 @@ describe('exactly one ticket results from', () => {
     expect(await getOutcome(server)).toEqual(ONE_TICKET);
   });
 
+  test('a processor that refuses the keys shows as a failing channel', async ({ server }) => {
+    server.fakes.processor.faults.push({ status: 401 });
+    await expectRejection(server.trekker.createOrder(slotId), 'payment_unavailable');
+    expect((await server.getDocument('channelStatuses', 'payment')).failure.description).toContain('401');
+  });
+
   test('a payment after expiry while the slot has room', async ({ server }) => {
     const { orderId } = await server.trekker.createOrder(slotId);
     await server.advanceTime(HOLD_DURATION_MS);

@@ -1,6 +1,6 @@
+import type { Position } from '@/domain/common/fields';
 import { PAISE_PER_RUPEE } from '@/domain/common/money';
 import { formatDate, formatTime, toTrailDate } from '@/domain/common/time';
-import type { Position } from '@/domain/sos';
 
 // Each value here passes its DLT variable type: digits, or letters and digits.
 

@@ -4,6 +4,7 @@ import { MINUTE_MS } from '@/domain/common/time';
 import type { PaymentOrder } from '@/domain/payment';
 import type { Trek } from '@/domain/trail';
 import type { UnitOfWork } from '../database/UnitOfWork';
+import { trackChannel } from '../runtime/channelStatus';
 import type { ServerContext } from '../runtime/context';
 import { consumeRateLimit, RATE_LIMITS } from '../runtime/rateLimit';
 import type { Order } from './documents';
@@ -25,7 +26,9 @@ export async function insertOrder(
   context.getSetting('TICKET_SIGNING_KEY');
   await consumeRateLimit(context.database, unit, RATE_LIMITS.orders, booking.userId);
   const order: Order = {
-    id: await context.payments.createOrder(amount, booking.id),
+    id: await trackChannel(context.database, 'payment', () =>
+      context.payments.createOrder(amount, booking.id),
+    ),
     bookingId: booking.id,
     userId: booking.userId,
     amount,

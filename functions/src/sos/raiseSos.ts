@@ -2,13 +2,13 @@ import { getRescueContact } from '@/domain/account';
 import { createStaffNotification, getRoleTopic } from '@/domain/alert';
 import { type Booking, findCompanion, getDayContact, isPaid, isSosAvailable } from '@/domain/booking';
 import { AppError } from '@/domain/common/errors';
+import type { Position } from '@/domain/common/fields';
 import { DAY_MS } from '@/domain/common/time';
 import { countPassengersOnTrail, toRosterEntry } from '@/domain/gate';
 import {
   findExitAfter,
   getSosPosition,
   isStalePosition,
-  type Position,
   selectBookingSosEvents,
   type SosEvent,
   type SosRequest,

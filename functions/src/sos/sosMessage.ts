@@ -1,10 +1,11 @@
 import { type Booking, getDayContact } from '@/domain/booking';
 import { formatBookingId } from '@/domain/common/bookingId';
 import { isEmail } from '@/domain/common/contact';
+import type { Position } from '@/domain/common/fields';
 import { formatPeople } from '@/domain/common/text';
 import { formatAge, formatDateTime, MINUTE_MS } from '@/domain/common/time';
 import { describePassengersOnTrail, toRosterEntry } from '@/domain/gate';
-import { findExitAfter, formatPosition, getSosPosition, type Position, type SosEvent } from '@/domain/sos';
+import { findExitAfter, formatPosition, getSosPosition, type SosEvent } from '@/domain/sos';
 import { type Message, type SmsContent, toSmsPhone, toSmsPosition, toSmsTime } from '../alert';
 
 export const ALARM_INTERVAL_MS = 5 * MINUTE_MS;

@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 import { AppError } from '@/domain/common/errors';
 import { MAX_ID_FILE_BYTES } from '@/domain/party';
 import { deviceFiles } from '@/lib/device/files';
@@ -26,7 +27,6 @@ export async function pickPhoto(): Promise<LocalFile | null> {
   const [asset] = (await launchImageLibraryAsync({ mediaTypes: 'images' })).assets ?? [];
   return asset ? { uri: asset.uri, mimeType: asset.mimeType, size: asset.fileSize } : null;
 }
-import { launchImageLibraryAsync } from 'expo-image-picker';
 
 /**
  * Re-encodes an image at a smaller size, which also removes its EXIF data. Returns the new URI. An image

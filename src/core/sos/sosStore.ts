@@ -4,15 +4,9 @@ import { useBookingStore } from '@/core/booking';
 import { sendOperation } from '@/core/server';
 import { createBookingNotification } from '@/domain/alert';
 import { type Booking, isSosAvailable, SOS_WINDOW_MS } from '@/domain/booking';
+import type { Position } from '@/domain/common/fields';
 import { formatDateTime, MINUTE_MS, SECOND_MS } from '@/domain/common/time';
-import {
-  findExitAfter,
-  getSosPosition,
-  type Position,
-  type SosEvent,
-  type SosRequest,
-  type SosStatus,
-} from '@/domain/sos';
+import { findExitAfter, getSosPosition, type SosEvent, type SosRequest, type SosStatus } from '@/domain/sos';
 import { getNow } from '@/lib/device/clockStore';
 import { useLocationPermission } from '@/lib/device/permissionStore';
 import { enqueueItem, type OutboxKind } from '@/lib/outbox/outboxStore';

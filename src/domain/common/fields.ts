@@ -82,3 +82,10 @@ export function createDuplicateCheck<Item>(
     });
   };
 }
+
+export const positionSchema = coordinatesSchema.extend({
+  accuracyM: z.number().min(0).nullable(),
+  at: epochMsSchema,
+});
+
+export type Position = z.infer<typeof positionSchema>;

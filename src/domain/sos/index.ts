@@ -6,7 +6,7 @@ export {
   selectResolvedSosEvents,
   selectUnresolvedSosEvents,
 } from './queries';
-export type { Position, SosRequest } from './schemas';
+export type { SosRequest } from './schemas';
 export {
   findExitAfter,
   formatPosition,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { idSchema } from '@/domain/common/fields';
+import { idSchema, positionSchema } from '@/domain/common/fields';
 import type { OperationSpec } from '@/domain/common/operation';
-import { positionSchema, sosRequestSchema } from './schemas';
+import { sosRequestSchema } from './schemas';
 import { MAX_PINGS_PER_REQUEST, type SosEvent, type SosStatus } from './sos';
 
 export const SOS_OPERATIONS = {

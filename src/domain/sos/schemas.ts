@@ -1,12 +1,5 @@
 import { z } from 'zod';
-import { coordinatesSchema, epochMsSchema, idSchema } from '@/domain/common/fields';
-
-export const positionSchema = coordinatesSchema.extend({
-  accuracyM: z.number().min(0).nullable(),
-  at: epochMsSchema,
-});
-
-export type Position = z.infer<typeof positionSchema>;
+import { epochMsSchema, idSchema, positionSchema } from '@/domain/common/fields';
 
 export const sosRequestSchema = z.object({
   sosId: idSchema,

@@ -1,9 +1,9 @@
 import type { GateState } from '@/domain/booking';
 import { formatBookingId } from '@/domain/common/bookingId';
-import type { Coordinates } from '@/domain/common/fields';
+import type { Coordinates, Position } from '@/domain/common/fields';
 import { formatDateTime, getStartOfDay, MINUTE_MS } from '@/domain/common/time';
 import { createParser } from '@/lib/parser';
-import type { Position, SosRequest } from './schemas';
+import type { SosRequest } from './schemas';
 
 export const PING_INTERVAL_MS = 5 * MINUTE_MS;
 // With only approximate location allowed, Android reports about 2 km and iOS 1 to 20 km.

@@ -1,6 +1,5 @@
-import type { Coordinates } from '@/domain/common/fields';
+import type { Coordinates, Position } from '@/domain/common/fields';
 import { formatDuration, MINUTE_MS } from '@/domain/common/time';
-import type { Position } from '@/domain/sos';
 import { formatDistance, getDistanceM, getLengthM, locateOnRoute } from './route';
 
 const MAX_FIX_AGE_MS = 5 * MINUTE_MS;

@@ -1,5 +1,5 @@
 export { DeclarationCardList } from './components/DeclarationCardList';
-export { DeclarationRecordView, HealthSummary, NotClearedChip } from './components/DeclarationRecordView';
+export { DeclarationRecordView, HealthSummary } from './components/DeclarationRecordView';
 export { DraftHealthQuestions } from './components/HealthQuestions';
 export { OutdatedAcceptanceBanner } from './components/OutdatedAcceptanceBanner';
 export { ResponsibleAdultFields } from './components/ResponsibleAdultFields';

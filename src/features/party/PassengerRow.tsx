@@ -2,11 +2,18 @@ import { ListRow } from '@/components/ListRow';
 import type { Passenger } from '@/domain/party';
 import { describePassenger } from './describePassenger';
 
-export function PassengerRow({ passenger, onPress }: { passenger: Passenger; onPress?: () => void }) {
+interface PassengerRowProps {
+  passenger: Passenger;
+  isNotCleared?: boolean;
+  onPress?: () => void;
+}
+
+export function PassengerRow({ passenger, isNotCleared, onPress }: PassengerRowProps) {
   return (
     <ListRow
-      icon="account-outline"
-      title={passenger.name}
+      icon={isNotCleared ? 'account-cancel-outline' : 'account-outline'}
+      tone={isNotCleared ? 'danger' : undefined}
+      title={isNotCleared ? `${passenger.name}: Not cleared` : passenger.name}
       description={describePassenger(passenger)}
       onPress={onPress}
     />

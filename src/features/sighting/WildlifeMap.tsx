@@ -4,9 +4,9 @@ import { ListRow } from '@/components/ListRow';
 import { TONES } from '@/constants/colors';
 import { useNoticeStore } from '@/core/notice';
 import { useTrailStore } from '@/core/trail';
+import type { Position } from '@/domain/common/fields';
 import { formatAge } from '@/domain/common/time';
 import { listActiveNotices, type Sighting } from '@/domain/notice';
-import type { Position } from '@/domain/sos';
 import {
   decodeRoute,
   describeDistanceTo,

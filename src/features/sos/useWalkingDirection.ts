@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTrailStore } from '@/core/trail';
 import type { Booking } from '@/domain/booking';
+import type { Position } from '@/domain/common/fields';
 import { HOUR_MS } from '@/domain/common/time';
-import type { Position } from '@/domain/sos';
 import { decodeRoute, findFixProblem, locateOnRoute, type WalkingDirection } from '@/domain/trail';
 
 const MIN_MOVEMENT_M = 80;

@@ -83,14 +83,6 @@ export function JoinForm({ code, invitation, form, onJoined }: JoinFormProps) {
         findAnswerProblem(form.questions, health.answers) ? 'Answer the health questions' : blocker
       }
       status={joining}
-      footer={
-        hasBlockingAnswer(form.questions, health.answers) && (
-          <Banner
-            tone="warning"
-            message="You will show as “Not cleared” and will not be admitted. The reason stays private."
-          />
-        )
-      }
     >
       <Card gap="xs">
         <AppText variant="heading">This place is for {passengerName}</AppText>
@@ -133,6 +125,12 @@ export function JoinForm({ code, invitation, form, onJoined }: JoinFormProps) {
           onChange={(isChecked) => setAcceptedVersion(isChecked ? form.version : null)}
         />
       </WaiverPanel>
+      {hasBlockingAnswer(form.questions, health.answers) && (
+        <Banner
+          tone="warning"
+          message="You will show as “Not cleared” and will not be admitted. The reason stays private."
+        />
+      )}
     </FormScreen>
   );
 }

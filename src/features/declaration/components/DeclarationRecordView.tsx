@@ -23,10 +23,6 @@ import {
 } from '../describeDeclaration';
 import { WaiverPanel } from './WaiverPanel';
 
-export function NotClearedChip() {
-  return <StatusChip label="Not cleared" tone="danger" icon="cancel" />;
-}
-
 /** The conditions that were answered yes, with their advice, and the note for rescuers. */
 export function HealthSummary({
   questions,
@@ -112,7 +108,7 @@ export function DeclarationRecordView({ record, onUpdate }: RecordProps) {
             <Row isSpread canWrap>
               <AppText variant="subheading">{passengerName}</AppText>
               {notClearedPassengerIds.includes(passengerId) ? (
-                <NotClearedChip />
+                <StatusChip label="Not cleared" tone="danger" icon="cancel" />
               ) : (
                 declaration.erasedAt === null && (
                   <StatusChip label="Cleared" tone="success" icon="check-circle-outline" />

@@ -53,7 +53,7 @@ export function GateDeviceList() {
     <Banner
       tone={isFresh ? 'success' : 'warning'}
       icon="cellphone-wireless"
-      title={isFresh ? 'The gate phones are in touch' : 'Others may be out that the gate has not reported'}
+      title={isFresh ? 'The gate phones are in touch' : 'More people may be out than are listed'}
       message={lines.join('\n') || 'No gate phone has synced.'}
     />
   );

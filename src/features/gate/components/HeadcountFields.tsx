@@ -47,7 +47,11 @@ export function RosterPassengerRow({ entry, passenger }: { entry: RosterEntry; p
     <ListRow
       icon={status.icon}
       tone={status.tone}
-      title={`${passenger.name}: ${status.label}`}
+      title={
+        entry.admittedIds.length === 0 && passenger.isCleared
+          ? passenger.name
+          : `${passenger.name}: ${status.label}`
+      }
       description={describeRosterPassenger(passenger)}
       trailing={<ViewIdButton passenger={passenger} />}
     />

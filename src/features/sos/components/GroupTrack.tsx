@@ -38,7 +38,9 @@ export function GroupTrack({
         </AppText>
       ))}
       {pings?.length === 0 && (
-        <AppText variant="caption">Nobody in this group has shared their location.</AppText>
+        <AppText variant="caption">
+          No track has arrived: location sharing is off, or the group has had no signal.
+        </AppText>
       )}
       <ErrorBanner error={error} />
     </Section>

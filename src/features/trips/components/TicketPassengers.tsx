@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Card, Column, DashedRule, Section } from '@/components/Layout';
+import { Card, DashedRule, Section } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { type Booking, canEditDetails, isOrganiser } from '@/domain/booking';
 import type { Passenger } from '@/domain/party';
 import { PassengerActionsSheet } from '@/features/change';
-import { NotClearedChip } from '@/features/declaration';
 import { PassengerRow } from '@/features/party';
 
 export function TicketPassengers({ booking, now }: { booking: Booking; now: number }) {
@@ -16,13 +15,12 @@ export function TicketPassengers({ booking, now }: { booking: Booking; now: numb
     <Section title="Passengers">
       <Card>
         {booking.passengers.map((passenger) => (
-          <Column key={passenger.id} gap="xs">
-            <PassengerRow
-              passenger={passenger}
-              onPress={canEdit ? () => setSelected(passenger) : undefined}
-            />
-            {booking.notClearedPassengerIds.includes(passenger.id) && <NotClearedChip />}
-          </Column>
+          <PassengerRow
+            key={passenger.id}
+            passenger={passenger}
+            isNotCleared={booking.notClearedPassengerIds.includes(passenger.id)}
+            onPress={canEdit ? () => setSelected(passenger) : undefined}
+          />
         ))}
         <DashedRule />
         <ListRow
