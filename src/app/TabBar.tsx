@@ -14,28 +14,34 @@ import { useUnreadCount } from '@/features/alert';
 import { CriticalNoticeBanner } from '@/features/notice';
 import { ROUTES, type TabRoute } from './routes';
 
-function useTabBadge(routeName: string): { count: number; unit: string } | undefined {
+interface TabBadge {
+  count: number;
+  unit: string;
+}
+
+function useBadgesByRoute(): Record<string, TabBadge> {
   const unreadCount = useUnreadCount();
   const incidentCount = useControlRoomStore(
     (room) => (room.unresolvedEvents?.length ?? 0) + room.overdueEntries.length,
   );
   const reportCount = usePendingReportStore((state) => state.reports.length);
-  if (routeName === 'Notices' && reportCount > 0) return { count: reportCount, unit: 'reported' };
-  if (routeName === 'Alerts' && unreadCount > 0) return { count: unreadCount, unit: 'unread' };
-  return routeName === 'Sos' && incidentCount > 0 ? { count: incidentCount, unit: 'active' } : undefined;
+  return {
+    Alerts: { count: unreadCount, unit: 'unread' },
+    Notices: { count: reportCount, unit: 'reported' },
+    Sos: { count: incidentCount, unit: 'active' },
+  };
 }
 
-function TabButton({
-  routeName,
-  isSelected,
-  onPress,
-}: {
+interface TabButtonProps {
   routeName: string;
+  badge: TabBadge | undefined;
   isSelected: boolean;
   onPress: () => void;
-}) {
+}
+
+function TabButton({ routeName, badge, isSelected, onPress }: TabButtonProps) {
   const { label, icon } = (ROUTES[routeName] as TabRoute).tab;
-  const badge = useTabBadge(routeName);
+
   return (
     <Touchable
       role="tab"
@@ -64,6 +70,7 @@ function TabButton({
 }
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const badges = useBadgesByRoute();
   return (
     <View>
       <View style={CONTENT_COLUMN}>
@@ -75,6 +82,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             <TabButton
               key={key}
               routeName={name}
+              badge={badges[name]?.count ? badges[name] : undefined}
               isSelected={index === state.index}
               onPress={() => navigation.navigate(name)}
             />

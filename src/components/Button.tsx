@@ -1,10 +1,8 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { IconButton as PaperIconButton } from 'react-native-paper';
 import { COLORS } from '@/constants/colors';
-import { MIN_TARGET_SIZE, RADII, SPACING } from '@/constants/layout';
+import { RADII, SPACING } from '@/constants/layout';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { PAPER_THEME } from './paperTheme';
 import { Touchable } from './Touchable';
 
 export interface ButtonProps {
@@ -76,16 +74,17 @@ interface IconButtonProps {
   isDisabled?: boolean;
 }
 
+/** Not Paper's IconButton, because the first screen has one and must not wait for Paper to load. */
 export function IconButton({ icon, label, onPress, color, size = 24, isDisabled }: IconButtonProps) {
   return (
-    <PaperIconButton
-      theme={PAPER_THEME}
-      accessibilityLabel={label}
-      icon={() => <Icon name={icon} size={size} color={color} />}
+    <Touchable
+      label={label}
+      onPress={onPress}
       disabled={isDisabled}
-      onPress={() => onPress()}
       style={[styles.iconButton, isDisabled && styles.disabled]}
-    />
+    >
+      <Icon name={icon} size={size} color={color} />
+    </Touchable>
   );
 }
 
@@ -100,6 +99,6 @@ const styles = StyleSheet.create({
   },
   regular: { minHeight: 54, borderRadius: RADII.card, flexGrow: 1 },
   compact: { borderRadius: RADII.pill },
-  iconButton: { width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE, margin: 0 },
+  iconButton: { alignItems: 'center' },
   disabled: { opacity: 0.5 },
 });

@@ -96,18 +96,16 @@ describe('gate marks from several phones', () => {
     passengerIds: fc.subarray(BOOKING.passengerIds, { minLength: 1 }),
     undoneIndex: fc.nat(5),
   });
-  const markLists = fc
-    .array(markFields, { minLength: 1, maxLength: 6 })
-    .map((list) =>
-      list.map(({ kind, offsetMs, passengerIds, undoneIndex }, index) => ({
-        id: `mark-${index}`,
-        kind,
-        markedAt: NOW + offsetMs,
-        slotId: TODAY_SLOT.id,
-        passengerIds,
-        undoneMarkId: kind === 'undo' ? `mark-${undoneIndex}` : undefined,
-      })),
-    );
+  const markLists = fc.array(markFields, { minLength: 1, maxLength: 6 }).map((list) =>
+    list.map(({ kind, offsetMs, passengerIds, undoneIndex }, index) => ({
+      id: `mark-${index}`,
+      kind,
+      markedAt: NOW + offsetMs,
+      slotId: TODAY_SLOT.id,
+      passengerIds,
+      undoneMarkId: kind === 'undo' ? `mark-${undoneIndex}` : undefined,
+    })),
+  );
   const applyInTurn = (marks) =>
     marks.reduce((booking, mark) => applyMarks(booking, listPartyMembers(booking), [mark]), BOOKING);
 
