@@ -1,5 +1,6 @@
 import { describe, expect } from 'vitest';
 import { HOLD_DURATION_MS } from '@/domain/booking/booking';
+import { changeSlot } from '../../functions/src/trail';
 import { FUTURE_SLOT } from '../support/builders';
 import { runBeforeCommitTo } from '../support/commitHooks';
 import { expectRejection, test } from '../support/serverFixture';
@@ -43,6 +44,17 @@ test('a unit repeats when a guarded missing document is created', async ({ serve
 test('two units that guard one document do not conflict', async ({ server }) => {
   await server.firestore.doc('locks/guarded').set({ acquiredAt: 1 });
   expect(await countAttempts(server, () => countAttempts(server, () => {}))).toBe(1);
+});
+
+test('a conflict on shared state repeats only the change, on the latest value', async ({ server }) => {
+  runBeforeCommitTo('slots', () => server.firestore.doc(`slots/${FUTURE_SLOT.id}`).update({ booked: 3 }));
+  let attemptCount = 0;
+  await server.context.database.runAtomic((unit) => {
+    attemptCount++;
+    changeSlot(unit, FUTURE_SLOT.id, (slot) => ({ ...slot, booked: slot.booked + 1 }));
+  });
+  const { booked } = await server.getDocument('slots', FUTURE_SLOT.id);
+  expect({ attemptCount, booked }).toEqual({ attemptCount: 1, booked: 4 });
 });
 
 describe('a late payment that races deleteAccount', () => {

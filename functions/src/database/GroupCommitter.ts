@@ -5,6 +5,11 @@ import { commitWrites, type PendingWrite, WriteConflictError } from './writes';
 // Keeps a commit of the largest units under 4 MiB.
 const MAX_GROUP_SIZE = 50;
 
+/** Another instance changed the shared state first. The unit's own reads are still current. */
+export class SharedStateConflictError extends Error {
+  override readonly name = 'SharedStateConflictError';
+}
+
 interface QueuedUnit {
   unit: UnitOfWork;
   resolve: () => void;
@@ -49,8 +54,7 @@ function applyChanges(unit: UnitOfWork, state: SharedState<unknown>, value: unkn
 /** Rejects the units that caused a conflict and returns the others, so that one cannot fail a group. */
 async function rejectStaleUnits(group: QueuedUnit[]): Promise<QueuedUnit[]> {
   const staleFlags = await Promise.all(group.map(({ unit }) => unit.isStale()));
-  // No stale unit means that another instance changed the shared state. Every caller then backs off.
-  if (!staleFlags.includes(true)) throw new WriteConflictError();
+  if (!staleFlags.includes(true)) throw new SharedStateConflictError();
   for (const entry of group.filter((_, index) => staleFlags[index])) entry.reject(new WriteConflictError());
   return group.filter((_, index) => !staleFlags[index]);
 }

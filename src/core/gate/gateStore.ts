@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useSessionStore } from '@/core/account';
 import { fetchDocument, getEnvironment, sendOperation } from '@/core/server';
-import { encodeTicket, verifyTicket } from '@/domain/booking';
+import { encodeTicket, type TicketClaims, verifyTicket } from '@/domain/booking';
 import { formatBookingId } from '@/domain/common/bookingId';
 import { AppError, hasErrorCode } from '@/domain/common/errors';
 import { SECOND_MS, toTrailDate } from '@/domain/common/time';
@@ -86,13 +86,13 @@ export async function checkBookingId(bookingId: string, mode: GateMode): Promise
 }
 
 /** The first signature check builds the curve's tables, which takes many times longer than a check. */
-export function warmUpVerification(): void {
+export function warmUpVerification(claims: TicketClaims): void {
   const { ticketPublicKeys } = getEnvironment();
   const keyBytes = base64urlnopad.decode(ticketPublicKeys[0] ?? '');
   // A key is a valid curve point, so this signature is rejected only at the last step.
   const signature = Uint8Array.from([...keyBytes, ...Array<number>(32).fill(7)]);
   verifyTicket(
-    encodeTicket({ bookingId: 'AAAAAAAA', date: '2000-01-01', slotId: 'slot', count: 1 }, () => signature),
+    encodeTicket(claims, () => signature),
     ticketPublicKeys,
   );
 }

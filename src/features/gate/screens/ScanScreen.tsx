@@ -9,7 +9,7 @@ import { ChoiceGroup, toOptions } from '@/components/Choices';
 import { Card, Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { SPACING } from '@/constants/layout';
-import { checkBookingId, checkPayload, queueMark, warmUpVerification } from '@/core/gate';
+import { checkBookingId, checkPayload, queueMark } from '@/core/gate';
 import { formatBookingId } from '@/domain/common/bookingId';
 import type { CheckResult, GateMode } from '@/domain/gate';
 import { StaffTabScreen } from '@/features/shell';
@@ -22,6 +22,7 @@ import { ScanResult } from '../components/ScanResult';
 import { TodaysWarnings } from '../components/VerdictPanel';
 import type { RecordedMark } from '../useHeadcount';
 import { useToday } from '../useToday';
+import { warmUpVerdict } from '../warmUpVerdict';
 
 const MODE_OPTIONS = toOptions<GateMode>({ entry: 'Entry', exit: 'Exit' });
 
@@ -64,7 +65,7 @@ export function ScanScreen() {
   const check = useAction((runCheck: () => Promise<CheckResult>) => runCheck(), Keyboard.dismiss);
   const hasPainted = useHasPainted();
   useEffect(() => {
-    if (hasPainted) warmUpVerification();
+    if (hasPainted) warmUpVerdict();
   }, [hasPainted]);
 
   function checkScannedCode(payload: string): void {
