@@ -37,6 +37,11 @@ describe("a trekker's phone", () => {
     expectText(expectedText);
   });
 
+  test('counts no confirmations on a ticket whose signer is unknown', async () => {
+    await openOffline(trekkerPhone, `/ticket/${bookingIds.upcoming}`);
+    expect(screen.queryByText(/adults? ha(s|ve) confirmed/)).toBeNull();
+  });
+
   test('keeps the location sharing setting', async () => {
     await openOffline(trekkerPhone, `/ticket/${bookingIds.entered}/trek`);
     expect(screen.getByLabelText('Share my location')).toBeChecked();

@@ -167,6 +167,13 @@ describe('an overdue alert', () => {
     expect(server.listTexts(CONTROL_ROOM_PHONE)[0]).toContain('10.08756N 77.20443E');
   });
 
+  test('carries the position of a resolved SOS when sharing is off', async ({ server }) => {
+    await sendSos(server, await enterTrail(server));
+    await server.admin.call('setSosStatus', { sosId: 'sos-1', status: 'resolved' });
+    await server.advanceTime(OVERDUE_AFTER_MS);
+    expect(server.listTexts(CONTROL_ROOM_PHONE).at(-1)).toContain('last at 10.08756N 77.20443E');
+  });
+
   test('is called off by the exit', async ({ server }) => {
     await server.markAtGate('exit', await becomeOverdue(server));
     await server.advanceTime(HOUR_MS);

@@ -1,7 +1,8 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { verifyTicket } from '@/domain/booking';
 import { pickFields } from '@/domain/common/objects';
 import { MINUTE_MS } from '@/domain/common/time';
-import { SAMPLE_CONTACTS } from '../../dev/constants';
+import { DEV_PUBLIC_KEY, SAMPLE_CONTACTS } from '../../dev/constants';
 import { TASK_QUEUES } from '../../functions/src/tasks/outbox';
 import firestoreData from '../fixtures/format1/firestore.json';
 import fixture from '../fixtures/format1/index.json';
@@ -61,6 +62,13 @@ test('every booking keeps its ticket, party and money', async () => {
   const storedBookings = Object.values(firestoreData.bookings).filter(({ id }) => id !== bookingIds.closed);
   for (const stored of storedBookings)
     expect(await server.getDocument('bookings', stored.id)).toMatchObject(pickFields(stored, fields));
+});
+
+test('an issued QR code passes the signature check', () => {
+  const { qrPayload } = firestoreData.bookings[bookingIds.upcoming];
+  expect(verifyTicket(qrPayload, [DEV_PUBLIC_KEY])).toMatchObject({
+    claims: { bookingId: bookingIds.upcoming },
+  });
 });
 
 test('a queued SOS alert reaches the control room', () => {

@@ -1,9 +1,16 @@
 import { MINUTE_MS } from '@/domain/common/time';
-import { wasOnTrail } from '@/domain/sos';
+import { type LocationPing, wasOnTrail } from '@/domain/sos';
 import { getMemberName } from '../booking';
+import type { UnitOfWork } from '../database/UnitOfWork';
 import type { Handler } from '../runtime/handler';
 import type { TaskHandler } from '../tasks/outbox';
 import { selectBookingPings } from './queries';
+
+/** Adds a point to the group's track. One document a minute bounds what a phone can store. */
+export function savePing(unit: UnitOfWork, ping: Omit<LocationPing, 'id'>): void {
+  const id = `${ping.bookingId}.${ping.userId}.${Math.floor(ping.at / MINUTE_MS)}`;
+  unit.set('pings', id, { ...ping, id });
+}
 
 /** Stores the positions that were taken between entry and exit, however late they arrive. */
 export const recordPings: Handler<'recordPings'> = ({ database }, { bookingId, positions }, { userId }) =>
@@ -13,9 +20,7 @@ export const recordPings: Handler<'recordPings'> = ({ database }, { bookingId, p
     unit.guard('bookings', bookingId);
     for (const position of positions) {
       const at = Math.min(position.at, unit.now);
-      // One document a minute bounds what a phone can store.
-      const id = `${bookingId}.${userId}.${Math.floor(at / MINUTE_MS)}`;
-      if (wasOnTrail(booking, at)) unit.set('pings', id, { ...position, at, id, bookingId, userId, name });
+      if (wasOnTrail(booking, at)) savePing(unit, { ...position, at, bookingId, userId, name });
     }
   });
 

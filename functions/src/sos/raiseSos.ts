@@ -17,6 +17,7 @@ import { enqueuePush } from '../alert';
 import { getMemberName, readBookingForAlarm, updateBooking } from '../booking';
 import type { Handler } from '../runtime/handler';
 import { consumeRateLimit, RATE_LIMITS } from '../runtime/rateLimit';
+import { savePing } from './pings';
 import { ALARM_INTERVAL_MS } from './sosMessage';
 import { saveSosEvent } from './sosStore';
 
@@ -152,7 +153,12 @@ export const raiseSos: Handler<'raiseSos'> = async (context, request, { userId }
     for (const position of [request.firstPosition, request.position])
       event = applyPosition(event, position, booking, unit.now);
     event = applySafeReport(event, request, unit.now);
-    return events.includes(event) ? event : saveSosEvent(context, unit, booking, event);
+    if (events.includes(event)) return event;
+
+    // The overdue alert and the group's page read the track, also after the SOS is resolved.
+    const position = getSosPosition(event);
+    if (position) savePing(unit, { ...position, bookingId, userId, name: event.leadName });
+    return saveSosEvent(context, unit, booking, event);
   });
   return { status: sosEvent?.status ?? 'resolved', sosEvent };
 };

@@ -82,7 +82,8 @@ export function GroupInvitations({ booking }: { booking: Booking }) {
   const unconfirmedAdults = adults.filter(
     ({ id }) => id !== booking.signerId && !booking.companionUserIds[id],
   );
-  if (adults.every(({ id }) => id === booking.signerId)) return null;
+  // A booking of format 1 has no signer until the server has migrated it.
+  if (booking.signerId === null || adults.every(({ id }) => id === booking.signerId)) return null;
   const confirmedCount = adults.length - unconfirmedAdults.length;
   return (
     <Card>

@@ -23,6 +23,7 @@ export function GroupTrack({
   );
   const lastPings = tracks
     .flatMap((track) => track.slice(0, 1))
+    .filter((ping) => !markers.some(({ lat, lon }) => lat === ping.lat && lon === ping.lon))
     .map((ping) => ({
       ...ping,
       label: `${ping.name ?? 'Organiser'}, ${formatAge(ping.at, now)}`,
