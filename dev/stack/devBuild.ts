@@ -3,7 +3,7 @@ import { exportApp } from '../../scripts/exportApp';
 
 export const DEV_WEB_DIRECTORY = 'dev/dist';
 
-export function bundleDevFunctions(): Promise<void> {
+function bundleDevFunctions(): Promise<void> {
   return bundleFunctions('dev/functions/index.ts', 'dev/functions/lib/index.js');
 }
 

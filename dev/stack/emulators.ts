@@ -22,7 +22,7 @@ export function getStatePath(basePort: number, name: string): string {
 }
 
 /** The variables that direct the Admin SDK to the emulators. */
-export function getEmulatorEnvironment(basePort: number): Record<string, string> {
+function getEmulatorEnvironment(basePort: number): Record<string, string> {
   const ports = getPorts(basePort);
   return {
     FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${ports.firestore}`,

@@ -5,7 +5,7 @@ import { ServiceError } from './ServiceError';
 type LogFields = Record<string, string | number>;
 
 /** Omits the message of an unknown error, because libraries put input values in their messages. */
-export function describeError(error: unknown): LogFields {
+function describeError(error: unknown): LogFields {
   if (error instanceof AppError) return { errorCode: error.code, field: error.details.field ?? '' };
   if (error instanceof ServiceError) return { errorName: error.name, description: error.message };
   if (!(error instanceof Error)) return { errorName: typeof error };

@@ -32,7 +32,7 @@ const TODAY_TEMPLATES = {
 } as const;
 
 /** An offline gate may not have reported an entry, so every booking for today may be on the trail. */
-export function concernsToday(notice: Notice, booking: Booking, now: number): boolean {
+function concernsToday(notice: Notice, booking: Booking, now: number): boolean {
   return appliesToday(notice, now) && (booking.status === 'entered' || booking.date === toTrailDate(now));
 }
 

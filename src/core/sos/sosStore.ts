@@ -31,7 +31,7 @@ const parseLocalSos = createParser<LocalSos>({ request: 'object', status: 'nulla
   hasServerPosition: stored.status !== null && stored.request.position !== null,
 }));
 
-export const parseSosRequest = createParser<SosRequest>(
+const parseSosRequest = createParser<SosRequest>(
   { sosId: 'string', bookingId: 'string', requestedAt: 'number' },
   (stored) => ({ firstPosition: stored.position, safeAt: null }),
 );

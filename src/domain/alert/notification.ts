@@ -62,7 +62,7 @@ export interface ReadMarks {
 
 export const parseReadMarks = createParser<ReadMarks>({ allReadAt: 'number', readIds: 'array' });
 
-export const MAX_READ_ID_COUNT = 200;
+const MAX_READ_ID_COUNT = 200;
 
 export function isUnread(notification: AppNotification, marks: ReadMarks): boolean {
   return notification.createdAt > marks.allReadAt && !marks.readIds.includes(notification.id);

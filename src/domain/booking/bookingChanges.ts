@@ -33,7 +33,7 @@ export function findRescheduleRestriction(booking: Booking, now: number): Change
   return findCancelRestriction(booking, now) ?? (booking.rescheduleCount > 0 ? 'already_rescheduled' : null);
 }
 
-export function getRefundedAmount(payments: readonly BookingPayment[]): number {
+function getRefundedAmount(payments: readonly BookingPayment[]): number {
   return payments.reduce((total, payment) => total + payment.refundedAmount, 0);
 }
 

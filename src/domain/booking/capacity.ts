@@ -13,7 +13,7 @@ export interface CapacityChange {
 }
 
 /** Returns how much `booking` contributes to the counters of the slot `slotId`. */
-export function getCapacityUsage(booking: Booking | null, slotId: string): { held: number; booked: number } {
+function getCapacityUsage(booking: Booking | null, slotId: string): { held: number; booked: number } {
   if (booking?.pendingMove?.slotId === slotId) return { held: booking.count, booked: 0 };
   if (booking?.slotId !== slotId) return { held: 0, booked: 0 };
   const isBooked = booking.confirmedAt !== null && booking.cancelledAt === null;

@@ -7,7 +7,7 @@ import { healthStatementSchema } from '@/domain/declaration';
 import type { Booking } from './booking';
 import { INVITATION_CODE_LENGTH } from './companions';
 
-export const invitationCodeSchema = createParsedSchema((text) => {
+const invitationCodeSchema = createParsedSchema((text) => {
   // People paste the link, or the whole message, as often as they type the code.
   const code = normalizeCode(/join\/([\w-]+)/.exec(text)?.[1] ?? text);
   return new RegExp(`^[A-Z0-9]{${INVITATION_CODE_LENGTH}}$`).test(code) ? code : null;

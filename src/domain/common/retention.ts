@@ -1,7 +1,7 @@
 import { DAY_MS, getEndOfDay } from './time';
 
 export const FILE_RETENTION_DAYS = 30;
-export const HEALTH_RETENTION_DAYS = 365;
+const HEALTH_RETENTION_DAYS = 365;
 
 /** Returns when ID files and pings expire for a trek that starts at `startsAt`. */
 export function getFileExpiry(startsAt: number): number {

@@ -13,7 +13,7 @@ export const RELATIONSHIP_LABELS = {
   teacher: 'Teacher or group leader',
   friend: 'Family friend',
 } as const;
-export const relationshipSchema = z.enum(['parent', 'guardian', 'relative', 'teacher', 'friend']);
+const relationshipSchema = z.enum(['parent', 'guardian', 'relative', 'teacher', 'friend']);
 export type Relationship = z.infer<typeof relationshipSchema>;
 
 const answersSchema = z

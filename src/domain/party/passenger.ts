@@ -3,7 +3,7 @@ import type { Passenger } from './passengerSchema';
 
 export const MIN_AGE = 10;
 export const MAX_AGE = 65;
-export const ADULT_AGE = 18;
+const ADULT_AGE = 18;
 export const MAX_PARTY_SIZE = 10;
 
 export const GENDER_LABELS = { female: 'Female', male: 'Male', other: 'Other' } as const;

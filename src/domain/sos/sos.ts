@@ -78,7 +78,7 @@ export function isApproximate({ accuracyM }: Position): boolean {
   return accuracyM !== null && accuracyM >= APPROXIMATE_ACCURACY_M;
 }
 
-export function formatCoordinates({ lat, lon }: Coordinates): string {
+function formatCoordinates({ lat, lon }: Coordinates): string {
   return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 }
 

@@ -65,7 +65,7 @@ function listPieces({ geometry, properties }: Feature): TrackPiece[] {
 }
 
 /** The distance from the end of `first` to the start of `second`. */
-export function getGapM(first: readonly Coordinates[], second: readonly Coordinates[]): number {
+function getGapM(first: readonly Coordinates[], second: readonly Coordinates[]): number {
   return getLengthM([...first.slice(-1), ...second.slice(0, 1)]);
 }
 

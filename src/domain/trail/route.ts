@@ -35,7 +35,7 @@ export function getLengthM(route: readonly Coordinates[]): number {
   return new CheapRuler(route[0]?.lat ?? 0, 'meters').lineDistance(route.map(toLonLat));
 }
 
-export function findNearestPoint<Point extends Coordinates>(points: readonly Point[], target: Coordinates) {
+function findNearestPoint<Point extends Coordinates>(points: readonly Point[], target: Coordinates) {
   return [...points].sort((first, second) => getDistanceM(target, first) - getDistanceM(target, second))[0];
 }
 

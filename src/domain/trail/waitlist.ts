@@ -4,7 +4,7 @@ import { balanceSlots } from './quotas';
 import { getRemainingCount, type Slot } from './slot';
 
 export const MAX_WAITLISTS_PER_ACCOUNT = 3;
-export const MAX_WAITLIST_LENGTH = 200;
+const MAX_WAITLIST_LENGTH = 200;
 const OFFER_DURATION_MS = 2 * HOUR_MS;
 const OFFER_CUTOFF_MS = HOUR_MS;
 const DAYTIME_MS = { from: 7 * HOUR_MS, until: 21 * HOUR_MS };

@@ -15,7 +15,7 @@ import { IdFileSheet } from '@/features/party';
 import { useIsOffline } from '@/lib/hooks/useIsOffline';
 import type { Headcount } from '../useHeadcount';
 
-export function ViewIdButton({ passenger: { name, idDocumentId } }: { passenger: RosterPassenger }) {
+function ViewIdButton({ passenger: { name, idDocumentId } }: { passenger: RosterPassenger }) {
   const isOffline = useIsOffline();
   const [isOpen, setIsOpen] = useState(false);
   if (idDocumentId === null || isOffline) return null;
@@ -33,7 +33,7 @@ export function ViewIdButton({ passenger: { name, idDocumentId } }: { passenger:
   );
 }
 
-export function describeRosterPassenger({ age, idType, idLastFour }: RosterPassenger): string {
+function describeRosterPassenger({ age, idType, idLastFour }: RosterPassenger): string {
   return `Age ${age} · ${formatIdSummary(idType, idLastFour)}`;
 }
 
