@@ -27,14 +27,21 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/functions/lib', '**/.expo', '.local', 'test-results']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: {
+      // A string replaces Expo's Node resolver, which tries 35 extensions for every aliased import.
+      'import/resolver': 'typescript',
+      // Otherwise the import rules parse every dependency, and resolve each path again after 30 s.
+      'import/ignore': ['node_modules'],
+      'import/cache': { lifetime: 300 },
+    },
     rules: {
       'import/no-restricted-paths': ['error', { zones: layerZones }],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       // tsc checks imported names, in a fraction of the time.
       'import/namespace': 'off',
     },
   },
+  // The rule walks the whole import graph again for each file that nothing imports, such as a test.
+  { files: ['src/**', 'functions/src/**'], rules: { 'import/no-cycle': 'error' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   restrictImports(['test/**'], [SYNCHRONOUS_SPAWN]),
   restrictImports(['src/**'], [FIREBASE, SERVER_PACKAGES]),

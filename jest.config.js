@@ -4,6 +4,7 @@ const TRANSPILED_PACKAGES =
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: '100%',
   projects: ['android', 'ios'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

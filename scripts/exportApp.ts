@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { generateSW } from 'workbox-build';
 
@@ -41,9 +42,11 @@ export async function exportApp(
   // The Hermes compiler is distributed for x64 only on Linux.
   const bytecodeArguments = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
   const exportArguments = ['--platform', platform, '--output-dir', path.resolve(outputDirectory)];
+  // Metro's default is one worker on two cores.
+  const workerArguments = ['--max-workers', String(Math.min(availableParallelism(), 8))];
   execFileSync(
     process.execPath,
-    [EXPO_CLI, 'export', ...exportArguments, ...bytecodeArguments, ...extraArguments],
+    [EXPO_CLI, 'export', ...exportArguments, ...workerArguments, ...bytecodeArguments, ...extraArguments],
     {
       cwd: projectDirectory,
       env: { ...process.env, ...EXPO_ENVIRONMENT, NODE_ENV: 'production' },
