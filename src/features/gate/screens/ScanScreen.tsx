@@ -22,7 +22,7 @@ import { ScanResult } from '../components/ScanResult';
 import { TodaysWarnings } from '../components/VerdictPanel';
 import type { RecordedMark } from '../useHeadcount';
 import { useToday } from '../useToday';
-import { warmUpVerdict } from '../warmUpVerdict';
+import { CheckboxWarmUp, warmUpVerdict } from '../verdictWarmUp';
 
 const MODE_OPTIONS = toOptions<GateMode>({ entry: 'Entry', exit: 'Exit' });
 
@@ -104,6 +104,7 @@ export function ScanScreen() {
         onSubmit={(bookingId) => check.run(() => checkBookingId(bookingId, mode))}
       />
       <ReportSightingButton />
+      {hasPainted && !lastMark && <CheckboxWarmUp />}
     </StaffTabScreen>
   );
 }
