@@ -126,12 +126,6 @@ describe('exactly one ticket results from', () => {
     expect(await getOutcome(server)).toEqual(ONE_TICKET);
   });
 
-  test('a processor that refuses the keys shows as a failing channel', async ({ server }) => {
-    server.fakes.processor.faults.push({ status: 401 });
-    await expectRejection(server.trekker.createOrder(slotId), 'payment_unavailable');
-    expect((await server.getDocument('channelStatuses', 'payment')).failure.description).toContain('401');
-  });
-
   test('a payment after expiry while the slot has room', async ({ server }) => {
     const { orderId } = await server.trekker.createOrder(slotId);
     await server.advanceTime(HOLD_DURATION_MS);
@@ -277,4 +271,10 @@ test('reconciliation backs off after HTTP 429', async ({ server }) => {
   expect((await server.getDocument('orders', orderId)).nextCheckAt).toBeGreaterThanOrEqual(
     server.now + 5 * MINUTE_MS,
   );
+});
+
+test('a processor that refuses the keys shows as a failing channel', async ({ server }) => {
+  server.fakes.processor.faults.push({ status: 401 });
+  await expectRejection(server.trekker.createOrder(slotId), 'payment_unavailable');
+  expect((await server.getDocument('channelStatuses', 'payment')).failure.description).toContain('401');
 });
