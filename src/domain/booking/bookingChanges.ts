@@ -34,7 +34,7 @@ export function findRescheduleRestriction(booking: Booking, now: number): Change
 }
 
 function getRefundedAmount(payments: readonly BookingPayment[]): number {
-  return payments.reduce((total, payment) => total + payment.refundedAmount, 0);
+  return sumBy(payments, ({ refundedAmount }) => refundedAmount);
 }
 
 export function getRefundableAmount(payments: readonly BookingPayment[]): number {
