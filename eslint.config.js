@@ -40,8 +40,8 @@ module.exports = defineConfig([
       'import/namespace': 'off',
     },
   },
-  // The rule walks the whole import graph again for each file that nothing imports, such as a test.
-  { files: ['src/**', 'functions/src/**'], rules: { 'import/no-cycle': 'error' } },
+  // Nothing imports a test file, so it cannot be in a cycle. The rule would walk the import graph for each one.
+  { ignores: ['**/*.{test,spec}.*'], rules: { 'import/no-cycle': 'error' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   restrictImports(['test/**'], [SYNCHRONOUS_SPAWN]),
   restrictImports(['src/**'], [FIREBASE, SERVER_PACKAGES]),
@@ -49,7 +49,7 @@ module.exports = defineConfig([
   restrictImports(['src/domain/**'], [FIREBASE, SERVER_PACKAGES, UI_PACKAGES]),
   {
     files: ['src/**'],
-    ignores: ['**/*.web.*', 'src/lib/device/browserExport.ts'],
+    ignores: ['**/*.web.*'],
     rules: {
       'no-restricted-globals': [
         'error',

@@ -1,4 +1,4 @@
-import { downloadFile } from './browserExport';
+import { downloadFile } from './browserExport.web';
 import type { AddCalendarEvent } from './contracts';
 
 export const addCalendarEvent: AddCalendarEvent = async ({

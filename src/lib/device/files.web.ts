@@ -1,4 +1,4 @@
-import { downloadFile, openShareSheet } from './browserExport';
+import { downloadFile, openShareSheet } from './browserExport.web';
 import type { DeviceFiles } from './contracts';
 
 const PRINT_FRAME_ID = 'print-frame';

@@ -1,4 +1,4 @@
-import { openShareSheet } from './browserExport';
+import { openShareSheet } from './browserExport.web';
 import type { ShareText } from './contracts';
 
 export const shareText: ShareText = async (text) => {

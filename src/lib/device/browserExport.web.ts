@@ -1,5 +1,3 @@
-// Shared by the web twins. A phone bundle never imports it.
-
 export function downloadFile(file: globalThis.File): void {
   const url = URL.createObjectURL(file);
   Object.assign(document.createElement('a'), { href: url, download: file.name }).click();
