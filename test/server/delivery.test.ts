@@ -12,7 +12,7 @@ import {
   TODAY,
   TODAY_SLOT,
 } from '../support/builders';
-import { repeatNextCommitTo } from '../support/commitHooks';
+import { repeatNextCommitTo } from '../support/databaseHooks';
 import { expectRejection, test } from '../support/serverFixture';
 
 async function sendTestAlert(server) {

@@ -11,6 +11,7 @@ import {
   TODAY_SLOT,
   VEHICLE,
 } from '../support/builders';
+import { runBeforeReadOf } from '../support/databaseHooks';
 import { expectRejection, test } from '../support/serverFixture';
 
 function bookFamily(server) {
@@ -128,6 +129,15 @@ describe('replacePassenger', () => {
       amount: 400_000,
       passengerIds: expect.arrayContaining(['passenger-9']),
     });
+  });
+
+  test('is applied once if two settlements of its payment overlap', async ({ server }) => {
+    const { id } = await bookFamily(server);
+    const { orderId } = (await replacePassenger(server, id, 'passenger-1', createPassenger(9), 50_000)).order;
+    const receipt = server.fakes.processor.createPayment(orderId);
+    const verifyPayment = () => server.trekker.call('verifyPayment', { orderId, receipt });
+    runBeforeReadOf('pendingReplacements', verifyPayment);
+    expect(await verifyPayment()).toMatchObject({ outcome: 'applied', booking: { replacementCount: 1 } });
   });
 
   test('refunds the difference if the party changed before it was paid', async ({ server }) => {

@@ -2,7 +2,7 @@ import { describe, expect } from 'vitest';
 import { MINUTE_MS, SECOND_MS } from '@/domain/common/time';
 import { getCodeLength } from '../../functions/src/account/signInLimits';
 import { runOperation } from '../../functions/src/api/runOperation';
-import { repeatNextCommitTo } from '../support/commitHooks';
+import { repeatNextCommitTo } from '../support/databaseHooks';
 import { expectRejection, test } from '../support/serverFixture';
 
 const EMAIL = 'new@example.com';

@@ -1,8 +1,8 @@
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 import { HOLD_DURATION_MS } from '@/domain/booking/booking';
 import { changeSlot } from '../../functions/src/trail';
 import { FUTURE_SLOT } from '../support/builders';
-import { runBeforeCommitTo } from '../support/commitHooks';
+import { runBeforeCommitTo } from '../support/databaseHooks';
 import { expectRejection, test } from '../support/serverFixture';
 
 /** Runs a unit that guards `locks/guarded`. `interfere` runs between its first read and its commit. */
@@ -44,6 +44,22 @@ test('a unit repeats when a guarded missing document is created', async ({ serve
 test('two units that guard one document do not conflict', async ({ server }) => {
   await server.firestore.doc('locks/guarded').set({ acquiredAt: 1 });
   expect(await countAttempts(server, () => countAttempts(server, () => {}))).toBe(1);
+});
+
+test('a refusal is reconsidered if an unguarded document changed after it was read', async ({ server }) => {
+  await server.firestore.doc('locks/parent').set({ acquiredAt: 1 });
+  const child = await server.context.database.runAtomic(async (unit) => {
+    const parent = await unit.find('locks', 'parent');
+    await server.firestore.doc('locks/parent').delete();
+    return parent && unit.get('locks', 'child');
+  });
+  expect(child).toBeNull();
+});
+
+test('a refusal is final if no document changed after it was read', async ({ server }) => {
+  const work = vi.fn((unit) => unit.get('locks', 'missing'));
+  await expectRejection(server.context.database.runAtomic(work), 'not_found');
+  expect(work).toHaveBeenCalledOnce();
 });
 
 test('a conflict on shared state repeats only the change, on the latest value', async ({ server }) => {

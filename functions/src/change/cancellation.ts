@@ -88,7 +88,8 @@ export const cancelBooking: Handler<'cancelBooking'> = async (context, input, ca
       ]);
       if (booking.status === 'cancelled') return { booking };
       const closure =
-        schedule.closuresByDate[booking.date] ?? (await unit.find('slots', booking.slotId))?.closure;
+        schedule.closuresByDate[booking.date] ??
+        (await context.database.find('slots', booking.slotId))?.closure;
       if (closure && booking.status === 'confirmed')
         return { booking: await refundForClosure(context, unit, booking, closure.noticeId) };
 

@@ -20,7 +20,9 @@ export const rescheduleBooking: Handler<'rescheduleBooking'> = (context, input, 
   context.database.runAtomic(async (unit) => {
     const [booking, slot, trek] = await Promise.all([
       getOwnBooking(unit, input.bookingId, userId),
-      listDateSlots(unit, getSlotDate(input.slotId)).then((slots) => getSlot(slots, input.slotId)),
+      listDateSlots(context.database, getSlotDate(input.slotId)).then((slots) =>
+        getSlot(slots, input.slotId),
+      ),
       unit.get('treks', TREK_ID),
     ]);
     if (booking.status === 'confirmed' && booking.slotId === slot.id) return { booking, order: null };

@@ -24,7 +24,7 @@ export const createOrder: Handler<'createOrder'> = (context, input, { userId }) 
     assertHoldActive(booking, unit.now);
 
     const [slot, openOrder, passengers] = await Promise.all([
-      unit.get('slots', booking.slotId),
+      context.database.get('slots', booking.slotId),
       findOpenOrder(unit, booking),
       Promise.all(input.passengers.map((passenger) => resolveIdDocument(unit, passenger, userId))),
     ]);

@@ -46,8 +46,8 @@ export class Database extends Reader {
       else await commitWrites(this.source.firestore, unit.writes);
       return result;
     } catch (error) {
-      // A refusal depends on the guarded reads just as a commit does.
-      throw error instanceof AppError && (await unit.isStale()) ? new WriteConflictError() : error;
+      // The reads are not one snapshot, so a refusal stands only if all of them are still current.
+      throw error instanceof AppError && (await unit.hasStaleRead()) ? new WriteConflictError() : error;
     }
   }
 }

@@ -53,7 +53,7 @@ function applyChanges(unit: UnitOfWork, state: SharedState<unknown>, value: unkn
 
 /** Rejects the units that caused a conflict and returns the others, so that one cannot fail a group. */
 async function rejectStaleUnits(group: QueuedUnit[]): Promise<QueuedUnit[]> {
-  const staleFlags = await Promise.all(group.map(({ unit }) => unit.isStale()));
+  const staleFlags = await Promise.all(group.map(({ unit }) => unit.hasStaleWrite()));
   if (!staleFlags.includes(true)) throw new SharedStateConflictError();
   for (const entry of group.filter((_, index) => staleFlags[index])) entry.reject(new WriteConflictError());
   return group.filter((_, index) => !staleFlags[index]);

@@ -5,7 +5,8 @@ import type { PendingWrite } from './writes';
 
 /**
  * Collects the writes of one atomic commit. The commit fails if a document that was read through this
- * unit, and then written or guarded, has changed since. Other reads are not checked.
+ * unit, and then written or guarded, has changed since. Other reads are checked only after a refusal, so
+ * read a contended document that needs no guard through `Database` instead.
  */
 export class UnitOfWork extends Reader {
   readonly sharedChanges: SharedChange[] = [];
@@ -79,15 +80,14 @@ export class UnitOfWork extends Reader {
   }
 
   /** True if a written or guarded document has changed since it was read. */
-  async isStale(): Promise<boolean> {
+  hasStaleWrite(): Promise<boolean> {
     const checkedWrites = this.writes.filter((write) => write.readVersion !== undefined);
-    const changedFlags = await Promise.all(
-      checkedWrites.map(async ({ reference, readVersion }) => {
-        const { updateTime } = await this.source.loader.load(reference.path);
-        return updateTime?.valueOf() !== readVersion?.valueOf();
-      }),
-    );
-    return changedFlags.includes(true);
+    return this.hasAnyChanged(checkedWrites.map(({ reference }) => reference.path));
+  }
+
+  /** True if any document has changed since this unit read it. */
+  hasStaleRead(): Promise<boolean> {
+    return this.hasAnyChanged([...this.versionsByPath.keys()]);
   }
 
   protected override readSnapshot(snapshot: DocumentSnapshot): DocumentData | undefined {
@@ -96,6 +96,13 @@ export class UnitOfWork extends Reader {
       this.versionsByPath.set(snapshot.ref.path, snapshot.updateTime ?? null);
     }
     return super.readSnapshot(snapshot);
+  }
+
+  private async hasAnyChanged(paths: readonly string[]): Promise<boolean> {
+    const snapshots = await Promise.all(paths.map((path) => this.source.loader.load(path)));
+    return snapshots.some(
+      ({ ref, updateTime }) => updateTime?.valueOf() !== this.versionsByPath.get(ref.path)?.valueOf(),
+    );
   }
 
   private addWrite(path: string, kind: PendingWrite['kind'], data: DocumentData): void {
