@@ -3,12 +3,12 @@ import { PAYMENT_CREDENTIALS } from '../settings';
 import { BadRequestError, type FakeProcessor } from './FakeProcessor';
 
 const EXPECTED_AUTHORIZATION = `Basic ${btoa(`${PAYMENT_CREDENTIALS.keyId}:${PAYMENT_CREDENTIALS.keySecret}`)}`;
+const DEFAULT_PAGE_SIZE = 10;
 
 type ApiRequest = Request<{ id: string }>;
 
-function toCollection(items: object[], request: ApiRequest) {
-  const page = items.slice(0, Number(request.query.count ?? 10));
-  return { entity: 'collection', count: page.length, items: page };
+function toCollection(items: object[]) {
+  return { entity: 'collection', count: items.length, items };
 }
 
 export function createRazorpayRoutes(processor: FakeProcessor): Router {
@@ -33,15 +33,14 @@ export function createRazorpayRoutes(processor: FakeProcessor): Router {
     };
   }
 
-  const listPayments = (request: ApiRequest) =>
+  // Unlike Razorpay's other lists, this one has no paging.
+  const listPayments = ({ params }: ApiRequest) =>
+    toCollection(processor.listPayments().filter((payment) => payment.order_id === params.id));
+  const listRefunds = ({ params, query }: ApiRequest) =>
     toCollection(
-      processor.listPayments().filter((payment) => payment.order_id === request.params.id),
-      request,
-    );
-  const listRefunds = (request: ApiRequest) =>
-    toCollection(
-      processor.state.refunds.filter((refund) => refund.payment_id === request.params.id),
-      request,
+      processor.state.refunds
+        .filter((refund) => refund.payment_id === params.id)
+        .slice(0, Number(query.count ?? DEFAULT_PAGE_SIZE)),
     );
   const createRefund = (request: ApiRequest) =>
     processor.createRefund(request.params.id, request.body, request.get('x-refund-idempotency'));

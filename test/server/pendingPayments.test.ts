@@ -37,6 +37,13 @@ test('an abandoned attempt that succeeds after a second payment is refunded', as
   expect(server.listRefundedAmounts()).toEqual([100_000]);
 });
 
+test('a payment after many failed attempts on one order issues the ticket', async ({ server }) => {
+  const { orderId } = await server.trekker.createOrder(FUTURE_SLOT.id);
+  for (let index = 0; index < 12; index++)
+    server.fakes.processor.createPayment(orderId, { status: 'failed' });
+  expect((await server.trekker.payOrder(orderId)).outcome).toBe('applied');
+});
+
 test('a late payment confirms the vehicle that was set after the order', async ({ server }) => {
   const { bookingId, completePayment } = await startAttempt(server);
   await server.trekker.call('updateTripDetails', { bookingId, vehicle: VEHICLE });
