@@ -2,22 +2,22 @@ import type { Firestore } from 'firebase-admin/firestore';
 import retry from 'p-retry';
 import { AppError } from '@/domain/common/errors';
 import type { Clock } from '../common/Clock';
-import { GroupCommitter, SharedStateConflictError } from './GroupCommitter';
+import { GroupCommitter } from './GroupCommitter';
 import { createSnapshotSource, Reader } from './Reader';
 import { UnitOfWork } from './UnitOfWork';
 import { commitWrites, WriteConflictError } from './writes';
 
 const RETRY_OPTIONS = { retries: 30, minTimeout: 5, maxTimeout: 400, factor: 1.5, randomize: true };
 
-/** Repeats `attempt` with backoff while it throws `conflictType`. Throws `busy` after the last retry. */
-async function retryOnConflict<Result>(
-  conflictType: new () => Error,
-  attempt: () => Promise<Result>,
-): Promise<Result> {
+/** Repeats `attempt` with backoff while it throws WriteConflictError. Throws `busy` after the last retry. */
+async function retryOnConflict<Result>(attempt: () => Promise<Result>): Promise<Result> {
   try {
-    return await retry(attempt, { ...RETRY_OPTIONS, shouldRetry: (error) => error instanceof conflictType });
+    return await retry(attempt, {
+      ...RETRY_OPTIONS,
+      shouldRetry: (error) => error instanceof WriteConflictError,
+    });
   } catch (error) {
-    throw error instanceof conflictType ? new AppError('busy') : error;
+    throw error instanceof WriteConflictError ? new AppError('busy') : error;
   }
 }
 
@@ -34,15 +34,14 @@ export class Database extends Reader {
    * Optimistic concurrency replaces Firestore transactions, whose locks time out on a contended document.
    */
   runAtomic<Result>(work: (unit: UnitOfWork) => Promise<Result> | Result): Promise<Result> {
-    return retryOnConflict(WriteConflictError, () => this.runAttempt(work));
+    return retryOnConflict(() => this.runAttempt(work));
   }
 
   private async runAttempt<Result>(work: (unit: UnitOfWork) => Promise<Result> | Result): Promise<Result> {
     const unit = new UnitOfWork(this.source);
     try {
       const result = await work(unit);
-      if (unit.sharedChanges.length > 0)
-        await retryOnConflict(SharedStateConflictError, () => this.groupCommitter.commit(unit));
+      if (unit.sharedChanges.length > 0) await this.groupCommitter.commit(unit);
       else await commitWrites(this.source.firestore, unit.writes);
       return result;
     } catch (error) {

@@ -1,17 +1,17 @@
+import { AppError } from '@/domain/common/errors';
+import { createLeaseGuards, runWithCommitLeases } from './commitLease';
 import type { SnapshotSource } from './Reader';
 import { type SharedState, UnitOfWork } from './UnitOfWork';
 import { commitWrites, type PendingWrite, WriteConflictError } from './writes';
 
 // Keeps a commit of the largest units under 4 MiB.
 const MAX_GROUP_SIZE = 50;
-
-/** Another instance changed the shared state first. The unit's own reads are still current. */
-export class SharedStateConflictError extends Error {
-  override readonly name = 'SharedStateConflictError';
-}
+const CONFLICTS_BEFORE_LEASE = 4;
+const MAX_CONFLICT_COUNT = 30;
 
 interface QueuedUnit {
   unit: UnitOfWork;
+  conflictCount: number;
   resolve: () => void;
   reject: (error: unknown) => void;
 }
@@ -52,11 +52,15 @@ function applyChanges(unit: UnitOfWork, state: SharedState<unknown>, value: unkn
 }
 
 /** Rejects the units that caused a conflict and returns the others, so that one cannot fail a group. */
-async function rejectStaleUnits(group: QueuedUnit[]): Promise<QueuedUnit[]> {
+async function selectUnitsToRetry(group: QueuedUnit[]): Promise<QueuedUnit[]> {
   const staleFlags = await Promise.all(group.map(({ unit }) => unit.hasStaleWrite()));
-  if (!staleFlags.includes(true)) throw new SharedStateConflictError();
-  for (const entry of group.filter((_, index) => staleFlags[index])) entry.reject(new WriteConflictError());
-  return group.filter((_, index) => !staleFlags[index]);
+  const retried: QueuedUnit[] = [];
+  for (const [index, entry] of group.entries()) {
+    if (staleFlags[index]) entry.reject(new WriteConflictError());
+    else if (entry.conflictCount >= MAX_CONFLICT_COUNT) entry.reject(new AppError('busy'));
+    else retried.push({ ...entry, conflictCount: entry.conflictCount + 1 });
+  }
+  return retried;
 }
 
 /**
@@ -72,9 +76,10 @@ export class GroupCommitter {
     const statesByKey = new Map(unit.sharedChanges.map(({ state }) => [state.key, state]));
     const queueKey = [...statesByKey.keys()].sort().join();
     return new Promise((resolve, reject) => {
+      const entry = { unit, conflictCount: 0, resolve, reject };
       const activeQueue = this.queuesByKey.get(queueKey);
-      if (activeQueue) activeQueue.push({ unit, resolve, reject });
-      else void this.drainQueue(queueKey, [...statesByKey.values()], [{ unit, resolve, reject }]);
+      if (activeQueue) activeQueue.push(entry);
+      else void this.drainQueue(queueKey, [...statesByKey.values()], [entry]);
     });
   }
 
@@ -83,20 +88,40 @@ export class GroupCommitter {
     states: SharedState<unknown>[],
     queue: QueuedUnit[],
   ): Promise<void> {
+    const { source } = this;
+    const stateKeys = states.map(({ key }) => key);
     this.queuesByKey.set(queueKey, queue);
-    while (queue.length > 0) {
-      const group = takeGroup(queue);
-      try {
-        queue.unshift(...(await this.commitGroup(states, group)));
-      } catch (error) {
-        for (const entry of group) entry.reject(error);
-      }
+    try {
+      while (queue[0] && queue[0].conflictCount < CONFLICTS_BEFORE_LEASE)
+        await this.commitNextGroup(states, queue, createLeaseGuards(source, stateKeys));
+      // A group that keeps losing grows, and a larger group loses more often, so this queue needs the lease.
+      while (queue.length > 0)
+        await runWithCommitLeases(source, stateKeys, () => this.commitNextGroup(states, queue, []));
+    } catch (error) {
+      for (const entry of queue) entry.reject(error);
     }
     this.queuesByKey.delete(queueKey);
   }
 
+  private async commitNextGroup(
+    states: SharedState<unknown>[],
+    queue: QueuedUnit[],
+    guards: PendingWrite[],
+  ): Promise<void> {
+    const group = takeGroup(queue);
+    try {
+      queue.unshift(...(await this.commitGroup(states, group, guards)));
+    } catch (error) {
+      for (const entry of group) entry.reject(error);
+    }
+  }
+
   /** Settles the units of `group`, except for those that it returns to be queued again. */
-  private async commitGroup(states: SharedState<unknown>[], group: QueuedUnit[]): Promise<QueuedUnit[]> {
+  private async commitGroup(
+    states: SharedState<unknown>[],
+    group: QueuedUnit[],
+    guards: PendingWrite[],
+  ): Promise<QueuedUnit[]> {
     const sharedUnit = new UnitOfWork(this.source);
     const initialValues = await Promise.all(states.map((state) => state.read(sharedUnit)));
     let values = initialValues;
@@ -115,13 +140,13 @@ export class GroupCommitter {
     if (accepted.length === 0) return [];
 
     states.forEach((state, index) => state.write(sharedUnit, initialValues[index], values[index]));
-    const writes = [...sharedUnit.writes, ...accepted.flatMap(({ unit }) => unit.writes)];
+    const writes = [...guards, ...sharedUnit.writes, ...accepted.flatMap(({ unit }) => unit.writes)];
     try {
       await commitWrites(this.source.firestore, [
         ...new Map(writes.map((write) => [write.reference.path, write])).values(),
       ]);
     } catch (error) {
-      if (error instanceof WriteConflictError) return rejectStaleUnits([...accepted, ...undecided]);
+      if (error instanceof WriteConflictError) return selectUnitsToRetry([...accepted, ...undecided]);
       throw error;
     }
     for (const entry of accepted) entry.resolve();

@@ -113,7 +113,7 @@ export class UnitOfWork extends Reader {
 
 /** Documents that many requests change at once. `GroupCommitter` reads and writes them. */
 export interface SharedState<Value> {
-  /** Equal for every `SharedState` of the same documents. */
+  /** Equal for every `SharedState` of the same documents. It is also the document ID of their lease. */
   key: string;
   read(unit: UnitOfWork): Promise<Value>;
   write(unit: UnitOfWork, previous: Value, next: Value): void;

@@ -52,7 +52,7 @@ export function saveDateSlots(
  */
 export function changeDateSlots(unit: UnitOfWork, date: string, change: (slots: Slot[]) => Slot[]): void {
   const state: SharedState<Slot[]> = {
-    key: `slots/${date}`,
+    key: `slots-${date}`,
     read: (sharedUnit) => listDateSlots(sharedUnit, date),
     write: saveDateSlots,
   };
