@@ -22,6 +22,11 @@ function publishNotice({ admin }, fields) {
   });
 }
 
+test("a map with tiles shows Google's logo", { tag: '@sightings' }, async ({ actors, openPhone }) => {
+  const phone = await openActiveTrek(openPhone, actors);
+  await expect(phone.findRole('img', 'Google Maps')).toBeVisible();
+});
+
 test.describe('wildlife', { tag: '@sightings' }, () => {
   test('is reported offline in three taps, published, and the reporter is told', async ({
     actors,

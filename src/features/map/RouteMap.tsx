@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/Button';
 import { Column } from '@/components/Layout';
@@ -17,6 +17,7 @@ import {
   locateOnRoute,
   type Trek,
 } from '@/domain/trail';
+import googleMapsLogo from '../../../assets/google-maps-logo.png';
 import { ElevationProfile } from './ElevationProfile';
 import { MapCanvas } from './MapCanvas';
 import { type MapMarker, MapOverlay } from './MapOverlay';
@@ -117,6 +118,9 @@ export function TrailMap({
             <MapOverlay viewport={viewport} route={route} tracks={tracks} markers={allMarkers} />
           </View>
         </View>
+        {tileSource && (
+          <Image source={googleMapsLogo} accessible role="img" aria-label="Google Maps" style={styles.logo} />
+        )}
         {onPress && (
           <View
             style={StyleSheet.absoluteFill}
@@ -125,11 +129,6 @@ export function TrailMap({
               onPress(viewport.toCoordinates({ x: nativeEvent.locationX, y: nativeEvent.locationY }))
             }
           />
-        )}
-        {tileSource && (
-          <AppText variant="label" color={COLORS.textSecondary} isScaleLimited style={styles.provider}>
-            Google Maps
-          </AppText>
         )}
         {focus && (
           <View style={styles.zoomButton}>
@@ -167,18 +166,12 @@ const styles = StyleSheet.create({
     backgroundColor: TONES.success.tint,
   },
   drawing: { flex: 1, pointerEvents: 'none' },
-  provider: {
-    position: 'absolute',
-    left: 6,
-    bottom: 6,
-    paddingHorizontal: 6,
-    borderRadius: 6,
-    backgroundColor: COLORS.surface,
-  },
+  // Google sets the logo's size and its clear space: 5 points below, and 10 on the other sides.
+  logo: { position: 'absolute', left: 10, bottom: 5, width: 105, height: 22 },
   zoomButton: {
     position: 'absolute',
     left: 6,
-    bottom: 30,
+    bottom: 37,
     borderRadius: RADII.pill,
     backgroundColor: COLORS.surface,
   },
