@@ -162,6 +162,27 @@ test('an event appears in an open Resolved list when it is resolved', async () =
   expect(screen.getByLabelText('SOS from Asha Nair, resolved')).toBeOnTheScreen();
 });
 
+describe("the map of an SOS's page", () => {
+  function openWithLastPing(coordinates) {
+    const { bookingId, userId } = collections.sosEvents['sos-1'];
+    collections.pings = {
+      ping: { id: 'ping', bookingId, userId, name: 'Ravi', accuracyM: 9, at: NOW, ...coordinates },
+    };
+    return renderApp('/admin/sos/sos-1', 'admin');
+  }
+
+  test('has a marker for a last position away from the SOS', async () => {
+    await openWithLastPing({ lat: 10.091, lon: 77.201 });
+    expect(screen.getByLabelText(/^Route map:/)).toHaveAccessibleName(/Ravi, just now/);
+  });
+
+  test("has no second marker at the SOS's own position", async () => {
+    const { lat, lon } = collections.sosEvents['sos-1'];
+    await openWithLastPing({ lat, lon });
+    expect(screen.getByLabelText(/^Route map:/)).not.toHaveAccessibleName(/Ravi/);
+  });
+});
+
 describe('the background task', () => {
   test('reconnects Firestore before it reads', async () => {
     await (await startRuntime()).refreshData();
