@@ -46,7 +46,7 @@ test('two units that guard one document do not conflict', async ({ server }) => 
   expect(await countAttempts(server, () => countAttempts(server, () => {}))).toBe(1);
 });
 
-test('a refusal is reconsidered if an unguarded document changed after it was read', async ({ server }) => {
+test('a refused unit repeats if an unguarded document changed after it was read', async ({ server }) => {
   await server.firestore.doc('locks/parent').set({ acquiredAt: 1 });
   const child = await server.context.database.runAtomic(async (unit) => {
     const parent = await unit.find('locks', 'parent');

@@ -94,7 +94,7 @@ export class GroupCommitter {
     try {
       while (queue[0] && queue[0].conflictCount < CONFLICTS_BEFORE_LEASE)
         await this.commitNextGroup(states, queue, createLeaseGuards(source, stateKeys));
-      // A group that keeps losing grows, and a larger group loses more often, so this queue needs the lease.
+      // A group grows with each conflict, and a larger group conflicts more often, so it would starve.
       while (queue.length > 0)
         await runWithCommitLeases(source, stateKeys, () => this.commitNextGroup(states, queue, []));
     } catch (error) {
