@@ -117,3 +117,7 @@ describe('splitListItems', () => {
     expect(splitListItems(line)).toEqual([line]),
   );
 });
+
+test('parseBookingId accepts characters that no issued ID contains', () => {
+  expect(parseBookingId('ZZZZ2222')).toBe('ZZZZ2222');
+});

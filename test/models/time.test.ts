@@ -50,6 +50,11 @@ test('reminders are due at 18:00 IST the day before and one hour before the slot
   expect(dueTimes).toEqual(['2030-01-14T12:30:00.000Z', '2030-01-14T23:30:00.000Z']);
 });
 
+test('reminders name the date, so that a late one is still true', () => {
+  const titles = listReminders(createBooking()).map(({ title }) => title);
+  expect(titles).toEqual([expect.stringContaining('15 Jan'), expect.stringContaining('15 Jan')]);
+});
+
 test.each([
   [DAY_MS - 1, 'confirmed'],
   [DAY_MS, 'not_used'],

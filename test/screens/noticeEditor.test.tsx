@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { DAY_MS, getEndOfDay } from '@/domain/common/time';
+import { DAY_MS, getEndOfDay, HOUR_MS, MINUTE_MS } from '@/domain/common/time';
 import { SAMPLE_TREK } from '../../dev/sample/trek';
 import { NOW } from '../support/builders';
 import { listCalls } from './support/fakeCallables';
@@ -65,4 +65,23 @@ test('the editor leads from a closure notice to closing dates', async () => {
   expectText('A closure notice alone stops no sales');
   await tap('Close dates');
   expectText('Preview closure');
+});
+
+test('"Just now" follows the clock while the editor is open', async () => {
+  await openEditor();
+  jest.setSystemTime(NOW + 2 * HOUR_MS);
+  await advanceTimers(MINUTE_MS);
+  await tap('Just now');
+  expect((await saveChanges()).sighting.seenAt).toBeGreaterThanOrEqual(NOW + 2 * HOUR_MS);
+});
+
+test('a notice that ends during an edit is copied with what was typed', async () => {
+  await openEditor({ endsAt: NOW + MINUTE_MS });
+  fireEvent.changeText(screen.getByLabelText('Place name'), 'The old bridge');
+  await advanceTimers(2 * MINUTE_MS);
+  await tap('Copy as a new notice');
+  await tap('Publish');
+  expect(listCalls('saveNotice')).toMatchObject([
+    { baseRevision: 0, content: { sighting: { locationName: 'The old bridge' } } },
+  ]);
 });

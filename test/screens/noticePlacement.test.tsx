@@ -3,9 +3,9 @@ import { DAY_MS, getStartOfDay } from '@/domain/common/time';
 import { createParty } from '../../dev/sample/party';
 import { NOW } from '../support/builders';
 import { collections } from './support/fakeFirestore';
-import { openBookingStep } from './support/interactions';
+import { expectNoText, expectText, openBookingStep } from './support/interactions';
 import { renderApp } from './support/renderApp';
-import { BOOKING, NOTICE } from './support/sampleState';
+import { ACTIVE_BOOKING, BOOKING, NOTICE } from './support/sampleState';
 
 const NOTICE_CARD = 'Info · Wildlife: Carry water';
 
@@ -23,4 +23,23 @@ test('a notice appears on Review', async () => {
 test('a notice appears on the ticket', async () => {
   await renderApp(`/ticket/${BOOKING.id}`);
   expect(screen.getByLabelText(NOTICE_CARD)).toBeOnTheScreen();
+});
+
+describe("a critical notice for one of an account's trips", () => {
+  beforeEach(() => {
+    const { startsAt } = BOOKING;
+    collections.notices = {
+      notice: { ...NOTICE, severity: 'critical', startsAt, endsAt: startsAt + DAY_MS },
+    };
+  });
+
+  test("has a banner on that trip's ticket", async () => {
+    await renderApp(`/ticket/${BOOKING.id}`);
+    expectText('Critical for your trip');
+  });
+
+  test('has no banner on the other ticket', async () => {
+    await renderApp(`/ticket/${ACTIVE_BOOKING.id}`);
+    expectNoText('Critical for your trip');
+  });
 });

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { listCalls } from './support/fakeCallables';
 import { collections } from './support/fakeFirestore';
-import { expectText, fillField, tap } from './support/interactions';
+import { expectNoText, expectText, fillField, tap } from './support/interactions';
 import { renderApp } from './support/renderApp';
 
 test("a start time from the system's picker is saved in IST", async () => {
@@ -27,4 +27,13 @@ test('giving the default role to an administrator asks first', async () => {
   await tap('Give role');
   expectText('Demote an administrator?');
   expect(listCalls('setRole')).toEqual([]);
+});
+
+test('the confirmation of a role is removed by the next error', async () => {
+  await renderApp('/admin/staff', 'admin');
+  fillField('Mobile number or e-mail', 'new@example.com');
+  await tap('Give role');
+  expectText('Done.');
+  await tap('Give role');
+  expectNoText('Done.');
 });

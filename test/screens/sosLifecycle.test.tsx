@@ -162,6 +162,12 @@ test('an event appears in an open Resolved list when it is resolved', async () =
   expect(screen.getByLabelText('SOS from Asha Nair, resolved')).toBeOnTheScreen();
 });
 
+test('two open events have distinct pins', async () => {
+  collections.sosEvents['sos-2'] = { ...collections.sosEvents['sos-1'], id: 'sos-2', lon: 77.201 };
+  await renderApp('/admin/sos', 'admin');
+  expect(screen.getByLabelText(/^Route map:/)).toHaveAccessibleName(/SOS 1: .*SOS 2: /);
+});
+
 describe("the map of an SOS's page", () => {
   function openWithLastPing(coordinates) {
     const { bookingId, userId } = collections.sosEvents['sos-1'];

@@ -17,7 +17,7 @@ import { enqueueItem } from '@/lib/outbox/outboxStore';
 import { createBooking, createMark, NOW, TODAY_SLOT } from '../support/builders';
 import { listCalls } from './support/fakeCallables';
 import { collections } from './support/fakeFirestore';
-import { setOnline, tap } from './support/interactions';
+import { expectText, fillField, setOnline, tap } from './support/interactions';
 import { advanceTimers, renderApp, startRuntime } from './support/renderApp';
 import { ACTIVE_BOOKING } from './support/sampleState';
 
@@ -227,4 +227,19 @@ describe('an open verdict', () => {
     await advanceTimers(1000);
     expect(screen.getByText('Wrong date')).toBeOnTheScreen();
   });
+});
+
+test('an exit verdict counts only those who entered', async () => {
+  const entry = toRosterEntry(createBooking({}, TODAY_SLOT));
+  collections.roster = { entry };
+  await renderApp('/gate/scan', 'gate');
+  await setOnline(false);
+  fillField('Booking ID', entry.id);
+  await tap('Look up');
+  await tap(/^Ravi Menon/);
+  await tap('Mark entry');
+  await tap('Exit');
+  fillField('Booking ID', entry.id);
+  await tap('Look up');
+  expectText('Count 1 person.');
 });

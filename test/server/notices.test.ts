@@ -119,6 +119,22 @@ describe('delivery by e-mail', () => {
     });
   });
 
+  test('lists groups on the trail first, and then those not reached', async ({ server }) => {
+    server.fakes.inbox.rejectedRecipients.add('bad@example.com');
+    await server.trekker.bookSlot(TODAY_SLOT.id);
+    await (await server.createUser('bad@example.com')).bookSlot(FUTURE_SLOT.id);
+    const walker = await server.createUser('walker@example.com');
+    await server.markAtGate('entry', await walker.bookSlot('20300110-0830'));
+    const { id } = await publishNotice(server.admin, CRITICAL);
+    await server.drainTasks();
+    const { outstanding } = await server.admin.call('getNoticeReach', { noticeId: id });
+    expect(outstanding.map(({ contact }) => contact)).toEqual([
+      'walker@example.com',
+      'bad@example.com',
+      server.trekker.contact,
+    ]);
+  });
+
   test('reaches a group that a same-day closure cancelled', async ({ server }) => {
     await server.trekker.bookSlot(TODAY_SLOT.id);
     await server.closeDates(TODAY_SLOT.date);
